@@ -1,0 +1,134 @@
+"""Creates and changes products, variants and branch prices."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import select
+
+from app.audit.service import apply_changes, record_event
+from app.branches.access import get_branch
+from app.catalogue.barcodes import assign_barcodes, normalize_barcode
+from app.catalogue.items import Item, load_item
+from app.catalogue.models import BranchPrice, CatalogueAction, Product, TaxRate, Variant
+from app.catalogue.revisions import mark_variants_changed
+from app.catalogue.schemas import (
+    BranchPriceUpdate,
+    ProductCreate,
+    ProductUpdate,
+    VariantCreate,
+    VariantUpdate,
+)
+from app.core.changes import Topic
+from app.core.context import Context
+from app.core.errors import NotFoundError
+from app.stock.low_stock import refresh_low_stock
+
+
+def create_product(context: Context, *, body: ProductCreate) -> Product:
+    if body.tax_rate_id:
+        context.get_record(TaxRate, body.tax_rate_id)
+    product = Product(business_id=context.business_id, **body.get_changes(exclude={"variants"}))
+    context.session.add(product)
+    add_variants(context, product=product, bodies=body.variants)
+    record_event(
+        context,
+        CatalogueAction.PRODUCT_CREATED,
+        product.id,
+        name=product.name,
+        base_price=product.base_price,
+        cost_price=product.cost_price,
+    )
+    context.publish_change(Topic.CATALOGUE)
+    return product
+
+
+def add_variants(
+    context: Context, *, product: Product, bodies: Sequence[VariantCreate]
+) -> list[Variant]:
+    barcodes = assign_barcodes(context, [body.barcode for body in bodies])
+    variants = [
+        Variant(
+            business_id=context.business_id,
+            product_id=product.id,
+            barcode=barcode,
+            **body.get_changes(exclude={"barcode"}),
+        )
+        for body, barcode in zip(bodies, barcodes, strict=True)
+    ]
+    context.session.add_all(variants)
+    return variants
+
+
+def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -> Product:
+    product = context.get_record(Product, product_id)
+    if body.tax_rate_id:
+        context.get_record(TaxRate, body.tax_rate_id)
+    if changes := apply_changes(product, body.get_changes(exclude={"variants"})):
+        record_event(
+            context, CatalogueAction.PRODUCT_UPDATED, product.id, name=product.name, changes=changes
+        )
+
+    stored = context.session.exec(select(Variant).where(Variant.product_id == product.id))
+    variants = {variant.id: variant for variant in stored}
+    for variant_body in body.variants:
+        if variant_body.id in variants:
+            update_variant(
+                context, item=Item(variants[variant_body.id], product), body=variant_body
+            )
+        elif variant_body.id:
+            raise NotFoundError(f"product_id={product.id} has no variant_id={variant_body.id}")
+
+    new_bodies = [variant_body for variant_body in body.variants if variant_body.id is None]
+    for variant in add_variants(context, product=product, bodies=new_bodies):
+        name = Item(variant, product).name
+        record_event(context, CatalogueAction.VARIANT_CREATED, variant.id, name=name)
+
+    refresh_low_stock(context, variants.keys())
+    mark_variants_changed(context, variants.keys())
+    context.publish_change(Topic.CATALOGUE)
+    return product
+
+
+def update_variant(context: Context, *, item: Item, body: VariantUpdate) -> None:
+    variant = item.variant
+    values = body.get_changes(exclude={"id", "barcode"})
+    if body.barcode and normalize_barcode(body.barcode) != normalize_barcode(variant.barcode):
+        [values["barcode"]] = assign_barcodes(context, [body.barcode])
+    if changes := apply_changes(variant, values):
+        record_event(
+            context, CatalogueAction.VARIANT_UPDATED, variant.id, name=item.name, changes=changes
+        )
+
+
+def set_branch_price(context: Context, *, body: BranchPriceUpdate) -> Product:
+    branch_id, variant_id = body.branch_id, body.variant_id
+    branch = get_branch(context, branch_id)
+    item = load_item(context, variant_id)
+    override = context.session.exec(
+        select(BranchPrice).filter_by(branch_id=branch_id, variant_id=variant_id)
+    ).first()
+    old_price = override.price if override else item.product.base_price
+    if override:
+        context.session.delete(override)
+        context.session.flush()
+    if body.price is not None:
+        context.session.add(
+            BranchPrice(
+                business_id=context.business_id,
+                branch_id=branch_id,
+                variant_id=variant_id,
+                price=body.price,
+            )
+        )
+    record_event(
+        context,
+        CatalogueAction.BRANCH_PRICE_SET,
+        variant_id,
+        name=item.name,
+        branch_name=branch.name,
+        old_price=old_price,
+        new_price=item.product.base_price if body.price is None else body.price,
+    )
+    mark_variants_changed(context, [variant_id])
+    context.publish_change(Topic.CATALOGUE)
+    return item.product

@@ -1,0 +1,86 @@
+"""The first argument of every service: who acts, when, and in which transaction."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from typing import TypeVar
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlmodel import Session
+
+from app.core.changes import ChangeEvent, Topic, queue_change
+from app.core.errors import ApprovalRequiredError, NotAllowedError, NotFoundError
+from app.core.models import BusinessRecord
+from app.core.permissions import PERMISSIONS_BY_ROLE, Permission, Role
+from app.core.settings import Settings
+
+RecordT = TypeVar("RecordT", bound=BusinessRecord)
+
+
+@dataclass(frozen=True)
+class Actor:
+    id: UUID
+    display_name: str
+    role: Role
+    branch_ids: frozenset[UUID]
+
+    def has_permission(self, permission: Permission) -> bool:
+        return permission in PERMISSIONS_BY_ROLE[self.role]
+
+    def has_branch(self, branch_id: UUID) -> bool:
+        return self.role is Role.OWNER or branch_id in self.branch_ids
+
+    def require_permission(self, permission: Permission) -> None:
+        if not self.has_permission(permission):
+            raise NotAllowedError(f"role={self.role} lacks permission={permission}")
+
+    def require_branch(self, branch_id: UUID) -> None:
+        if not self.has_branch(branch_id):
+            raise NotAllowedError(f"member_id={self.id} is not assigned to branch_id={branch_id}")
+
+
+@dataclass(frozen=True)
+class Context:
+    session: Session
+    settings: Settings
+    business_id: UUID
+    time_zone: ZoneInfo
+    actor: Actor
+    now: datetime
+    # The manager or owner whose PIN came with the request and was verified.
+    approver: Actor | None = None
+
+    @property
+    def today(self) -> date:
+        """The business date of `now`."""
+        return self.now.astimezone(self.time_zone).date()
+
+    def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
+        return self.session.get(model, (record_id, self.business_id))
+
+    def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
+        record = self.find_record(model, record_id)
+        if record is None:
+            raise NotFoundError(f"{model.__name__} with id={record_id} does not exist")
+        return record
+
+    def filter_cost(self, cost: Decimal) -> Decimal | None:
+        return cost if self.actor.has_permission(Permission.VIEW_COSTS) else None
+
+    def find_approver(self, branch_id: UUID) -> Actor | None:
+        """Return the member whose PIN came with the request, who must work in `branch_id`."""
+        if self.approver:
+            self.approver.require_branch(branch_id)
+        return self.approver
+
+    def require_approval(self, branch_id: UUID) -> Actor | None:
+        """Let a manager or owner act alone, and demand a manager PIN from anyone else."""
+        approver = self.find_approver(branch_id)
+        if approver is None and not self.actor.has_permission(Permission.APPROVE):
+            raise ApprovalRequiredError(f"role={self.actor.role} needs a manager PIN in approval")
+        return approver
+
+    def publish_change(self, topic: Topic, branch_id: UUID | None = None) -> None:
+        change = ChangeEvent(business_id=self.business_id, topic=topic, branch_id=branch_id)
+        queue_change(self.session, change)

@@ -1,0 +1,56 @@
+"""The connection pool, and sessions that row-level security confines to one business."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import UUID
+
+from sqlalchemy import URL, Connection, Engine, event, make_url, text
+from sqlalchemy.orm import SessionTransaction
+from sqlmodel import Session, create_engine
+
+POOL_SIZE = 10
+SET_BUSINESS = text("SELECT set_config('app.business_id', :business_id, true)")
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create a pool whose role does not own the tables, and is thus subject to their policies."""
+    return create_engine(
+        parse_database_url(database_url),
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": "-c role=pg_database_owner -c jit=off"},
+    )
+
+
+def open_session(engine: Engine) -> Session:
+    return Session(engine, expire_on_commit=False)
+
+
+def set_business(session: Session, business_id: UUID) -> None:
+    """Confine the current and all later transactions of `session` to `business_id`."""
+    if session.in_transaction():
+        session.connection().execute(SET_BUSINESS, {"business_id": str(business_id)})
+    session.info["business_id"] = business_id
+
+
+@event.listens_for(Session, "after_begin")
+def apply_business(
+    session: Session, _transaction: SessionTransaction, connection: Connection
+) -> None:
+    if business_id := session.info.get("business_id"):
+        connection.execute(SET_BUSINESS, {"business_id": str(business_id)})
+
+
+@contextmanager
+def bypass_row_security(session: Session) -> Iterator[None]:
+    """Run a lookup that knows no business yet: a login, a token, an invite or due jobs."""
+    session.connection().execute(text("SET LOCAL ROLE NONE"))
+    try:
+        yield
+    finally:
+        session.connection().execute(text("SET LOCAL ROLE pg_database_owner"))

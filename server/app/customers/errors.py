@@ -1,0 +1,6 @@
+from app.core.errors import ApiError
+
+
+class CreditLimitExceededError(ApiError):
+    status_code = 409
+    code = "credit_limit_exceeded"

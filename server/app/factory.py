@@ -1,0 +1,45 @@
+"""Builds the API from its settings and gateways."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from weakref import WeakValueDictionary
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from app.core.database import create_database_engine
+from app.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from app.core.settings import Settings
+from app.gateways.interfaces import Gateways
+from app.idempotency.errors import register_replay_handler
+from app.routers import ROUTERS
+
+MAX_JSON_BYTES = 1024 * 1024
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
+    app = FastAPI(
+        title="Thaan API",
+        lifespan=manage_resources,
+        max_body_size=MAX_JSON_BYTES,
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=lambda route: route.name,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.settings = settings
+    app.state.gateways = gateways
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.write_semaphores = WeakValueDictionary()
+    app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
+    register_error_handlers(app)
+    register_replay_handler(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,101 @@
+"""The dependency of every route that moves money or stock."""
+
+import hashlib
+import json
+from dataclasses import dataclass, replace
+from typing import Annotated, Any, TypeVar
+
+from fastapi import Depends, Header, Request, Response
+from pydantic import ValidationError
+
+from app.auth.approvals import verify_approval
+from app.auth.dependencies import ClaimsDep, ReadContext, begin_write
+from app.core.context import Context
+from app.core.errors import InvalidInputError
+from app.core.schemas import WITHOUT_NUL, ApiModel
+from app.idempotency.errors import IdempotencyKeyReusedError, RepeatedRequestError
+from app.idempotency.models import IdempotencyRecord
+from app.members.schemas import Approval
+
+ResponseT = TypeVar("ResponseT", bound=ApiModel)
+IdempotencyKey = Annotated[
+    str | None, Header(alias="Idempotency-Key", min_length=1, max_length=200, pattern=WITHOUT_NUL)
+]
+
+
+@dataclass(frozen=True)
+class WriteRequest:
+    key: str | None
+    request_hash: str
+    status_code: int
+    approval: Approval | None
+
+
+@dataclass(frozen=True)
+class IdempotentWrite:
+    context: Context
+    request: WriteRequest
+
+    def store_response(self, response: ResponseT) -> ResponseT:
+        if self.request.key:
+            record = IdempotencyRecord(
+                key=self.request.key,
+                business_id=self.context.business_id,
+                request_hash=self.request.request_hash,
+                status_code=self.request.status_code,
+                response_body=response.model_dump_json(),
+                created_at=self.context.now,
+            )
+            self.context.session.add(record)
+        return response
+
+
+def parse_json_object(body: bytes) -> dict[str, Any]:
+    try:
+        return dict(json.loads(body or "{}") or {})
+    except (TypeError, ValueError) as error:
+        raise InvalidInputError("body: expected a JSON object", field="body") from error
+
+
+def parse_approval(value: Any) -> Approval | None:
+    try:
+        return None if value is None else Approval.model_validate(value)
+    except ValidationError as error:
+        message = "approval: expected memberId and a pin of 4 to 6 digits"
+        raise InvalidInputError(message, field="approval") from error
+
+
+async def read_write_request(
+    request: Request, claims: ClaimsDep, key: IdempotencyKey = None
+) -> WriteRequest:
+    body = parse_json_object(await request.body())
+    # The PIN stays out of the stored hash, and a retry need not repeat it.
+    approval = parse_approval(body.pop("approval", None))
+    identity = json.dumps([str(claims.sub), request.method, request.url.path, body], sort_keys=True)
+    return WriteRequest(
+        key=key,
+        request_hash=hashlib.sha256(identity.encode()).hexdigest(),
+        status_code=request.scope["route"].status_code or 200,
+        approval=approval,
+    )
+
+
+def begin_idempotent_write(
+    context: ReadContext, request: Annotated[WriteRequest, Depends(read_write_request)]
+) -> IdempotentWrite:
+    """Verify the body's manager PIN, lock the business, and replay a repeated request."""
+    if request.approval:
+        context = replace(context, approver=verify_approval(context, request.approval))
+    context = begin_write(context)
+    if request.key and (
+        record := context.session.get(IdempotencyRecord, (request.key, context.business_id))
+    ):
+        if record.request_hash != request.request_hash:
+            raise IdempotencyKeyReusedError(f"key={request.key} was used for another request")
+        raise RepeatedRequestError(
+            Response(record.response_body, record.status_code, media_type="application/json")
+        )
+    return IdempotentWrite(context, request)
+
+
+IdempotentWriteDep = Annotated[IdempotentWrite, Depends(begin_idempotent_write)]

@@ -1,0 +1,6 @@
+from app.core.errors import ApiError
+
+
+class EmailTakenError(ApiError):
+    status_code = 409
+    code = "email_taken"

@@ -1,0 +1,25 @@
+"""Every router of the API."""
+
+from app.auth.router import router as auth_router
+from app.branches.router import router as branches_router
+from app.businesses.router import router as businesses_router
+from app.catalogue.router import router as catalogue_router
+from app.health.router import router as health_router
+from app.members.router import router as members_router
+from app.sales.router import router as sales_router
+from app.shifts.router import router as shifts_router
+from app.stock.router import router as stock_router
+from app.sync.router import router as sync_router
+
+ROUTERS = [
+    auth_router,
+    branches_router,
+    businesses_router,
+    catalogue_router,
+    health_router,
+    members_router,
+    sales_router,
+    shifts_router,
+    stock_router,
+    sync_router,
+]

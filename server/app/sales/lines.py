@@ -1,0 +1,124 @@
+"""Checks and prices a slip's lines."""
+
+from collections.abc import Iterable
+from dataclasses import asdict
+from decimal import Decimal
+from uuid import UUID
+
+from sqlmodel import any_, bindparam, select
+
+from app.branches.models import Branch
+from app.catalogue.errors import ProductArchivedError
+from app.catalogue.items import Item, load_items
+from app.catalogue.models import BranchPrice, TaxRate, Unit
+from app.catalogue.tax_rates import list_tax_rates
+from app.core.context import Context
+from app.core.models import UUID_LIST
+from app.core.money import MAX_AMOUNT, ZERO, sum_amounts
+from app.sales.cuts import CUT_STEP_METERS, MIN_CUT_METERS, is_valid_cut
+from app.sales.errors import AmountTooLargeError, InvalidCutError
+from app.sales.models import Slip, SlipLine
+from app.sales.pricing import PricedSlip, PricingLine, SlipDiscount, price_slip
+from app.sales.schemas import SlipContent, SlipLineCreate
+from app.stock.availability import StockChange, require_stock
+
+SELECT_BRANCH_PRICES = select(BranchPrice).where(
+    BranchPrice.branch_id == bindparam("branch_id"),
+    BranchPrice.variant_id == any_(bindparam("variant_ids", type_=UUID_LIST)),
+)
+
+
+class PriceList:
+    """What one branch charges for `variant_ids`."""
+
+    def __init__(self, context: Context, branch: Branch, variant_ids: Iterable[UUID]) -> None:
+        parameters = {"branch_id": branch.id, "variant_ids": list(variant_ids)}
+        overrides = context.session.exec(SELECT_BRANCH_PRICES, params=parameters)
+        self.prices = {override.variant_id: override.price for override in overrides}
+        self.tax_rates = {
+            rate.id: rate for rate in list_tax_rates(context) if rate.id in branch.tax_rate_ids
+        }
+
+    def get_price(self, item: Item) -> Decimal:
+        return self.prices.get(item.variant.id, item.product.base_price)
+
+    def find_tax_rate(self, item: Item) -> TaxRate | None:
+        return self.tax_rates.get(item.product.tax_rate_id) if item.product.tax_rate_id else None
+
+    def build_pricing_line(self, item: Item, line: SlipLineCreate) -> PricingLine:
+        tax_rate = self.find_tax_rate(item)
+        return PricingLine(
+            qty=line.qty,
+            unit_price=self.get_price(item),
+            discount=line.discount,
+            discount_percent=line.discount_percent,
+            tax_percent=tax_rate.percent if tax_rate else ZERO,
+            tax_inclusive=tax_rate.inclusive if tax_rate else False,
+        )
+
+
+def build_slip_lines(
+    context: Context, *, slip: Slip, branch: Branch, content: SlipContent
+) -> tuple[list[SlipLine], PricedSlip]:
+    """Check the cuts and stock of `content`, and price it at the branch's current prices."""
+    items = load_items(context, (line.variant_id for line in content.lines))
+    changes = [
+        StockChange(items[line.variant_id], -line.qty, line.roll_id, line_id=line.id)
+        for line in content.lines
+    ]
+    for line in content.lines:
+        require_sellable(items[line.variant_id], line)
+    stock = require_stock(context, branch_id=branch.id, changes=changes)
+
+    price_list = PriceList(context, branch, items.keys())
+    inputs = [price_list.build_pricing_line(items[line.variant_id], line) for line in content.lines]
+    if sum_amounts(line.qty * line.unit_price for line in inputs) > MAX_AMOUNT:
+        raise AmountTooLargeError(f"the subtotal exceeds the limit of {MAX_AMOUNT}")
+    priced = price_slip(
+        inputs, SlipDiscount(content.discount, content.discount_percent, content.target_total)
+    )
+    if priced.total > MAX_AMOUNT:
+        raise AmountTooLargeError(f"total={priced.total} exceeds the limit of {MAX_AMOUNT}")
+
+    lines = []
+    for position, line in enumerate(content.lines):
+        item = items[line.variant_id]
+        roll = stock.rolls[line.roll_id] if line.roll_id else None
+        tax_rate = price_list.find_tax_rate(item)
+        slip_line = SlipLine(
+            id=line.id,
+            business_id=context.business_id,
+            slip_id=slip.id,
+            position=position,
+            variant_id=line.variant_id,
+            roll_id=line.roll_id,
+            product_name=item.product.name,
+            size=item.variant.size,
+            color=item.variant.color,
+            swatch_color=item.variant.swatch_color,
+            unit=item.product.unit,
+            roll_no=roll.roll_no if roll else None,
+            dye_lot=roll.dye_lot if roll else None,
+            qty=line.qty,
+            unit_price=inputs[position].unit_price,
+            unit_cost=stock.get_unit_cost(changes[position]),
+            discount_percent=line.discount_percent,
+            tax_name=tax_rate.name if tax_rate else None,
+            tax_percent=inputs[position].tax_percent,
+            tax_inclusive=inputs[position].tax_inclusive,
+            **asdict(priced.lines[position]),
+        )
+        lines.append(slip_line)
+    return lines, priced
+
+
+def require_sellable(item: Item, line: SlipLineCreate) -> None:
+    if item.product.archived or item.variant.archived:
+        raise ProductArchivedError(
+            f"variant_id={line.variant_id} is archived", line_ids=[line.id], item_name=item.name
+        )
+    if item.product.unit is Unit.METER and not is_valid_cut(line.qty):
+        raise InvalidCutError(
+            f"qty={line.qty} must be at least {MIN_CUT_METERS} in steps of {CUT_STEP_METERS}",
+            line_ids=[line.id],
+        )

@@ -1,0 +1,66 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from app.auth.dependencies import ReadContext, require_permission
+from app.branches.schemas import BranchQuery
+from app.core.changes import Topic
+from app.core.pagination import Page
+from app.core.permissions import Permission
+from app.idempotency.dependencies import IdempotentWriteDep
+from app.sales import cancellation, queries, service, settlement
+from app.sales.schemas import (
+    QuickPicksRead,
+    SlipCancellation,
+    SlipContent,
+    SlipCreate,
+    SlipQuery,
+    SlipRead,
+    SlipSettlement,
+)
+
+router = APIRouter()
+
+CAN_BUILD = [require_permission(Permission.BUILD_SLIPS)]
+CAN_SETTLE = [require_permission(Permission.HANDLE_PAYMENTS)]
+
+
+@router.get("/slips", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
+def list_slips(context: ReadContext, query: Annotated[SlipQuery, Query()]) -> Page[SlipRead]:
+    return queries.list_slips(context, query=query)
+
+
+@router.post("/slips", status_code=201, tags=[Topic.SLIPS], dependencies=CAN_BUILD)
+def create_slip(write: IdempotentWriteDep, body: SlipCreate) -> SlipRead:
+    record = service.create_slip(write.context, body=body)
+    return write.store_response(queries.read_slip(write.context, record))
+
+
+@router.get("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
+def get_slip(context: ReadContext, id: UUID) -> SlipRead:
+    return queries.get_slip(context, id)
+
+
+@router.put("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
+def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipContent) -> SlipRead:
+    record = service.save_slip(write.context, slip_id=id, content=body)
+    return write.store_response(queries.read_slip(write.context, record))
+
+
+@router.post("/slips/{id}/cancel", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
+def cancel_slip(write: IdempotentWriteDep, id: UUID, body: SlipCancellation) -> SlipRead:
+    record = cancellation.cancel_slip(write.context, slip_id=id, body=body)
+    return write.store_response(queries.read_slip(write.context, record))
+
+
+@router.post("/slips/{id}/settle", tags=[Topic.SLIPS], dependencies=CAN_SETTLE)
+def settle_slip(write: IdempotentWriteDep, id: UUID, body: SlipSettlement) -> SlipRead:
+    record = settlement.settle_slip(write.context, slip_id=id, body=body)
+    return write.store_response(queries.read_slip(write.context, record))
+
+
+# Not tagged with the slips topic: the picks must not move under a salesperson's finger.
+@router.get("/quick-picks", tags=[Topic.CATALOGUE], dependencies=CAN_BUILD)
+def get_quick_picks(context: ReadContext, query: Annotated[BranchQuery, Query()]) -> QuickPicksRead:
+    return QuickPicksRead(variant_ids=queries.list_quick_picks(context, branch_id=query.branch_id))

@@ -1,0 +1,117 @@
+"""Creates and edits pending slips."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, delete
+
+from app.audit.service import record_event
+from app.branches.access import get_active_branch
+from app.branches.models import Branch
+from app.core.changes import Topic
+from app.core.context import Context
+from app.core.errors import DuplicateRecordError, InvalidInputError
+from app.core.permissions import Permission
+from app.counters.service import allocate_number
+from app.customers.models import Customer
+from app.sales.errors import SlipNotPendingError
+from app.sales.lines import build_slip_lines
+from app.sales.models import Slip, SlipAction, SlipLine, SlipStatus
+from app.sales.records import SlipRecord, load_slip_record
+from app.sales.schemas import SlipContent, SlipCreate, SlipLineCreate
+
+
+def create_slip(context: Context, *, body: SlipCreate) -> SlipRecord:
+    """Store a slip. Sending the same slip again returns the stored one."""
+    slip = context.find_record(Slip, body.id)
+    if slip is None:
+        return insert_slip(context, slip_id=body.id, content=body)
+    require_slip_access(context, slip)
+    record = load_slip_record(context, slip)
+    if list_line_keys(record.lines) != list_line_keys(body.lines):
+        raise DuplicateRecordError(f"slip_id={slip.id} exists with other lines; use PUT to edit it")
+    return record
+
+
+def save_slip(context: Context, *, slip_id: UUID, content: SlipContent) -> SlipRecord:
+    """Store a slip, or replace the content of a pending one at today's prices."""
+    if context.find_record(Slip, slip_id) is None:
+        return insert_slip(context, slip_id=slip_id, content=content)
+    slip = get_pending_slip(context, slip_id)
+    if content.branch_id != slip.branch_id:
+        raise InvalidInputError(f"slip_id={slip.id} cannot change its branch", field="branchId")
+    branch = get_active_branch(context, slip.branch_id)
+    old_total = slip.total
+    context.session.exec(delete(SlipLine).where(col(SlipLine.slip_id) == slip.id))
+    record = store_content(context, slip=slip, branch=branch, content=content)
+    record_event(
+        context,
+        SlipAction.UPDATED,
+        slip.id,
+        number=slip.number,
+        branch_name=branch.name,
+        old_total=old_total,
+        new_total=slip.total,
+    )
+    return record
+
+
+def insert_slip(context: Context, *, slip_id: UUID, content: SlipContent) -> SlipRecord:
+    branch = get_active_branch(context, content.branch_id)
+    slip = Slip(
+        id=slip_id,
+        business_id=context.business_id,
+        branch_id=branch.id,
+        number=allocate_number(context, series=f"slip:{branch.id}"),
+        created_by=context.actor.id,
+        created_at=context.now,
+        business_date=context.today,
+    )
+    record = store_content(context, slip=slip, branch=branch, content=content)
+    record_event(
+        context,
+        SlipAction.CREATED,
+        slip.id,
+        number=slip.number,
+        branch_name=branch.name,
+        total=slip.total,
+    )
+    return record
+
+
+def store_content(
+    context: Context, *, slip: Slip, branch: Branch, content: SlipContent
+) -> SlipRecord:
+    if content.customer_id:
+        context.get_record(Customer, content.customer_id)
+    lines, priced = build_slip_lines(context, slip=slip, branch=branch, content=content)
+    slip.customer_id = content.customer_id
+    slip.discount = content.discount
+    slip.discount_percent = content.discount_percent
+    slip.target_total = content.target_total
+    slip.subtotal = priced.subtotal
+    slip.discount_total = priced.discount_total
+    slip.tax_total = priced.tax_total
+    slip.total = priced.total
+    context.session.add_all([slip, *lines])
+    context.publish_change(Topic.SLIPS, slip.branch_id)
+    return SlipRecord(slip, lines, payments=[])
+
+
+def list_line_keys(lines: Sequence[SlipLine | SlipLineCreate]) -> list[object]:
+    return [(line.id, line.variant_id, line.roll_id, line.qty) for line in lines]
+
+
+def require_slip_access(context: Context, slip: Slip) -> None:
+    """Limit the actor to slips of their branches, and a salesperson to their own."""
+    context.actor.require_branch(slip.branch_id)
+    if slip.created_by != context.actor.id:
+        context.actor.require_permission(Permission.HANDLE_PAYMENTS)
+
+
+def get_pending_slip(context: Context, slip_id: UUID) -> Slip:
+    slip = context.get_record(Slip, slip_id)
+    require_slip_access(context, slip)
+    if slip.status is not SlipStatus.PENDING:
+        raise SlipNotPendingError(f"slip_id={slip.id} has status={slip.status}", status=slip.status)
+    return slip

@@ -1,0 +1,81 @@
+"""The one place where quantities change."""
+
+from collections.abc import Sequence
+from decimal import Decimal
+from typing import Protocol
+from uuid import UUID
+
+from app.catalogue.revisions import mark_variants_changed
+from app.core.changes import Topic
+from app.core.context import Context
+from app.stock.availability import BranchStock, StockChange, require_stock
+from app.stock.low_stock import refresh_branch_low_stock
+from app.stock.models import MovementKind, RollStatus, StockLevel, StockMovement
+
+
+class Document(Protocol):
+    """A slip, transfer, goods receipt or stocktake."""
+
+    id: UUID
+    number: int
+
+
+def apply_stock_changes(
+    context: Context,
+    *,
+    branch_id: UUID,
+    kind: MovementKind,
+    changes: Sequence[StockChange],
+    document: Document | None = None,
+    note: str = "",
+) -> list[StockMovement]:
+    """Check and apply `changes`, and return one movement for each, in the same order."""
+    if not changes:
+        return []
+    stock = require_stock(context, branch_id=branch_id, changes=changes)
+    variant_ids = {change.item.variant.id for change in changes}
+    for variant_id in variant_ids - stock.levels_by_variant.keys():
+        level = StockLevel(
+            business_id=context.business_id, branch_id=branch_id, variant_id=variant_id
+        )
+        stock.levels_by_variant[variant_id] = level
+        context.session.add(level)
+
+    movements = []
+    for change in changes:
+        qty_after = update_quantity(stock, change)
+        movement = StockMovement(
+            business_id=context.business_id,
+            branch_id=branch_id,
+            variant_id=change.item.variant.id,
+            roll_id=change.roll_id,
+            kind=kind,
+            qty_change=change.qty_change,
+            qty_after=qty_after,
+            unit_cost=stock.get_unit_cost(change),
+            document_id=document.id if document else None,
+            document_number=document.number if document else None,
+            note=note,
+            created_by=context.actor.id,
+            at=context.now,
+            business_date=context.today,
+        )
+        movements.append(movement)
+    context.session.add_all(movements)
+
+    refresh_branch_low_stock(context, branch_id=branch_id, variant_ids=variant_ids)
+    mark_variants_changed(context, variant_ids)
+    # Addressed to every branch, since all members see the quantities of all branches.
+    context.publish_change(Topic.STOCK)
+    return movements
+
+
+def update_quantity(stock: BranchStock, change: StockChange) -> Decimal:
+    if change.roll_id is None:
+        level = stock.levels_by_variant[change.item.variant.id]
+        level.qty += change.qty_change
+        return level.qty
+    roll = stock.rolls[change.roll_id]
+    roll.remaining_meters += change.qty_change
+    roll.status = RollStatus.ACTIVE if roll.remaining_meters > 0 else RollStatus.DEPLETED
+    return roll.remaining_meters

@@ -1,0 +1,125 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field, field_validator
+
+from app.catalogue.schemas import ItemSummary
+from app.core.pagination import PageQuery
+from app.core.schemas import (
+    MAX_LINE_COUNT,
+    Amount,
+    ApiModel,
+    Cost,
+    DecimalString,
+    Note,
+    PositiveQuantity,
+    RequestModel,
+    ShortText,
+    SignedQuantity,
+)
+from app.stock.models import MovementKind, RollStatus
+
+
+class AdjustmentReason(StrEnum):
+    """The movement kinds that a member can enter directly."""
+
+    OPENING = "opening"
+    DAMAGE = "damage"
+    SAMPLE = "sample"
+    REMEASURE = "remeasure"
+    END_PIECE = "end_piece"
+
+
+class RollFields(RequestModel):
+    variant_id: UUID
+    initial_meters: PositiveQuantity
+    roll_no: ShortText = Field(default="", description="Generated if blank.")
+    barcode: ShortText = Field(default="", description="Generated if blank.")
+    unit_cost: Amount | None = Field(default=None, description="Defaults to the product's cost.")
+    dye_lot: ShortText = ""
+
+
+class RollCreate(RollFields):
+    branch_id: UUID
+
+
+class OpeningLevel(RequestModel):
+    variant_id: UUID
+    qty: PositiveQuantity
+
+
+class OpeningStockCreate(RequestModel):
+    branch_id: UUID
+    rolls: list[RollFields] = Field(default=[], max_length=MAX_LINE_COUNT)
+    levels: list[OpeningLevel] = Field(default=[], max_length=MAX_LINE_COUNT)
+
+
+class StockAdjustmentCreate(RequestModel):
+    branch_id: UUID
+    variant_id: UUID
+    roll_id: UUID | None = None
+    qty_change: SignedQuantity
+    reason: AdjustmentReason
+    note: Note = ""
+
+    @field_validator("qty_change")
+    @classmethod
+    def reject_zero(cls, qty_change: Decimal) -> Decimal:
+        if qty_change == 0:
+            raise ValueError("qty_change must not be 0")
+        return qty_change
+
+
+class StockQuery(PageQuery):
+    branch_id: UUID | None = None
+    variant_id: UUID | None = None
+
+
+class RollQuery(StockQuery):
+    status: RollStatus | None = None
+
+
+class MovementQuery(PageQuery):
+    branch_id: UUID
+    variant_id: UUID
+
+
+class StockLevelRead(ApiModel):
+    id: UUID
+    branch_id: UUID
+    variant_id: UUID
+    qty: DecimalString
+
+
+class RollRead(ApiModel):
+    id: UUID
+    variant_id: UUID
+    branch_id: UUID
+    roll_no: str
+    barcode: str
+    initial_meters: DecimalString
+    remaining_meters: DecimalString
+    status: RollStatus
+    unit_cost: Cost = None
+    dye_lot: str | None
+    parent_roll_id: UUID | None
+    created_at: datetime
+    item: ItemSummary
+
+
+class StockMovementRead(ApiModel):
+    id: UUID
+    branch_id: UUID
+    variant_id: UUID
+    roll_id: UUID | None
+    roll_no: str | None
+    kind: MovementKind
+    qty_change: DecimalString
+    qty_after: DecimalString
+    document_id: UUID | None
+    document_number: int | None
+    note: str
+    created_by_name: str
+    at: datetime

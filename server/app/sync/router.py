@@ -1,0 +1,18 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from app.auth.dependencies import ReadContext, require_permission
+from app.core.changes import Topic
+from app.core.permissions import Permission
+from app.sync import queries
+from app.sync.schemas import CatalogueChanges, CatalogueChangesQuery
+
+router = APIRouter(tags=[Topic.CATALOGUE, Topic.STOCK])
+
+
+@router.get("/catalogue/changes", dependencies=[require_permission(Permission.BUILD_SLIPS)])
+def list_catalogue_changes(
+    context: ReadContext, query: Annotated[CatalogueChangesQuery, Query()]
+) -> CatalogueChanges:
+    return queries.list_catalogue_changes(context, query=query)

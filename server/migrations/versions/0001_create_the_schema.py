@@ -1,0 +1,1102 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+import sqlmodel.sql.sqltypes
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_attempt",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("subject_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_attempt")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON auth_attempt TO pg_database_owner")
+    op.create_index(
+        op.f("ix_auth_attempt_subject_hash"), "auth_attempt", ["subject_hash"], unique=False
+    )
+    op.create_table(
+        "business",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("currency", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("time_zone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "brand_color",
+            sa.Enum(
+                "indigo",
+                "blue",
+                "teal",
+                "green",
+                "rust",
+                "maroon",
+                "plum",
+                name="brandcolor",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("discount_cap_percent", sa.Numeric(precision=6, scale=3), nullable=True),
+        sa.Column("low_stock_threshold", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("payment_terms_days", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON business TO pg_database_owner")
+    op.execute("ALTER TABLE business ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON business USING (id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "audit_head",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("signature", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_audit_head_business_id")
+        ),
+        sa.PrimaryKeyConstraint("business_id", name=op.f("pk_audit_head")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON audit_head TO pg_database_owner")
+    op.execute("ALTER TABLE audit_head ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON audit_head USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "branch",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("receipt_header", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("receipt_footer", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "receipt_language",
+            sa.Enum(
+                "en",
+                "ur",
+                "hi",
+                name="language",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("tax_number", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("logo_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("tax_rate_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_branch_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_branch")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON branch TO pg_database_owner")
+    op.execute("ALTER TABLE branch ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON branch USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_branch_business_id_sequence"), "branch", ["business_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "counter",
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("value", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_counter_business_id")
+        ),
+        sa.PrimaryKeyConstraint("name", "business_id", name=op.f("pk_counter")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON counter TO pg_database_owner")
+    op.execute("ALTER TABLE counter ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON counter USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "customer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("credit_limit", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("balance", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_customer_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_customer")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON customer TO pg_database_owner")
+    op.execute("ALTER TABLE customer ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON customer USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_customer_business_id_name_id"),
+        "customer",
+        ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "idempotency_record",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("request_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("status_code", sa.Integer(), nullable=False),
+        sa.Column("response_body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_idempotency_record_business_id")
+        ),
+        sa.PrimaryKeyConstraint("key", "business_id", name=op.f("pk_idempotency_record")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON idempotency_record TO pg_database_owner")
+    op.execute("ALTER TABLE idempotency_record ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON idempotency_record USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "member",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner",
+                "manager",
+                "cashier",
+                "salesperson",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("branch_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("pin_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_member_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_member")),
+        sa.UniqueConstraint("email", name=op.f("uq_member_email")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON member TO pg_database_owner")
+    op.execute("ALTER TABLE member ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON member USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_member_business_id_display_name"),
+        "member",
+        ["business_id", "display_name"],
+        unique=False,
+    )
+    op.create_table(
+        "tax_rate",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("percent", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("inclusive", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_tax_rate_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_tax_rate")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON tax_rate TO pg_database_owner")
+    op.execute("ALTER TABLE tax_rate ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON tax_rate USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_tax_rate_business_id_name"), "tax_rate", ["business_id", "name"], unique=False
+    )
+    op.create_table(
+        "audit_event",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), nullable=False),
+        sa.Column("actor", sa.Uuid(), nullable=False),
+        sa.Column("action", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("entity", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("entity_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("prev_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_audit_event_actor"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_audit_event_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_audit_event")),
+        sa.UniqueConstraint(
+            "business_id", "sequence", name=op.f("uq_audit_event_business_id_sequence")
+        ),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON audit_event TO pg_database_owner")
+    op.execute("ALTER TABLE audit_event ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON audit_event USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "product",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("fabric_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("brand", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "meter", "piece", name="unit", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("cost_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("base_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax_rate_id", sa.Uuid(), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_product_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["tax_rate_id", "business_id"],
+            ["tax_rate.id", "tax_rate.business_id"],
+            name=op.f("fk_product_tax_rate_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_product")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON product TO pg_database_owner")
+    op.execute("ALTER TABLE product ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON product USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_product_business_id_name_id"),
+        "product",
+        ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "shift",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("cashier_uid", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "closed",
+                "approved",
+                name="shiftstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("opening_float", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("opened_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_shift_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_shift_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cashier_uid", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_shift_cashier_uid"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_shift")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON shift TO pg_database_owner")
+    op.execute("ALTER TABLE shift ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON shift USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_shift_branch_id_sequence"), "shift", ["branch_id", "sequence"], unique=False
+    )
+    op.create_index(
+        "uq_shift_open",
+        "shift",
+        ["cashier_uid", "branch_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "sign_in",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("previous_token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_sign_in_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_sign_in_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_sign_in")),
+        sa.UniqueConstraint("previous_token_hash", name=op.f("uq_sign_in_previous_token_hash")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_sign_in_token_hash")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON sign_in TO pg_database_owner")
+    op.execute("ALTER TABLE sign_in ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON sign_in USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(op.f("ix_sign_in_member_id"), "sign_in", ["member_id"], unique=False)
+    op.create_table(
+        "slip",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "settled",
+                "voided",
+                "cancelled",
+                name="slipstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("discount_percent", sa.Numeric(precision=6, scale=3), nullable=True),
+        sa.Column("target_total", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("subtotal", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount_total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax_total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("settled_by", sa.Uuid(), nullable=True),
+        sa.Column("settled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("customer_balance", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("cancelled_by", sa.Uuid(), nullable=True),
+        sa.Column("cancelled_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("cancel_reason", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_slip_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], name=op.f("fk_slip_business_id")),
+        sa.ForeignKeyConstraint(
+            ["created_by", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_slip_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customer.id", "customer.business_id"],
+            name=op.f("fk_slip_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_slip_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_slip")),
+        sa.UniqueConstraint("number", "branch_id", name=op.f("uq_slip_number_branch_id")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON slip TO pg_database_owner")
+    op.execute("ALTER TABLE slip ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON slip USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_slip_branch_id_status_sequence"),
+        "slip",
+        ["branch_id", "status", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_slip_business_id_sequence"), "slip", ["business_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_slip_customer_id_sequence"), "slip", ["customer_id", "sequence"], unique=False
+    )
+    op.create_table(
+        "variant",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("size", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("color", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("swatch_color", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("barcode", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("low_stock_threshold", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_variant_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id", "business_id"],
+            ["product.id", "product.business_id"],
+            name=op.f("fk_variant_product_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_variant")),
+        sa.UniqueConstraint(
+            "barcode",
+            "business_id",
+            deferrable=True,
+            initially="DEFERRED",
+            name=op.f("uq_variant_barcode_business_id"),
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON variant TO pg_database_owner")
+    op.execute("ALTER TABLE variant ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON variant USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_variant_business_id_revision"),
+        "variant",
+        ["business_id", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_variant_product_id"), "variant", ["product_id"], unique=False)
+    op.create_table(
+        "branch_price",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_branch_price_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_branch_price_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_branch_price_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_branch_price")),
+        sa.UniqueConstraint(
+            "variant_id", "branch_id", name=op.f("uq_branch_price_variant_id_branch_id")
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON branch_price TO pg_database_owner")
+    op.execute("ALTER TABLE branch_price ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON branch_price USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "ledger_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "charge",
+                "repayment",
+                "reversal",
+                name="ledgerentrytype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("balance_after", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_number", sa.Integer(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_ledger_entry_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_ledger_entry_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customer.id", "customer.business_id"],
+            name=op.f("fk_ledger_entry_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_ledger_entry_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_ledger_entry")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON ledger_entry TO pg_database_owner")
+    op.execute("ALTER TABLE ledger_entry ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON ledger_entry USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_ledger_entry_customer_id_sequence"),
+        "ledger_entry",
+        ["customer_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_ledger_entry_slip_id"), "ledger_entry", ["slip_id"], unique=False)
+    op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sale",
+                "refund",
+                "repayment",
+                name="paymentkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card",
+                "bank_transfer",
+                "ledger",
+                name="paymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tendered", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("card_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_payment_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_payment_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customer.id", "customer.business_id"],
+            name=op.f("fk_payment_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_payment_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_payment_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_payment")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON payment TO pg_database_owner")
+    op.execute("ALTER TABLE payment ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON payment USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_payment_business_id_business_date"),
+        "payment",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payment_shift_id"), "payment", ["shift_id"], unique=False)
+    op.create_index(op.f("ix_payment_slip_id"), "payment", ["slip_id"], unique=False)
+    op.create_table(
+        "roll",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_no", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("barcode", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("initial_meters", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("remaining_meters", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "depleted",
+                "inTransit",
+                name="rollstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("dye_lot", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("parent_roll_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint("remaining_meters >= 0", name=op.f("ck_roll_remaining_meters")),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_roll_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], name=op.f("fk_roll_business_id")),
+        sa.ForeignKeyConstraint(
+            ["parent_roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_roll_parent_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_roll_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_roll")),
+        sa.UniqueConstraint("barcode", "business_id", name=op.f("uq_roll_barcode_business_id")),
+        sa.UniqueConstraint("roll_no", "business_id", name=op.f("uq_roll_roll_no_business_id")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON roll TO pg_database_owner")
+    op.execute("ALTER TABLE roll ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON roll USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_roll_branch_id_sequence"), "roll", ["branch_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_roll_variant_id_branch_id"), "roll", ["variant_id", "branch_id"], unique=False
+    )
+    op.create_table(
+        "sold_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sale",
+                "reversal",
+                "cost_correction",
+                name="soldlinekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("slip_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_line_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_count", sa.Integer(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "meter", "piece", name="unit", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("net_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax_percent", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_sold_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_sold_line_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_sold_line")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON sold_line TO pg_database_owner")
+    op.execute("ALTER TABLE sold_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON sold_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_sold_line_business_id_business_date"),
+        "sold_line",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_level",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("is_low", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("qty >= 0", name=op.f("ck_stock_level_qty")),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_stock_level_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_stock_level_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_stock_level_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_stock_level")),
+        sa.UniqueConstraint(
+            "variant_id", "branch_id", name=op.f("uq_stock_level_variant_id_branch_id")
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON stock_level TO pg_database_owner")
+    op.execute("ALTER TABLE stock_level ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON stock_level USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_stock_level_branch_id_id"), "stock_level", ["branch_id", "id"], unique=False
+    )
+    op.create_index(
+        "ix_stock_level_is_low",
+        "stock_level",
+        ["branch_id"],
+        unique=False,
+        postgresql_where=sa.text("is_low"),
+    )
+    op.create_table(
+        "slip_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("slip_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_id", sa.Uuid(), nullable=True),
+        sa.Column("product_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("color", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("swatch_color", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "meter", "piece", name="unit", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("roll_no", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("dye_lot", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("discount_percent", sa.Numeric(precision=6, scale=3), nullable=True),
+        sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("allocated_discount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("line_total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("tax_percent", sa.Numeric(precision=6, scale=3), nullable=False),
+        sa.Column("tax_inclusive", sa.Boolean(), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("total_with_tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("returned_qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_slip_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_slip_line_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_slip_line_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_slip_line_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_slip_line")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON slip_line TO pg_database_owner")
+    op.execute("ALTER TABLE slip_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON slip_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_slip_line_slip_id_position"), "slip_line", ["slip_id", "position"], unique=False
+    )
+    op.create_table(
+        "stock_movement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "opening",
+                "sale",
+                "void",
+                "return",
+                "cancelled_cut",
+                "receipt",
+                "receipt_correction",
+                "transfer_out",
+                "transfer_in",
+                "transfer_return",
+                "transfer_shortage",
+                "damage",
+                "sample",
+                "remeasure",
+                "end_piece",
+                "stocktake",
+                name="movementkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty_change", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("qty_after", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("document_number", sa.Integer(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_stock_movement_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_stock_movement_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_stock_movement_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_stock_movement_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_stock_movement")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON stock_movement TO pg_database_owner")
+    op.execute("ALTER TABLE stock_movement ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON stock_movement USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_stock_movement_roll_id_sequence"),
+        "stock_movement",
+        ["roll_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movement_variant_id_branch_id_sequence"),
+        "stock_movement",
+        ["variant_id", "branch_id", "sequence"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_stock_movement_variant_id_branch_id_sequence"), table_name="stock_movement"
+    )
+    op.drop_index(op.f("ix_stock_movement_roll_id_sequence"), table_name="stock_movement")
+    op.drop_table("stock_movement")
+    op.drop_index(op.f("ix_slip_line_slip_id_position"), table_name="slip_line")
+    op.drop_table("slip_line")
+    op.drop_index(
+        "ix_stock_level_is_low", table_name="stock_level", postgresql_where=sa.text("is_low")
+    )
+    op.drop_index(op.f("ix_stock_level_branch_id_id"), table_name="stock_level")
+    op.drop_table("stock_level")
+    op.drop_index(op.f("ix_sold_line_business_id_business_date"), table_name="sold_line")
+    op.drop_table("sold_line")
+    op.drop_index(op.f("ix_roll_variant_id_branch_id"), table_name="roll")
+    op.drop_index(op.f("ix_roll_branch_id_sequence"), table_name="roll")
+    op.drop_table("roll")
+    op.drop_index(op.f("ix_payment_slip_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_shift_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_business_id_business_date"), table_name="payment")
+    op.drop_table("payment")
+    op.drop_index(op.f("ix_ledger_entry_slip_id"), table_name="ledger_entry")
+    op.drop_index(op.f("ix_ledger_entry_customer_id_sequence"), table_name="ledger_entry")
+    op.drop_table("ledger_entry")
+    op.drop_table("branch_price")
+    op.drop_index(op.f("ix_variant_product_id"), table_name="variant")
+    op.drop_index(op.f("ix_variant_business_id_revision"), table_name="variant")
+    op.drop_table("variant")
+    op.drop_index(op.f("ix_slip_customer_id_sequence"), table_name="slip")
+    op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
+    op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
+    op.drop_table("slip")
+    op.drop_index(op.f("ix_sign_in_member_id"), table_name="sign_in")
+    op.drop_table("sign_in")
+    op.drop_index(
+        "uq_shift_open", table_name="shift", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(op.f("ix_shift_branch_id_sequence"), table_name="shift")
+    op.drop_table("shift")
+    op.drop_index(op.f("ix_product_business_id_name_id"), table_name="product")
+    op.drop_table("product")
+    op.drop_table("audit_event")
+    op.drop_index(op.f("ix_tax_rate_business_id_name"), table_name="tax_rate")
+    op.drop_table("tax_rate")
+    op.drop_index(op.f("ix_member_business_id_display_name"), table_name="member")
+    op.drop_table("member")
+    op.drop_table("idempotency_record")
+    op.drop_index(op.f("ix_customer_business_id_name_id"), table_name="customer")
+    op.drop_table("customer")
+    op.drop_table("counter")
+    op.drop_index(op.f("ix_branch_business_id_sequence"), table_name="branch")
+    op.drop_table("branch")
+    op.drop_table("audit_head")
+    op.drop_table("business")
+    op.drop_index(op.f("ix_auth_attempt_subject_hash"), table_name="auth_attempt")
+    op.drop_table("auth_attempt")

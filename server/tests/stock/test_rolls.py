@@ -1,0 +1,65 @@
+from tests.support.client import get_error
+from tests.support.stock import get_stock_qty
+
+
+def request_roll(client, branch_id, variant_id, **fields):
+    body = {"branchId": branch_id, "variantId": variant_id, "initialMeters": "10", **fields}
+    return client.request("POST", "/rolls", body)
+
+
+def test_generated_roll_number_skips_typed_one(create_roll):
+    create_roll(rollNo="R-0001")
+
+    assert create_roll()["rollNo"] == "R-0002"
+
+
+def test_used_roll_number_is_refused(owner_client, branch_id, create_roll):
+    roll = create_roll()
+
+    response = request_roll(owner_client, branch_id, roll["variantId"], rollNo=roll["rollNo"])
+
+    assert get_error(response) == (409, "roll_number_taken")
+
+
+def test_roll_cost_defaults_to_product_cost(create_product, create_roll):
+    variant = create_product(costPrice="520.25")["variants"][0]
+
+    assert create_roll(variant=variant)["unitCost"] == "520.25"
+
+
+def test_piece_product_has_no_rolls(owner_client, branch_id, create_piece_variant):
+    response = request_roll(owner_client, branch_id, create_piece_variant()["id"])
+
+    assert get_error(response) == (422, "not_fabric")
+
+
+def test_roll_meters_are_not_counted_in_stock_level(owner_client, branch_id, create_roll):
+    variant = {"id": create_roll()["variantId"]}
+
+    assert get_stock_qty(owner_client, branch_id, variant) == "0.00"
+
+
+def test_adjustment_cannot_make_stock_negative(owner_client, branch_id, create_piece_variant):
+    variant = create_piece_variant(qty="2")
+    body = {
+        "branchId": branch_id,
+        "variantId": variant["id"],
+        "qtyChange": "-3",
+        "reason": "damage",
+    }
+
+    response = owner_client.request("POST", "/stock-adjustments", body)
+
+    assert get_error(response) == (409, "insufficient_stock")
+
+
+def test_failed_opening_stock_stores_nothing(owner_client, branch_id, create_product):
+    variant = create_product()["variants"][0]
+    roll = {"variantId": variant["id"], "initialMeters": "10", "rollNo": "A"}
+    levels = [{"variantId": variant["id"], "qty": "4"}]
+
+    owner_client.request(
+        "POST", "/opening-stock", {"branchId": branch_id, "rolls": [roll, roll], "levels": levels}
+    )
+
+    assert get_stock_qty(owner_client, branch_id, variant) == "0.00"
