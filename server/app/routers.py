@@ -4,6 +4,7 @@ from app.auth.router import router as auth_router
 from app.branches.router import router as branches_router
 from app.businesses.router import router as businesses_router
 from app.catalogue.router import router as catalogue_router
+from app.corrections.router import router as corrections_router
 from app.health.router import router as health_router
 from app.members.router import router as members_router
 from app.sales.router import router as sales_router
@@ -16,6 +17,7 @@ ROUTERS = [
     branches_router,
     businesses_router,
     catalogue_router,
+    corrections_router,
     health_router,
     members_router,
     sales_router,

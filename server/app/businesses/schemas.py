@@ -40,8 +40,6 @@ class BusinessRead(ApiModel):
     name: str
     currency: str
     time_zone: str
-    # The zone's current offset, so that the app needs no time zone database.
-    utc_offset_minutes: int
     brand_color: BrandColor
     discount_cap_percent: Percent | None
     low_stock_threshold: DecimalString

@@ -1,6 +1,3 @@
-from datetime import timedelta
-from zoneinfo import ZoneInfo
-
 from app.audit.service import apply_changes, record_event
 from app.businesses.models import Business, BusinessAction
 from app.businesses.schemas import BusinessRead, BusinessUpdate
@@ -15,11 +12,7 @@ def get_business(context: Context) -> Business:
 
 
 def read_business(context: Context) -> BusinessRead:
-    business = get_business(context)
-    utc_offset = context.now.astimezone(ZoneInfo(business.time_zone)).utcoffset() or timedelta()
-    return BusinessRead(
-        **business.model_dump(), utc_offset_minutes=utc_offset // timedelta(minutes=1)
-    )
+    return BusinessRead.model_validate(get_business(context))
 
 
 def update_business(context: Context, *, body: BusinessUpdate) -> None:

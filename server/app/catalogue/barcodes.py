@@ -28,6 +28,12 @@ def normalize_barcode(barcode: str) -> str:
     return f"0{barcode}" if re.fullmatch(r"[0-9]{12}", barcode) else barcode
 
 
+def list_barcode_forms(barcode: str) -> list[str]:
+    """Return each spelling under which `barcode` may be stored."""
+    normalized = normalize_barcode(barcode)
+    return [normalized, normalized[1:]] if re.fullmatch(r"0[0-9]{12}", normalized) else [barcode]
+
+
 def build_ean13(number: int) -> str:
     digits = f"{IN_STORE_PREFIX}{number:010d}"
     weighted_sum = sum(map(int, digits[0::2])) + 3 * sum(map(int, digits[1::2]))
@@ -36,8 +42,7 @@ def build_ean13(number: int) -> str:
 
 def find_used_barcodes(context: Context, barcodes: Sequence[str]) -> set[str]:
     """Return those of `barcodes` that a variant or roll has, in either UPC-A form."""
-    normalized = [normalize_barcode(barcode) for barcode in barcodes]
-    forms = [*normalized, *(barcode[1:] for barcode in normalized if barcode.startswith("0"))]
+    forms = [form for barcode in barcodes for form in list_barcode_forms(barcode)]
     stored = context.session.connection().scalars(SELECT_USED_BARCODES, {"barcodes": forms})
     used = {normalize_barcode(barcode) for barcode in stored}
     return {barcode for barcode in barcodes if normalize_barcode(barcode) in used}

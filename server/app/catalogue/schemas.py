@@ -13,6 +13,7 @@ from app.core.schemas import (
     DecimalString,
     Name,
     Percent,
+    PositiveQuantity,
     Quantity,
     RequestModel,
     ShortText,
@@ -40,12 +41,20 @@ class TaxRateRead(ApiModel):
     inclusive: bool
 
 
+class OpeningStock(RequestModel):
+    branch_id: UUID
+    quantities: list[PositiveQuantity] = Field(
+        max_length=MAX_LINE_COUNT, description="Fabric gets one roll for each; pieces are summed."
+    )
+
+
 class VariantCreate(RequestModel):
     size: ShortText | None = None
     color: ShortText | None = None
     swatch_color: HexColor | None = None
     barcode: ShortText = Field(default="", description="Generated if blank.")
     low_stock_threshold: Quantity | None = None
+    opening_stock: OpeningStock | None = Field(default=None, description="For a new variant.")
 
 
 class VariantUpdate(VariantCreate):

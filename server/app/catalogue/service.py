@@ -22,6 +22,7 @@ from app.core.changes import Topic
 from app.core.context import Context
 from app.core.errors import NotFoundError
 from app.stock.low_stock import refresh_low_stock
+from app.stock.service import add_opening_stock
 
 
 def create_product(context: Context, *, body: ProductCreate) -> Product:
@@ -51,11 +52,14 @@ def add_variants(
             business_id=context.business_id,
             product_id=product.id,
             barcode=barcode,
-            **body.get_changes(exclude={"barcode"}),
+            **body.get_changes(exclude={"barcode", "opening_stock"}),
         )
         for body, barcode in zip(bodies, barcodes, strict=True)
     ]
     context.session.add_all(variants)
+    for body, variant in zip(bodies, variants, strict=True):
+        if body.opening_stock:
+            add_opening_stock(context, item=Item(variant, product), stock=body.opening_stock)
     return variants
 
 
@@ -91,7 +95,7 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
 
 def update_variant(context: Context, *, item: Item, body: VariantUpdate) -> None:
     variant = item.variant
-    values = body.get_changes(exclude={"id", "barcode"})
+    values = body.get_changes(exclude={"id", "barcode", "opening_stock"})
     if body.barcode and normalize_barcode(body.barcode) != normalize_barcode(variant.barcode):
         [values["barcode"]] = assign_barcodes(context, [body.barcode])
     if changes := apply_changes(variant, values):

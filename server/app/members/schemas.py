@@ -53,3 +53,8 @@ class CurrentMemberRead(MemberRead):
     business: BusinessRead
     # Every branch of the business. `branch_ids` names those in which the member acts.
     branches: list[BranchRead]
+
+
+class ApproverRead(ApiModel):
+    id: UUID
+    display_name: str

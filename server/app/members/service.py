@@ -1,11 +1,14 @@
-from sqlmodel import Session, select
+from uuid import UUID
 
+from sqlmodel import Session, col, select
+
+from app.branches.access import get_branch
 from app.branches.schemas import BranchRead
 from app.branches.service import list_branches
 from app.businesses.service import read_business
 from app.core.context import Context
 from app.core.database import bypass_row_security
-from app.core.permissions import PERMISSIONS_BY_ROLE
+from app.core.permissions import PERMISSIONS_BY_ROLE, Permission
 from app.members.errors import EmailTakenError
 from app.members.models import Member
 from app.members.schemas import CurrentMemberRead, MemberRead
@@ -31,3 +34,15 @@ def read_current_member(context: Context) -> CurrentMemberRead:
         business=read_business(context),
         branches=[BranchRead.model_validate(branch) for branch in branches],
     )
+
+
+def list_approvers(context: Context, *, branch_id: UUID) -> list[Member]:
+    """List the managers and owners whose PIN can approve an action in `branch_id`."""
+    branch = get_branch(context, branch_id)
+    statement = select(Member).where(col(Member.active), col(Member.pin_hash).is_not(None))
+    return [
+        member
+        for member in context.session.exec(statement.order_by(Member.display_name))
+        if member.to_actor().has_permission(Permission.APPROVE)
+        and member.to_actor().has_branch(branch.id)
+    ]

@@ -27,9 +27,13 @@ QUICK_PICK_DAYS = 7
 
 
 def get_slip(context: Context, slip_id: UUID) -> SlipRead:
-    """Return a slip of the actor's branches. A salesperson sees pending slips and their own."""
+    """Return a slip of the actor's branches. A salesperson sees pending slips and their own.
+
+    A paid slip also opens at the tills of other branches, since any of them may take its return.
+    """
     slip = context.get_record(Slip, slip_id)
-    context.actor.require_branch(slip.branch_id)
+    if slip.settled_at is None or not context.actor.has_permission(Permission.HANDLE_PAYMENTS):
+        context.actor.require_branch(slip.branch_id)
     if slip.status is not SlipStatus.PENDING and slip.created_by != context.actor.id:
         context.actor.require_permission(Permission.HANDLE_PAYMENTS)
     return read_slip(context, load_slip_record(context, slip))

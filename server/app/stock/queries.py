@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.branches.models import Branch
+from app.catalogue.barcodes import list_barcode_forms
 from app.catalogue.items import load_items
 from app.core.context import Context, RecordT
 from app.core.pagination import Page, PageQuery, fetch_page
@@ -46,6 +47,10 @@ def list_rolls(context: Context, *, query: RollQuery) -> Page[RollRead]:
     statement = filter_stock(context, select(Roll), query)
     if query.status:
         statement = statement.where(Roll.status == query.status)
+    if query.code:
+        has_barcode = col(Roll.barcode).in_(list_barcode_forms(query.code))
+        has_number = col(Roll.roll_no).in_([query.code, query.code.upper()])
+        statement = statement.where(has_barcode | has_number)
     rolls, next_cursor = fetch_page(
         context.session, statement, page=query, order_by=[Roll.sequence], descending=True
     )

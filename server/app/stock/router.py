@@ -12,7 +12,6 @@ from app.stock import queries, service
 from app.stock.models import Roll
 from app.stock.schemas import (
     MovementQuery,
-    OpeningStockCreate,
     RollCreate,
     RollQuery,
     RollRead,
@@ -46,12 +45,6 @@ def list_variant_movements(
 def adjust_stock(write: IdempotentWriteDep, body: StockAdjustmentCreate) -> StockMovementRead:
     movement = service.adjust_stock(write.context, body=body)
     return write.store_response(queries.read_movements(write.context, [movement])[0])
-
-
-@router.post("/opening-stock", status_code=201, dependencies=CAN_MANAGE)
-def add_opening_stock(write: IdempotentWriteDep, body: OpeningStockCreate) -> Page[RollRead]:
-    rolls = queries.read_rolls(write.context, service.add_opening_stock(write.context, body=body))
-    return write.store_response(Page(items=rolls, next_cursor=None))
 
 
 @router.get("/rolls", dependencies=CAN_READ)

@@ -8,7 +8,6 @@ from pydantic import Field, field_validator
 from app.catalogue.schemas import ItemSummary
 from app.core.pagination import PageQuery
 from app.core.schemas import (
-    MAX_LINE_COUNT,
     Amount,
     ApiModel,
     Cost,
@@ -45,17 +44,6 @@ class RollCreate(RollFields):
     branch_id: UUID
 
 
-class OpeningLevel(RequestModel):
-    variant_id: UUID
-    qty: PositiveQuantity
-
-
-class OpeningStockCreate(RequestModel):
-    branch_id: UUID
-    rolls: list[RollFields] = Field(default=[], max_length=MAX_LINE_COUNT)
-    levels: list[OpeningLevel] = Field(default=[], max_length=MAX_LINE_COUNT)
-
-
 class StockAdjustmentCreate(RequestModel):
     branch_id: UUID
     variant_id: UUID
@@ -79,6 +67,7 @@ class StockQuery(PageQuery):
 
 class RollQuery(StockQuery):
     status: RollStatus | None = None
+    code: ShortText = Field(default="", description="A barcode or roll number.")
 
 
 class MovementQuery(PageQuery):

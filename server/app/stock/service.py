@@ -5,7 +5,9 @@ from uuid import UUID
 
 from app.audit.service import record_event
 from app.branches.access import get_active_branch
-from app.catalogue.items import load_item, load_items
+from app.catalogue.items import Item, load_item, load_items
+from app.catalogue.models import Unit
+from app.catalogue.schemas import OpeningStock
 from app.core.context import Context
 from app.stock.availability import StockChange
 from app.stock.models import MovementKind, Roll, StockAction, StockMovement
@@ -13,7 +15,6 @@ from app.stock.movements import apply_stock_changes
 from app.stock.rolls import NewRoll, create_rolls
 from app.stock.schemas import (
     AdjustmentReason,
-    OpeningStockCreate,
     RollFields,
     StockAdjustmentCreate,
 )
@@ -75,14 +76,17 @@ def adjust_stock(context: Context, *, body: StockAdjustmentCreate) -> StockMovem
     return movement
 
 
-def add_opening_stock(context: Context, *, body: OpeningStockCreate) -> list[Roll]:
-    """Add rolls and quantities in one transaction, and return the rolls."""
-    for level in body.levels:
+def add_opening_stock(context: Context, *, item: Item, stock: OpeningStock) -> None:
+    variant_id = item.variant.id
+    if item.product.unit is Unit.METER:
+        bodies = [RollFields(variant_id=variant_id, initial_meters=qty) for qty in stock.quantities]
+        add_rolls(context, branch_id=stock.branch_id, bodies=bodies)
+        return
+    for qty in stock.quantities:
         adjustment = StockAdjustmentCreate(
-            branch_id=body.branch_id,
-            variant_id=level.variant_id,
-            qty_change=level.qty,
+            branch_id=stock.branch_id,
+            variant_id=variant_id,
+            qty_change=qty,
             reason=AdjustmentReason.OPENING,
         )
         adjust_stock(context, body=adjustment)
-    return add_rolls(context, branch_id=body.branch_id, bodies=body.rolls)

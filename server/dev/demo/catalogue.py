@@ -9,12 +9,12 @@ from sqlmodel import col, select
 
 from app.catalogue.items import Item
 from app.catalogue.models import Product, Unit, Variant
-from app.catalogue.schemas import ProductCreate, TaxRateCreate, VariantCreate
+from app.catalogue.schemas import OpeningStock, ProductCreate, TaxRateCreate, VariantCreate
 from app.catalogue.service import create_product
 from app.catalogue.tax_rates import create_tax_rate
 from app.core.context import Context
-from app.stock.schemas import OpeningLevel, OpeningStockCreate, RollFields
-from app.stock.service import add_opening_stock
+from app.stock.schemas import RollFields
+from app.stock.service import add_opening_stock, add_rolls
 
 
 @dataclass(frozen=True)
@@ -81,10 +81,8 @@ def create_opening_stock(
         if item.product.unit is Unit.METER
         for _ in range(random.randint(1, 3))
     ]
-    levels = [
-        OpeningLevel(variant_id=item.variant.id, qty=Decimal(random.randint(3, 12)))
-        for item in items
-        if item.product.unit is Unit.PIECE
-    ]
-    body = OpeningStockCreate(branch_id=branch_id, rolls=rolls, levels=levels)
-    add_opening_stock(context, body=body)
+    add_rolls(context, branch_id=branch_id, bodies=rolls)
+    for item in items:
+        if item.product.unit is Unit.PIECE:
+            stock = OpeningStock(branch_id=branch_id, quantities=[Decimal(random.randint(3, 12))])
+            add_opening_stock(context, item=item, stock=stock)
