@@ -1,0 +1,41 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform } from 'react-native';
+
+import { useAppTheme } from '../context/AppThemeContext';
+
+// iOS refuses to present a modal while another is being dismissed, as when a menu opens a sheet.
+const IOS_PRESENTATION_DELAY_MS = 60;
+
+interface AppModalProps {
+  label: string;
+  /** Called for Android's back button. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the screen while it is mounted. Render a modal that opens above another inside it. */
+export function AppModal({ label, onRequestClose, children }: AppModalProps): ReactNode {
+  const { direction } = useAppTheme();
+  const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsPresented(true), IOS_PRESENTATION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      visible={isPresented}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onRequestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../context/AppThemeContext';
+import { AppText } from './AppText';
+
+/** A person's or a firm's initials, in place of an icon in a row. */
+export function Avatar({ name }: { name: string }): ReactNode {
+  const initials = name
+    .trim()
+    .split(/\s+/, 2)
+    .map(word => [...word][0]);
+  return (
+    <View aria-hidden style={useStyles().circle}>
+      <AppText preset="rowTitle" color="brandText">
+        {initials.join('').toUpperCase()}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  circle: {
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 22,
+    backgroundColor: colors.brandTint,
+  },
+}));

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAppTheme } from '../context/AppThemeContext';
+import { describeError } from '../services/apiErrors';
+import { radius, spacing, type Tone, TONE_COLORS } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Touchable } from './Touchable';
+
+export interface BannerProps {
+  title: string;
+  message?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({
+  title,
+  message,
+  tone = 'warning',
+  icon = 'alert-circle-outline',
+  action,
+}: BannerProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { text, tint } = TONE_COLORS[tone];
+  return (
+    <Row role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[tint] }]}>
+      <Icon name={icon} size={24} color={text} />
+      <Stack gap="none" fills>
+        <AppText preset="control" color={text}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText preset="caption" color={text}>
+            {message}
+          </AppText>
+        ) : null}
+      </Stack>
+      {action && (
+        <Touchable label={action.label} hitSlop={spacing.lg} onPress={action.onPress}>
+          <AppText preset="control" color={text} style={styles.action}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+/** Says why a request failed, and draws nothing without an `error`. */
+export function ErrorBanner({ error }: { error: unknown }): ReactNode {
+  return error ? <Banner tone="danger" title={describeError(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.button,
+  },
+  action: { textDecorationLine: 'underline' },
+});

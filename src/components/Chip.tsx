@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { createThemedStyles } from '../context/AppThemeContext';
+import { GUTTER, radius, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const HIT_SLOP = 4;
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a choice. Leave it out for a chip that is a shortcut. */
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  hidesLabel?: boolean;
+  fills?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  trailingIcon,
+  hidesLabel = false,
+  fills = false,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onBrand' : 'textPrimary';
+  return (
+    <Touchable
+      label={label}
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected, fills && styles.fills]}
+    >
+      {icon && <Icon name={icon} size={18} color={color} />}
+      {!hidesLabel && (
+        <AppText preset="control" color={color} numberOfLines={1}>
+          {label}
+        </AppText>
+      )}
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls to the screen's edges when they do not fit. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipGroupProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactNode {
+  return (
+    <ChipRow>
+      {options.map(option => (
+        <Chip
+          key={option.label}
+          fills
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  chip: {
+    minHeight: 40,
+    minWidth: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.chip,
+    backgroundColor: colors.surfaceRaised,
+  },
+  selected: { backgroundColor: colors.brand },
+  fills: { flexGrow: 1 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -HIT_SLOP },
+  row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: HIT_SLOP },
+}));

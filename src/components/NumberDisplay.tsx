@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { AppText } from './AppText';
+import { Row, Stack } from './Layout';
+
+const MAX_LARGE_LENGTH = 6;
+
+interface NumberDisplayProps {
+  text: string;
+  unit?: string;
+  /** The consequence of the number, or with `isInvalid` what is wrong with it. */
+  message?: string;
+  isInvalid?: boolean;
+}
+
+/** The number being typed on a `NumberPad`. */
+export function NumberDisplay({
+  text,
+  unit,
+  message,
+  isInvalid = false,
+}: NumberDisplayProps): ReactNode {
+  const isSmall = useIsShortScreen() || text.length > MAX_LARGE_LENGTH;
+  return (
+    <Row aria-live="polite">
+      <Row gap="xs" align="baseline">
+        <AppText
+          preset={isSmall ? 'amount' : 'display'}
+          color={text ? 'textPrimary' : 'textSecondary'}
+        >
+          {text || '0'}
+        </AppText>
+        <AppText preset="metric" color="textSecondary">
+          {unit}
+        </AppText>
+      </Row>
+      <Stack fills>
+        <AppText
+          role={isInvalid ? 'alert' : undefined}
+          preset={isInvalid ? 'control' : 'body'}
+          color={isInvalid ? 'danger' : 'textSecondary'}
+          align="end"
+        >
+          {message}
+        </AppText>
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../context/AppThemeContext';
+import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
+import { Stack } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Stays under the header while the content scrolls: a search field, filter chips. */
+  toolbar?: ReactNode;
+  /** The floating bar with the screen's main action. It stays above the keyboard. */
+  footer?: ReactNode;
+  /** A `ScrollContent` or a list, and any open sheets. */
+  children: ReactNode;
+}
+
+/** The frame of every screen. Without a `title` it has no header. */
+export function Screen({ toolbar, footer, children, ...header }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <SafeAreaView style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <Stack style={styles.top}>
+          {header.title !== undefined && <ScreenHeader {...header} />}
+          <OfflineBanner />
+          {toolbar}
+        </Stack>
+        <View style={[styles.content, Boolean(footer) && styles.underFooter]}>{children}</View>
+        {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  top: { paddingHorizontal: GUTTER, paddingVertical: spacing.md },
+  content: { flex: 1 },
+  // The content scrolls behind the bar's rounded corners.
+  underFooter: { marginBottom: -spacing.xl },
+  footer: {
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.md,
+    padding: 14,
+    gap: 10,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type Toast, ToastContext } from '../context/ToastContext';
+import { useEntrance } from '../hooks/useEntrance';
+import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
+import { Banner } from './Banner';
+
+const VISIBLE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 5000;
+
+/** Draws the toasts of `useShowToast` above `children`. */
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const duration = toast.action ? ACTION_DURATION_MS : VISIBLE_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView key={toast.message} toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
+  const { message, tone = 'success', action } = toast;
+  const insets = useSafeAreaInsets();
+  const progress = useEntrance();
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (progress.get() - 1) * 24 }],
+  }));
+
+  function runAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.frame, !action && styles.untouchable, { top: insets.top + spacing.sm }]}>
+      <Animated.View style={[styles.toast, entranceStyle]}>
+        <Banner
+          title={message}
+          tone={tone}
+          icon={tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+          action={action && { label: action.label, onPress: runAction }}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  untouchable: { pointerEvents: 'none' },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderRadius: radius.button,
+    boxShadow: FLOATING_SHADOW,
+  },
+});

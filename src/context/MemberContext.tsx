@@ -1,0 +1,65 @@
+import { type ReactNode, useMemo } from 'react';
+
+import { useAppSelector } from '../features/store';
+import type {
+  BranchRead,
+  BusinessRead,
+  CurrentMemberRead,
+  Permission,
+} from '../services/generated';
+import { createFormatters, type Formatters } from '../utils/formatters';
+import { createRequiredContext } from './createRequiredContext';
+
+export interface MemberScope {
+  member: CurrentMemberRead;
+  business: BusinessRead;
+  /** The branch that the member is working in. */
+  branch: BranchRead;
+  /** The active branches that the member may work in. */
+  ownBranches: BranchRead[];
+  /** Whether the business has several active branches. If not, screens hide branch controls. */
+  hasSeveralBranches: boolean;
+  hasPermission: (permission: Permission) => boolean;
+  /** Returns any branch of the business. Until a newly added one has synced, it has no name. */
+  getBranch: (branchId: string) => BranchRead;
+}
+
+export const [MemberContext, useMember] = createRequiredContext<MemberScope>('MemberContext');
+export const [FormattersContext, useFormatters] =
+  createRequiredContext<Formatters>('FormattersContext');
+
+export function listOwnBranches(member: CurrentMemberRead): BranchRead[] {
+  return member.branches.filter(branch => branch.active && member.branchIds.includes(branch.id));
+}
+
+interface MemberProviderProps {
+  member: CurrentMemberRead;
+  branch: BranchRead;
+  children: ReactNode;
+}
+
+export function MemberProvider({ member, branch, children }: MemberProviderProps): ReactNode {
+  const language = useAppSelector(state => state.preferences.language);
+  const formatters = useMemo(
+    () => createFormatters(member.business, language),
+    [member.business, language],
+  );
+  const scope = useMemo(
+    (): MemberScope => ({
+      member,
+      branch,
+      business: member.business,
+      ownBranches: listOwnBranches(member),
+      hasSeveralBranches: member.branches.filter(({ active }) => active).length > 1,
+      hasPermission: permission => member.permissions.includes(permission),
+      getBranch: id =>
+        member.branches.find(other => other.id === id) ?? { ...branch, id, name: '' },
+    }),
+    [member, branch],
+  );
+  return (
+    <MemberContext value={scope}>
+      <FormattersContext value={formatters}>{children}</FormattersContext>
+    </MemberContext>
+  );
+}

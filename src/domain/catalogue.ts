@@ -1,0 +1,109 @@
+/** One branch's catalogue as the phone holds it, indexed for search and scanning. */
+import type { CatalogueItem, CatalogueRoll } from '../services/generated';
+import { convertToLatinDigits } from '../utils/numberInput';
+
+export interface Catalogue {
+  revision: number;
+  /** Archived items stay, so that an item's index never changes. */
+  items: CatalogueItem[];
+  searchTexts: string[];
+  indexByVariantId: Map<string, number>;
+  indexByCode: Map<string, number>;
+}
+
+export interface CodeMatch {
+  item: CatalogueItem;
+  roll?: CatalogueRoll;
+}
+
+export function createCatalogue(): Catalogue {
+  return {
+    revision: 0,
+    items: [],
+    searchTexts: [],
+    indexByVariantId: new Map(),
+    indexByCode: new Map(),
+  };
+}
+
+/** A 12-digit UPC-A code and its 13-digit form with a leading zero are the same code. */
+export function normalizeBarcode(code: string): string {
+  return /^\d{12}$/.test(code) ? `0${code}` : code;
+}
+
+/**
+ * Returns `catalogue` with `changedItems` added or replaced. The result shares the two index
+ * maps with `catalogue`, because copying them after every sale is slow in a large shop.
+ */
+export function mergeItems(
+  catalogue: Catalogue,
+  changedItems: CatalogueItem[],
+  revision: number,
+): Catalogue {
+  const { indexByVariantId, indexByCode } = catalogue;
+  const items = catalogue.items.slice();
+  const searchTexts = catalogue.searchTexts.slice();
+  for (const item of changedItems) {
+    const index = indexByVariantId.get(item.variantId) ?? items.length;
+    items[index] = item;
+    searchTexts[index] = buildSearchText(item);
+    indexByVariantId.set(item.variantId, index);
+    for (const { barcode } of [item, ...item.rolls]) {
+      indexByCode.set(normalizeBarcode(barcode), index);
+    }
+  }
+  return { revision, items, searchTexts, indexByVariantId, indexByCode };
+}
+
+function buildSearchText(item: CatalogueItem): string {
+  const { productName, color, size, fabricType, brand, barcode, rolls } = item;
+  const rollNumbers = rolls.map(roll => roll.rollNo).join(' ');
+  return [productName, color, size, fabricType, brand, barcode, rollNumbers]
+    .join(' ')
+    .toLowerCase();
+}
+
+export function findItem(catalogue: Catalogue, variantId: string): CatalogueItem | undefined {
+  return catalogue.items[catalogue.indexByVariantId.get(variantId) ?? -1];
+}
+
+/** Returns the items on sale that hold every word of `search`, at most `limit` of them. */
+export function searchCatalogue(
+  catalogue: Catalogue,
+  search: string,
+  limit = Infinity,
+): CatalogueItem[] {
+  const words = convertToLatinDigits(search).toLowerCase().split(/\s+/).filter(Boolean);
+  const { items, searchTexts } = catalogue;
+  const matches = [];
+  for (let index = 0; index < items.length && matches.length < limit; index++) {
+    const item = items[index];
+    if (item && !item.archived && words.every(word => searchTexts[index]?.includes(word))) {
+      matches.push(item);
+    }
+  }
+  return matches;
+}
+
+/** Finds what a scanned barcode or a typed roll number stands for. */
+export function findByCode(catalogue: Catalogue, text: string): CodeMatch | undefined {
+  const code = convertToLatinDigits(text.trim());
+  return findByBarcode(catalogue, normalizeBarcode(code)) ?? findByRollNumber(catalogue, code);
+}
+
+function findByBarcode(catalogue: Catalogue, code: string): CodeMatch | undefined {
+  const item = catalogue.items[catalogue.indexByCode.get(code) ?? -1];
+  if (!item || item.archived) return undefined;
+  if (normalizeBarcode(item.barcode) === code) return { item };
+  // The index keeps the codes of rolls that have since been used up or sent away.
+  const roll = item.rolls.find(({ barcode }) => normalizeBarcode(barcode) === code);
+  return roll && { item, roll };
+}
+
+function findByRollNumber(catalogue: Catalogue, code: string): CodeMatch | undefined {
+  for (const item of searchCatalogue(catalogue, code)) {
+    const roll = item.rolls.find(({ rollNo }) => rollNo.toLowerCase() === code.toLowerCase());
+    if (roll) return { item, roll };
+  }
+  return undefined;
+}

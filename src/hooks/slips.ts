@@ -1,0 +1,61 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { useMember } from '../context/MemberContext';
+import { buildSlipContent, type SlipDraft } from '../domain/slipDraft';
+import {
+  cancelSlip,
+  type ListSlipsData,
+  type QuickPicksRead,
+  saveSlip,
+  settleSlip,
+  type SlipCancellation,
+  type SlipRead,
+  type SlipSettlement,
+} from '../services/generated';
+import {
+  getQuickPicksOptions,
+  getSlipOptions,
+  listSlipsInfiniteOptions,
+} from '../services/queries';
+import { type PagedQuery, usePagedQuery } from './paging';
+import { type ApiMutation, useApiMutation } from './useApiMutation';
+
+export type SlipFilter = NonNullable<ListSlipsData['query']>;
+
+export function useSlips(query: SlipFilter): PagedQuery<SlipRead> {
+  return usePagedQuery(listSlipsInfiniteOptions({ query }));
+}
+
+/** The current branch's settlement queue, the longest wait first. */
+export function usePendingSlips(): PagedQuery<SlipRead> {
+  return useSlips({ branchId: useMember().branch.id, status: 'pending', oldestFirst: true });
+}
+
+export function useSlip(id: string): UseQueryResult<SlipRead> {
+  return useQuery(getSlipOptions({ path: { id } }));
+}
+
+export function useQuickPicks(): UseQueryResult<QuickPicksRead> {
+  return useQuery(getQuickPicksOptions({ query: { branchId: useMember().branch.id } }));
+}
+
+/** Stores a written slip, so that the next screen shows it without waiting. */
+function useCacheSlip(): (slip: SlipRead) => void {
+  const queryClient = useQueryClient();
+  return slip => queryClient.setQueryData(getSlipOptions({ path: { id: slip.id } }).queryKey, slip);
+}
+
+export function useSaveDraft(): ApiMutation<SlipDraft, SlipRead> {
+  return useApiMutation(
+    draft => saveSlip({ path: { id: draft.id }, body: buildSlipContent(draft) }),
+    useCacheSlip(),
+  );
+}
+
+export function useSettleSlip(id: string): ApiMutation<SlipSettlement, SlipRead> {
+  return useApiMutation(body => settleSlip({ path: { id }, body }), useCacheSlip());
+}
+
+export function useCancelSlip(id: string): ApiMutation<SlipCancellation, SlipRead> {
+  return useApiMutation(body => cancelSlip({ path: { id }, body }), useCacheSlip());
+}

@@ -1,0 +1,37 @@
+import approval from './approval.json';
+import auth from './auth.json';
+import catalogue from './catalogue.json';
+import common from './common.json';
+import corrections from './corrections.json';
+import home from './home.json';
+import sales from './sales.json';
+import scanner from './scanner.json';
+import settings from './settings.json';
+import shifts from './shifts.json';
+import states from './states.json';
+import stock from './stock.json';
+import validation from './validation.json';
+import catalogueErrors from './errors/catalogue.json';
+import generalErrors from './errors/general.json';
+import salesErrors from './errors/sales.json';
+
+export const en = {
+  approval,
+  auth,
+  catalogue,
+  common,
+  corrections,
+  home,
+  sales,
+  scanner,
+  settings,
+  shifts,
+  states,
+  stock,
+  validation,
+  errors: {
+    ...catalogueErrors,
+    ...generalErrors,
+    ...salesErrors,
+  },
+};

@@ -1,0 +1,575 @@
+// Generated from server/openapi.json by `npm run generate`.
+// @ts-nocheck
+
+import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
+import type { AxiosError } from 'axios';
+
+import { client } from '../client.gen';
+import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+
+export type QueryKey<TOptions extends Options> = [
+    Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
+        _id: string;
+        _infinite?: boolean;
+        tags?: ReadonlyArray<string>;
+    }
+];
+
+const createQueryKey = <TOptions extends Options>(id: string, options?: TOptions, infinite?: boolean, tags?: ReadonlyArray<string>): [
+    QueryKey<TOptions>[0]
+] => {
+    const params: QueryKey<TOptions>[0] = { _id: id, baseURL: options?.baseURL || (options?.client ?? client).getConfig().baseURL } as QueryKey<TOptions>[0];
+    if (infinite) {
+        params._infinite = infinite;
+    }
+    if (tags) {
+        params.tags = tags;
+    }
+    if (options?.body) {
+        params.body = options.body;
+    }
+    if (options?.headers) {
+        params.headers = options.headers;
+    }
+    if (options?.path) {
+        params.path = options.path;
+    }
+    if (options?.query) {
+        params.query = options.query;
+    }
+    return [params];
+};
+
+export const listBranchesQueryKey = (options?: Options<ListBranchesData>) => createQueryKey('listBranches', options, false, ['business']);
+
+/**
+ * List Branches
+ */
+export const listBranchesOptions = (options?: Options<ListBranchesData>) => queryOptions<ListBranchesResponse, AxiosError<ListBranchesError>, ListBranchesResponse, ReturnType<typeof listBranchesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listBranches({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBranchesQueryKey(options)
+});
+
+export const getBusinessQueryKey = (options?: Options<GetBusinessData>) => createQueryKey('getBusiness', options, false, ['business']);
+
+/**
+ * Get Business
+ */
+export const getBusinessOptions = (options?: Options<GetBusinessData>) => queryOptions<GetBusinessResponse, AxiosError<GetBusinessError>, GetBusinessResponse, ReturnType<typeof getBusinessQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getBusiness({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getBusinessQueryKey(options)
+});
+
+export const listTaxRatesQueryKey = (options?: Options<ListTaxRatesData>) => createQueryKey('listTaxRates', options, false, ['catalogue', 'business']);
+
+/**
+ * List Tax Rates
+ */
+export const listTaxRatesOptions = (options?: Options<ListTaxRatesData>) => queryOptions<ListTaxRatesResponse, AxiosError<ListTaxRatesError>, ListTaxRatesResponse, ReturnType<typeof listTaxRatesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTaxRates({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTaxRatesQueryKey(options)
+});
+
+export const listProductsQueryKey = (options?: Options<ListProductsData>) => createQueryKey('listProducts', options, false, ['catalogue']);
+
+/**
+ * List Products
+ */
+export const listProductsOptions = (options?: Options<ListProductsData>) => queryOptions<ListProductsResponse, AxiosError<ListProductsError>, ListProductsResponse, ReturnType<typeof listProductsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listProducts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductsQueryKey(options)
+});
+
+const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'headers' | 'path' | 'query'>>(queryKey: QueryKey<Options>, page: K) => {
+    const params = { ...queryKey[0] };
+    if (page.body) {
+        params.body = {
+            ...queryKey[0].body as any,
+            ...page.body as any
+        };
+    }
+    if (page.headers) {
+        params.headers = {
+            ...queryKey[0].headers,
+            ...page.headers
+        };
+    }
+    if (page.path) {
+        params.path = {
+            ...queryKey[0].path as any,
+            ...page.path as any
+        };
+    }
+    if (page.query) {
+        params.query = {
+            ...queryKey[0].query as any,
+            ...page.query as any
+        };
+    }
+    return params as unknown as typeof page;
+};
+
+export const listProductsInfiniteQueryKey = (options?: Options<ListProductsData>): QueryKey<Options<ListProductsData>> => createQueryKey('listProducts', options, true, ['catalogue']);
+
+/**
+ * List Products
+ */
+export const listProductsInfiniteOptions = (options?: Options<ListProductsData>) => infiniteQueryOptions<ListProductsResponse, AxiosError<ListProductsError>, InfiniteData<ListProductsResponse>, QueryKey<Options<ListProductsData>>, string | null | Pick<QueryKey<Options<ListProductsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListProductsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listProducts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listProductsInfiniteQueryKey(options)
+});
+
+export const getProductQueryKey = (options: Options<GetProductData>) => createQueryKey('getProduct', options, false, ['catalogue']);
+
+/**
+ * Get Product
+ */
+export const getProductOptions = (options: Options<GetProductData>) => queryOptions<GetProductResponse, AxiosError<GetProductError>, GetProductResponse, ReturnType<typeof getProductQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getProduct({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getProductQueryKey(options)
+});
+
+export const getCorrectionQueryKey = (options: Options<GetCorrectionData>) => createQueryKey('getCorrection', options, false, ['corrections']);
+
+/**
+ * Get Correction
+ */
+export const getCorrectionOptions = (options: Options<GetCorrectionData>) => queryOptions<GetCorrectionResponse, AxiosError<GetCorrectionError>, GetCorrectionResponse, ReturnType<typeof getCorrectionQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCorrection({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCorrectionQueryKey(options)
+});
+
+export const getHealthQueryKey = (options?: Options<GetHealthData>) => createQueryKey('getHealth', options, false, ['health']);
+
+/**
+ * Get Health
+ */
+export const getHealthOptions = (options?: Options<GetHealthData>) => queryOptions<GetHealthResponse, AxiosError<GetHealthError>, GetHealthResponse, ReturnType<typeof getHealthQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getHealth({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getHealthQueryKey(options)
+});
+
+export const getCurrentMemberQueryKey = (options?: Options<GetCurrentMemberData>) => createQueryKey('getCurrentMember', options, false, ['members', 'business']);
+
+/**
+ * Get Current Member
+ */
+export const getCurrentMemberOptions = (options?: Options<GetCurrentMemberData>) => queryOptions<GetCurrentMemberResponse, AxiosError<GetCurrentMemberError>, GetCurrentMemberResponse, ReturnType<typeof getCurrentMemberQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCurrentMember({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCurrentMemberQueryKey(options)
+});
+
+export const listApproversQueryKey = (options: Options<ListApproversData>) => createQueryKey('listApprovers', options, false, ['members']);
+
+/**
+ * List Approvers
+ */
+export const listApproversOptions = (options: Options<ListApproversData>) => queryOptions<ListApproversResponse, AxiosError<ListApproversError>, ListApproversResponse, ReturnType<typeof listApproversQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listApprovers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listApproversQueryKey(options)
+});
+
+export const listSlipsQueryKey = (options?: Options<ListSlipsData>) => createQueryKey('listSlips', options, false, ['slips']);
+
+/**
+ * List Slips
+ */
+export const listSlipsOptions = (options?: Options<ListSlipsData>) => queryOptions<ListSlipsResponse, AxiosError<ListSlipsError>, ListSlipsResponse, ReturnType<typeof listSlipsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSlips({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSlipsQueryKey(options)
+});
+
+export const listSlipsInfiniteQueryKey = (options?: Options<ListSlipsData>): QueryKey<Options<ListSlipsData>> => createQueryKey('listSlips', options, true, ['slips']);
+
+/**
+ * List Slips
+ */
+export const listSlipsInfiniteOptions = (options?: Options<ListSlipsData>) => infiniteQueryOptions<ListSlipsResponse, AxiosError<ListSlipsError>, InfiniteData<ListSlipsResponse>, QueryKey<Options<ListSlipsData>>, string | null | Pick<QueryKey<Options<ListSlipsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListSlipsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listSlips({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSlipsInfiniteQueryKey(options)
+});
+
+export const getSlipQueryKey = (options: Options<GetSlipData>) => createQueryKey('getSlip', options, false, ['slips']);
+
+/**
+ * Get Slip
+ */
+export const getSlipOptions = (options: Options<GetSlipData>) => queryOptions<GetSlipResponse, AxiosError<GetSlipError>, GetSlipResponse, ReturnType<typeof getSlipQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getSlip({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getSlipQueryKey(options)
+});
+
+export const getQuickPicksQueryKey = (options: Options<GetQuickPicksData>) => createQueryKey('getQuickPicks', options, false, ['catalogue']);
+
+/**
+ * Get Quick Picks
+ */
+export const getQuickPicksOptions = (options: Options<GetQuickPicksData>) => queryOptions<GetQuickPicksResponse, AxiosError<GetQuickPicksError>, GetQuickPicksResponse, ReturnType<typeof getQuickPicksQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getQuickPicks({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getQuickPicksQueryKey(options)
+});
+
+export const getCurrentShiftQueryKey = (options: Options<GetCurrentShiftData>) => createQueryKey('getCurrentShift', options, false, ['shifts']);
+
+/**
+ * Get Current Shift
+ */
+export const getCurrentShiftOptions = (options: Options<GetCurrentShiftData>) => queryOptions<GetCurrentShiftResponse, AxiosError<GetCurrentShiftError>, GetCurrentShiftResponse, ReturnType<typeof getCurrentShiftQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCurrentShift({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCurrentShiftQueryKey(options)
+});
+
+export const listStockLevelsQueryKey = (options?: Options<ListStockLevelsData>) => createQueryKey('listStockLevels', options, false, ['stock']);
+
+/**
+ * List Stock Levels
+ */
+export const listStockLevelsOptions = (options?: Options<ListStockLevelsData>) => queryOptions<ListStockLevelsResponse, AxiosError<ListStockLevelsError>, ListStockLevelsResponse, ReturnType<typeof listStockLevelsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listStockLevels({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStockLevelsQueryKey(options)
+});
+
+export const listStockLevelsInfiniteQueryKey = (options?: Options<ListStockLevelsData>): QueryKey<Options<ListStockLevelsData>> => createQueryKey('listStockLevels', options, true, ['stock']);
+
+/**
+ * List Stock Levels
+ */
+export const listStockLevelsInfiniteOptions = (options?: Options<ListStockLevelsData>) => infiniteQueryOptions<ListStockLevelsResponse, AxiosError<ListStockLevelsError>, InfiniteData<ListStockLevelsResponse>, QueryKey<Options<ListStockLevelsData>>, string | null | Pick<QueryKey<Options<ListStockLevelsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListStockLevelsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listStockLevels({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStockLevelsInfiniteQueryKey(options)
+});
+
+export const listVariantMovementsQueryKey = (options: Options<ListVariantMovementsData>) => createQueryKey('listVariantMovements', options, false, ['stock']);
+
+/**
+ * List Variant Movements
+ */
+export const listVariantMovementsOptions = (options: Options<ListVariantMovementsData>) => queryOptions<ListVariantMovementsResponse, AxiosError<ListVariantMovementsError>, ListVariantMovementsResponse, ReturnType<typeof listVariantMovementsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listVariantMovements({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listVariantMovementsQueryKey(options)
+});
+
+export const listVariantMovementsInfiniteQueryKey = (options: Options<ListVariantMovementsData>): QueryKey<Options<ListVariantMovementsData>> => createQueryKey('listVariantMovements', options, true, ['stock']);
+
+/**
+ * List Variant Movements
+ */
+export const listVariantMovementsInfiniteOptions = (options: Options<ListVariantMovementsData>) => infiniteQueryOptions<ListVariantMovementsResponse, AxiosError<ListVariantMovementsError>, InfiniteData<ListVariantMovementsResponse>, QueryKey<Options<ListVariantMovementsData>>, string | null | Pick<QueryKey<Options<ListVariantMovementsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListVariantMovementsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listVariantMovements({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listVariantMovementsInfiniteQueryKey(options)
+});
+
+export const listRollsQueryKey = (options?: Options<ListRollsData>) => createQueryKey('listRolls', options, false, ['stock']);
+
+/**
+ * List Rolls
+ */
+export const listRollsOptions = (options?: Options<ListRollsData>) => queryOptions<ListRollsResponse, AxiosError<ListRollsError>, ListRollsResponse, ReturnType<typeof listRollsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listRolls({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRollsQueryKey(options)
+});
+
+export const listRollsInfiniteQueryKey = (options?: Options<ListRollsData>): QueryKey<Options<ListRollsData>> => createQueryKey('listRolls', options, true, ['stock']);
+
+/**
+ * List Rolls
+ */
+export const listRollsInfiniteOptions = (options?: Options<ListRollsData>) => infiniteQueryOptions<ListRollsResponse, AxiosError<ListRollsError>, InfiniteData<ListRollsResponse>, QueryKey<Options<ListRollsData>>, string | null | Pick<QueryKey<Options<ListRollsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListRollsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listRolls({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRollsInfiniteQueryKey(options)
+});
+
+export const getRollQueryKey = (options: Options<GetRollData>) => createQueryKey('getRoll', options, false, ['stock']);
+
+/**
+ * Get Roll
+ */
+export const getRollOptions = (options: Options<GetRollData>) => queryOptions<GetRollResponse, AxiosError<GetRollError>, GetRollResponse, ReturnType<typeof getRollQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getRoll({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getRollQueryKey(options)
+});
+
+export const listRollMovementsQueryKey = (options: Options<ListRollMovementsData>) => createQueryKey('listRollMovements', options, false, ['stock']);
+
+/**
+ * List Roll Movements
+ */
+export const listRollMovementsOptions = (options: Options<ListRollMovementsData>) => queryOptions<ListRollMovementsResponse, AxiosError<ListRollMovementsError>, ListRollMovementsResponse, ReturnType<typeof listRollMovementsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listRollMovements({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRollMovementsQueryKey(options)
+});
+
+export const listRollMovementsInfiniteQueryKey = (options: Options<ListRollMovementsData>): QueryKey<Options<ListRollMovementsData>> => createQueryKey('listRollMovements', options, true, ['stock']);
+
+/**
+ * List Roll Movements
+ */
+export const listRollMovementsInfiniteOptions = (options: Options<ListRollMovementsData>) => infiniteQueryOptions<ListRollMovementsResponse, AxiosError<ListRollMovementsError>, InfiniteData<ListRollMovementsResponse>, QueryKey<Options<ListRollMovementsData>>, string | null | Pick<QueryKey<Options<ListRollMovementsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListRollMovementsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listRollMovements({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRollMovementsInfiniteQueryKey(options)
+});
+
+export const listCatalogueChangesQueryKey = (options: Options<ListCatalogueChangesData>) => createQueryKey('listCatalogueChanges', options, false, ['catalogue', 'stock']);
+
+/**
+ * List Catalogue Changes
+ */
+export const listCatalogueChangesOptions = (options: Options<ListCatalogueChangesData>) => queryOptions<ListCatalogueChangesResponse, AxiosError<ListCatalogueChangesError>, ListCatalogueChangesResponse, ReturnType<typeof listCatalogueChangesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCatalogueChanges({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCatalogueChangesQueryKey(options)
+});

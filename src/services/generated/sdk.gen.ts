@@ -1,0 +1,456 @@
+// Generated from server/openapi.json by `npm run generate`.
+// @ts-nocheck
+
+import type { Client, Options as Options2, TDataShape } from './client';
+import { client } from './client.gen';
+import type { AdjustStockData, AdjustStockErrors, AdjustStockResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetRollData, GetRollErrors, GetRollResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
+
+export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
+    /**
+     * You can provide a client instance returned by `createClient()` instead of
+     * individual options. This might be also useful if you want to implement a
+     * custom client.
+     */
+    client?: Client;
+    /**
+     * You can pass arbitrary values through the `meta` object. This can be
+     * used to access values that aren't defined as part of the SDK function.
+     */
+    meta?: Record<string, unknown>;
+};
+
+/**
+ * Sign Up
+ */
+export const signUp = <ThrowOnError extends boolean = true>(options: Options<SignUpData, ThrowOnError>) => (options.client ?? client).post<SignUpResponses, SignUpErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/auth/signup',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Log In
+ */
+export const logIn = <ThrowOnError extends boolean = true>(options: Options<LogInData, ThrowOnError>) => (options.client ?? client).post<LogInResponses, LogInErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/auth/login',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Refresh Tokens
+ */
+export const refreshTokens = <ThrowOnError extends boolean = true>(options: Options<RefreshTokensData, ThrowOnError>) => (options.client ?? client).post<RefreshTokensResponses, RefreshTokensErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/auth/refresh',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Log Out
+ */
+export const logOut = <ThrowOnError extends boolean = true>(options: Options<LogOutData, ThrowOnError>) => (options.client ?? client).post<LogOutResponses, LogOutErrors, ThrowOnError>({
+    url: '/auth/logout',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Branches
+ */
+export const listBranches = <ThrowOnError extends boolean = true>(options?: Options<ListBranchesData, ThrowOnError>) => (options?.client ?? client).get<ListBranchesResponses, ListBranchesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/branches',
+    ...options
+});
+
+/**
+ * Create Branch
+ */
+export const createBranch = <ThrowOnError extends boolean = true>(options: Options<CreateBranchData, ThrowOnError>) => (options.client ?? client).post<CreateBranchResponses, CreateBranchErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/branches',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Business
+ */
+export const getBusiness = <ThrowOnError extends boolean = true>(options?: Options<GetBusinessData, ThrowOnError>) => (options?.client ?? client).get<GetBusinessResponses, GetBusinessErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/business',
+    ...options
+});
+
+/**
+ * Update Business
+ */
+export const updateBusiness = <ThrowOnError extends boolean = true>(options: Options<UpdateBusinessData, ThrowOnError>) => (options.client ?? client).patch<UpdateBusinessResponses, UpdateBusinessErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/business',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Tax Rates
+ */
+export const listTaxRates = <ThrowOnError extends boolean = true>(options?: Options<ListTaxRatesData, ThrowOnError>) => (options?.client ?? client).get<ListTaxRatesResponses, ListTaxRatesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tax-rates',
+    ...options
+});
+
+/**
+ * Create Tax Rate
+ */
+export const createTaxRate = <ThrowOnError extends boolean = true>(options: Options<CreateTaxRateData, ThrowOnError>) => (options.client ?? client).post<CreateTaxRateResponses, CreateTaxRateErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tax-rates',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Update Tax Rate
+ */
+export const updateTaxRate = <ThrowOnError extends boolean = true>(options: Options<UpdateTaxRateData, ThrowOnError>) => (options.client ?? client).patch<UpdateTaxRateResponses, UpdateTaxRateErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/tax-rates/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Products
+ */
+export const listProducts = <ThrowOnError extends boolean = true>(options?: Options<ListProductsData, ThrowOnError>) => (options?.client ?? client).get<ListProductsResponses, ListProductsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products',
+    ...options
+});
+
+/**
+ * Create Product
+ */
+export const createProduct = <ThrowOnError extends boolean = true>(options: Options<CreateProductData, ThrowOnError>) => (options.client ?? client).post<CreateProductResponses, CreateProductErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Product
+ */
+export const getProduct = <ThrowOnError extends boolean = true>(options: Options<GetProductData, ThrowOnError>) => (options.client ?? client).get<GetProductResponses, GetProductErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{id}',
+    ...options
+});
+
+/**
+ * Update Product
+ */
+export const updateProduct = <ThrowOnError extends boolean = true>(options: Options<UpdateProductData, ThrowOnError>) => (options.client ?? client).patch<UpdateProductResponses, UpdateProductErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/products/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Branch Price
+ */
+export const setBranchPrice = <ThrowOnError extends boolean = true>(options: Options<SetBranchPriceData, ThrowOnError>) => (options.client ?? client).put<SetBranchPriceResponses, SetBranchPriceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/branch-prices',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Correction
+ */
+export const getCorrection = <ThrowOnError extends boolean = true>(options: Options<GetCorrectionData, ThrowOnError>) => (options.client ?? client).get<GetCorrectionResponses, GetCorrectionErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/corrections/{id}',
+    ...options
+});
+
+/**
+ * Get Health
+ */
+export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
+    responseType: 'json',
+    url: '/health',
+    ...options
+});
+
+/**
+ * Get Current Member
+ */
+export const getCurrentMember = <ThrowOnError extends boolean = true>(options?: Options<GetCurrentMemberData, ThrowOnError>) => (options?.client ?? client).get<GetCurrentMemberResponses, GetCurrentMemberErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/members/me',
+    ...options
+});
+
+/**
+ * List Approvers
+ */
+export const listApprovers = <ThrowOnError extends boolean = true>(options: Options<ListApproversData, ThrowOnError>) => (options.client ?? client).get<ListApproversResponses, ListApproversErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/approvers',
+    ...options
+});
+
+/**
+ * List Slips
+ */
+export const listSlips = <ThrowOnError extends boolean = true>(options?: Options<ListSlipsData, ThrowOnError>) => (options?.client ?? client).get<ListSlipsResponses, ListSlipsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips',
+    ...options
+});
+
+/**
+ * Create Slip
+ */
+export const createSlip = <ThrowOnError extends boolean = true>(options: Options<CreateSlipData, ThrowOnError>) => (options.client ?? client).post<CreateSlipResponses, CreateSlipErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Slip
+ */
+export const getSlip = <ThrowOnError extends boolean = true>(options: Options<GetSlipData, ThrowOnError>) => (options.client ?? client).get<GetSlipResponses, GetSlipErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips/{id}',
+    ...options
+});
+
+/**
+ * Save Slip
+ */
+export const saveSlip = <ThrowOnError extends boolean = true>(options: Options<SaveSlipData, ThrowOnError>) => (options.client ?? client).put<SaveSlipResponses, SaveSlipErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Cancel Slip
+ */
+export const cancelSlip = <ThrowOnError extends boolean = true>(options: Options<CancelSlipData, ThrowOnError>) => (options.client ?? client).post<CancelSlipResponses, CancelSlipErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips/{id}/cancel',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Settle Slip
+ */
+export const settleSlip = <ThrowOnError extends boolean = true>(options: Options<SettleSlipData, ThrowOnError>) => (options.client ?? client).post<SettleSlipResponses, SettleSlipErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/slips/{id}/settle',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Quick Picks
+ */
+export const getQuickPicks = <ThrowOnError extends boolean = true>(options: Options<GetQuickPicksData, ThrowOnError>) => (options.client ?? client).get<GetQuickPicksResponses, GetQuickPicksErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/quick-picks',
+    ...options
+});
+
+/**
+ * Open Shift
+ */
+export const openShift = <ThrowOnError extends boolean = true>(options: Options<OpenShiftData, ThrowOnError>) => (options.client ?? client).post<OpenShiftResponses, OpenShiftErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Current Shift
+ */
+export const getCurrentShift = <ThrowOnError extends boolean = true>(options: Options<GetCurrentShiftData, ThrowOnError>) => (options.client ?? client).get<GetCurrentShiftResponses, GetCurrentShiftErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts/current',
+    ...options
+});
+
+/**
+ * List Stock Levels
+ */
+export const listStockLevels = <ThrowOnError extends boolean = true>(options?: Options<ListStockLevelsData, ThrowOnError>) => (options?.client ?? client).get<ListStockLevelsResponses, ListStockLevelsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stock-levels',
+    ...options
+});
+
+/**
+ * List Variant Movements
+ */
+export const listVariantMovements = <ThrowOnError extends boolean = true>(options: Options<ListVariantMovementsData, ThrowOnError>) => (options.client ?? client).get<ListVariantMovementsResponses, ListVariantMovementsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stock-movements',
+    ...options
+});
+
+/**
+ * Adjust Stock
+ */
+export const adjustStock = <ThrowOnError extends boolean = true>(options: Options<AdjustStockData, ThrowOnError>) => (options.client ?? client).post<AdjustStockResponses, AdjustStockErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stock-adjustments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Rolls
+ */
+export const listRolls = <ThrowOnError extends boolean = true>(options?: Options<ListRollsData, ThrowOnError>) => (options?.client ?? client).get<ListRollsResponses, ListRollsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rolls',
+    ...options
+});
+
+/**
+ * Create Roll
+ */
+export const createRoll = <ThrowOnError extends boolean = true>(options: Options<CreateRollData, ThrowOnError>) => (options.client ?? client).post<CreateRollResponses, CreateRollErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rolls',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Roll
+ */
+export const getRoll = <ThrowOnError extends boolean = true>(options: Options<GetRollData, ThrowOnError>) => (options.client ?? client).get<GetRollResponses, GetRollErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rolls/{id}',
+    ...options
+});
+
+/**
+ * List Roll Movements
+ */
+export const listRollMovements = <ThrowOnError extends boolean = true>(options: Options<ListRollMovementsData, ThrowOnError>) => (options.client ?? client).get<ListRollMovementsResponses, ListRollMovementsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/rolls/{id}/movements',
+    ...options
+});
+
+/**
+ * List Catalogue Changes
+ */
+export const listCatalogueChanges = <ThrowOnError extends boolean = true>(options: Options<ListCatalogueChangesData, ThrowOnError>) => (options.client ?? client).get<ListCatalogueChangesResponses, ListCatalogueChangesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/catalogue/changes',
+    ...options
+});

@@ -1,0 +1,3044 @@
+// Generated from server/openapi.json by `npm run generate`.
+// @ts-nocheck
+
+export type ClientOptions = {
+    baseURL: `${string}://${string}` | (string & {});
+};
+
+/**
+ * AdjustmentReason
+ *
+ * The movement kinds that a member can enter directly.
+ */
+export type AdjustmentReason = 'opening' | 'damage' | 'sample' | 'remeasure' | 'end_piece';
+
+/**
+ * Approval
+ *
+ * A manager PIN, which approves the one request that carries it.
+ */
+export type Approval = {
+    /**
+     * Memberid
+     */
+    memberId: string;
+    /**
+     * Pin
+     */
+    pin: string;
+};
+
+/**
+ * ApproverRead
+ */
+export type ApproverRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+};
+
+/**
+ * BranchCreate
+ */
+export type BranchCreate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Receiptheader
+     */
+    receiptHeader?: string;
+    /**
+     * Receiptfooter
+     */
+    receiptFooter?: string;
+    receiptLanguage?: Language;
+    /**
+     * Taxnumber
+     */
+    taxNumber?: string;
+};
+
+/**
+ * BranchPriceRead
+ */
+export type BranchPriceRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Price
+     */
+    price: string;
+};
+
+/**
+ * BranchPriceUpdate
+ */
+export type BranchPriceUpdate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Price
+     *
+     * Null restores the base price.
+     */
+    price?: string | null;
+};
+
+/**
+ * BranchRead
+ */
+export type BranchRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Receiptheader
+     */
+    receiptHeader: string;
+    /**
+     * Receiptfooter
+     */
+    receiptFooter: string;
+    receiptLanguage: Language;
+    /**
+     * Taxnumber
+     */
+    taxNumber: string;
+    /**
+     * Logourl
+     */
+    logoUrl: string | null;
+    /**
+     * Taxrateids
+     */
+    taxRateIds: Array<string>;
+    /**
+     * Active
+     */
+    active: boolean;
+};
+
+/**
+ * BrandColor
+ */
+export type BrandColor = 'indigo' | 'blue' | 'teal' | 'green' | 'rust' | 'maroon' | 'plum';
+
+/**
+ * BusinessRead
+ */
+export type BusinessRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+    brandColor: BrandColor;
+    /**
+     * Discountcappercent
+     */
+    discountCapPercent: string | null;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold: string;
+    /**
+     * Paymenttermsdays
+     */
+    paymentTermsDays: number;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * BusinessUpdate
+ */
+export type BusinessUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Timezone
+     */
+    timeZone?: string | null;
+    brandColor?: BrandColor | null;
+    /**
+     * Discountcappercent
+     */
+    discountCapPercent?: string | null;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold?: string | null;
+    /**
+     * Paymenttermsdays
+     */
+    paymentTermsDays?: number | null;
+};
+
+/**
+ * CatalogueChanges
+ */
+export type CatalogueChanges = {
+    /**
+     * Items
+     */
+    items: Array<CatalogueItem>;
+    /**
+     * Revision
+     */
+    revision: number;
+    /**
+     * Hasmore
+     */
+    hasMore: boolean;
+    /**
+     * Isreset
+     */
+    isReset: boolean;
+};
+
+/**
+ * CatalogueItem
+ *
+ * A variant as one branch sells it. It holds no cost.
+ */
+export type CatalogueItem = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Productname
+     */
+    productName: string;
+    unit: Unit;
+    /**
+     * Size
+     */
+    size: string | null;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Fabrictype
+     */
+    fabricType: string;
+    /**
+     * Brand
+     */
+    brand: string;
+    /**
+     * Price
+     */
+    price: string;
+    /**
+     * Taxrateid
+     */
+    taxRateId: string | null;
+    /**
+     * Archived
+     */
+    archived: boolean;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Islow
+     */
+    isLow: boolean;
+    /**
+     * Rolls
+     */
+    rolls: Array<CatalogueRoll>;
+};
+
+/**
+ * CatalogueRoll
+ */
+export type CatalogueRoll = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Rollno
+     */
+    rollNo: string;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Initialmeters
+     */
+    initialMeters: string;
+    /**
+     * Remainingmeters
+     */
+    remainingMeters: string;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Isremnant
+     */
+    isRemnant: boolean;
+};
+
+/**
+ * CorrectionKind
+ */
+export type CorrectionKind = 'repayment' | 'opening_balance' | 'opening_payable' | 'supplier_payment' | 'cash_movement' | 'goods_receipt';
+
+/**
+ * CorrectionRead
+ */
+export type CorrectionRead = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: CorrectionKind;
+    /**
+     * Originalid
+     */
+    originalId: string;
+    /**
+     * Replacementid
+     */
+    replacementId: string | null;
+    /**
+     * Subject
+     */
+    subject: string;
+    /**
+     * Oldamount
+     */
+    oldAmount: string;
+    /**
+     * Newamount
+     */
+    newAmount: string | null;
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
+ * CurrentMemberRead
+ *
+ * All that the app needs before it draws its first screen.
+ */
+export type CurrentMemberRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Businessid
+     */
+    businessId: string;
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    role: Role;
+    /**
+     * Branchids
+     */
+    branchIds: Array<string>;
+    /**
+     * Active
+     */
+    active: boolean;
+    /**
+     * Haspin
+     */
+    hasPin: boolean;
+    /**
+     * Permissions
+     */
+    permissions: Array<Permission>;
+    business: BusinessRead;
+    /**
+     * Branches
+     */
+    branches: Array<BranchRead>;
+};
+
+/**
+ * CurrentShiftRead
+ */
+export type CurrentShiftRead = {
+    shift: ShiftRead | null;
+};
+
+/**
+ * ErrorResponse
+ */
+export type ErrorResponse = {
+    /**
+     * Code
+     */
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_pin' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed';
+    /**
+     * Message
+     */
+    message: string;
+    /**
+     * Field
+     */
+    field?: string | null;
+    /**
+     * Lineids
+     */
+    lineIds?: Array<string> | null;
+    [key: string]: unknown;
+};
+
+/**
+ * HealthRead
+ */
+export type HealthRead = {
+    /**
+     * Status
+     */
+    status: 'ok';
+};
+
+/**
+ * ItemSummary
+ *
+ * What a screen needs to name a variant and draw its swatch.
+ */
+export type ItemSummary = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Productname
+     */
+    productName: string;
+    unit: Unit;
+    /**
+     * Size
+     */
+    size: string | null;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    /**
+     * Barcode
+     */
+    barcode: string;
+};
+
+/**
+ * Language
+ */
+export type Language = 'en' | 'ur' | 'hi';
+
+/**
+ * LoginRequest
+ */
+export type LoginRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Password
+     */
+    password: string;
+};
+
+/**
+ * MovementKind
+ */
+export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
+
+/**
+ * OpeningStock
+ */
+export type OpeningStock = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Quantities
+     *
+     * Fabric gets one roll for each; pieces are summed.
+     */
+    quantities: Array<string>;
+};
+
+/**
+ * Page[ApproverRead]
+ */
+export type PageApproverRead = {
+    /**
+     * Items
+     */
+    items: Array<ApproverRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[BranchRead]
+ */
+export type PageBranchRead = {
+    /**
+     * Items
+     */
+    items: Array<BranchRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ProductRead]
+ */
+export type PageProductRead = {
+    /**
+     * Items
+     */
+    items: Array<ProductRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[RollRead]
+ */
+export type PageRollRead = {
+    /**
+     * Items
+     */
+    items: Array<RollRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[SlipRead]
+ */
+export type PageSlipRead = {
+    /**
+     * Items
+     */
+    items: Array<SlipRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[StockLevelRead]
+ */
+export type PageStockLevelRead = {
+    /**
+     * Items
+     */
+    items: Array<StockLevelRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[StockMovementRead]
+ */
+export type PageStockMovementRead = {
+    /**
+     * Items
+     */
+    items: Array<StockMovementRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[TaxRateRead]
+ */
+export type PageTaxRateRead = {
+    /**
+     * Items
+     */
+    items: Array<TaxRateRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * PaymentMethod
+ */
+export type PaymentMethod = 'cash' | 'card' | 'bank_transfer' | 'ledger';
+
+/**
+ * PaymentRead
+ */
+export type PaymentRead = {
+    /**
+     * Id
+     */
+    id: string;
+    method: PaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Tendered
+     */
+    tendered: string;
+    /**
+     * Cardref
+     */
+    cardRef: string | null;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
+ * Permission
+ */
+export type Permission = 'use_account' | 'build_slips' | 'handle_payments' | 'approve' | 'correct_entries' | 'manage_stock' | 'manage_purchasing' | 'manage_expenses' | 'set_branch_prices' | 'view_costs' | 'view_reports' | 'manage_catalogue' | 'manage_credit' | 'manage_business' | 'view_audit_log';
+
+/**
+ * ProductCreate
+ */
+export type ProductCreate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Fabrictype
+     */
+    fabricType?: string;
+    /**
+     * Brand
+     */
+    brand?: string;
+    unit: Unit;
+    /**
+     * Costprice
+     */
+    costPrice: string;
+    /**
+     * Baseprice
+     */
+    basePrice: string;
+    /**
+     * Taxrateid
+     */
+    taxRateId?: string | null;
+    /**
+     * Variants
+     */
+    variants: Array<VariantCreate>;
+};
+
+/**
+ * ProductRead
+ */
+export type ProductRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Fabrictype
+     */
+    fabricType: string;
+    /**
+     * Brand
+     */
+    brand: string;
+    unit: Unit;
+    /**
+     * Costprice
+     */
+    costPrice?: string | null;
+    /**
+     * Baseprice
+     */
+    basePrice: string;
+    /**
+     * Taxrateid
+     */
+    taxRateId: string | null;
+    /**
+     * Archived
+     */
+    archived: boolean;
+    /**
+     * Variants
+     */
+    variants: Array<VariantRead>;
+};
+
+/**
+ * ProductUpdate
+ */
+export type ProductUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Fabrictype
+     */
+    fabricType?: string | null;
+    /**
+     * Brand
+     */
+    brand?: string | null;
+    /**
+     * Costprice
+     */
+    costPrice?: string | null;
+    /**
+     * Baseprice
+     */
+    basePrice?: string | null;
+    /**
+     * Taxrateid
+     */
+    taxRateId?: string | null;
+    /**
+     * Archived
+     */
+    archived?: boolean | null;
+    /**
+     * Variants
+     *
+     * Variants not listed stay unchanged.
+     */
+    variants?: Array<VariantUpdate>;
+};
+
+/**
+ * QuickPicksRead
+ */
+export type QuickPicksRead = {
+    /**
+     * Variantids
+     */
+    variantIds: Array<string>;
+};
+
+/**
+ * RefreshRequest
+ */
+export type RefreshRequest = {
+    /**
+     * Refreshtoken
+     */
+    refreshToken: string;
+};
+
+/**
+ * Role
+ */
+export type Role = 'owner' | 'manager' | 'cashier' | 'salesperson';
+
+/**
+ * RollCreate
+ */
+export type RollCreate = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Initialmeters
+     */
+    initialMeters: string;
+    /**
+     * Rollno
+     *
+     * Generated if blank.
+     */
+    rollNo?: string;
+    /**
+     * Barcode
+     *
+     * Generated if blank.
+     */
+    barcode?: string;
+    /**
+     * Unitcost
+     *
+     * Defaults to the product's cost.
+     */
+    unitCost?: string | null;
+    /**
+     * Dyelot
+     */
+    dyeLot?: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+};
+
+/**
+ * RollRead
+ */
+export type RollRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Rollno
+     */
+    rollNo: string;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Initialmeters
+     */
+    initialMeters: string;
+    /**
+     * Remainingmeters
+     */
+    remainingMeters: string;
+    status: RollStatus;
+    /**
+     * Unitcost
+     */
+    unitCost?: string | null;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Parentrollid
+     */
+    parentRollId: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    item: ItemSummary;
+};
+
+/**
+ * RollStatus
+ */
+export type RollStatus = 'active' | 'depleted' | 'inTransit';
+
+/**
+ * ShiftCreate
+ */
+export type ShiftCreate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Openingfloat
+     */
+    openingFloat: string;
+};
+
+/**
+ * ShiftRead
+ */
+export type ShiftRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Cashieruid
+     */
+    cashierUid: string;
+    status: ShiftStatus;
+    /**
+     * Openingfloat
+     */
+    openingFloat: string;
+    /**
+     * Openedat
+     */
+    openedAt: string;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+};
+
+/**
+ * ShiftStatus
+ */
+export type ShiftStatus = 'open' | 'closed' | 'approved';
+
+/**
+ * SignupRequest
+ */
+export type SignupRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    /**
+     * Businessname
+     */
+    businessName: string;
+    /**
+     * Branchname
+     */
+    branchName: string;
+    /**
+     * Currency
+     */
+    currency: string;
+    /**
+     * Timezone
+     */
+    timeZone: string;
+};
+
+/**
+ * SlipCancellation
+ */
+export type SlipCancellation = {
+    /**
+     * Reason
+     */
+    reason?: string;
+    /**
+     * Fabricwascut
+     *
+     * Each cut becomes a remnant roll.
+     */
+    fabricWasCut?: boolean;
+    /**
+     * Damaged
+     *
+     * Cut fabric is written off instead.
+     */
+    damaged?: boolean;
+};
+
+/**
+ * SlipContent
+ */
+export type SlipContent = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Customerid
+     */
+    customerId?: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<SlipLineCreate>;
+    /**
+     * Discount
+     */
+    discount?: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent?: string | null;
+    /**
+     * Targettotal
+     *
+     * Discounts the slip to this.
+     */
+    targetTotal?: string | null;
+};
+
+/**
+ * SlipCreate
+ */
+export type SlipCreate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Customerid
+     */
+    customerId?: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<SlipLineCreate>;
+    /**
+     * Discount
+     */
+    discount?: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent?: string | null;
+    /**
+     * Targettotal
+     *
+     * Discounts the slip to this.
+     */
+    targetTotal?: string | null;
+    /**
+     * Id
+     */
+    id?: string;
+};
+
+/**
+ * SlipLineCreate
+ */
+export type SlipLineCreate = {
+    /**
+     * Id
+     */
+    id?: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId?: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Discount
+     */
+    discount?: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent?: string | null;
+};
+
+/**
+ * SlipLineRead
+ */
+export type SlipLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Productname
+     */
+    productName: string;
+    /**
+     * Size
+     */
+    size: string | null;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    unit: Unit;
+    /**
+     * Rollno
+     */
+    rollNo: string | null;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Unitprice
+     */
+    unitPrice: string;
+    /**
+     * Unitcost
+     */
+    unitCost?: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent: string | null;
+    /**
+     * Discount
+     */
+    discount: string;
+    /**
+     * Allocateddiscount
+     */
+    allocatedDiscount: string;
+    /**
+     * Linetotal
+     */
+    lineTotal: string;
+    /**
+     * Taxname
+     */
+    taxName: string | null;
+    /**
+     * Taxpercent
+     */
+    taxPercent: string;
+    /**
+     * Taxinclusive
+     */
+    taxInclusive: boolean;
+    /**
+     * Tax
+     */
+    tax: string;
+    /**
+     * Totalwithtax
+     */
+    totalWithTax: string;
+    /**
+     * Returnedqty
+     */
+    returnedQty: string;
+};
+
+/**
+ * SlipRead
+ */
+export type SlipRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Number
+     */
+    number: number;
+    status: SlipStatus;
+    /**
+     * Customerid
+     */
+    customerId: string | null;
+    /**
+     * Customername
+     */
+    customerName: string | null;
+    /**
+     * Customerbalance
+     */
+    customerBalance: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<SlipLineRead>;
+    /**
+     * Discount
+     */
+    discount: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent: string | null;
+    /**
+     * Targettotal
+     */
+    targetTotal: string | null;
+    /**
+     * Subtotal
+     */
+    subtotal: string;
+    /**
+     * Discounttotal
+     */
+    discountTotal: string;
+    /**
+     * Taxtotal
+     */
+    taxTotal: string;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Payments
+     */
+    payments: Array<PaymentRead>;
+    /**
+     * Changedue
+     */
+    changeDue: string;
+    /**
+     * Createdby
+     */
+    createdBy: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Settledby
+     */
+    settledBy: string | null;
+    /**
+     * Settledbyname
+     */
+    settledByName: string | null;
+    /**
+     * Settledat
+     */
+    settledAt: string | null;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Cancelledbyname
+     */
+    cancelledByName: string | null;
+    /**
+     * Cancelledat
+     */
+    cancelledAt: string | null;
+    /**
+     * Cancelreason
+     */
+    cancelReason: string | null;
+};
+
+/**
+ * SlipSettlement
+ */
+export type SlipSettlement = {
+    /**
+     * Expectedtotal
+     */
+    expectedTotal: string;
+    /**
+     * Payments
+     */
+    payments: Array<Tender>;
+    /**
+     * Customerid
+     *
+     * Replaces the slip's customer.
+     */
+    customerId?: string | null;
+    approval?: Approval | null;
+};
+
+/**
+ * SlipStatus
+ *
+ * A draft lives on the phone, so a stored slip starts as pending.
+ */
+export type SlipStatus = 'pending' | 'settled' | 'voided' | 'cancelled';
+
+/**
+ * StockAdjustmentCreate
+ */
+export type StockAdjustmentCreate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId?: string | null;
+    /**
+     * Qtychange
+     */
+    qtyChange: string;
+    reason: AdjustmentReason;
+    /**
+     * Note
+     */
+    note?: string;
+};
+
+/**
+ * StockLevelRead
+ */
+export type StockLevelRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+};
+
+/**
+ * StockMovementRead
+ */
+export type StockMovementRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Rollno
+     */
+    rollNo: string | null;
+    kind: MovementKind;
+    /**
+     * Qtychange
+     */
+    qtyChange: string;
+    /**
+     * Qtyafter
+     */
+    qtyAfter: string;
+    /**
+     * Documentid
+     */
+    documentId: string | null;
+    /**
+     * Documentnumber
+     */
+    documentNumber: number | null;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
+ * TaxRateCreate
+ */
+export type TaxRateCreate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Percent
+     */
+    percent: string;
+    /**
+     * Inclusive
+     */
+    inclusive: boolean;
+};
+
+/**
+ * TaxRateRead
+ */
+export type TaxRateRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Percent
+     */
+    percent: string;
+    /**
+     * Inclusive
+     */
+    inclusive: boolean;
+};
+
+/**
+ * TaxRateUpdate
+ */
+export type TaxRateUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Percent
+     */
+    percent?: string | null;
+    /**
+     * Inclusive
+     */
+    inclusive?: boolean | null;
+};
+
+/**
+ * Tender
+ *
+ * What a customer hands over by one method.
+ */
+export type Tender = {
+    method: PaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Cardref
+     */
+    cardRef?: string | null;
+};
+
+/**
+ * TokenPair
+ */
+export type TokenPair = {
+    /**
+     * Accesstoken
+     */
+    accessToken: string;
+    /**
+     * Refreshtoken
+     */
+    refreshToken: string;
+};
+
+/**
+ * Unit
+ */
+export type Unit = 'meter' | 'piece';
+
+/**
+ * VariantCreate
+ */
+export type VariantCreate = {
+    /**
+     * Size
+     */
+    size?: string | null;
+    /**
+     * Color
+     */
+    color?: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor?: string | null;
+    /**
+     * Barcode
+     *
+     * Generated if blank.
+     */
+    barcode?: string;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold?: string | null;
+    /**
+     * For a new variant.
+     */
+    openingStock?: OpeningStock | null;
+};
+
+/**
+ * VariantRead
+ */
+export type VariantRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Productid
+     */
+    productId: string;
+    /**
+     * Size
+     */
+    size: string | null;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold: string | null;
+    /**
+     * Archived
+     */
+    archived: boolean;
+    /**
+     * Branchprices
+     */
+    branchPrices: Array<BranchPriceRead>;
+};
+
+/**
+ * VariantUpdate
+ */
+export type VariantUpdate = {
+    /**
+     * Size
+     */
+    size?: string | null;
+    /**
+     * Color
+     */
+    color?: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor?: string | null;
+    /**
+     * Barcode
+     *
+     * Generated if blank.
+     */
+    barcode?: string;
+    /**
+     * Lowstockthreshold
+     */
+    lowStockThreshold?: string | null;
+    /**
+     * For a new variant.
+     */
+    openingStock?: OpeningStock | null;
+    /**
+     * Id
+     *
+     * Without it, a variant is added.
+     */
+    id?: string | null;
+    /**
+     * Archived
+     */
+    archived?: boolean;
+};
+
+export type SignUpData = {
+    body: SignupRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/signup';
+};
+
+export type SignUpErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SignUpError = SignUpErrors[keyof SignUpErrors];
+
+export type SignUpResponses = {
+    /**
+     * Successful Response
+     */
+    201: TokenPair;
+};
+
+export type SignUpResponse = SignUpResponses[keyof SignUpResponses];
+
+export type LogInData = {
+    body: LoginRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/login';
+};
+
+export type LogInErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type LogInError = LogInErrors[keyof LogInErrors];
+
+export type LogInResponses = {
+    /**
+     * Successful Response
+     */
+    200: TokenPair;
+};
+
+export type LogInResponse = LogInResponses[keyof LogInResponses];
+
+export type RefreshTokensData = {
+    body: RefreshRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/refresh';
+};
+
+export type RefreshTokensErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RefreshTokensError = RefreshTokensErrors[keyof RefreshTokensErrors];
+
+export type RefreshTokensResponses = {
+    /**
+     * Successful Response
+     */
+    200: TokenPair;
+};
+
+export type RefreshTokensResponse = RefreshTokensResponses[keyof RefreshTokensResponses];
+
+export type LogOutData = {
+    body: RefreshRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/logout';
+};
+
+export type LogOutErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type LogOutError = LogOutErrors[keyof LogOutErrors];
+
+export type LogOutResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type LogOutResponse = LogOutResponses[keyof LogOutResponses];
+
+export type ListBranchesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/branches';
+};
+
+export type ListBranchesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListBranchesError = ListBranchesErrors[keyof ListBranchesErrors];
+
+export type ListBranchesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageBranchRead;
+};
+
+export type ListBranchesResponse = ListBranchesResponses[keyof ListBranchesResponses];
+
+export type CreateBranchData = {
+    body: BranchCreate;
+    path?: never;
+    query?: never;
+    url: '/branches';
+};
+
+export type CreateBranchErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateBranchError = CreateBranchErrors[keyof CreateBranchErrors];
+
+export type CreateBranchResponses = {
+    /**
+     * Successful Response
+     */
+    201: BranchRead;
+};
+
+export type CreateBranchResponse = CreateBranchResponses[keyof CreateBranchResponses];
+
+export type GetBusinessData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/business';
+};
+
+export type GetBusinessErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetBusinessError = GetBusinessErrors[keyof GetBusinessErrors];
+
+export type GetBusinessResponses = {
+    /**
+     * Successful Response
+     */
+    200: BusinessRead;
+};
+
+export type GetBusinessResponse = GetBusinessResponses[keyof GetBusinessResponses];
+
+export type UpdateBusinessData = {
+    body: BusinessUpdate;
+    path?: never;
+    query?: never;
+    url: '/business';
+};
+
+export type UpdateBusinessErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateBusinessError = UpdateBusinessErrors[keyof UpdateBusinessErrors];
+
+export type UpdateBusinessResponses = {
+    /**
+     * Successful Response
+     */
+    200: BusinessRead;
+};
+
+export type UpdateBusinessResponse = UpdateBusinessResponses[keyof UpdateBusinessResponses];
+
+export type ListTaxRatesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/tax-rates';
+};
+
+export type ListTaxRatesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTaxRatesError = ListTaxRatesErrors[keyof ListTaxRatesErrors];
+
+export type ListTaxRatesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTaxRateRead;
+};
+
+export type ListTaxRatesResponse = ListTaxRatesResponses[keyof ListTaxRatesResponses];
+
+export type CreateTaxRateData = {
+    body: TaxRateCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/tax-rates';
+};
+
+export type CreateTaxRateErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateTaxRateError = CreateTaxRateErrors[keyof CreateTaxRateErrors];
+
+export type CreateTaxRateResponses = {
+    /**
+     * Successful Response
+     */
+    201: TaxRateRead;
+};
+
+export type CreateTaxRateResponse = CreateTaxRateResponses[keyof CreateTaxRateResponses];
+
+export type UpdateTaxRateData = {
+    body: TaxRateUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/tax-rates/{id}';
+};
+
+export type UpdateTaxRateErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateTaxRateError = UpdateTaxRateErrors[keyof UpdateTaxRateErrors];
+
+export type UpdateTaxRateResponses = {
+    /**
+     * Successful Response
+     */
+    200: TaxRateRead;
+};
+
+export type UpdateTaxRateResponse = UpdateTaxRateResponses[keyof UpdateTaxRateResponses];
+
+export type ListProductsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Search
+         */
+        search?: string;
+        /**
+         * Archived
+         */
+        archived?: boolean;
+    };
+    url: '/products';
+};
+
+export type ListProductsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListProductsError = ListProductsErrors[keyof ListProductsErrors];
+
+export type ListProductsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageProductRead;
+};
+
+export type ListProductsResponse = ListProductsResponses[keyof ListProductsResponses];
+
+export type CreateProductData = {
+    body: ProductCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/products';
+};
+
+export type CreateProductErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateProductError = CreateProductErrors[keyof CreateProductErrors];
+
+export type CreateProductResponses = {
+    /**
+     * Successful Response
+     */
+    201: ProductRead;
+};
+
+export type CreateProductResponse = CreateProductResponses[keyof CreateProductResponses];
+
+export type GetProductData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/products/{id}';
+};
+
+export type GetProductErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetProductError = GetProductErrors[keyof GetProductErrors];
+
+export type GetProductResponses = {
+    /**
+     * Successful Response
+     */
+    200: ProductRead;
+};
+
+export type GetProductResponse = GetProductResponses[keyof GetProductResponses];
+
+export type UpdateProductData = {
+    body: ProductUpdate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/products/{id}';
+};
+
+export type UpdateProductErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateProductError = UpdateProductErrors[keyof UpdateProductErrors];
+
+export type UpdateProductResponses = {
+    /**
+     * Successful Response
+     */
+    200: ProductRead;
+};
+
+export type UpdateProductResponse = UpdateProductResponses[keyof UpdateProductResponses];
+
+export type SetBranchPriceData = {
+    body: BranchPriceUpdate;
+    path?: never;
+    query?: never;
+    url: '/branch-prices';
+};
+
+export type SetBranchPriceErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SetBranchPriceError = SetBranchPriceErrors[keyof SetBranchPriceErrors];
+
+export type SetBranchPriceResponses = {
+    /**
+     * Successful Response
+     */
+    200: ProductRead;
+};
+
+export type SetBranchPriceResponse = SetBranchPriceResponses[keyof SetBranchPriceResponses];
+
+export type GetCorrectionData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/corrections/{id}';
+};
+
+export type GetCorrectionErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCorrectionError = GetCorrectionErrors[keyof GetCorrectionErrors];
+
+export type GetCorrectionResponses = {
+    /**
+     * Successful Response
+     */
+    200: CorrectionRead;
+};
+
+export type GetCorrectionResponse = GetCorrectionResponses[keyof GetCorrectionResponses];
+
+export type GetHealthData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/health';
+};
+
+export type GetHealthErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetHealthError = GetHealthErrors[keyof GetHealthErrors];
+
+export type GetHealthResponses = {
+    /**
+     * Successful Response
+     */
+    200: HealthRead;
+};
+
+export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type GetCurrentMemberData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/members/me';
+};
+
+export type GetCurrentMemberErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCurrentMemberError = GetCurrentMemberErrors[keyof GetCurrentMemberErrors];
+
+export type GetCurrentMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: CurrentMemberRead;
+};
+
+export type GetCurrentMemberResponse = GetCurrentMemberResponses[keyof GetCurrentMemberResponses];
+
+export type ListApproversData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         */
+        branchId: string;
+    };
+    url: '/approvers';
+};
+
+export type ListApproversErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListApproversError = ListApproversErrors[keyof ListApproversErrors];
+
+export type ListApproversResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageApproverRead;
+};
+
+export type ListApproversResponse = ListApproversResponses[keyof ListApproversResponses];
+
+export type ListSlipsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Status
+         */
+        status?: SlipStatus | null;
+        /**
+         * Customerid
+         */
+        customerId?: string | null;
+        /**
+         * Createdby
+         */
+        createdBy?: string | null;
+        /**
+         * Productid
+         */
+        productId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate?: string | null;
+        /**
+         * Enddate
+         */
+        endDate?: string | null;
+        /**
+         * Search
+         *
+         * A slip number, customer name or phone.
+         */
+        search?: string;
+        /**
+         * Oldestfirst
+         */
+        oldestFirst?: boolean;
+    };
+    url: '/slips';
+};
+
+export type ListSlipsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSlipsError = ListSlipsErrors[keyof ListSlipsErrors];
+
+export type ListSlipsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageSlipRead;
+};
+
+export type ListSlipsResponse = ListSlipsResponses[keyof ListSlipsResponses];
+
+export type CreateSlipData = {
+    body: SlipCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/slips';
+};
+
+export type CreateSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateSlipError = CreateSlipErrors[keyof CreateSlipErrors];
+
+export type CreateSlipResponses = {
+    /**
+     * Successful Response
+     */
+    201: SlipRead;
+};
+
+export type CreateSlipResponse = CreateSlipResponses[keyof CreateSlipResponses];
+
+export type GetSlipData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}';
+};
+
+export type GetSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetSlipError = GetSlipErrors[keyof GetSlipErrors];
+
+export type GetSlipResponses = {
+    /**
+     * Successful Response
+     */
+    200: SlipRead;
+};
+
+export type GetSlipResponse = GetSlipResponses[keyof GetSlipResponses];
+
+export type SaveSlipData = {
+    body: SlipContent;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}';
+};
+
+export type SaveSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SaveSlipError = SaveSlipErrors[keyof SaveSlipErrors];
+
+export type SaveSlipResponses = {
+    /**
+     * Successful Response
+     */
+    200: SlipRead;
+};
+
+export type SaveSlipResponse = SaveSlipResponses[keyof SaveSlipResponses];
+
+export type CancelSlipData = {
+    body: SlipCancellation;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/cancel';
+};
+
+export type CancelSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelSlipError = CancelSlipErrors[keyof CancelSlipErrors];
+
+export type CancelSlipResponses = {
+    /**
+     * Successful Response
+     */
+    200: SlipRead;
+};
+
+export type CancelSlipResponse = CancelSlipResponses[keyof CancelSlipResponses];
+
+export type SettleSlipData = {
+    body: SlipSettlement;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/settle';
+};
+
+export type SettleSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SettleSlipError = SettleSlipErrors[keyof SettleSlipErrors];
+
+export type SettleSlipResponses = {
+    /**
+     * Successful Response
+     */
+    200: SlipRead;
+};
+
+export type SettleSlipResponse = SettleSlipResponses[keyof SettleSlipResponses];
+
+export type GetQuickPicksData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         */
+        branchId: string;
+    };
+    url: '/quick-picks';
+};
+
+export type GetQuickPicksErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetQuickPicksError = GetQuickPicksErrors[keyof GetQuickPicksErrors];
+
+export type GetQuickPicksResponses = {
+    /**
+     * Successful Response
+     */
+    200: QuickPicksRead;
+};
+
+export type GetQuickPicksResponse = GetQuickPicksResponses[keyof GetQuickPicksResponses];
+
+export type OpenShiftData = {
+    body: ShiftCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/shifts';
+};
+
+export type OpenShiftErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type OpenShiftError = OpenShiftErrors[keyof OpenShiftErrors];
+
+export type OpenShiftResponses = {
+    /**
+     * Successful Response
+     */
+    201: ShiftRead;
+};
+
+export type OpenShiftResponse = OpenShiftResponses[keyof OpenShiftResponses];
+
+export type GetCurrentShiftData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         */
+        branchId: string;
+    };
+    url: '/shifts/current';
+};
+
+export type GetCurrentShiftErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCurrentShiftError = GetCurrentShiftErrors[keyof GetCurrentShiftErrors];
+
+export type GetCurrentShiftResponses = {
+    /**
+     * Successful Response
+     */
+    200: CurrentShiftRead;
+};
+
+export type GetCurrentShiftResponse = GetCurrentShiftResponses[keyof GetCurrentShiftResponses];
+
+export type ListStockLevelsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Variantid
+         */
+        variantId?: string | null;
+    };
+    url: '/stock-levels';
+};
+
+export type ListStockLevelsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListStockLevelsError = ListStockLevelsErrors[keyof ListStockLevelsErrors];
+
+export type ListStockLevelsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStockLevelRead;
+};
+
+export type ListStockLevelsResponse = ListStockLevelsResponses[keyof ListStockLevelsResponses];
+
+export type ListVariantMovementsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId: string;
+        /**
+         * Variantid
+         */
+        variantId: string;
+    };
+    url: '/stock-movements';
+};
+
+export type ListVariantMovementsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListVariantMovementsError = ListVariantMovementsErrors[keyof ListVariantMovementsErrors];
+
+export type ListVariantMovementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStockMovementRead;
+};
+
+export type ListVariantMovementsResponse = ListVariantMovementsResponses[keyof ListVariantMovementsResponses];
+
+export type AdjustStockData = {
+    body: StockAdjustmentCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/stock-adjustments';
+};
+
+export type AdjustStockErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type AdjustStockError = AdjustStockErrors[keyof AdjustStockErrors];
+
+export type AdjustStockResponses = {
+    /**
+     * Successful Response
+     */
+    201: StockMovementRead;
+};
+
+export type AdjustStockResponse = AdjustStockResponses[keyof AdjustStockResponses];
+
+export type ListRollsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Variantid
+         */
+        variantId?: string | null;
+        /**
+         * Status
+         */
+        status?: RollStatus | null;
+        /**
+         * Code
+         *
+         * A barcode or roll number.
+         */
+        code?: string;
+    };
+    url: '/rolls';
+};
+
+export type ListRollsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListRollsError = ListRollsErrors[keyof ListRollsErrors];
+
+export type ListRollsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageRollRead;
+};
+
+export type ListRollsResponse = ListRollsResponses[keyof ListRollsResponses];
+
+export type CreateRollData = {
+    body: RollCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/rolls';
+};
+
+export type CreateRollErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateRollError = CreateRollErrors[keyof CreateRollErrors];
+
+export type CreateRollResponses = {
+    /**
+     * Successful Response
+     */
+    201: RollRead;
+};
+
+export type CreateRollResponse = CreateRollResponses[keyof CreateRollResponses];
+
+export type GetRollData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/rolls/{id}';
+};
+
+export type GetRollErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetRollError = GetRollErrors[keyof GetRollErrors];
+
+export type GetRollResponses = {
+    /**
+     * Successful Response
+     */
+    200: RollRead;
+};
+
+export type GetRollResponse = GetRollResponses[keyof GetRollResponses];
+
+export type ListRollMovementsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/rolls/{id}/movements';
+};
+
+export type ListRollMovementsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListRollMovementsError = ListRollMovementsErrors[keyof ListRollMovementsErrors];
+
+export type ListRollMovementsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStockMovementRead;
+};
+
+export type ListRollMovementsResponse = ListRollMovementsResponses[keyof ListRollMovementsResponses];
+
+export type ListCatalogueChangesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         */
+        branchId: string;
+        /**
+         * Sincerevision
+         */
+        sinceRevision?: number;
+    };
+    url: '/catalogue/changes';
+};
+
+export type ListCatalogueChangesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListCatalogueChangesError = ListCatalogueChangesErrors[keyof ListCatalogueChangesErrors];
+
+export type ListCatalogueChangesResponses = {
+    /**
+     * Successful Response
+     */
+    200: CatalogueChanges;
+};
+
+export type ListCatalogueChangesResponse = ListCatalogueChangesResponses[keyof ListCatalogueChangesResponses];

@@ -1,0 +1,80 @@
+import moment from 'moment';
+
+import { i18n } from '../locales/i18n';
+import type { Language } from '../services/generated';
+import { addDays, type DateRange, ISO_DATE_FORMAT, type IsoDate } from './dates';
+
+export interface DateFormatters {
+  /** The business's date now. */
+  getToday: () => IsoDate;
+  /** The business's date at `timestamp`. */
+  getBusinessDate: (timestamp: string) => IsoDate;
+  /** 3 Jan, with the year unless it is this year. */
+  formatDate: (date: IsoDate) => string;
+  /** 3 Jan 2027 */
+  formatFullDate: (date: IsoDate) => string;
+  /** Today, Yesterday or 3 Jan */
+  formatDay: (date: IsoDate) => string;
+  /** 10 Dec – 8 Jan */
+  formatDateRange: (range: DateRange) => string;
+  /** 4:12 pm */
+  formatTime: (timestamp: string) => string;
+  /** Today, 4:12 pm */
+  formatDateTime: (timestamp: string) => string;
+  /** 3 Jan 2027, 4:12 pm: for paper, where "Today" would go out of date. */
+  formatFullDateTime: (timestamp: string) => string;
+}
+
+const LOCALES: Record<Language, string> = { en: 'en-GB', ur: 'ur-PK', hi: 'hi-IN' };
+
+export function createDateFormatters(timeZone: string, language: Language): DateFormatters {
+  const t = i18n.getFixedT(language);
+  const locale = LOCALES[language];
+  const dayOptions = { timeZone: 'UTC', day: 'numeric', month: 'short' } as const;
+  const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
+  const yearFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const timeFormat = new Intl.DateTimeFormat(locale, {
+    timeZone,
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: 'h12',
+  });
+  const numericFormat = new Intl.DateTimeFormat('en-US', { timeZone });
+
+  const getBusinessDate = (timestamp: string | number): IsoDate =>
+    moment(numericFormat.format(new Date(timestamp)), 'M/D/YYYY').format(ISO_DATE_FORMAT);
+  const getToday = (): IsoDate => getBusinessDate(Date.now());
+  const formatFullDate = (date: IsoDate): string => yearFormat.format(new Date(date));
+  const formatTime = (timestamp: string): string => timeFormat.format(new Date(timestamp));
+
+  function formatDate(date: IsoDate): string {
+    const isThisYear = moment(date).isSame(getToday(), 'year');
+    return isThisYear ? dayFormat.format(new Date(date)) : formatFullDate(date);
+  }
+
+  function formatDay(date: IsoDate): string {
+    const today = getToday();
+    if (date === today) return t('common.today');
+    return date === addDays(today, -1) ? t('common.yesterday') : formatDate(date);
+  }
+
+  function joinDateAndTime(timestamp: string, format: (date: IsoDate) => string): string {
+    const date = format(getBusinessDate(timestamp));
+    return t('common.dateAndTime', { date, time: formatTime(timestamp) });
+  }
+
+  return {
+    getToday,
+    getBusinessDate,
+    formatDate,
+    formatFullDate,
+    formatDay,
+    formatTime,
+    formatDateRange: ({ startDate, endDate }) =>
+      startDate === endDate
+        ? formatDate(endDate)
+        : `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatDateTime: timestamp => joinDateAndTime(timestamp, formatDay),
+    formatFullDateTime: timestamp => joinDateAndTime(timestamp, formatFullDate),
+  };
+}

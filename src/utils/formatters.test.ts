@@ -1,0 +1,35 @@
+import { createFormatters } from './formatters';
+
+const pakistan = createFormatters({ currency: 'PKR', timeZone: 'Asia/Karachi' }, 'en');
+const india = createFormatters({ currency: 'INR', timeZone: 'Asia/Kolkata' }, 'en');
+
+test('formatMoney groups INR in lakhs', () => {
+  expect(india.formatMoney('125000')).toBe('₹1,25,000.00');
+});
+
+test('formatMoney puts the minus sign before the currency', () => {
+  expect(pakistan.formatMoney('-50')).toBe('−Rs\u00A050.00');
+});
+
+test.each([
+  ['14625.00', '14,625'],
+  ['14625.50', '14,625.50'],
+])('formatShortAmount shows %s as %s', (value, expected) => {
+  expect(pakistan.formatShortAmount(value)).toBe(expected);
+});
+
+test.each([
+  ['46.50', 'meter', '46.5 m'],
+  ['1.00', 'piece', '1 piece'],
+  ['2.00', 'piece', '2 pieces'],
+])('formatQty shows %s of unit %s as %s', (value, unit, expected) => {
+  expect(pakistan.formatQty(value, unit)).toBe(expected);
+});
+
+test('getBusinessDate uses the time zone of the business', () => {
+  expect(pakistan.getBusinessDate('2026-03-19T21:00:00Z')).toBe('2026-03-20');
+});
+
+test('formatTime shows noon as 12', () => {
+  expect(pakistan.formatTime('2026-03-19T07:05:00Z')).toMatch(/^12:05\spm$/);
+});
