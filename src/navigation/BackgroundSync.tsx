@@ -1,0 +1,11 @@
+import { useCatalogue } from '../hooks/catalogue';
+import { useOutboxReplay } from '../hooks/outbox';
+import { useTaxRates } from '../hooks/taxRates';
+
+/** Keeps the phone ready to sell offline, whichever screen is open. */
+export function BackgroundSync(): null {
+  useCatalogue();
+  useTaxRates();
+  useOutboxReplay();
+  return null;
+}

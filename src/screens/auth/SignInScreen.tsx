@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { object } from 'yup';
+
+import { AppText } from '../../components/AppText';
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { Stack } from '../../components/Layout';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { useAppSelector } from '../../features/store';
+import { useSignIn } from '../../hooks/auth';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { spacing } from '../../theme';
+import { emailSchema, passwordSchema } from '../../utils/validation';
+
+const schema = object({ email: emailSchema, password: passwordSchema });
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hasExpired = useAppSelector(state => state.session.hasExpired);
+  const form = useValidatedForm(schema, { email: '', password: '' });
+  const submission = useFormSubmit(form, useSignIn().mutateAsync);
+  return (
+    <Screen>
+      <ScrollContent>
+        <Stack gap="xl" justify="space-between" style={styles.page}>
+          <Stack gap="lg">
+            <Logo size={72} />
+            <Stack gap="xs" style={styles.name}>
+              <AppText role="heading" preset="amount">
+                {t('common.appName')}
+              </AppText>
+              <AppText color="textSecondary">{t('auth.tagline')}</AppText>
+            </Stack>
+            {hasExpired && <Banner title={t('errors.not_authenticated')} />}
+            <FormField
+              form={form}
+              name="email"
+              next="password"
+              kind="email"
+              icon="mail-outline"
+              label={t('auth.email')}
+            />
+            <FormField
+              form={form}
+              name="password"
+              kind="password"
+              icon="lock-closed-outline"
+              label={t('auth.password')}
+              returnKeyType="go"
+              onSubmitEditing={() => submission.run()}
+            />
+            <ErrorBanner error={submission.error} />
+            <Button
+              label={t('auth.signIn')}
+              isLoading={submission.isRunning}
+              onPress={submission.run}
+            />
+          </Stack>
+          <Button
+            variant="secondary"
+            label={t('auth.createBusiness')}
+            onPress={() => navigation.navigate('CreateBusiness')}
+          />
+        </Stack>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xl },
+  name: { marginBottom: spacing.lg },
+});

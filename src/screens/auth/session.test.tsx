@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import {
+  fillField,
+  renderApp,
+  restartApp,
+  startApp,
+  tapButton,
+} from '../../../dev/testing/renderApp';
+
+test('a wrong password is explained and the e-mail is kept', async () => {
+  const api = new InMemoryApi();
+  api.refuse('POST /auth/login', 401, 'invalid_credentials');
+  await startApp({ api });
+
+  await fillField('E-mail', 'noor@example.com');
+  await fillField('Password', 'wrong');
+  await tapButton('Sign in');
+
+  expect(await screen.findByText('The e-mail or password is wrong.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('noor@example.com')).toBeOnTheScreen();
+});
+
+test('a refused refresh returns to sign-in', async () => {
+  const { api } = await renderApp();
+  api.expireAccessToken();
+  api.refuse('POST /auth/refresh', 401, 'not_authenticated');
+
+  await tapButton('Slips');
+
+  expect(await screen.findByText('You were signed out. Sign in again.')).toBeOnTheScreen();
+});
+
+test('a start without a network stays signed in', async () => {
+  const app = await renderApp();
+  app.api.isReachable = false;
+
+  await restartApp(app);
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(screen.getByText('Noor Fabrics')).toBeOnTheScreen();
+});
+
+test('a 403 shows Not allowed', async () => {
+  const { api } = await renderApp();
+  api.refuse('GET /products', 403, 'not_allowed');
+
+  await tapButton('Catalogue');
+
+  expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
+});

@@ -1,0 +1,94 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { FormScreen } from '../../components/FormScreen';
+import { QueryScreen } from '../../components/QueryScreen';
+import { useMember } from '../../context/MemberContext';
+import { useShowToast } from '../../context/ToastContext';
+import { useProduct, useUpdateProduct } from '../../hooks/products';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import type { ProductRead } from '../../services/generated';
+import { ProductFields } from './components/ProductFields';
+import {
+  buildProductBody,
+  buildProductValues,
+  productSchema,
+  type ProductValues,
+} from './productForm';
+
+export function EditProductScreen({ route }: StaticScreenProps<{ productId: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('catalogue.editProduct')} query={useProduct(route.params.productId)}>
+      {product => <EditProductForm product={product} />}
+    </QueryScreen>
+  );
+}
+
+function EditProductForm({ product }: { product: ProductRead }): ReactNode {
+  const { t } = useTranslation();
+  const { branch } = useMember();
+  const showToast = useShowToast();
+  const updateProduct = useUpdateProduct(product.id);
+  const form = useValidatedForm(productSchema, buildProductValues(product));
+  const { isDirty, dirtyFields } = form.formState;
+  const [isConfirming, setIsConfirming] = useState(false);
+  const action = product.archived ? 'restore' : 'archive';
+
+  // The form may have opened on the phone's stored copy, ahead of the server's answer.
+  const showLatestValues = useEffectEvent((latest: ProductRead) => {
+    if (!isDirty) form.reset(buildProductValues(latest));
+  });
+  useEffect(() => showLatestValues(product), [product]);
+
+  async function saveProduct(values: ProductValues): Promise<void> {
+    // A goods receipt may have moved the cost since the form opened.
+    const costPrice = dirtyFields.costPrice ? values.costPrice : undefined;
+    await updateProduct.mutateAsync({ ...buildProductBody(values, branch.id), costPrice });
+    showToast({ message: t('catalogue.productSaved') });
+  }
+
+  async function toggleArchived(): Promise<void> {
+    await updateProduct.mutateAsync({ archived: !product.archived });
+    showToast({ message: t(`catalogue.${action}Done`) });
+  }
+
+  return (
+    <FormScreen
+      title={t('catalogue.editProduct')}
+      subtitle={product.name}
+      actions={[
+        {
+          icon: product.archived ? 'arrow-undo-outline' : 'archive-outline',
+          label: t(`catalogue.${action}`),
+          onPress: () => setIsConfirming(true),
+        },
+      ]}
+      form={form}
+      submitLabel={t('catalogue.saveProduct')}
+      onSubmit={saveProduct}
+    >
+      {product.archived && (
+        <Banner
+          icon="archive-outline"
+          title={t('catalogue.archiveDone')}
+          message={t('catalogue.archiveHint')}
+        />
+      )}
+      <ProductFields form={form} product={product} />
+      {isConfirming && (
+        <ConfirmSheet
+          title={product.name}
+          message={t(`catalogue.${action}Hint`)}
+          confirmLabel={t(`catalogue.${action}`)}
+          isDestructive={!product.archived}
+          onConfirm={toggleArchived}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </FormScreen>
+  );
+}

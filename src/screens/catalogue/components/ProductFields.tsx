@@ -1,0 +1,134 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../../components/Badge';
+import { ChipGroup } from '../../../components/Chip';
+import { FormField } from '../../../components/FormField';
+import { Row } from '../../../components/Layout';
+import { SelectField } from '../../../components/SelectField';
+import { useFormatters } from '../../../context/MemberContext';
+import { priceLine } from '../../../domain/pricing';
+import { useTaxRates } from '../../../hooks/taxRates';
+import type { ProductRead } from '../../../services/generated';
+import { parseNumberInput } from '../../../utils/numberInput';
+import type { ProductValues } from '../productForm';
+import { VariantEditor } from './VariantEditor';
+
+export interface ProductFormProps {
+  form: UseFormReturn<ProductValues>;
+  /** The saved product, unless it is new. */
+  product?: ProductRead;
+}
+
+export function ProductFields({ form, product }: ProductFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const unit = useController({ control: form.control, name: 'unit' }).field;
+  const taxRateId = useController({ control: form.control, name: 'taxRateId' }).field;
+  const taxOptions = (useTaxRates().data ?? []).map(rate => ({
+    value: rate.id,
+    label: `${rate.name} ${formatPercent(rate.percent)}`,
+    subtitle: t(rate.inclusive ? 'catalogue.taxInclusive' : 'catalogue.taxExclusive'),
+  }));
+  return (
+    <>
+      {!product && (
+        <ChipGroup
+          options={[
+            { value: 'meter', label: t('catalogue.soldBy.meter') },
+            { value: 'piece', label: t('catalogue.soldBy.piece') },
+          ]}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      )}
+      <FormField
+        form={form}
+        name="name"
+        next="basePrice"
+        label={t('common.name')}
+        placeholder={t(`catalogue.nameExample.${unit.value}`)}
+      />
+      <Row align="flex-start">
+        <FormField
+          form={form}
+          name="basePrice"
+          next="costPrice"
+          kind="decimal"
+          fills
+          label={t(`catalogue.price.${unit.value}`)}
+        />
+        <FormField
+          form={form}
+          name="costPrice"
+          next="fabricType"
+          kind="decimal"
+          fills
+          label={t(`catalogue.cost.${unit.value}`)}
+        />
+      </Row>
+      <MarginBadge form={form} />
+      {taxOptions.length > 0 && (
+        <SelectField
+          label={t('catalogue.tax')}
+          options={[{ value: null, label: t('catalogue.noTax') }, ...taxOptions]}
+          value={taxRateId.value}
+          onChange={taxRateId.onChange}
+        />
+      )}
+      <Row align="flex-start">
+        <FormField
+          form={form}
+          name="fabricType"
+          next="brand"
+          fills
+          label={t('catalogue.fabricType')}
+          placeholder={t('common.optional')}
+        />
+        <FormField
+          form={form}
+          name="brand"
+          kind="name"
+          fills
+          label={t('catalogue.brand')}
+          placeholder={t('common.optional')}
+        />
+      </Row>
+      <VariantEditor form={form} product={product} />
+    </>
+  );
+}
+
+/** The margin on the price without tax, as reports will show it. */
+function MarginBadge({ form }: ProductFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPercent, formatShortMoney } = useFormatters();
+  const [priceText, costText, taxRateId] = useWatch({
+    control: form.control,
+    name: ['basePrice', 'costPrice', 'taxRateId'],
+  });
+  const taxRate = useTaxRates().data?.find(({ id }) => id === taxRateId);
+  const unitPrice = parseNumberInput(priceText);
+  const cost = parseNumberInput(costText);
+  if (!unitPrice || !cost) return null;
+  const { totalWithTax, tax } = priceLine({
+    qty: '1',
+    unitPrice,
+    taxPercent: taxRate?.percent,
+    taxInclusive: taxRate?.inclusive,
+  });
+  const revenue = totalWithTax.minus(tax);
+  if (revenue.lte(0)) return null;
+  const profit = revenue.minus(cost);
+  const percent = formatPercent(profit.times(100).div(revenue).round(1, Big.roundHalfUp));
+  return (
+    <Row>
+      <Badge
+        tone={profit.lt(0) ? 'danger' : 'success'}
+        label={t('catalogue.margin', { percent, amount: formatShortMoney(profit) })}
+      />
+    </Row>
+  );
+}

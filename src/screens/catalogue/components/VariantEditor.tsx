@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Layout';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useSheet } from '../../../hooks/useSheet';
+import {
+  addAxisValue,
+  type Axis,
+  type AxisFields,
+  listDistinctVariants,
+  removeAxisValue,
+} from '../variantMatrix';
+import { ColorSheet, SizeSheet } from './AxisSheets';
+import type { ProductFormProps } from './ProductFields';
+import { VariantCard } from './VariantCard';
+
+const AXES: Axis[] = ['color', 'size'];
+
+export function VariantEditor({ form, product }: ProductFormProps): ReactNode {
+  const { t } = useTranslation();
+  const sheet = useSheet<Axis>();
+  const { fields, replace } = useFieldArray({ control: form.control, name: 'variants' });
+  const variants = useWatch({ control: form.control, name: 'variants' });
+
+  const listValues = (axis: Axis): string[] =>
+    listDistinctVariants(variants, axis)
+      .map(variant => variant[axis])
+      .filter(Boolean);
+  const addValue = (axis: Axis, axisFields: AxisFields): void =>
+    replace(addAxisValue(variants, axis, axisFields));
+  const removeValue = (axis: Axis, value: string): void =>
+    replace(removeAxisValue(variants, axis, value));
+  const AxisSheet = sheet.name === 'color' ? ColorSheet : SizeSheet;
+  const openAxis = sheet.name;
+
+  return (
+    <>
+      <SectionTitle title={t('catalogue.variants')} />
+      <Row gap="sm" wraps>
+        {AXES.flatMap(axis =>
+          listValues(axis).map(value => (
+            <Chip
+              key={axis + value}
+              label={value}
+              trailingIcon="close"
+              onPress={() => removeValue(axis, value)}
+            />
+          )),
+        )}
+        {AXES.map(axis => (
+          <Chip
+            key={axis}
+            icon="add"
+            label={t(`catalogue.add.${axis}`)}
+            onPress={() => sheet.open(axis)}
+          />
+        ))}
+      </Row>
+      {fields.map((field, index) => (
+        <VariantCard key={field.id} form={form} product={product} index={index} />
+      ))}
+      {openAxis && (
+        <AxisSheet
+          values={listValues(openAxis)}
+          onAdd={axisFields => addValue(openAxis, axisFields)}
+          onRemove={value => removeValue(openAxis, value)}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Row, Stack } from '../../components/Layout';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ReceiptView } from '../../components/ReceiptView';
+import { ScannerInput } from '../../components/ScannerInput';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SuccessMark } from '../../components/SuccessMark';
+import { useFormatters, useMember } from '../../context/MemberContext';
+import { buildSlipReceipt } from '../../domain/slipReceipt';
+import { useSlip } from '../../hooks/slips';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { SlipRead } from '../../services/generated';
+import { isPositive } from '../../utils/decimal';
+
+export function PaidScreen({
+  route,
+}: StaticScreenProps<{ slipId: string; isFromQueue: boolean }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('sales.paid')} query={useSlip(route.params.slipId)}>
+      {slip => <PaidView slip={slip} isFromQueue={route.params.isFromQueue} />}
+    </QueryScreen>
+  );
+}
+
+function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { business, getBranch } = useMember();
+  const { formatMoney } = useFormatters();
+  const hasChange = isPositive(slip.changeDue);
+  return (
+    <Screen
+      footer={
+        <Row gap="sm">
+          <Button
+            fills
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => navigation.popToTop()}
+          />
+          <Button
+            fills
+            label={t('sales.nextSlip')}
+            onPress={() => (isFromQueue ? navigation.goBack() : navigation.replace('SlipBuilder'))}
+          />
+        </Row>
+      }
+    >
+      <ScrollContent>
+        <SuccessMark />
+        <Stack gap="none" align="center">
+          <AppText role="heading" preset="label" color="textSecondary">
+            {t(hasChange ? 'sales.paidGiveChange' : 'sales.paid')}
+          </AppText>
+          <AppText preset="amount" shrinksToFit>
+            {formatMoney(hasChange ? slip.changeDue : slip.total)}
+          </AppText>
+        </Stack>
+        <ReceiptView receipt={buildSlipReceipt(slip, business, getBranch(slip.branchId))} />
+      </ScrollContent>
+      <ScannerInput isActive onCode={code => navigation.replace('SlipBuilder', { code })} />
+    </Screen>
+  );
+}

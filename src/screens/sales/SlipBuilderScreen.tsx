@@ -1,0 +1,158 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { QueryScreen } from '../../components/QueryScreen';
+import { ScannerInput } from '../../components/ScannerInput';
+import { ScannerModal } from '../../components/ScannerModal';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SearchField } from '../../components/SearchField';
+import { useMember } from '../../context/MemberContext';
+import { useShowToast } from '../../context/ToastContext';
+import { type Catalogue, findByCode, searchCatalogue } from '../../domain/catalogue';
+import { parseSlipCode } from '../../domain/slipCodes';
+import { useCatalogue } from '../../hooks/catalogue';
+import { useSlipDrafts } from '../../hooks/slipDrafts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useSheet } from '../../hooks/useSheet';
+import { getApiError } from '../../services/apiErrors';
+import { joinParts } from '../../utils/formatters';
+import { DraftContent } from './components/DraftContent';
+import { DraftFooter } from './components/DraftFooter';
+import { type DraftSheetName, DraftSheets } from './components/DraftSheets';
+import { LineSheet, type LineTarget } from './components/LineSheet';
+import { QuickPicks } from './components/QuickPicks';
+import { SearchResults } from './components/SearchResults';
+import { useDraftPricing } from './useDraftPricing';
+import { useDraftSubmission } from './useDraftSubmission';
+
+/** `code` is a barcode that was scanned on the way here. */
+export function SlipBuilderScreen({
+  route,
+}: StaticScreenProps<{ code?: string } | undefined>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('sales.newSlip')} query={useCatalogue()}>
+      {catalogue => <SlipBuilder catalogue={catalogue} initialCode={route.params?.code} />}
+    </QueryScreen>
+  );
+}
+
+interface SlipBuilderProps {
+  catalogue: Catalogue;
+  initialCode?: string;
+}
+
+function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { branch } = useMember();
+  const showToast = useShowToast();
+  const lookUpCode = useCodeLookup();
+  const { draft } = useSlipDrafts();
+  const priceDraft = useDraftPricing(catalogue);
+  const priced = useMemo(() => priceDraft(draft), [priceDraft, draft]);
+  const submission = useDraftSubmission(priced);
+  const sheet = useSheet<DraftSheetName>();
+  const [isScanning, setIsScanning] = useState(false);
+  const [lineTarget, setLineTarget] = useState<LineTarget | null>(null);
+  const [search, setSearch] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const lineCount = priced.rows.length;
+
+  function openLine(target: LineTarget): void {
+    Keyboard.dismiss();
+    setSearch('');
+    setLineTarget(target);
+  }
+
+  async function openCode(code: string): Promise<void> {
+    const slipId = parseSlipCode(code);
+    if (slipId) return navigation.navigate('SlipDetail', { slipId });
+    const lookup = await lookUpCode(code);
+    if (lookup.match) openLine(lookup.match);
+    else showToast({ tone: 'danger', message: lookup.message });
+  }
+
+  // A handheld scanner types into the search field while that has the focus.
+  function submitSearch(): void {
+    if (!findByCode(catalogue, search) && searchCatalogue(catalogue, search, 1).length > 0) return;
+    setSearch('');
+    void openCode(search.trim());
+  }
+
+  const openInitialCode = useEffectEvent(openCode);
+  useEffect(() => {
+    if (initialCode) void openInitialCode(initialCode);
+  }, [initialCode]);
+
+  const toolbar = (
+    <Row gap="sm">
+      <SearchField
+        fills
+        placeholder={t('common.searchItems')}
+        value={search}
+        onChangeText={setSearch}
+        onSubmitEditing={search.trim() ? submitSearch : undefined}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
+      />
+      <IconButton
+        variant="primary"
+        icon="barcode-outline"
+        label={t('common.scan')}
+        onPress={() => setIsScanning(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      title={draft?.number ? t('sales.slipNumber', { number: draft.number }) : t('sales.newSlip')}
+      subtitle={joinParts(
+        branch.name,
+        lineCount > 0 && t('common.itemCount', { count: lineCount }),
+      )}
+      actions={[
+        draft !== null && {
+          icon: 'ellipsis-horizontal',
+          label: t('common.more'),
+          onPress: () => sheet.open('menu'),
+        },
+      ]}
+      toolbar={toolbar}
+      footer={lineCount > 0 && !search && <DraftFooter priced={priced} submission={submission} />}
+    >
+      {search.trim() ? (
+        <SearchResults catalogue={catalogue} search={search} onPick={openLine} />
+      ) : (
+        <ScrollContent>
+          <QuickPicks catalogue={catalogue} onPick={item => openLine({ item })} />
+          <DraftContent
+            priced={priced}
+            hasProducts={catalogue.items.length > 0}
+            refusedLineIds={getApiError(submission.error)?.lineIds ?? []}
+            onEditLine={openLine}
+            onOpenSheet={sheet.open}
+          />
+        </ScrollContent>
+      )}
+      <ScannerInput
+        isActive={!isSearchFocused && !isScanning && !lineTarget && !sheet.name}
+        onCode={code => void openCode(code)}
+      />
+      {isScanning && (
+        <ScannerModal onCode={code => void openCode(code)} onClose={() => setIsScanning(false)} />
+      )}
+      {lineTarget && (
+        <LineSheet catalogue={catalogue} target={lineTarget} onClose={() => setLineTarget(null)} />
+      )}
+      <DraftSheets sheet={sheet} priced={priced} priceDraft={priceDraft} />
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Row, Stack } from '../../components/Layout';
+import { ScannerInput } from '../../components/ScannerInput';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SuccessMark } from '../../components/SuccessMark';
+import { useFormatters } from '../../context/MemberContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+type Props = StaticScreenProps<{
+  quotedTotal: string;
+  /** Null if the slip waits in the outbox. */
+  stored: { number: number; total: string } | null;
+}>;
+
+export function SlipSentScreen({ route }: Props): ReactNode {
+  const { quotedTotal, stored } = route.params;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatMoney } = useFormatters();
+  return (
+    <Screen
+      footer={
+        <Row gap="sm">
+          <Button
+            fills
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => navigation.popToTop()}
+          />
+          <Button
+            fills
+            icon="add"
+            label={t('sales.nextSlip')}
+            onPress={() => navigation.replace('SlipBuilder')}
+          />
+        </Row>
+      }
+    >
+      <ScrollContent>
+        {stored ? (
+          <Stack gap="lg" justify="center" fills>
+            <SuccessMark />
+            <Stack gap="none" align="center">
+              <AppText role="heading" preset="label" color="textSecondary">
+                {t('sales.sentSlipNumber')}
+              </AppText>
+              <AppText preset="ticket" shrinksToFit>
+                {stored.number}
+              </AppText>
+              <AppText preset="metric">{formatMoney(stored.total)}</AppText>
+            </Stack>
+            <AppText color="textSecondary" align="center">
+              {t('sales.sentHint')}
+            </AppText>
+            {stored.total !== quotedTotal && (
+              <Banner
+                title={t('sales.priceChanged')}
+                message={t('sales.priceChangedHint', {
+                  quoted: formatMoney(quotedTotal),
+                  total: formatMoney(stored.total),
+                })}
+              />
+            )}
+          </Stack>
+        ) : (
+          <EmptyState
+            icon="cloud-upload-outline"
+            tone="warning"
+            title={t('sales.willSend')}
+            message={t('sales.willSendHint', { total: formatMoney(quotedTotal) })}
+          />
+        )}
+      </ScrollContent>
+      <ScannerInput isActive onCode={code => navigation.replace('SlipBuilder', { code })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { object, string } from 'yup';
+
+import { type FabricState, FabricStateChips } from '../../../components/FabricStateChips';
+import { FormField } from '../../../components/FormField';
+import { FormSheet } from '../../../components/FormSheet';
+import { useShowToast } from '../../../context/ToastContext';
+import { useSlipDrafts } from '../../../hooks/slipDrafts';
+import { useCancelSlip } from '../../../hooks/slips';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import type { SlipRead } from '../../../services/generated';
+import { noteSchema } from '../../../utils/validation';
+
+const schema = object({ reason: noteSchema, fabricState: string<FabricState>().defined() });
+
+interface CancelSlipSheetProps {
+  slip: SlipRead;
+  onClose: () => void;
+}
+
+export function CancelSlipSheet({ slip, onClose }: CancelSlipSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const drafts = useSlipDrafts();
+  const cancelSlip = useCancelSlip(slip.id);
+  const form = useValidatedForm(schema, { reason: '', fabricState: 'uncut' });
+  const { field } = useController({ control: form.control, name: 'fabricState' });
+  return (
+    <FormSheet
+      isDestructive
+      title={t('sales.cancelSlipTitle', { number: slip.number })}
+      form={form}
+      submitLabel={t('sales.cancelSlip')}
+      onClose={onClose}
+      onSubmit={async ({ reason, fabricState }) => {
+        await cancelSlip.mutateAsync({
+          reason,
+          fabricWasCut: fabricState !== 'uncut',
+          damaged: fabricState === 'damaged',
+        });
+        drafts.remove(slip.id);
+        showToast({ message: t('sales.slipCancelled') });
+      }}
+    >
+      {slip.lines.some(line => line.unit === 'meter') && (
+        <FabricStateChips value={field.value} onChange={field.onChange} />
+      )}
+      <FormField
+        form={form}
+        name="reason"
+        label={t('common.reason')}
+        placeholder={t('common.optional')}
+      />
+    </FormSheet>
+  );
+}

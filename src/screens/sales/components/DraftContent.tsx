@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/Banner';
+import { RowGroup } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useFormatters } from '../../../context/MemberContext';
+import { type DraftRow, findMixedDyeLots, type PricedDraft } from '../../../domain/draftPricing';
+import { getItemName } from '../../../domain/items';
+import { useSlipDrafts } from '../../../hooks/slipDrafts';
+import { sumDecimals } from '../../../utils/decimal';
+import { NoProductsState } from '../../shared/NoProductsState';
+import { DraftLineRow } from './DraftLineRow';
+import type { DraftSheetName } from './DraftSheets';
+
+interface DraftContentProps {
+  priced: PricedDraft;
+  hasProducts: boolean;
+  refusedLineIds: string[];
+  onEditLine: (row: DraftRow) => void;
+  onOpenSheet: (name: DraftSheetName) => void;
+}
+
+export function DraftContent(props: DraftContentProps): ReactNode {
+  const { priced, hasProducts, onOpenSheet } = props;
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const { draft, heldDrafts } = useSlipDrafts();
+  if (!hasProducts) return <NoProductsState />;
+  return (
+    <>
+      {draft?.exchangeCredit && (
+        <Banner
+          tone="brand"
+          icon="swap-horizontal-outline"
+          title={t('sales.exchange')}
+          message={t('sales.exchangeHint', { amount: formatMoney(draft.exchangeCredit) })}
+        />
+      )}
+      {priced.rows.length > 0 ? (
+        <DraftLines {...props} />
+      ) : (
+        <EmptyState
+          icon="barcode-outline"
+          title={t('sales.emptySlip')}
+          message={t('sales.emptySlipHint')}
+        />
+      )}
+      {heldDrafts.length > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="pause-outline"
+            tone="warning"
+            title={t('sales.heldCount', { count: heldDrafts.length })}
+            onPress={() => onOpenSheet('held')}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+function DraftLines({
+  priced,
+  refusedLineIds,
+  onEditLine,
+  onOpenSheet,
+}: DraftContentProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const lineSum = sumDecimals(priced.rows.map(row => row.lineTotal));
+  const slipDiscount = lineSum.minus(priced.subtotal.minus(priced.discountTotal));
+  return (
+    <>
+      <SectionTitle title={t('sales.onThisSlip')} />
+      {findMixedDyeLots(priced.rows).map(item => (
+        <Banner
+          key={item.variantId}
+          icon="color-palette-outline"
+          title={t('sales.shadeWarning')}
+          message={t('sales.shadeWarningHint', { name: getItemName(item) })}
+        />
+      ))}
+      <RowGroup>
+        {priced.rows.map(row => (
+          <DraftLineRow
+            key={row.line.id}
+            row={row}
+            isRefused={refusedLineIds.includes(row.line.id)}
+            onEdit={() => onEditLine(row)}
+          />
+        ))}
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="pricetag-outline"
+          title={t('sales.slipDiscount')}
+          subtitle={slipDiscount.gt(0) ? undefined : t('sales.slipDiscountHint')}
+          value={slipDiscount.gt(0) ? formatAmount(slipDiscount.neg()) : undefined}
+          valueColor="success"
+          onPress={() => onOpenSheet('discount')}
+        />
+      </RowGroup>
+    </>
+  );
+}

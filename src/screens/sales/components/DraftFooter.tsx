@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Layout';
+import { TotalLine } from '../../../components/TotalLine';
+import { useFormatters, useMember } from '../../../context/MemberContext';
+import type { PricedDraft } from '../../../domain/draftPricing';
+import type { DraftSubmission } from '../useDraftSubmission';
+
+interface DraftFooterProps {
+  priced: PricedDraft;
+  submission: DraftSubmission;
+}
+
+export function DraftFooter({ priced, submission }: DraftFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const canSettle = useMember().hasPermission('handle_payments');
+  return (
+    <>
+      <ErrorBanner error={submission.error} />
+      <TotalLine
+        label={t('common.total')}
+        caption={priced.taxTotal.gt(0) ? t('sales.taxIncluded') : undefined}
+        value={formatMoney(priced.total)}
+      />
+      <Row gap="sm">
+        <Button
+          fills
+          variant={canSettle ? 'secondary' : 'primary'}
+          label={t('sales.sendToCashier')}
+          isLoading={submission.runningDestination === 'cashier'}
+          onPress={() => submission.submit('cashier')}
+        />
+        {canSettle && (
+          <Button
+            fills
+            label={t('sales.settleNow')}
+            isLoading={submission.runningDestination === 'payment'}
+            onPress={() => submission.submit('payment')}
+          />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
+import { Swatch } from '../../../components/Swatch';
+import { useFormatters } from '../../../context/MemberContext';
+import { useShowToast } from '../../../context/ToastContext';
+import type { PricedDraft } from '../../../domain/draftPricing';
+import { getItemName } from '../../../domain/items';
+import type { SlipDraft } from '../../../domain/slipDraft';
+import { useSlipDrafts } from '../../../hooks/slipDrafts';
+import type { SheetState } from '../../../hooks/useSheet';
+import { DiscountSheet } from './DiscountSheet';
+
+export type DraftSheetName = 'menu' | 'held' | 'discount' | 'discard';
+
+interface DraftSheetsProps {
+  sheet: SheetState<DraftSheetName>;
+  priced: PricedDraft;
+  priceDraft: (draft: SlipDraft) => PricedDraft;
+}
+
+/** The sheets that act on the whole draft. */
+export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
+  const showToast = useShowToast();
+  const drafts = useSlipDrafts();
+  const { draft } = drafts;
+
+  function buildHeldItem(held: SlipDraft): MenuItem {
+    const { rows, total } = priceDraft(held);
+    return {
+      leading: <Swatch item={rows[0]?.item ?? {}} />,
+      title: held.customer?.name ?? t('sales.walkIn'),
+      subtitle: rows.map(row => getItemName(row.item)).join(', '),
+      value: formatShortMoney(total),
+      onPress: () => drafts.open(held),
+    };
+  }
+
+  function holdDraft(draftId: string): void {
+    drafts.hold(draftId);
+    showToast({ message: t('sales.held') });
+  }
+
+  if (sheet.name === 'held') {
+    return (
+      <MenuSheet
+        title={t('sales.heldSlips')}
+        items={drafts.heldDrafts.map(buildHeldItem)}
+        onClose={sheet.close}
+      />
+    );
+  }
+  if (!draft) return null;
+  switch (sheet.name) {
+    case 'menu':
+      return (
+        <MenuSheet
+          title={t('sales.thisSlip')}
+          onClose={sheet.close}
+          items={[
+            draft.lines.length > 0 && {
+              icon: 'pause-outline',
+              title: t('sales.hold'),
+              subtitle: t('sales.holdHint'),
+              onPress: () => holdDraft(draft.id),
+            },
+            {
+              icon: 'trash-outline',
+              tone: 'danger',
+              title: t(draft.number ? 'sales.discardEdits' : 'sales.discardDraft'),
+              onPress: () => sheet.open('discard'),
+            },
+          ]}
+        />
+      );
+    case 'discard':
+      return (
+        <ConfirmSheet
+          isDestructive
+          title={t(draft.number ? 'sales.discardEdits' : 'sales.discardDraft')}
+          message={t(draft.number ? 'sales.discardEditsHint' : 'sales.discardDraftHint')}
+          confirmLabel={t('common.discard')}
+          onConfirm={() => drafts.remove(draft.id)}
+          onClose={sheet.close}
+        />
+      );
+    case 'discount':
+      return (
+        <DiscountSheet
+          title={t('sales.slipDiscount')}
+          kinds={['discountPercent', 'discount', 'targetTotal']}
+          lines={priced.rows.map(row => row.pricingLine)}
+          value={draft.slipDiscount}
+          onChange={slipDiscount => drafts.update(() => ({ slipDiscount }))}
+          onClose={sheet.close}
+        />
+      );
+    case null:
+      return null;
+  }
+}

@@ -1,0 +1,112 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ChipGroup } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Layout';
+import { NumberPad } from '../../components/NumberPad';
+import { QueryFallback } from '../../components/QueryScreen';
+import { Sheet } from '../../components/Sheet';
+import { createThemedStyles } from '../../context/AppThemeContext';
+import { BACKSPACE_KEY } from '../../domain/numberPad';
+import { useApprovers } from '../../hooks/approvers';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import type { Approval } from '../../services/generated';
+import { spacing } from '../../theme';
+
+const MIN_PIN_LENGTH = 4;
+const MAX_PIN_LENGTH = 6;
+
+interface ApprovalSheetProps {
+  branchId: string;
+  /** What the manager is asked to approve. */
+  reason: string;
+  /** Sends the request with `approval`. The sheet closes if it succeeds, and shows its error if not. */
+  onApprove: (approval: Approval) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks a manager or owner for their PIN on this phone. */
+export function ApprovalSheet({
+  branchId,
+  reason,
+  onApprove,
+  onClose,
+}: ApprovalSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const approvers = useApprovers(branchId);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [pin, setPin] = useState('');
+  const memberId = selectedId ?? approvers.data?.[0]?.id;
+  const approval = useAsyncAction(async (approverId: string) => {
+    setPin('');
+    await onApprove({ memberId: approverId, pin });
+    onClose();
+  });
+
+  function pressKey(key: string): void {
+    setPin(text =>
+      key === BACKSPACE_KEY ? text.slice(0, -1) : (text + key).slice(0, MAX_PIN_LENGTH),
+    );
+  }
+
+  const sheetProps = { title: t('approval.title'), subtitle: reason, onClose };
+  if (!approvers.data || !memberId) {
+    return (
+      <Sheet {...sheetProps}>
+        {approvers.data ? (
+          <EmptyState
+            icon="key-outline"
+            title={t('approval.noPin')}
+            message={t('approval.noPinHint')}
+          />
+        ) : (
+          <QueryFallback query={approvers} />
+        )}
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      {...sheetProps}
+      footer={
+        <Button
+          label={t('approval.approve')}
+          icon="shield-checkmark-outline"
+          isLoading={approval.isRunning}
+          isDisabled={pin.length < MIN_PIN_LENGTH && !approval.isRunning}
+          onPress={() => approval.run(memberId)}
+        />
+      }
+    >
+      <ChipGroup
+        options={approvers.data.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        value={memberId}
+        onChange={setSelectedId}
+      />
+      <ErrorBanner error={approval.error} />
+      <Row
+        accessible
+        role="status"
+        aria-label={t('approval.digitCount', { count: pin.length })}
+        justify="center"
+        style={styles.dots}
+      >
+        {Array.from({ length: Math.max(pin.length, MIN_PIN_LENGTH) }, (_, index) => (
+          <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
+        ))}
+      </Row>
+      <NumberPad hasDecimalPoint={false} onKeyPress={pressKey} />
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  dots: { paddingVertical: spacing.lg },
+  dot: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: colors.fieldBorder },
+  filledDot: { borderColor: colors.brand, backgroundColor: colors.brand },
+}));

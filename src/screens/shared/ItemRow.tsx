@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BadgeProps } from '../../components/Badge';
+import { ListRow } from '../../components/ListRow';
+import { Swatch } from '../../components/Swatch';
+import { useFormatters } from '../../context/MemberContext';
+import { computeTotalQty, getItemName } from '../../domain/items';
+import type { CatalogueItem } from '../../services/generated';
+import { joinParts } from '../../utils/formatters';
+
+interface ItemRowProps {
+  item: CatalogueItem;
+  onPress: () => void;
+}
+
+/** A variant with its price and what the branch has of it. */
+export function ItemRow({ item, onPress }: ItemRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatQty, formatShortMoney } = useFormatters();
+  const totalQty = computeTotalQty(item);
+
+  function getBadge(): BadgeProps | null {
+    if (totalQty.eq(0)) return { label: t('common.outOfStock'), tone: 'danger' };
+    return item.isLow ? { label: t('common.lowStock'), tone: 'warning' } : null;
+  }
+
+  return (
+    <ListRow
+      leading={<Swatch item={item} />}
+      title={getItemName(item)}
+      subtitle={joinParts(
+        t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
+        item.rolls.length > 0 && t('common.rollCount', { count: item.rolls.length }),
+      )}
+      value={formatQty(totalQty, item.unit)}
+      badge={getBadge()}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { FormField } from '../../components/FormField';
+import { FormSheet } from '../../components/FormSheet';
+import { useMember } from '../../context/MemberContext';
+import { useShowToast } from '../../context/ToastContext';
+import { useOpenShift } from '../../hooks/shifts';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { amountSchema, makeRequired } from '../../utils/validation';
+
+const schema = object({ openingFloat: makeRequired(amountSchema) });
+
+interface OpenShiftSheetProps {
+  branchId: string;
+  onOpened?: () => void;
+  onClose: () => void;
+}
+
+export function OpenShiftSheet({ branchId, onOpened, onClose }: OpenShiftSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { getBranch } = useMember();
+  const showToast = useShowToast();
+  const openShift = useOpenShift();
+  const form = useValidatedForm(schema, { openingFloat: '' });
+  return (
+    <FormSheet
+      title={t('shifts.openTitle')}
+      subtitle={getBranch(branchId).name}
+      form={form}
+      submitLabel={t('shifts.open')}
+      onClose={onClose}
+      onSubmit={async values => {
+        await openShift.mutateAsync({ ...values, branchId });
+        showToast({ message: t('shifts.opened') });
+        onOpened?.();
+      }}
+    >
+      <FormField
+        form={form}
+        name="openingFloat"
+        kind="decimal"
+        autoFocus
+        label={t('shifts.openingFloat')}
+        hint={t('shifts.openingFloatHint')}
+      />
+    </FormSheet>
+  );
+}
