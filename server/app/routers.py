@@ -6,6 +6,7 @@ from app.businesses.router import router as businesses_router
 from app.catalogue.router import router as catalogue_router
 from app.corrections.router import router as corrections_router
 from app.health.router import router as health_router
+from app.invites.router import router as invites_router
 from app.members.router import router as members_router
 from app.sales.router import router as sales_router
 from app.shifts.router import router as shifts_router
@@ -19,6 +20,7 @@ ROUTERS = [
     catalogue_router,
     corrections_router,
     health_router,
+    invites_router,
     members_router,
     sales_router,
     shifts_router,

@@ -5,7 +5,9 @@ from fastapi import FastAPI
 
 from app.factory import create_app
 from app.gateways.interfaces import Gateways
+from app.jobs.schedule import PERIODIC_JOBS
 from dev.gateways import FakeMailGateway, FakePushGateway
+from dev.jobs import run_jobs_on_threads
 from dev.settings import build_dev_settings
 
 
@@ -15,10 +17,6 @@ def create_dev_app(database_url: str) -> FastAPI:
 
 
 def run_dev_server(database_url: str, *, host: str, port: int) -> None:
-    uvicorn.run(
-        create_dev_app(database_url),
-        host=host,
-        port=port,
-        access_log=False,
-        timeout_graceful_shutdown=2,
-    )
+    app = create_dev_app(database_url)
+    with run_jobs_on_threads(app, PERIODIC_JOBS):
+        uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)

@@ -14,3 +14,15 @@ class InvalidPinError(ApiError):
 class TooManyAttemptsError(ApiError):
     status_code = 429
     code = "too_many_attempts"
+
+
+class WrongPasswordError(ApiError):
+    """A signed-in member's wrong password. A 401 would make the app refresh its token."""
+
+    status_code = 403
+    code = "wrong_password"
+
+
+class InvalidResetCodeError(ApiError):
+    status_code = 422
+    code = "invalid_reset_code"

@@ -27,3 +27,14 @@ class AuthAttempt(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     subject_hash: str = Field(index=True)
     at: datetime
+
+
+class PasswordReset(BusinessRecord, table=True):
+    """A code that was mailed to a member who forgot the password."""
+
+    __tablename__ = "password_reset"
+    __table_args__ = (build_foreign_key("member_id", "member"),)
+
+    member_id: UUID = Field(index=True)
+    code_hash: str
+    expires_at: datetime

@@ -1,8 +1,15 @@
 from fastapi import APIRouter
 
-from app.auth import service, sign_ins
+from app.auth import passwords, service, sign_ins
 from app.auth.dependencies import PUBLIC
-from app.auth.schemas import LoginRequest, RefreshRequest, SignupRequest, TokenPair
+from app.auth.schemas import (
+    ForgotPasswordRequest,
+    LoginRequest,
+    RefreshRequest,
+    ResetPasswordRequest,
+    SignupRequest,
+    TokenPair,
+)
 from app.core.dependencies import SessionDep, SettingsDep
 
 router = APIRouter(tags=["auth"])
@@ -28,3 +35,18 @@ def refresh_tokens(session: SessionDep, settings: SettingsDep, body: RefreshRequ
 @router.post("/auth/logout", status_code=204, dependencies=[PUBLIC])
 def log_out(session: SessionDep, body: RefreshRequest) -> None:
     sign_ins.end_sign_in(session, refresh_token=body.refresh_token)
+
+
+@router.post("/auth/forgot-password", status_code=204, dependencies=[PUBLIC])
+def request_password_reset(
+    session: SessionDep, settings: SettingsDep, body: ForgotPasswordRequest
+) -> None:
+    passwords.request_password_reset(session, settings, email=body.email)
+
+
+@router.post("/auth/reset-password", dependencies=[PUBLIC])
+def reset_password(
+    session: SessionDep, settings: SettingsDep, body: ResetPasswordRequest
+) -> TokenPair:
+    member = passwords.reset_password(session, settings, body=body)
+    return sign_ins.start_sign_in(session, settings, member=member)

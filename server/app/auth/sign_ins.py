@@ -1,9 +1,10 @@
 """Issues, checks, rotates and revokes the tokens of a sign-in."""
 
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import Session, bindparam, col, or_, select
+from sqlmodel import Session, bindparam, col, delete, or_, select
 
 from app.auth.models import SignIn
 from app.auth.schemas import TokenPair
@@ -70,6 +71,12 @@ def refresh_sign_in(session: Session, settings: Settings, *, refresh_token: str)
 def end_sign_in(session: Session, *, refresh_token: str) -> None:
     if sign_in := lock_sign_in(session, refresh_token):
         session.delete(sign_in)
+
+
+def end_member_sign_ins(
+    session: Session, *, member_id: UUID, except_id: UUID | None = None
+) -> None:
+    session.exec(delete(SignIn).filter_by(member_id=member_id).where(col(SignIn.id) != except_id))
 
 
 def lock_sign_in(session: Session, refresh_token: str) -> SignIn | None:

@@ -1,13 +1,18 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
 from app.auth.dependencies import ReadContext, WriteContext, require_permission
 from app.branches import service
-from app.branches.schemas import BranchCreate, BranchRead
+from app.branches.schemas import BranchCreate, BranchRead, BranchUpdate
 from app.core.changes import Topic
 from app.core.pagination import Page
 from app.core.permissions import Permission
+from app.idempotency.dependencies import IdempotentWriteDep
 
 router = APIRouter(tags=[Topic.BUSINESS])
+
+CAN_MANAGE = [require_permission(Permission.MANAGE_BUSINESS)]
 
 
 @router.get("/branches", dependencies=[require_permission(Permission.USE_ACCOUNT)])
@@ -16,8 +21,12 @@ def list_branches(context: ReadContext) -> Page[BranchRead]:
     return Page(items=[BranchRead.model_validate(branch) for branch in branches], next_cursor=None)
 
 
-@router.post(
-    "/branches", status_code=201, dependencies=[require_permission(Permission.MANAGE_BUSINESS)]
-)
-def create_branch(context: WriteContext, body: BranchCreate) -> BranchRead:
-    return BranchRead.model_validate(service.create_branch(context, body=body))
+@router.post("/branches", status_code=201, dependencies=CAN_MANAGE)
+def create_branch(write: IdempotentWriteDep, body: BranchCreate) -> BranchRead:
+    branch = service.create_branch(write.context, body=body)
+    return write.store_response(BranchRead.model_validate(branch))
+
+
+@router.patch("/branches/{id}", dependencies=CAN_MANAGE)
+def update_branch(context: WriteContext, id: UUID, body: BranchUpdate) -> BranchRead:
+    return BranchRead.model_validate(service.update_branch(context, branch_id=id, body=body))

@@ -1,7 +1,9 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from app.branches.models import Language
-from app.core.schemas import ApiModel, Name, Note, RequestModel, ShortText
+from app.core.schemas import MAX_LINE_COUNT, ApiModel, Name, Note, RequestModel, ShortText
 
 
 class BranchCreate(RequestModel):
@@ -10,6 +12,16 @@ class BranchCreate(RequestModel):
     receipt_footer: Note = ""
     receipt_language: Language = Language.ENGLISH
     tax_number: ShortText = ""
+
+
+class BranchUpdate(RequestModel):
+    name: Name | None = None
+    receipt_header: Note | None = None
+    receipt_footer: Note | None = None
+    receipt_language: Language | None = None
+    tax_number: ShortText | None = None
+    tax_rate_ids: list[UUID] | None = Field(default=None, max_length=MAX_LINE_COUNT)
+    active: bool | None = None
 
 
 class BranchRead(ApiModel):

@@ -10,7 +10,10 @@ from app.core.permissions import Role
 
 class MemberAction(AuditAction):
     JOINED = "member.joined"
+    UPDATED = "member.updated"
     PIN_SET = "member.pin_set"
+    PASSWORD_CHANGED = "member.password_changed"
+    PASSWORD_RESET = "member.password_reset"
 
 
 class Member(BusinessRecord, table=True):

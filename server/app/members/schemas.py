@@ -1,12 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from app.branches.schemas import BranchRead
 from app.businesses.schemas import BusinessRead
 from app.core.permissions import Permission, Role
-from app.core.schemas import WITHOUT_NUL, ApiModel, RequestModel
+from app.core.schemas import MAX_LINE_COUNT, WITHOUT_NUL, ApiModel, RequestModel
 
 MAX_PASSWORD_BYTES = 72
 
@@ -26,6 +26,7 @@ NewPassword = Annotated[
     AfterValidator(validate_password_size),
 ]
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4,6}$")]
+BranchIds = Annotated[list[UUID], Field(max_length=MAX_LINE_COUNT)]
 
 
 class Approval(RequestModel):
@@ -33,6 +34,17 @@ class Approval(RequestModel):
 
     member_id: UUID
     pin: Pin
+
+
+class MemberUpdate(RequestModel):
+    role: Role | None = None
+    branch_ids: BranchIds | None = None
+    active: bool | None = None
+
+
+class PinUpdate(RequestModel):
+    pin: Pin
+    password: Password
 
 
 class MemberRead(ApiModel):

@@ -1,16 +1,19 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from app.audit.service import record_event
 from app.branches.access import get_branch
 from app.branches.schemas import BranchRead
 from app.branches.service import list_branches
 from app.businesses.service import read_business
+from app.core.changes import Topic
 from app.core.context import Context
 from app.core.database import bypass_row_security
 from app.core.permissions import PERMISSIONS_BY_ROLE, Permission
 from app.members.errors import EmailTakenError
-from app.members.models import Member
+from app.members.models import Member, MemberAction
 from app.members.schemas import CurrentMemberRead, MemberRead
 
 
@@ -34,6 +37,18 @@ def read_current_member(context: Context) -> CurrentMemberRead:
         business=read_business(context),
         branches=[BranchRead.model_validate(branch) for branch in branches],
     )
+
+
+def list_members(context: Context) -> Sequence[Member]:
+    return context.session.exec(select(Member).order_by(Member.display_name)).all()
+
+
+def set_pin(context: Context, *, pin_hash: str) -> Member:
+    member = context.get_record(Member, context.actor.id)
+    member.pin_hash = pin_hash
+    record_event(context, MemberAction.PIN_SET, member.id, name=member.display_name)
+    context.publish_change(Topic.MEMBERS)
+    return member
 
 
 def list_approvers(context: Context, *, branch_id: UUID) -> list[Member]:

@@ -208,6 +208,29 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pending_mail",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_pending_mail_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_pending_mail")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON pending_mail TO pg_database_owner")
+    op.execute("ALTER TABLE pending_mail ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON pending_mail USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_pending_mail_next_attempt_at"), "pending_mail", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "tax_rate",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -260,6 +283,75 @@ def upgrade() -> None:
     op.execute("ALTER TABLE audit_event ENABLE ROW LEVEL SECURITY")
     op.execute(
         "CREATE POLICY business_isolation ON audit_event USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "invite",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "owner",
+                "manager",
+                "cashier",
+                "salesperson",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("branch_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_invite_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_invite_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_invite")),
+        sa.UniqueConstraint("business_id", "email", name=op.f("uq_invite_business_id_email")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invite_code_hash")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON invite TO pg_database_owner")
+    op.execute("ALTER TABLE invite ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON invite USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
+        "password_reset",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_password_reset_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_password_reset_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_password_reset")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON password_reset TO pg_database_owner")
+    op.execute("ALTER TABLE password_reset ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON password_reset USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_password_reset_member_id"), "password_reset", ["member_id"], unique=False
     )
     op.create_table(
         "product",
@@ -388,6 +480,75 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON sign_in USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(op.f("ix_sign_in_member_id"), "sign_in", ["member_id"], unique=False)
+    op.create_table(
+        "correction",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "repayment",
+                "opening_balance",
+                "opening_payable",
+                "supplier_payment",
+                "cash_movement",
+                "goods_receipt",
+                name="correctionkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("original_id", sa.Uuid(), nullable=False),
+        sa.Column("replacement_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("old_amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("new_amount", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_correction_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_correction_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_correction_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_correction")),
+        sa.UniqueConstraint(
+            "original_id", "business_id", name=op.f("uq_correction_original_id_business_id")
+        ),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON correction TO pg_database_owner")
+    op.execute("ALTER TABLE correction ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON correction USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_correction_business_id_business_date"),
+        "correction",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_correction_replacement_id"), "correction", ["replacement_id"], unique=False
+    )
+    op.create_index(op.f("ix_correction_shift_id"), "correction", ["shift_id"], unique=False)
     op.create_table(
         "slip",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1076,6 +1237,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
     op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
     op.drop_table("slip")
+    op.drop_index(op.f("ix_correction_shift_id"), table_name="correction")
+    op.drop_index(op.f("ix_correction_replacement_id"), table_name="correction")
+    op.drop_index(op.f("ix_correction_business_id_business_date"), table_name="correction")
+    op.drop_table("correction")
     op.drop_index(op.f("ix_sign_in_member_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(
@@ -1085,9 +1250,14 @@ def downgrade() -> None:
     op.drop_table("shift")
     op.drop_index(op.f("ix_product_business_id_name_id"), table_name="product")
     op.drop_table("product")
+    op.drop_index(op.f("ix_password_reset_member_id"), table_name="password_reset")
+    op.drop_table("password_reset")
+    op.drop_table("invite")
     op.drop_table("audit_event")
     op.drop_index(op.f("ix_tax_rate_business_id_name"), table_name="tax_rate")
     op.drop_table("tax_rate")
+    op.drop_index(op.f("ix_pending_mail_next_attempt_at"), table_name="pending_mail")
+    op.drop_table("pending_mail")
     op.drop_index(op.f("ix_member_business_id_display_name"), table_name="member")
     op.drop_table("member")
     op.drop_table("idempotency_record")

@@ -14,6 +14,7 @@ import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
 import generalErrors from './errors/general.json';
 import salesErrors from './errors/sales.json';
+import staffErrors from './errors/staff.json';
 
 export const en = {
   approval,
@@ -33,5 +34,6 @@ export const en = {
     ...catalogueErrors,
     ...generalErrors,
     ...salesErrors,
+    ...staffErrors,
   },
 };

@@ -6,6 +6,24 @@ export type ClientOptions = {
 };
 
 /**
+ * AcceptInviteRequest
+ */
+export type AcceptInviteRequest = {
+    /**
+     * Invitecode
+     */
+    inviteCode: string;
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+};
+
+/**
  * AdjustmentReason
  *
  * The movement kinds that a member can enter directly.
@@ -144,6 +162,37 @@ export type BranchRead = {
      * Active
      */
     active: boolean;
+};
+
+/**
+ * BranchUpdate
+ */
+export type BranchUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Receiptheader
+     */
+    receiptHeader?: string | null;
+    /**
+     * Receiptfooter
+     */
+    receiptFooter?: string | null;
+    receiptLanguage?: Language | null;
+    /**
+     * Taxnumber
+     */
+    taxNumber?: string | null;
+    /**
+     * Taxrateids
+     */
+    taxRateIds?: Array<string> | null;
+    /**
+     * Active
+     */
+    active?: boolean | null;
 };
 
 /**
@@ -347,6 +396,20 @@ export type CatalogueRoll = {
 };
 
 /**
+ * ChangePasswordRequest
+ */
+export type ChangePasswordRequest = {
+    /**
+     * Password
+     */
+    password: string;
+    /**
+     * Newpassword
+     */
+    newPassword: string;
+};
+
+/**
  * CorrectionKind
  */
 export type CorrectionKind = 'repayment' | 'opening_balance' | 'opening_payable' | 'supplier_payment' | 'cash_movement' | 'goods_receipt';
@@ -454,7 +517,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_pin' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
     /**
      * Message
      */
@@ -471,6 +534,16 @@ export type ErrorResponse = {
 };
 
 /**
+ * ForgotPasswordRequest
+ */
+export type ForgotPasswordRequest = {
+    /**
+     * Email
+     */
+    email: string;
+};
+
+/**
  * HealthRead
  */
 export type HealthRead = {
@@ -478,6 +551,75 @@ export type HealthRead = {
      * Status
      */
     status: 'ok';
+};
+
+/**
+ * InviteCreate
+ */
+export type InviteCreate = {
+    /**
+     * Email
+     */
+    email: string;
+    role: Role;
+    /**
+     * Branchids
+     *
+     * At least one, except for an owner.
+     */
+    branchIds?: Array<string>;
+};
+
+/**
+ * InviteRead
+ */
+export type InviteRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Email
+     */
+    email: string;
+    role: Role;
+    /**
+     * Branchids
+     */
+    branchIds: Array<string>;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+};
+
+/**
+ * IssuedInviteRead
+ *
+ * The only response that holds the code, of which the server keeps just a hash.
+ */
+export type IssuedInviteRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Email
+     */
+    email: string;
+    role: Role;
+    /**
+     * Branchids
+     */
+    branchIds: Array<string>;
+    /**
+     * Expiresat
+     */
+    expiresAt: string;
+    /**
+     * Invitecode
+     */
+    inviteCode: string;
 };
 
 /**
@@ -537,6 +679,56 @@ export type LoginRequest = {
 };
 
 /**
+ * MemberRead
+ */
+export type MemberRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Businessid
+     */
+    businessId: string;
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Displayname
+     */
+    displayName: string;
+    role: Role;
+    /**
+     * Branchids
+     */
+    branchIds: Array<string>;
+    /**
+     * Active
+     */
+    active: boolean;
+    /**
+     * Haspin
+     */
+    hasPin: boolean;
+};
+
+/**
+ * MemberUpdate
+ */
+export type MemberUpdate = {
+    role?: Role | null;
+    /**
+     * Branchids
+     */
+    branchIds?: Array<string> | null;
+    /**
+     * Active
+     */
+    active?: boolean | null;
+};
+
+/**
  * MovementKind
  */
 export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
@@ -579,6 +771,34 @@ export type PageBranchRead = {
      * Items
      */
     items: Array<BranchRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[InviteRead]
+ */
+export type PageInviteRead = {
+    /**
+     * Items
+     */
+    items: Array<InviteRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[MemberRead]
+ */
+export type PageMemberRead = {
+    /**
+     * Items
+     */
+    items: Array<MemberRead>;
     /**
      * Nextcursor
      */
@@ -709,6 +929,20 @@ export type PaymentRead = {
  * Permission
  */
 export type Permission = 'use_account' | 'build_slips' | 'handle_payments' | 'approve' | 'correct_entries' | 'manage_stock' | 'manage_purchasing' | 'manage_expenses' | 'set_branch_prices' | 'view_costs' | 'view_reports' | 'manage_catalogue' | 'manage_credit' | 'manage_business' | 'view_audit_log';
+
+/**
+ * PinUpdate
+ */
+export type PinUpdate = {
+    /**
+     * Pin
+     */
+    pin: string;
+    /**
+     * Password
+     */
+    password: string;
+};
 
 /**
  * ProductCreate
@@ -846,6 +1080,24 @@ export type RefreshRequest = {
      * Refreshtoken
      */
     refreshToken: string;
+};
+
+/**
+ * ResetPasswordRequest
+ */
+export type ResetPasswordRequest = {
+    /**
+     * Email
+     */
+    email: string;
+    /**
+     * Code
+     */
+    code: string;
+    /**
+     * Newpassword
+     */
+    newPassword: string;
 };
 
 /**
@@ -1818,6 +2070,64 @@ export type LogOutResponses = {
 
 export type LogOutResponse = LogOutResponses[keyof LogOutResponses];
 
+export type RequestPasswordResetData = {
+    body: ForgotPasswordRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/forgot-password';
+};
+
+export type RequestPasswordResetErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RequestPasswordResetError = RequestPasswordResetErrors[keyof RequestPasswordResetErrors];
+
+export type RequestPasswordResetResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RequestPasswordResetResponse = RequestPasswordResetResponses[keyof RequestPasswordResetResponses];
+
+export type ResetPasswordData = {
+    body: ResetPasswordRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/reset-password';
+};
+
+export type ResetPasswordErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ResetPasswordError = ResetPasswordErrors[keyof ResetPasswordErrors];
+
+export type ResetPasswordResponses = {
+    /**
+     * Successful Response
+     */
+    200: TokenPair;
+};
+
+export type ResetPasswordResponse = ResetPasswordResponses[keyof ResetPasswordResponses];
+
 export type ListBranchesData = {
     body?: never;
     path?: never;
@@ -1849,6 +2159,12 @@ export type ListBranchesResponse = ListBranchesResponses[keyof ListBranchesRespo
 
 export type CreateBranchData = {
     body: BranchCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
     path?: never;
     query?: never;
     url: '/branches';
@@ -1875,6 +2191,40 @@ export type CreateBranchResponses = {
 };
 
 export type CreateBranchResponse = CreateBranchResponses[keyof CreateBranchResponses];
+
+export type UpdateBranchData = {
+    body: BranchUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/branches/{id}';
+};
+
+export type UpdateBranchErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateBranchError = UpdateBranchErrors[keyof UpdateBranchErrors];
+
+export type UpdateBranchResponses = {
+    /**
+     * Successful Response
+     */
+    200: BranchRead;
+};
+
+export type UpdateBranchResponse = UpdateBranchResponses[keyof UpdateBranchResponses];
 
 export type GetBusinessData = {
     body?: never;
@@ -2279,6 +2629,127 @@ export type GetHealthResponses = {
 
 export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
 
+export type CreateInviteData = {
+    body: InviteCreate;
+    path?: never;
+    query?: never;
+    url: '/auth/invite';
+};
+
+export type CreateInviteErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateInviteError = CreateInviteErrors[keyof CreateInviteErrors];
+
+export type CreateInviteResponses = {
+    /**
+     * Successful Response
+     */
+    201: IssuedInviteRead;
+};
+
+export type CreateInviteResponse = CreateInviteResponses[keyof CreateInviteResponses];
+
+export type AcceptInviteData = {
+    body: AcceptInviteRequest;
+    path?: never;
+    query?: never;
+    url: '/auth/accept-invite';
+};
+
+export type AcceptInviteErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type AcceptInviteError = AcceptInviteErrors[keyof AcceptInviteErrors];
+
+export type AcceptInviteResponses = {
+    /**
+     * Successful Response
+     */
+    201: TokenPair;
+};
+
+export type AcceptInviteResponse = AcceptInviteResponses[keyof AcceptInviteResponses];
+
+export type ListInvitesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/invites';
+};
+
+export type ListInvitesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListInvitesError = ListInvitesErrors[keyof ListInvitesErrors];
+
+export type ListInvitesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageInviteRead;
+};
+
+export type ListInvitesResponse = ListInvitesResponses[keyof ListInvitesResponses];
+
+export type RevokeInviteData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/invites/{id}';
+};
+
+export type RevokeInviteErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RevokeInviteError = RevokeInviteErrors[keyof RevokeInviteErrors];
+
+export type RevokeInviteResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type RevokeInviteResponse = RevokeInviteResponses[keyof RevokeInviteResponses];
+
 export type GetCurrentMemberData = {
     body?: never;
     path?: never;
@@ -2307,6 +2778,127 @@ export type GetCurrentMemberResponses = {
 };
 
 export type GetCurrentMemberResponse = GetCurrentMemberResponses[keyof GetCurrentMemberResponses];
+
+export type SetPinData = {
+    body: PinUpdate;
+    path?: never;
+    query?: never;
+    url: '/members/me/pin';
+};
+
+export type SetPinErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SetPinError = SetPinErrors[keyof SetPinErrors];
+
+export type SetPinResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberRead;
+};
+
+export type SetPinResponse = SetPinResponses[keyof SetPinResponses];
+
+export type ChangePasswordData = {
+    body: ChangePasswordRequest;
+    path?: never;
+    query?: never;
+    url: '/members/me/password';
+};
+
+export type ChangePasswordErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ChangePasswordError = ChangePasswordErrors[keyof ChangePasswordErrors];
+
+export type ChangePasswordResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type ChangePasswordResponse = ChangePasswordResponses[keyof ChangePasswordResponses];
+
+export type ListMembersData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/members';
+};
+
+export type ListMembersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMembersError = ListMembersErrors[keyof ListMembersErrors];
+
+export type ListMembersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMemberRead;
+};
+
+export type ListMembersResponse = ListMembersResponses[keyof ListMembersResponses];
+
+export type UpdateMemberData = {
+    body: MemberUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/members/{id}';
+};
+
+export type UpdateMemberErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateMemberError = UpdateMemberErrors[keyof UpdateMemberErrors];
+
+export type UpdateMemberResponses = {
+    /**
+     * Successful Response
+     */
+    200: MemberRead;
+};
+
+export type UpdateMemberResponse = UpdateMemberResponses[keyof UpdateMemberResponses];
 
 export type ListApproversData = {
     body?: never;

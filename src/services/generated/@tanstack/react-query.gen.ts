@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listInvites, listMembers, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -223,6 +223,24 @@ export const getHealthOptions = (options?: Options<GetHealthData>) => queryOptio
     queryKey: getHealthQueryKey(options)
 });
 
+export const listInvitesQueryKey = (options?: Options<ListInvitesData>) => createQueryKey('listInvites', options, false, ['members']);
+
+/**
+ * List Invites
+ */
+export const listInvitesOptions = (options?: Options<ListInvitesData>) => queryOptions<ListInvitesResponse, AxiosError<ListInvitesError>, ListInvitesResponse, ReturnType<typeof listInvitesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listInvites({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listInvitesQueryKey(options)
+});
+
 export const getCurrentMemberQueryKey = (options?: Options<GetCurrentMemberData>) => createQueryKey('getCurrentMember', options, false, ['members', 'business']);
 
 /**
@@ -239,6 +257,24 @@ export const getCurrentMemberOptions = (options?: Options<GetCurrentMemberData>)
         return data;
     },
     queryKey: getCurrentMemberQueryKey(options)
+});
+
+export const listMembersQueryKey = (options?: Options<ListMembersData>) => createQueryKey('listMembers', options, false, ['members']);
+
+/**
+ * List Members
+ */
+export const listMembersOptions = (options?: Options<ListMembersData>) => queryOptions<ListMembersResponse, AxiosError<ListMembersError>, ListMembersResponse, ReturnType<typeof listMembersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listMembers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listMembersQueryKey(options)
 });
 
 export const listApproversQueryKey = (options: Options<ListApproversData>) => createQueryKey('listApprovers', options, false, ['members']);
