@@ -12,6 +12,7 @@ from app.core.error_handlers import ERROR_RESPONSES, register_error_handlers
 from app.core.settings import Settings
 from app.gateways.interfaces import Gateways
 from app.idempotency.errors import register_replay_handler
+from app.live.hub import ChangeHub
 from app.routers import ROUTERS
 
 MAX_JSON_BYTES = 1024 * 1024
@@ -19,7 +20,8 @@ MAX_JSON_BYTES = 1024 * 1024
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.change_hub.listen():
+        yield
     app.state.engine.dispose()
 
 
@@ -36,6 +38,7 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.settings = settings
     app.state.gateways = gateways
     app.state.engine = create_database_engine(settings.database_url)
+    app.state.change_hub = ChangeHub(settings.database_url)
     app.state.write_semaphores = WeakValueDictionary()
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
     register_error_handlers(app)

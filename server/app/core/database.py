@@ -16,6 +16,11 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_libpq_url(database_url: str) -> str:
+    """Return `database_url` as psycopg and PostgreSQL's own programs take it."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create a pool whose role does not own the tables, and is thus subject to their policies."""
     return create_engine(

@@ -1,6 +1,7 @@
 """Keeps `StockLevel.is_low` current."""
 
 from collections.abc import Iterable
+from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import and_, any_, bindparam, col, func, not_, select, update
@@ -40,7 +41,7 @@ REFRESH_VARIANT_LEVELS = REFRESH_ALL_LEVELS.where(
 )
 REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
     col(StockLevel.branch_id) == bindparam("level_branch_id")
-).returning(col(StockLevel.variant_id), col(StockLevel.is_low))
+).returning(col(StockLevel.variant_id), col(StockLevel.is_low), TOTAL_QTY)
 
 
 def refresh_all_low_stock(context: Context) -> None:
@@ -57,9 +58,9 @@ def refresh_low_stock(context: Context, variant_ids: Iterable[UUID]) -> None:
 
 def refresh_branch_low_stock(
     context: Context, *, branch_id: UUID, variant_ids: Iterable[UUID]
-) -> set[UUID]:
-    """Refresh `variant_ids` in one branch, and return those that are low there."""
+) -> dict[UUID, Decimal]:
+    """Refresh `variant_ids` in one branch, and return the quantities of those that are low."""
     context.session.flush()
     parameters = {"level_branch_id": branch_id, "variant_ids": list(variant_ids)}
     rows = context.session.connection().execute(REFRESH_BRANCH_LEVELS, parameters)
-    return {variant_id for variant_id, is_low in rows if is_low}
+    return {variant_id: qty for variant_id, is_low, qty in rows if is_low}

@@ -8,6 +8,7 @@ from uuid import UUID
 from app.catalogue.revisions import mark_variants_changed
 from app.core.changes import Topic
 from app.core.context import Context
+from app.notifications.alerts import raise_low_stock_alerts
 from app.stock.availability import BranchStock, StockChange, require_stock
 from app.stock.low_stock import refresh_branch_low_stock
 from app.stock.models import MovementKind, RollStatus, StockLevel, StockMovement
@@ -63,11 +64,24 @@ def apply_stock_changes(
         movements.append(movement)
     context.session.add_all(movements)
 
-    refresh_branch_low_stock(context, branch_id=branch_id, variant_ids=variant_ids)
+    check_low_stock(context, branch_id=branch_id, changes=changes)
     mark_variants_changed(context, variant_ids)
     # Addressed to every branch, since all members see the quantities of all branches.
     context.publish_change(Topic.STOCK)
     return movements
+
+
+def check_low_stock(context: Context, *, branch_id: UUID, changes: Sequence[StockChange]) -> None:
+    """Refresh the low-stock flags, and alert for each decrease that ends low."""
+    variant_ids = {change.item.variant.id for change in changes}
+    low_quantities = refresh_branch_low_stock(context, branch_id=branch_id, variant_ids=variant_ids)
+    decreased = {change.item.variant.id: change.item for change in changes if change.qty_change < 0}
+    low_items = [
+        (decreased[variant_id], qty)
+        for variant_id, qty in low_quantities.items()
+        if variant_id in decreased
+    ]
+    raise_low_stock_alerts(context, branch_id=branch_id, low_items=low_items)
 
 
 def update_quantity(stock: BranchStock, change: StockChange) -> Decimal:

@@ -1,0 +1,90 @@
+from contextlib import contextmanager
+
+import pytest
+from fastapi import WebSocketDisconnect
+from fastapi.testclient import TestClient
+
+from app.gateways.push import DatabasePushGateway
+from dev.server import create_dev_app
+from tests.support.sales import build_cut_line, create_slip, request_slip
+
+
+@contextmanager
+def connect_socket(http_client, member_client):
+    with http_client.websocket_connect("/live") as socket:
+        socket.send_json({"accessToken": member_client.tokens["accessToken"]})
+        assert socket.receive_json() == {"type": "ready"}
+        yield socket
+
+
+def receive_topics(socket, owner_client):
+    """Return the topics sent so far, by reading up to a change that every member is told of."""
+    owner_client.patch("/business", {"name": "Renamed"})
+    return list(iter(lambda: socket.receive_json()["topic"], "business"))
+
+
+def test_slip_reaches_socket_of_another_worker(
+    database_url, owner_client, cashier_client, salesperson_client, create_roll
+):
+    roll = create_roll()
+    with (
+        TestClient(create_dev_app(database_url)) as other_worker,
+        connect_socket(other_worker, cashier_client) as socket,
+    ):
+        create_slip(salesperson_client, [build_cut_line(roll, "1")])
+
+        assert receive_topics(socket, owner_client) == ["slips"]
+
+
+def test_refused_write_sends_nothing(http_client, owner_client, create_roll):
+    roll = create_roll(initial_meters="2")
+    with connect_socket(http_client, owner_client) as socket:
+        request_slip(owner_client, [build_cut_line(roll, "3")])
+
+        assert receive_topics(socket, owner_client) == []
+
+
+def test_salesperson_is_not_told_of_shifts(
+    http_client, owner_client, salesperson_client, branch_id
+):
+    with connect_socket(http_client, salesperson_client) as socket:
+        owner_client.post("/shifts", {"branchId": branch_id, "openingFloat": "0"})
+
+        assert receive_topics(socket, owner_client) == []
+
+
+def test_cashier_is_not_told_of_other_branch(
+    http_client, owner_client, cashier_client, other_branch_id
+):
+    with connect_socket(http_client, cashier_client) as socket:
+        owner_client.post("/shifts", {"branchId": other_branch_id, "openingFloat": "0"})
+
+        assert receive_topics(socket, owner_client) == []
+
+
+def test_owner_is_not_told_of_other_business(http_client, other_business_client, create_product):
+    with connect_socket(http_client, other_business_client) as socket:
+        create_product()
+
+        assert receive_topics(socket, other_business_client) == []
+
+
+def test_invalid_token_closes_socket(http_client):
+    with http_client.websocket_connect("/live") as socket:
+        socket.send_json({"accessToken": "invalid"})
+
+        with pytest.raises(WebSocketDisconnect):
+            socket.receive_json()
+
+
+def test_push_gateway_signals_only_its_recipient(
+    app, http_client, owner, owner_client, manager_client
+):
+    with (
+        connect_socket(http_client, owner_client) as owner_socket,
+        connect_socket(http_client, manager_client) as manager_socket,
+    ):
+        DatabasePushGateway(app.state.engine).send(user_ids=[owner["id"]], title="Low", body="Low")
+
+        assert receive_topics(owner_socket, owner_client) == ["notifications"]
+        assert receive_topics(manager_socket, owner_client) == []
