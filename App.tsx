@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -10,10 +10,10 @@ import { DependenciesContext } from './src/context/DependenciesContext';
 import { SessionRoot } from './src/navigation/SessionRoot';
 import type { AppDependencies } from './src/services/dependencies';
 import { monitorConnectivity } from './src/sync/connectivity';
-import { createRuntime } from './src/sync/runtime';
+import { getRuntime } from './src/sync/runtime';
 
 export function App(appDependencies: AppDependencies): ReactNode {
-  const [{ store, persistor, http, dependencies }] = useState(() => createRuntime(appDependencies));
+  const { store, persistor, http, dependencies } = getRuntime(appDependencies);
 
   useEffect(() => monitorConnectivity(http, dependencies.network), [http, dependencies]);
 

@@ -22,6 +22,8 @@ export async function startApp({ api = new InMemoryApi(), devices = new FakeDevi
     <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
       <App
         {...devices}
+        // A new object with the same values, as a new process has.
+        storage={{ ...devices.storage }}
         apiUrl={API_URL}
         httpAdapter={api.httpAdapter}
         openSocket={api.sockets.open}

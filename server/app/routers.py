@@ -7,7 +7,9 @@ from app.catalogue.router import router as catalogue_router
 from app.corrections.router import router as corrections_router
 from app.health.router import router as health_router
 from app.invites.router import router as invites_router
+from app.live.router import router as live_router
 from app.members.router import router as members_router
+from app.notifications.router import router as notifications_router
 from app.sales.router import router as sales_router
 from app.shifts.router import router as shifts_router
 from app.stock.router import router as stock_router
@@ -21,7 +23,9 @@ ROUTERS = [
     corrections_router,
     health_router,
     invites_router,
+    live_router,
     members_router,
+    notifications_router,
     sales_router,
     shifts_router,
     stock_router,

@@ -9,7 +9,7 @@ import { enqueueSlip } from '../features/outboxSlice';
 import { type RootState, selectUnsentSlips, useAppSelector } from '../features/store';
 import { isRefusal } from '../services/apiErrors';
 import type { SlipRead } from '../services/generated';
-import { invalidateTopics } from '../services/queries';
+import { invalidateTopic } from '../services/queries';
 import { flushOutbox, sendSlip } from '../sync/outbox';
 import { useApiMutation } from './useApiMutation';
 import { useIsOnline } from './useIsOnline';
@@ -32,7 +32,7 @@ export function useOutboxReplay(): void {
       isFlushing.current = true;
       await flushOutbox(store);
       isFlushing.current = false;
-      await invalidateTopics(queryClient, new Set(['slips']));
+      await invalidateTopic(queryClient, 'slips');
     }
 
     void replayOutbox();

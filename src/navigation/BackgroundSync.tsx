@@ -1,11 +1,13 @@
 import { useCatalogue } from '../hooks/catalogue';
 import { useOutboxReplay } from '../hooks/outbox';
 import { useTaxRates } from '../hooks/taxRates';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 
 /** Keeps the phone ready to sell offline, whichever screen is open. */
 export function BackgroundSync(): null {
   useCatalogue();
   useTaxRates();
   useOutboxReplay();
+  useLiveUpdates();
   return null;
 }

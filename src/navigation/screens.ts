@@ -5,6 +5,7 @@ import { EditProductScreen } from '../screens/catalogue/EditProductScreen';
 import { NewProductScreen } from '../screens/catalogue/NewProductScreen';
 import { TaxRatesScreen } from '../screens/catalogue/TaxRatesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PaidScreen } from '../screens/sales/PaidScreen';
 import { PaymentScreen } from '../screens/sales/PaymentScreen';
 import { QueueScreen } from '../screens/sales/QueueScreen';
@@ -23,6 +24,7 @@ export const signedInScreens = {
   Catalogue: CatalogueScreen,
   EditProduct: EditProductScreen,
   NewProduct: NewProductScreen,
+  Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
   Queue: QueueScreen,

@@ -7,11 +7,11 @@ export function getCatalogueQueryKey(branchId: string): QueryKey {
   return [{ _id: 'catalogue', branchId, tags: ['catalogue', 'stock'] }];
 }
 
-export function invalidateTopics(queryClient: QueryClient, topics: Set<string>): Promise<void> {
+export function invalidateTopic(queryClient: QueryClient, topic: string): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => {
       const { tags = [] } = queryKey[0] as { tags?: string[] };
-      return tags.some(tag => topics.has(tag));
+      return tags.includes(topic);
     },
   });
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from '../context/DependenciesContext';
 import { expireSession } from '../features/sessionSlice';
 import { type AppStore, createAppStore } from '../features/store';
 import type { AppDependencies } from '../services/dependencies';
+import type { KeyValueStorage } from '../services/devices/storage';
 import { configureHttpClient } from '../services/httpClient';
 import { TokenManager } from '../services/tokens';
 
@@ -15,8 +16,19 @@ interface Runtime {
   dependencies: Dependencies;
 }
 
-/** Creates what lives as long as the app: the store, the tokens and the HTTP client. */
-export function createRuntime(dependencies: AppDependencies): Runtime {
+const runtimesByStorage = new WeakMap<KeyValueStorage, Runtime>();
+
+/**
+ * Returns the store, the tokens and the HTTP client. The screens and the background task share
+ * them: two stores would overwrite each other, and two token managers would race to refresh.
+ */
+export function getRuntime(dependencies: AppDependencies): Runtime {
+  const runtime = runtimesByStorage.get(dependencies.storage) ?? createRuntime(dependencies);
+  runtimesByStorage.set(dependencies.storage, runtime);
+  return runtime;
+}
+
+function createRuntime(dependencies: AppDependencies): Runtime {
   const { store, persistor } = createAppStore(dependencies.storage);
   const tokens = new TokenManager(dependencies.secureStorage, () =>
     store.dispatch(expireSession()),

@@ -285,6 +285,31 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON audit_event USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_table(
+        "device",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("collected_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_device_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_device_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_device")),
+        sa.UniqueConstraint("token", "member_id", name=op.f("uq_device_token_member_id")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON device TO pg_database_owner")
+    op.execute("ALTER TABLE device ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON device USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_table(
         "invite",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -784,6 +809,81 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ledger_entry_slip_id"), "ledger_entry", ["slip_id"], unique=False)
     op.create_table(
+        "notification",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("item_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "meter", "piece", name="unit", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("read_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_notification_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_notification_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_notification_member_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_notification_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_notification")),
+        sa.UniqueConstraint(
+            "variant_id",
+            "branch_id",
+            "business_date",
+            "member_id",
+            name=op.f("uq_notification_variant_id_branch_id_business_date_member_id"),
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON notification TO pg_database_owner")
+    op.execute("ALTER TABLE notification ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON notification USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_notification_member_id_sequence"),
+        "notification",
+        ["member_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notification_unsent",
+        "notification",
+        ["sequence"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_table(
         "payment",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1226,6 +1326,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payment_shift_id"), table_name="payment")
     op.drop_index(op.f("ix_payment_business_id_business_date"), table_name="payment")
     op.drop_table("payment")
+    op.drop_index(
+        "ix_notification_unsent",
+        table_name="notification",
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notification_member_id_sequence"), table_name="notification")
+    op.drop_table("notification")
     op.drop_index(op.f("ix_ledger_entry_slip_id"), table_name="ledger_entry")
     op.drop_index(op.f("ix_ledger_entry_customer_id_sequence"), table_name="ledger_entry")
     op.drop_table("ledger_entry")
@@ -1253,6 +1360,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_password_reset_member_id"), table_name="password_reset")
     op.drop_table("password_reset")
     op.drop_table("invite")
+    op.drop_table("device")
     op.drop_table("audit_event")
     op.drop_index(op.f("ix_tax_rate_business_id_name"), table_name="tax_rate")
     op.drop_table("tax_rate")

@@ -4,6 +4,7 @@ import catalogue from './catalogue.json';
 import common from './common.json';
 import corrections from './corrections.json';
 import home from './home.json';
+import notifications from './notifications.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
@@ -23,6 +24,7 @@ export const en = {
   common,
   corrections,
   home,
+  notifications,
   sales,
   scanner,
   settings,

@@ -13,6 +13,7 @@ import { useFormatters, useMember } from '../../context/MemberContext';
 import { parseSlipCode } from '../../domain/slipCodes';
 import { selectOwnOutbox, useAppSelector } from '../../features/store';
 import { useCatalogue } from '../../hooks/catalogue';
+import { useNewestUnreadId, useSystemNotifications } from '../../hooks/notifications';
 import { listPagedItems } from '../../hooks/paging';
 import { useSlipDrafts } from '../../hooks/slipDrafts';
 import { usePendingSlips } from '../../hooks/slips';
@@ -33,6 +34,9 @@ export function HomeScreen(): ReactNode {
   const pendingCount =
     listPagedItems(usePendingSlips()).length + useAppSelector(selectOwnOutbox).length;
   const lowStockCount = useCatalogue().data?.items.filter(item => item.isLow).length ?? 0;
+  const hasUnreadAlerts = useNewestUnreadId() !== undefined;
+  // Home stays mounted under every other screen.
+  useSystemNotifications();
 
   function openCode(code: string): void {
     const slipId = parseSlipCode(code);
@@ -46,6 +50,12 @@ export function HomeScreen(): ReactNode {
       subtitle={branch.name}
       leading={<Logo size={44} />}
       actions={[
+        hasPermission('manage_stock') && {
+          icon: 'notifications-outline',
+          label: t(hasUnreadAlerts ? 'notifications.unread' : 'notifications.title'),
+          hasDot: hasUnreadAlerts,
+          onPress: () => navigation.navigate('Notifications'),
+        },
         {
           icon: 'settings-outline',
           label: t('settings.title'),

@@ -511,6 +511,30 @@ export type CurrentShiftRead = {
 };
 
 /**
+ * DeviceRead
+ */
+export type DeviceRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Token
+     */
+    token: string;
+};
+
+/**
+ * DeviceToken
+ */
+export type DeviceToken = {
+    /**
+     * Token
+     */
+    token: string;
+};
+
+/**
  * ErrorResponse
  */
 export type ErrorResponse = {
@@ -734,6 +758,63 @@ export type MemberUpdate = {
 export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
 
 /**
+ * NotificationRead
+ */
+export type NotificationRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Title
+     */
+    title: string;
+    /**
+     * Body
+     */
+    body: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Branchname
+     */
+    branchName: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Itemname
+     */
+    itemName: string;
+    unit: Unit;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Readat
+     */
+    readAt: string | null;
+};
+
+/**
+ * NotificationsMarkedRead
+ */
+export type NotificationsMarkedRead = {
+    /**
+     * Notificationid
+     */
+    notificationId?: string | null;
+};
+
+/**
  * OpeningStock
  */
 export type OpeningStock = {
@@ -799,6 +880,20 @@ export type PageMemberRead = {
      * Items
      */
     items: Array<MemberRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[NotificationRead]
+ */
+export type PageNotificationRead = {
+    /**
+     * Items
+     */
+    items: Array<NotificationRead>;
     /**
      * Nextcursor
      */
@@ -2933,6 +3028,135 @@ export type ListApproversResponses = {
 };
 
 export type ListApproversResponse = ListApproversResponses[keyof ListApproversResponses];
+
+export type ListNotificationsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Unreadonly
+         */
+        unreadOnly?: boolean;
+    };
+    url: '/notifications';
+};
+
+export type ListNotificationsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListNotificationsError = ListNotificationsErrors[keyof ListNotificationsErrors];
+
+export type ListNotificationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageNotificationRead;
+};
+
+export type ListNotificationsResponse = ListNotificationsResponses[keyof ListNotificationsResponses];
+
+export type MarkNotificationsReadData = {
+    body: NotificationsMarkedRead;
+    path?: never;
+    query?: never;
+    url: '/notifications/read';
+};
+
+export type MarkNotificationsReadErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type MarkNotificationsReadError = MarkNotificationsReadErrors[keyof MarkNotificationsReadErrors];
+
+export type MarkNotificationsReadResponses = {
+    /**
+     * Successful Response
+     */
+    204: void;
+};
+
+export type MarkNotificationsReadResponse = MarkNotificationsReadResponses[keyof MarkNotificationsReadResponses];
+
+export type CollectNotificationsData = {
+    body: DeviceToken;
+    path?: never;
+    query?: never;
+    url: '/notifications/collect';
+};
+
+export type CollectNotificationsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CollectNotificationsError = CollectNotificationsErrors[keyof CollectNotificationsErrors];
+
+export type CollectNotificationsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageNotificationRead;
+};
+
+export type CollectNotificationsResponse = CollectNotificationsResponses[keyof CollectNotificationsResponses];
+
+export type RegisterDeviceData = {
+    body: DeviceToken;
+    path?: never;
+    query?: never;
+    url: '/devices';
+};
+
+export type RegisterDeviceErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RegisterDeviceError = RegisterDeviceErrors[keyof RegisterDeviceErrors];
+
+export type RegisterDeviceResponses = {
+    /**
+     * Successful Response
+     */
+    200: DeviceRead;
+};
+
+export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
 
 export type ListSlipsData = {
     body?: never;

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listInvites, listMembers, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listInvites, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -293,6 +293,51 @@ export const listApproversOptions = (options: Options<ListApproversData>) => que
         return data;
     },
     queryKey: listApproversQueryKey(options)
+});
+
+export const listNotificationsQueryKey = (options?: Options<ListNotificationsData>) => createQueryKey('listNotifications', options, false, ['notifications']);
+
+/**
+ * List Notifications
+ */
+export const listNotificationsOptions = (options?: Options<ListNotificationsData>) => queryOptions<ListNotificationsResponse, AxiosError<ListNotificationsError>, ListNotificationsResponse, ReturnType<typeof listNotificationsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listNotifications({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listNotificationsQueryKey(options)
+});
+
+export const listNotificationsInfiniteQueryKey = (options?: Options<ListNotificationsData>): QueryKey<Options<ListNotificationsData>> => createQueryKey('listNotifications', options, true, ['notifications']);
+
+/**
+ * List Notifications
+ */
+export const listNotificationsInfiniteOptions = (options?: Options<ListNotificationsData>) => infiniteQueryOptions<ListNotificationsResponse, AxiosError<ListNotificationsError>, InfiniteData<ListNotificationsResponse>, QueryKey<Options<ListNotificationsData>>, string | null | Pick<QueryKey<Options<ListNotificationsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListNotificationsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listNotifications({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listNotificationsInfiniteQueryKey(options)
 });
 
 export const listSlipsQueryKey = (options?: Options<ListSlipsData>) => createQueryKey('listSlips', options, false, ['slips']);
