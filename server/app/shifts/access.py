@@ -27,3 +27,16 @@ def require_open_shift(context: Context, branch_id: UUID) -> Shift:
             f"member_id={context.actor.id} has no open shift in branch_id={branch_id}"
         )
     return shift
+
+
+def require_drawer_shift(context: Context, branch_id: UUID) -> Shift:
+    """Return the actor's open shift in `branch_id`, or else the branch's newest open shift."""
+    statement = (
+        select(Shift)
+        .filter_by(branch_id=branch_id, closed_at=None)
+        .order_by((col(Shift.cashier_uid) == context.actor.id).desc(), col(Shift.sequence).desc())
+    )
+    shift = context.session.exec(statement).first()
+    if shift is None:
+        raise NoOpenShiftError(f"branch_id={branch_id} has no open shift")
+    return shift

@@ -440,9 +440,18 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("opening_float", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("expected_float", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("opened_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closing_totals", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("expected_cash", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("counted_cash", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("cash_difference", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("retained_cash", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("approved_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
             ["branch_id", "business_id"],
             ["branch.id", "branch.business_id"],
@@ -468,12 +477,30 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON shift USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(
+        op.f("ix_shift_branch_id_closed_at"), "shift", ["branch_id", "closed_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_shift_branch_id_sequence"), "shift", ["branch_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shift_business_id_business_date"),
+        "shift",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_shift_business_id_sequence"), "shift", ["business_id", "sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shift_business_id_status_sequence"),
+        "shift",
+        ["business_id", "status", "sequence"],
+        unique=False,
     )
     op.create_index(
         "uq_shift_open",
         "shift",
-        ["cashier_uid", "branch_id"],
+        ["branch_id", "cashier_uid"],
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
     )
@@ -505,6 +532,89 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON sign_in USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(op.f("ix_sign_in_member_id"), "sign_in", ["member_id"], unique=False)
+    op.create_table(
+        "cash_movement",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "paid_in",
+                "paid_out",
+                "bank_deposit",
+                "expense",
+                "supplier_payment",
+                name="cashmovementkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=True),
+        sa.Column("reversed_movement_id", sa.Uuid(), nullable=True),
+        sa.Column("is_after_close", sa.Boolean(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_cash_movement_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_cash_movement_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_cash_movement_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_cash_movement_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_cash_movement")),
+        sa.UniqueConstraint(
+            "reversed_movement_id",
+            "business_id",
+            name=op.f("uq_cash_movement_reversed_movement_id_business_id"),
+        ),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON cash_movement TO pg_database_owner")
+    op.execute("ALTER TABLE cash_movement ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON cash_movement USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_cash_movement_business_id_business_date"),
+        "cash_movement",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cash_movement_shift_id_sequence"),
+        "cash_movement",
+        ["shift_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_cash_movement_source_id"), "cash_movement", ["source_id"], unique=False
+    )
     op.create_table(
         "correction",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1348,12 +1458,20 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_correction_replacement_id"), table_name="correction")
     op.drop_index(op.f("ix_correction_business_id_business_date"), table_name="correction")
     op.drop_table("correction")
+    op.drop_index(op.f("ix_cash_movement_source_id"), table_name="cash_movement")
+    op.drop_index(op.f("ix_cash_movement_shift_id_sequence"), table_name="cash_movement")
+    op.drop_index(op.f("ix_cash_movement_business_id_business_date"), table_name="cash_movement")
+    op.drop_table("cash_movement")
     op.drop_index(op.f("ix_sign_in_member_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(
         "uq_shift_open", table_name="shift", postgresql_where=sa.text("closed_at IS NULL")
     )
+    op.drop_index(op.f("ix_shift_business_id_status_sequence"), table_name="shift")
+    op.drop_index(op.f("ix_shift_business_id_sequence"), table_name="shift")
+    op.drop_index(op.f("ix_shift_business_id_business_date"), table_name="shift")
     op.drop_index(op.f("ix_shift_branch_id_sequence"), table_name="shift")
+    op.drop_index(op.f("ix_shift_branch_id_closed_at"), table_name="shift")
     op.drop_table("shift")
     op.drop_index(op.f("ix_product_business_id_name_id"), table_name="product")
     op.drop_table("product")

@@ -1344,6 +1344,8 @@ export type ShiftRead = {
 
 /**
  * ShiftStatus
+ *
+ * `CLOSED` awaits approval. A shift without a cash difference closes as `APPROVED`.
  */
 export type ShiftStatus = 'open' | 'closed' | 'approved';
 
