@@ -5,6 +5,8 @@ from app.branches.router import router as branches_router
 from app.businesses.router import router as businesses_router
 from app.catalogue.router import router as catalogue_router
 from app.corrections.router import router as corrections_router
+from app.customers.ledger_router import router as ledger_router
+from app.customers.router import router as customers_router
 from app.health.router import router as health_router
 from app.invites.router import router as invites_router
 from app.live.router import router as live_router
@@ -21,6 +23,8 @@ ROUTERS = [
     businesses_router,
     catalogue_router,
     corrections_router,
+    ledger_router,
+    customers_router,
     health_router,
     invites_router,
     live_router,

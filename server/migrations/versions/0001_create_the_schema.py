@@ -143,6 +143,12 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON customer USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(
+        op.f("ix_customer_business_id_balance_id"),
+        "customer",
+        ["business_id", "balance", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_customer_business_id_name_id"),
         "customer",
         ["business_id", "name", "id"],
@@ -533,6 +539,43 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_member_id"), "sign_in", ["member_id"], unique=False)
     op.create_table(
+        "unpaid_charge",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("charge_date", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_unpaid_charge_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customer.id", "customer.business_id"],
+            name=op.f("fk_unpaid_charge_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_unpaid_charge")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON unpaid_charge TO pg_database_owner")
+    op.execute("ALTER TABLE unpaid_charge ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON unpaid_charge USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_unpaid_charge_business_id_due_date"),
+        "unpaid_charge",
+        ["business_id", "due_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_unpaid_charge_customer_id_due_date"),
+        "unpaid_charge",
+        ["customer_id", "due_date"],
+        unique=False,
+    )
+    op.create_table(
         "cash_movement",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -870,15 +913,33 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("balance_change", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("balance_after", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("original_id", sa.Uuid(), nullable=True),
         sa.Column("branch_id", sa.Uuid(), nullable=True),
-        sa.Column("slip_id", sa.Uuid(), nullable=True),
-        sa.Column("slip_number", sa.Integer(), nullable=True),
-        sa.Column("due_date", sa.Date(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("slip_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_number", sa.Integer(), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card",
+                "bank_transfer",
+                "ledger",
+                name="paymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("card_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["branch_id", "business_id"],
             ["branch.id", "branch.business_id"],
@@ -893,6 +954,20 @@ def upgrade() -> None:
             ["customer_id", "business_id"],
             ["customer.id", "customer.business_id"],
             name=op.f("fk_ledger_entry_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["original_id", "business_id"],
+            ["ledger_entry.id", "ledger_entry.business_id"],
+            name=op.f("fk_ledger_entry_original_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_ledger_entry_shift_id"),
             initially="DEFERRED",
             deferrable=True,
         ),
@@ -912,9 +987,9 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON ledger_entry USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(
-        op.f("ix_ledger_entry_customer_id_sequence"),
+        op.f("ix_ledger_entry_customer_id_business_date_sequence"),
         "ledger_entry",
-        ["customer_id", "sequence"],
+        ["customer_id", "business_date", "sequence"],
         unique=False,
     )
     op.create_index(op.f("ix_ledger_entry_slip_id"), "ledger_entry", ["slip_id"], unique=False)
@@ -1444,7 +1519,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notification_member_id_sequence"), table_name="notification")
     op.drop_table("notification")
     op.drop_index(op.f("ix_ledger_entry_slip_id"), table_name="ledger_entry")
-    op.drop_index(op.f("ix_ledger_entry_customer_id_sequence"), table_name="ledger_entry")
+    op.drop_index(
+        op.f("ix_ledger_entry_customer_id_business_date_sequence"), table_name="ledger_entry"
+    )
     op.drop_table("ledger_entry")
     op.drop_table("branch_price")
     op.drop_index(op.f("ix_variant_product_id"), table_name="variant")
@@ -1462,6 +1539,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cash_movement_shift_id_sequence"), table_name="cash_movement")
     op.drop_index(op.f("ix_cash_movement_business_id_business_date"), table_name="cash_movement")
     op.drop_table("cash_movement")
+    op.drop_index(op.f("ix_unpaid_charge_customer_id_due_date"), table_name="unpaid_charge")
+    op.drop_index(op.f("ix_unpaid_charge_business_id_due_date"), table_name="unpaid_charge")
+    op.drop_table("unpaid_charge")
     op.drop_index(op.f("ix_sign_in_member_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(
@@ -1488,6 +1568,7 @@ def downgrade() -> None:
     op.drop_table("member")
     op.drop_table("idempotency_record")
     op.drop_index(op.f("ix_customer_business_id_name_id"), table_name="customer")
+    op.drop_index(op.f("ix_customer_business_id_balance_id"), table_name="customer")
     op.drop_table("customer")
     op.drop_table("counter")
     op.drop_index(op.f("ix_branch_business_id_sequence"), table_name="branch")

@@ -13,6 +13,7 @@ import states from './states.json';
 import stock from './stock.json';
 import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
+import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
 import salesErrors from './errors/sales.json';
 import staffErrors from './errors/staff.json';
@@ -34,6 +35,7 @@ export const en = {
   validation,
   errors: {
     ...catalogueErrors,
+    ...customersErrors,
     ...generalErrors,
     ...salesErrors,
     ...staffErrors,

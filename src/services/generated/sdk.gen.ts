@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetRollData, GetRollErrors, GetRollResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
+import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetRollData, GetRollErrors, GetRollResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -264,6 +264,170 @@ export const getCorrection = <ThrowOnError extends boolean = true>(options: Opti
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/corrections/{id}',
+    ...options
+});
+
+/**
+ * List Ledger Entries
+ */
+export const listLedgerEntries = <ThrowOnError extends boolean = true>(options: Options<ListLedgerEntriesData, ThrowOnError>) => (options.client ?? client).get<ListLedgerEntriesResponses, ListLedgerEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}/ledger',
+    ...options
+});
+
+/**
+ * Get Customer Statement
+ */
+export const getCustomerStatement = <ThrowOnError extends boolean = true>(options: Options<GetCustomerStatementData, ThrowOnError>) => (options.client ?? client).get<GetCustomerStatementResponses, GetCustomerStatementErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}/statement',
+    ...options
+});
+
+/**
+ * Get Ledger Entry
+ */
+export const getLedgerEntry = <ThrowOnError extends boolean = true>(options: Options<GetLedgerEntryData, ThrowOnError>) => (options.client ?? client).get<GetLedgerEntryResponses, GetLedgerEntryErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/ledger-entries/{id}',
+    ...options
+});
+
+/**
+ * Take Repayment
+ */
+export const takeRepayment = <ThrowOnError extends boolean = true>(options: Options<TakeRepaymentData, ThrowOnError>) => (options.client ?? client).post<TakeRepaymentResponses, TakeRepaymentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}/repayments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Correct Repayment
+ */
+export const correctRepayment = <ThrowOnError extends boolean = true>(options: Options<CorrectRepaymentData, ThrowOnError>) => (options.client ?? client).post<CorrectRepaymentResponses, CorrectRepaymentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/repayments/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Set Opening Balance
+ */
+export const setOpeningBalance = <ThrowOnError extends boolean = true>(options: Options<SetOpeningBalanceData, ThrowOnError>) => (options.client ?? client).post<SetOpeningBalanceResponses, SetOpeningBalanceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}/opening-balance',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Correct Opening Balance
+ */
+export const correctOpeningBalance = <ThrowOnError extends boolean = true>(options: Options<CorrectOpeningBalanceData, ThrowOnError>) => (options.client ?? client).post<CorrectOpeningBalanceResponses, CorrectOpeningBalanceErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/opening-balances/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Customers
+ */
+export const listCustomers = <ThrowOnError extends boolean = true>(options?: Options<ListCustomersData, ThrowOnError>) => (options?.client ?? client).get<ListCustomersResponses, ListCustomersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers',
+    ...options
+});
+
+/**
+ * Create Customer
+ */
+export const createCustomer = <ThrowOnError extends boolean = true>(options: Options<CreateCustomerData, ThrowOnError>) => (options.client ?? client).post<CreateCustomerResponses, CreateCustomerErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Customer
+ */
+export const getCustomer = <ThrowOnError extends boolean = true>(options: Options<GetCustomerData, ThrowOnError>) => (options.client ?? client).get<GetCustomerResponses, GetCustomerErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}',
+    ...options
+});
+
+/**
+ * Update Customer
+ */
+export const updateCustomer = <ThrowOnError extends boolean = true>(options: Options<UpdateCustomerData, ThrowOnError>) => (options.client ?? client).patch<UpdateCustomerResponses, UpdateCustomerErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Customer Aging
+ */
+export const getCustomerAging = <ThrowOnError extends boolean = true>(options: Options<GetCustomerAgingData, ThrowOnError>) => (options.client ?? client).get<GetCustomerAgingResponses, GetCustomerAgingErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/customers/{id}/aging',
+    ...options
+});
+
+/**
+ * Get Aging Totals
+ */
+export const getAgingTotals = <ThrowOnError extends boolean = true>(options?: Options<GetAgingTotalsData, ThrowOnError>) => (options?.client ?? client).get<GetAgingTotalsResponses, GetAgingTotalsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/aging/totals',
+    ...options
+});
+
+/**
+ * List Aging Rows
+ */
+export const listAgingRows = <ThrowOnError extends boolean = true>(options?: Options<ListAgingRowsData, ThrowOnError>) => (options?.client ?? client).get<ListAgingRowsResponses, ListAgingRowsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/aging/customers',
     ...options
 });
 

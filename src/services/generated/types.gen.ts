@@ -31,6 +31,99 @@ export type AcceptInviteRequest = {
 export type AdjustmentReason = 'opening' | 'damage' | 'sample' | 'remeasure' | 'end_piece';
 
 /**
+ * AgingBasis
+ *
+ * The date from which a charge's days are counted.
+ */
+export type AgingBasis = 'charge_date' | 'due_date';
+
+/**
+ * AgingRead
+ */
+export type AgingRead = {
+    basis: AgingBasis;
+    /**
+     * Notyetdue
+     *
+     * Zero unless `basis` is `due_date`.
+     */
+    notYetDue: string;
+    /**
+     * Days0To30
+     */
+    days0To30: string;
+    /**
+     * Days31To60
+     */
+    days31To60: string;
+    /**
+     * Days61To90
+     */
+    days61To90: string;
+    /**
+     * Daysover90
+     */
+    daysOver90: string;
+    /**
+     * Overdueamount
+     */
+    overdueAmount: string;
+    /**
+     * Total
+     */
+    total: string;
+};
+
+/**
+ * AgingRowRead
+ */
+export type AgingRowRead = {
+    basis: AgingBasis;
+    /**
+     * Notyetdue
+     *
+     * Zero unless `basis` is `due_date`.
+     */
+    notYetDue: string;
+    /**
+     * Days0To30
+     */
+    days0To30: string;
+    /**
+     * Days31To60
+     */
+    days31To60: string;
+    /**
+     * Days61To90
+     */
+    days61To90: string;
+    /**
+     * Daysover90
+     */
+    daysOver90: string;
+    /**
+     * Overdueamount
+     */
+    overdueAmount: string;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+};
+
+/**
  * Approval
  *
  * A manager PIN, which approves the one request that carries it.
@@ -59,6 +152,11 @@ export type ApproverRead = {
      */
     displayName: string;
 };
+
+/**
+ * BalanceFilter
+ */
+export type BalanceFilter = 'owing' | 'overdue';
 
 /**
  * BranchCreate
@@ -511,6 +609,145 @@ export type CurrentShiftRead = {
 };
 
 /**
+ * CustomerAccountRead
+ */
+export type CustomerAccountRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Creditlimit
+     */
+    creditLimit: string;
+    /**
+     * Balance
+     */
+    balance: string;
+    /**
+     * Overdueamount
+     */
+    overdueAmount: string;
+    /**
+     * Openingentryid
+     */
+    openingEntryId: string | null;
+};
+
+/**
+ * CustomerCreate
+ */
+export type CustomerCreate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone?: string;
+    /**
+     * Creditlimit
+     */
+    creditLimit?: string;
+    /**
+     * Openingbalance
+     *
+     * Negative for an advance.
+     */
+    openingBalance?: string;
+    /**
+     * Openingbalancedate
+     *
+     * By default today.
+     */
+    openingBalanceDate?: string | null;
+};
+
+/**
+ * CustomerRead
+ */
+export type CustomerRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Creditlimit
+     */
+    creditLimit?: string | null;
+    /**
+     * Balance
+     */
+    balance?: string | null;
+    /**
+     * Overdueamount
+     */
+    overdueAmount?: string | null;
+};
+
+/**
+ * CustomerStatementRead
+ */
+export type CustomerStatementRead = {
+    customer: CustomerAccountRead;
+    /**
+     * Startdate
+     */
+    startDate: string;
+    /**
+     * Enddate
+     */
+    endDate: string;
+    /**
+     * Startbalance
+     */
+    startBalance: string;
+    /**
+     * Endbalance
+     */
+    endBalance: string;
+    /**
+     * Entries
+     */
+    entries: Array<LedgerRowRead>;
+};
+
+/**
+ * CustomerUpdate
+ */
+export type CustomerUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Phone
+     */
+    phone?: string | null;
+    /**
+     * Creditlimit
+     */
+    creditLimit?: string | null;
+};
+
+/**
  * DeviceRead
  */
 export type DeviceRead = {
@@ -541,7 +778,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
     /**
      * Message
      */
@@ -689,6 +926,193 @@ export type ItemSummary = {
 export type Language = 'en' | 'ur' | 'hi';
 
 /**
+ * LedgerEntryDetailRead
+ */
+export type LedgerEntryDetailRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Customerid
+     */
+    customerId: string;
+    /**
+     * Customername
+     */
+    customerName: string;
+    type: LedgerEntryType;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Balancechange
+     */
+    balanceChange: string;
+    /**
+     * Balanceafter
+     *
+     * The balance when the entry was posted.
+     */
+    balanceAfter: string;
+    /**
+     * Unpaidamount
+     */
+    unpaidAmount: string;
+    /**
+     * Branchid
+     */
+    branchId: string | null;
+    /**
+     * Slipid
+     */
+    slipId: string | null;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number | null;
+    /**
+     * Duedate
+     */
+    dueDate: string | null;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    method: RepaymentMethod | null;
+    /**
+     * Cardref
+     */
+    cardRef: string | null;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Originalid
+     *
+     * The entry that this one reverses or replaces.
+     */
+    originalId: string | null;
+    correction: CorrectionRead | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+    /**
+     * Isshiftopen
+     *
+     * Whether a correction would change expected cash.
+     */
+    isShiftOpen: boolean;
+};
+
+/**
+ * LedgerEntryType
+ */
+export type LedgerEntryType = 'charge' | 'repayment' | 'reversal';
+
+/**
+ * LedgerRowRead
+ */
+export type LedgerRowRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Customerid
+     */
+    customerId: string;
+    /**
+     * Customername
+     */
+    customerName: string;
+    type: LedgerEntryType;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Balancechange
+     */
+    balanceChange: string;
+    /**
+     * Balanceafter
+     *
+     * The balance when the entry was posted.
+     */
+    balanceAfter: string;
+    /**
+     * Unpaidamount
+     */
+    unpaidAmount: string;
+    /**
+     * Branchid
+     */
+    branchId: string | null;
+    /**
+     * Slipid
+     */
+    slipId: string | null;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number | null;
+    /**
+     * Duedate
+     */
+    dueDate: string | null;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    method: RepaymentMethod | null;
+    /**
+     * Cardref
+     */
+    cardRef: string | null;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Originalid
+     *
+     * The entry that this one reverses or replaces.
+     */
+    originalId: string | null;
+    correction: CorrectionRead | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+    /**
+     * Runningbalance
+     *
+     * The balance in the order of the dates.
+     */
+    runningBalance: string;
+};
+
+/**
  * LoginRequest
  */
 export type LoginRequest = {
@@ -815,6 +1239,33 @@ export type NotificationsMarkedRead = {
 };
 
 /**
+ * OpeningBalanceCorrection
+ */
+export type OpeningBalanceCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: OpeningBalanceCreate | null;
+};
+
+/**
+ * OpeningBalanceCreate
+ */
+export type OpeningBalanceCreate = {
+    /**
+     * Amount
+     *
+     * Negative for an advance.
+     */
+    amount: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+};
+
+/**
  * OpeningStock
  */
 export type OpeningStock = {
@@ -828,6 +1279,20 @@ export type OpeningStock = {
      * Fabric gets one roll for each; pieces are summed.
      */
     quantities: Array<string>;
+};
+
+/**
+ * Page[AgingRowRead]
+ */
+export type PageAgingRowRead = {
+    /**
+     * Items
+     */
+    items: Array<AgingRowRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
 };
 
 /**
@@ -859,6 +1324,20 @@ export type PageBranchRead = {
 };
 
 /**
+ * Page[CustomerRead]
+ */
+export type PageCustomerRead = {
+    /**
+     * Items
+     */
+    items: Array<CustomerRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[InviteRead]
  */
 export type PageInviteRead = {
@@ -866,6 +1345,20 @@ export type PageInviteRead = {
      * Items
      */
     items: Array<InviteRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[LedgerRowRead]
+ */
+export type PageLedgerRowRead = {
+    /**
+     * Items
+     */
+    items: Array<LedgerRowRead>;
     /**
      * Nextcursor
      */
@@ -1175,6 +1668,60 @@ export type RefreshRequest = {
      * Refreshtoken
      */
     refreshToken: string;
+};
+
+/**
+ * RepaymentCorrection
+ */
+export type RepaymentCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: RepaymentReplacement | null;
+};
+
+/**
+ * RepaymentCreate
+ */
+export type RepaymentCreate = {
+    method: RepaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Cardref
+     */
+    cardRef?: string | null;
+    /**
+     * Branchid
+     */
+    branchId: string;
+};
+
+/**
+ * RepaymentMethod
+ */
+export type RepaymentMethod = 'cash' | 'card' | 'bank_transfer';
+
+/**
+ * RepaymentReplacement
+ */
+export type RepaymentReplacement = {
+    method: RepaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Cardref
+     */
+    cardRef?: string | null;
+    /**
+     * Customerid
+     */
+    customerId: string;
 };
 
 /**
@@ -2696,6 +3243,543 @@ export type GetCorrectionResponses = {
 };
 
 export type GetCorrectionResponse = GetCorrectionResponses[keyof GetCorrectionResponses];
+
+export type ListLedgerEntriesData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/customers/{id}/ledger';
+};
+
+export type ListLedgerEntriesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListLedgerEntriesError = ListLedgerEntriesErrors[keyof ListLedgerEntriesErrors];
+
+export type ListLedgerEntriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageLedgerRowRead;
+};
+
+export type ListLedgerEntriesResponse = ListLedgerEntriesResponses[keyof ListLedgerEntriesResponses];
+
+export type GetCustomerStatementData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query: {
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/customers/{id}/statement';
+};
+
+export type GetCustomerStatementErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCustomerStatementError = GetCustomerStatementErrors[keyof GetCustomerStatementErrors];
+
+export type GetCustomerStatementResponses = {
+    /**
+     * Successful Response
+     */
+    200: CustomerStatementRead;
+};
+
+export type GetCustomerStatementResponse = GetCustomerStatementResponses[keyof GetCustomerStatementResponses];
+
+export type GetLedgerEntryData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/ledger-entries/{id}';
+};
+
+export type GetLedgerEntryErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetLedgerEntryError = GetLedgerEntryErrors[keyof GetLedgerEntryErrors];
+
+export type GetLedgerEntryResponses = {
+    /**
+     * Successful Response
+     */
+    200: LedgerEntryDetailRead;
+};
+
+export type GetLedgerEntryResponse = GetLedgerEntryResponses[keyof GetLedgerEntryResponses];
+
+export type TakeRepaymentData = {
+    body: RepaymentCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/customers/{id}/repayments';
+};
+
+export type TakeRepaymentErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type TakeRepaymentError = TakeRepaymentErrors[keyof TakeRepaymentErrors];
+
+export type TakeRepaymentResponses = {
+    /**
+     * Successful Response
+     */
+    201: LedgerEntryDetailRead;
+};
+
+export type TakeRepaymentResponse = TakeRepaymentResponses[keyof TakeRepaymentResponses];
+
+export type CorrectRepaymentData = {
+    body: RepaymentCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/repayments/{id}/correct';
+};
+
+export type CorrectRepaymentErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectRepaymentError = CorrectRepaymentErrors[keyof CorrectRepaymentErrors];
+
+export type CorrectRepaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: CorrectionRead;
+};
+
+export type CorrectRepaymentResponse = CorrectRepaymentResponses[keyof CorrectRepaymentResponses];
+
+export type SetOpeningBalanceData = {
+    body: OpeningBalanceCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/customers/{id}/opening-balance';
+};
+
+export type SetOpeningBalanceErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SetOpeningBalanceError = SetOpeningBalanceErrors[keyof SetOpeningBalanceErrors];
+
+export type SetOpeningBalanceResponses = {
+    /**
+     * Successful Response
+     */
+    201: LedgerEntryDetailRead;
+};
+
+export type SetOpeningBalanceResponse = SetOpeningBalanceResponses[keyof SetOpeningBalanceResponses];
+
+export type CorrectOpeningBalanceData = {
+    body: OpeningBalanceCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/opening-balances/{id}/correct';
+};
+
+export type CorrectOpeningBalanceErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectOpeningBalanceError = CorrectOpeningBalanceErrors[keyof CorrectOpeningBalanceErrors];
+
+export type CorrectOpeningBalanceResponses = {
+    /**
+     * Successful Response
+     */
+    200: CorrectionRead;
+};
+
+export type CorrectOpeningBalanceResponse = CorrectOpeningBalanceResponses[keyof CorrectOpeningBalanceResponses];
+
+export type ListCustomersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Search
+         *
+         * Words of a name or phone number.
+         */
+        search?: string;
+        /**
+         * Balancefilter
+         */
+        balanceFilter?: BalanceFilter | null;
+    };
+    url: '/customers';
+};
+
+export type ListCustomersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListCustomersError = ListCustomersErrors[keyof ListCustomersErrors];
+
+export type ListCustomersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageCustomerRead;
+};
+
+export type ListCustomersResponse = ListCustomersResponses[keyof ListCustomersResponses];
+
+export type CreateCustomerData = {
+    body: CustomerCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/customers';
+};
+
+export type CreateCustomerErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateCustomerError = CreateCustomerErrors[keyof CreateCustomerErrors];
+
+export type CreateCustomerResponses = {
+    /**
+     * Successful Response
+     */
+    201: CustomerRead;
+};
+
+export type CreateCustomerResponse = CreateCustomerResponses[keyof CreateCustomerResponses];
+
+export type GetCustomerData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/customers/{id}';
+};
+
+export type GetCustomerErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCustomerError = GetCustomerErrors[keyof GetCustomerErrors];
+
+export type GetCustomerResponses = {
+    /**
+     * Successful Response
+     */
+    200: CustomerAccountRead;
+};
+
+export type GetCustomerResponse = GetCustomerResponses[keyof GetCustomerResponses];
+
+export type UpdateCustomerData = {
+    body: CustomerUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/customers/{id}';
+};
+
+export type UpdateCustomerErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateCustomerError = UpdateCustomerErrors[keyof UpdateCustomerErrors];
+
+export type UpdateCustomerResponses = {
+    /**
+     * Successful Response
+     */
+    200: CustomerAccountRead;
+};
+
+export type UpdateCustomerResponse = UpdateCustomerResponses[keyof UpdateCustomerResponses];
+
+export type GetCustomerAgingData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        basis?: AgingBasis;
+    };
+    url: '/customers/{id}/aging';
+};
+
+export type GetCustomerAgingErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCustomerAgingError = GetCustomerAgingErrors[keyof GetCustomerAgingErrors];
+
+export type GetCustomerAgingResponses = {
+    /**
+     * Successful Response
+     */
+    200: AgingRead;
+};
+
+export type GetCustomerAgingResponse = GetCustomerAgingResponses[keyof GetCustomerAgingResponses];
+
+export type GetAgingTotalsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        basis?: AgingBasis;
+    };
+    url: '/aging/totals';
+};
+
+export type GetAgingTotalsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetAgingTotalsError = GetAgingTotalsErrors[keyof GetAgingTotalsErrors];
+
+export type GetAgingTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: AgingRead;
+};
+
+export type GetAgingTotalsResponse = GetAgingTotalsResponses[keyof GetAgingTotalsResponses];
+
+export type ListAgingRowsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        basis?: AgingBasis;
+    };
+    url: '/aging/customers';
+};
+
+export type ListAgingRowsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListAgingRowsError = ListAgingRowsErrors[keyof ListAgingRowsErrors];
+
+export type ListAgingRowsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageAgingRowRead;
+};
+
+export type ListAgingRowsResponse = ListAgingRowsResponses[keyof ListAgingRowsResponses];
 
 export type GetHealthData = {
     body?: never;

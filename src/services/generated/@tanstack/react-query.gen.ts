@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getBusiness, getCorrection, getCurrentMember, getCurrentShift, getHealth, getProduct, getQuickPicks, getRoll, getSlip, listApprovers, listBranches, listCatalogueChanges, listInvites, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetHealthData, GetHealthError, GetHealthResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getAgingTotals, getBusiness, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getHealth, getLedgerEntry, getProduct, getQuickPicks, getRoll, getSlip, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -203,6 +203,231 @@ export const getCorrectionOptions = (options: Options<GetCorrectionData>) => que
         return data;
     },
     queryKey: getCorrectionQueryKey(options)
+});
+
+export const listLedgerEntriesQueryKey = (options: Options<ListLedgerEntriesData>) => createQueryKey('listLedgerEntries', options, false, ['customers']);
+
+/**
+ * List Ledger Entries
+ */
+export const listLedgerEntriesOptions = (options: Options<ListLedgerEntriesData>) => queryOptions<ListLedgerEntriesResponse, AxiosError<ListLedgerEntriesError>, ListLedgerEntriesResponse, ReturnType<typeof listLedgerEntriesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listLedgerEntries({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLedgerEntriesQueryKey(options)
+});
+
+export const listLedgerEntriesInfiniteQueryKey = (options: Options<ListLedgerEntriesData>): QueryKey<Options<ListLedgerEntriesData>> => createQueryKey('listLedgerEntries', options, true, ['customers']);
+
+/**
+ * List Ledger Entries
+ */
+export const listLedgerEntriesInfiniteOptions = (options: Options<ListLedgerEntriesData>) => infiniteQueryOptions<ListLedgerEntriesResponse, AxiosError<ListLedgerEntriesError>, InfiniteData<ListLedgerEntriesResponse>, QueryKey<Options<ListLedgerEntriesData>>, string | null | Pick<QueryKey<Options<ListLedgerEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListLedgerEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listLedgerEntries({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listLedgerEntriesInfiniteQueryKey(options)
+});
+
+export const getCustomerStatementQueryKey = (options: Options<GetCustomerStatementData>) => createQueryKey('getCustomerStatement', options, false, ['customers']);
+
+/**
+ * Get Customer Statement
+ */
+export const getCustomerStatementOptions = (options: Options<GetCustomerStatementData>) => queryOptions<GetCustomerStatementResponse, AxiosError<GetCustomerStatementError>, GetCustomerStatementResponse, ReturnType<typeof getCustomerStatementQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCustomerStatement({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCustomerStatementQueryKey(options)
+});
+
+export const getLedgerEntryQueryKey = (options: Options<GetLedgerEntryData>) => createQueryKey('getLedgerEntry', options, false, ['customers']);
+
+/**
+ * Get Ledger Entry
+ */
+export const getLedgerEntryOptions = (options: Options<GetLedgerEntryData>) => queryOptions<GetLedgerEntryResponse, AxiosError<GetLedgerEntryError>, GetLedgerEntryResponse, ReturnType<typeof getLedgerEntryQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getLedgerEntry({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getLedgerEntryQueryKey(options)
+});
+
+export const listCustomersQueryKey = (options?: Options<ListCustomersData>) => createQueryKey('listCustomers', options, false, ['customers']);
+
+/**
+ * List Customers
+ */
+export const listCustomersOptions = (options?: Options<ListCustomersData>) => queryOptions<ListCustomersResponse, AxiosError<ListCustomersError>, ListCustomersResponse, ReturnType<typeof listCustomersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listCustomers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCustomersQueryKey(options)
+});
+
+export const listCustomersInfiniteQueryKey = (options?: Options<ListCustomersData>): QueryKey<Options<ListCustomersData>> => createQueryKey('listCustomers', options, true, ['customers']);
+
+/**
+ * List Customers
+ */
+export const listCustomersInfiniteOptions = (options?: Options<ListCustomersData>) => infiniteQueryOptions<ListCustomersResponse, AxiosError<ListCustomersError>, InfiniteData<ListCustomersResponse>, QueryKey<Options<ListCustomersData>>, string | null | Pick<QueryKey<Options<ListCustomersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListCustomersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listCustomers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listCustomersInfiniteQueryKey(options)
+});
+
+export const getCustomerQueryKey = (options: Options<GetCustomerData>) => createQueryKey('getCustomer', options, false, ['customers']);
+
+/**
+ * Get Customer
+ */
+export const getCustomerOptions = (options: Options<GetCustomerData>) => queryOptions<GetCustomerResponse, AxiosError<GetCustomerError>, GetCustomerResponse, ReturnType<typeof getCustomerQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCustomer({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCustomerQueryKey(options)
+});
+
+export const getCustomerAgingQueryKey = (options: Options<GetCustomerAgingData>) => createQueryKey('getCustomerAging', options, false, ['customers']);
+
+/**
+ * Get Customer Aging
+ */
+export const getCustomerAgingOptions = (options: Options<GetCustomerAgingData>) => queryOptions<GetCustomerAgingResponse, AxiosError<GetCustomerAgingError>, GetCustomerAgingResponse, ReturnType<typeof getCustomerAgingQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCustomerAging({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCustomerAgingQueryKey(options)
+});
+
+export const getAgingTotalsQueryKey = (options?: Options<GetAgingTotalsData>) => createQueryKey('getAgingTotals', options, false, ['customers']);
+
+/**
+ * Get Aging Totals
+ */
+export const getAgingTotalsOptions = (options?: Options<GetAgingTotalsData>) => queryOptions<GetAgingTotalsResponse, AxiosError<GetAgingTotalsError>, GetAgingTotalsResponse, ReturnType<typeof getAgingTotalsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getAgingTotals({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getAgingTotalsQueryKey(options)
+});
+
+export const listAgingRowsQueryKey = (options?: Options<ListAgingRowsData>) => createQueryKey('listAgingRows', options, false, ['customers']);
+
+/**
+ * List Aging Rows
+ */
+export const listAgingRowsOptions = (options?: Options<ListAgingRowsData>) => queryOptions<ListAgingRowsResponse, AxiosError<ListAgingRowsError>, ListAgingRowsResponse, ReturnType<typeof listAgingRowsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listAgingRows({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listAgingRowsQueryKey(options)
+});
+
+export const listAgingRowsInfiniteQueryKey = (options?: Options<ListAgingRowsData>): QueryKey<Options<ListAgingRowsData>> => createQueryKey('listAgingRows', options, true, ['customers']);
+
+/**
+ * List Aging Rows
+ */
+export const listAgingRowsInfiniteOptions = (options?: Options<ListAgingRowsData>) => infiniteQueryOptions<ListAgingRowsResponse, AxiosError<ListAgingRowsError>, InfiniteData<ListAgingRowsResponse>, QueryKey<Options<ListAgingRowsData>>, string | null | Pick<QueryKey<Options<ListAgingRowsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListAgingRowsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listAgingRows({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listAgingRowsInfiniteQueryKey(options)
 });
 
 export const getHealthQueryKey = (options?: Options<GetHealthData>) => createQueryKey('getHealth', options, false, ['health']);
