@@ -1,9 +1,16 @@
-import { i18n } from '../locales/i18n';
-import type { BranchRead, BusinessRead, SlipRead } from '../services/generated';
-import { isPositive } from '../utils/decimal';
-import { createFormatters, joinParts } from '../utils/formatters';
+import type { BranchRead, BusinessRead, SlipLineRead, SlipRead } from '../services/generated';
+import { isPositive, sumDecimals } from '../utils/decimal';
+import { joinParts } from '../utils/formatters';
 import { getItemName } from './items';
-import type { Receipt, ReceiptBlock } from './receipt';
+import {
+  buildReceipt,
+  DIVIDER,
+  type OptionalBlocks,
+  type Receipt,
+  type ReceiptBlock,
+  type ReceiptLocale,
+} from './receipt';
+import { buildSlipCode } from './slipCodes';
 import { listTaxTotals } from './taxTotals';
 
 export function buildSlipReceipt(
@@ -11,52 +18,68 @@ export function buildSlipReceipt(
   business: BusinessRead,
   branch: BranchRead,
 ): Receipt {
-  const language = branch.receiptLanguage;
-  const t = i18n.getFixedT(language);
-  const format = createFormatters(business, language);
-  const buildRow = (label: string, amount: string, detail?: string): ReceiptBlock => ({
-    kind: 'row',
-    label,
-    value: format.formatAmount(amount),
-    detail,
-  });
+  return buildReceipt(business, branch, locale => [
+    ...buildHeading(slip, locale),
+    DIVIDER,
+    ...slip.lines.map(line => buildLineRow(line, locale)),
+    DIVIDER,
+    ...buildTotals(slip, locale),
+    ...buildPayments(slip, locale),
+    { kind: 'qr', text: buildSlipCode(slip.id) },
+  ]);
+}
 
-  const blocks: (ReceiptBlock | false)[] = [
-    { kind: 'title', text: business.name },
-    { kind: 'text', text: joinParts(branch.name, t('sales.slipNumber', { number: slip.number })) },
+function buildHeading(slip: SlipRead, { t, format }: ReceiptLocale): OptionalBlocks {
+  const { status, customerName, createdByName, settledByName } = slip;
+  const hasOtherCashier = settledByName !== null && slip.settledBy !== slip.createdBy;
+  return [
+    status !== 'settled' && { kind: 'stamp', text: t(`printing.${status}Stamp`) },
+    { kind: 'heading', text: t('sales.slipNumber', { number: slip.number }) },
     { kind: 'text', text: format.formatFullDateTime(slip.settledAt ?? slip.createdAt) },
-    { kind: 'divider' },
-    ...slip.lines.map(line =>
-      buildRow(
-        getItemName(line),
-        line.lineTotal,
-        joinParts(
-          `${format.formatQty(line.qty, line.unit)} × ${format.formatShortAmount(line.unitPrice)}`,
-          isPositive(line.discount) &&
-            t('sales.amountOff', { amount: format.formatShortAmount(line.discount) }),
-        ),
-      ),
-    ),
-    { kind: 'divider' },
-    ...listTaxTotals(slip.lines).map(({ name, percent, inclusive, tax }) =>
-      buildRow(
-        t(inclusive ? 'sales.includedTax' : 'sales.addedTax', {
-          name,
-          percent: format.formatPercent(percent),
-        }),
-        tax,
-      ),
-    ),
-    { kind: 'row', label: t('common.total'), value: format.formatMoney(slip.total), isBold: true },
-    ...slip.payments.map(payment =>
-      buildRow(
-        t(`common.methods.${payment.method}`),
-        payment.tendered,
-        payment.cardRef ?? undefined,
-      ),
-    ),
-    isPositive(slip.changeDue) && buildRow(t('sales.change'), slip.changeDue),
-    slip.customerBalance !== null && buildRow(t('sales.ledgerBalance'), slip.customerBalance),
+    customerName !== null && { kind: 'row', label: t('printing.customer'), value: customerName },
+    { kind: 'row', label: t('printing.servedBy'), value: createdByName },
+    hasOtherCashier && { kind: 'row', label: t('common.roles.cashier'), value: settledByName },
   ];
-  return { language, blocks: blocks.filter(block => block !== false) };
+}
+
+function buildLineRow(line: SlipLineRead, locale: ReceiptLocale): ReceiptBlock {
+  const { t, format, buildAmountRow } = locale;
+  const detail = joinParts(
+    `${format.formatQty(line.qty, line.unit)} × ${format.formatShortAmount(line.unitPrice)}`,
+    isPositive(line.discount) &&
+      t('sales.amountOff', { amount: format.formatShortAmount(line.discount) }),
+  );
+  return buildAmountRow(getItemName(line), line.lineTotal, detail);
+}
+
+/** Added taxes stand above the total and included ones below it, so that the column adds up. */
+function buildTotals(slip: SlipRead, { t, format, buildAmountRow }: ReceiptLocale): OptionalBlocks {
+  const buildTaxRows = (isInclusive: boolean): ReceiptBlock[] =>
+    listTaxTotals(slip.lines)
+      .filter(({ inclusive }) => inclusive === isInclusive)
+      .map(({ name, percent, tax }) => {
+        const key = isInclusive ? 'sales.includedTax' : 'sales.addedTax';
+        return buildAmountRow(t(key, { name, percent: format.formatPercent(percent) }), tax);
+      });
+  const addedTaxRows = buildTaxRows(false);
+  const subtotal = sumDecimals(slip.lines.map(line => line.lineTotal));
+  return [
+    addedTaxRows.length > 0 && buildAmountRow(t('printing.subtotal'), subtotal),
+    ...addedTaxRows,
+    { kind: 'row', label: t('common.total'), value: format.formatMoney(slip.total), isBold: true },
+    ...buildTaxRows(true),
+  ];
+}
+
+function buildPayments(slip: SlipRead, { t, buildAmountRow }: ReceiptLocale): OptionalBlocks {
+  const { payments, changeDue, discountTotal, customerBalance } = slip;
+  return [
+    ...payments.map(({ method, tendered, cardRef }) =>
+      buildAmountRow(t(`common.methods.${method}`), tendered, cardRef ?? undefined),
+    ),
+    isPositive(changeDue) && buildAmountRow(t('sales.change'), changeDue),
+    (isPositive(discountTotal) || customerBalance !== null) && DIVIDER,
+    isPositive(discountTotal) && buildAmountRow(t('printing.saved'), discountTotal),
+    customerBalance !== null && buildAmountRow(t('sales.ledgerBalance'), customerBalance),
+  ];
 }

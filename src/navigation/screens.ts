@@ -5,6 +5,7 @@ import { EditProductScreen } from '../screens/catalogue/EditProductScreen';
 import { NewProductScreen } from '../screens/catalogue/NewProductScreen';
 import { TaxRatesScreen } from '../screens/catalogue/TaxRatesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PaidScreen } from '../screens/sales/PaidScreen';
 import { PaymentScreen } from '../screens/sales/PaymentScreen';
@@ -23,6 +24,7 @@ export const signedInScreens = {
   Home: HomeScreen,
   Catalogue: CatalogueScreen,
   EditProduct: EditProductScreen,
+  Labels: LabelsScreen,
   NewProduct: NewProductScreen,
   Notifications: NotificationsScreen,
   Paid: PaidScreen,

@@ -4,7 +4,9 @@ import catalogue from './catalogue.json';
 import common from './common.json';
 import corrections from './corrections.json';
 import home from './home.json';
+import labels from './labels.json';
 import notifications from './notifications.json';
+import printing from './printing.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
@@ -25,7 +27,9 @@ export const en = {
   common,
   corrections,
   home,
+  labels,
   notifications,
+  printing,
   sales,
   scanner,
   settings,

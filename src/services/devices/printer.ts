@@ -20,8 +20,16 @@ export type BluetoothListing =
 export interface PrinterTransport {
   /** Asks for permission, and lists the devices that are paired with the phone. */
   listBluetoothPrinters: () => Promise<BluetoothListing>;
-  /** Connects, writes `bytes` and disconnects. Writes nothing once `signal` is aborted. */
-  send: (printer: PrinterAddress, bytes: Uint8Array, signal: AbortSignal) => Promise<void>;
+  /**
+   * Connects, calls `onConnected`, writes `bytes` and disconnects. Writes nothing once `signal`
+   * is aborted.
+   */
+  send: (
+    printer: PrinterAddress,
+    bytes: Uint8Array,
+    signal: AbortSignal,
+    onConnected: () => void,
+  ) => Promise<void>;
 }
 
 /** Resolves to a base64 PNG of `view`, scaled to `size` in pixels. */

@@ -1,0 +1,3 @@
+export class PrinterNotPairedError extends Error {}
+
+export class PrinterUnreachableError extends Error {}
