@@ -3,6 +3,7 @@ import auth from './auth.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
 import corrections from './corrections.json';
+import customers from './customers.json';
 import home from './home.json';
 import labels from './labels.json';
 import notifications from './notifications.json';
@@ -26,6 +27,7 @@ export const en = {
   catalogue,
   common,
   corrections,
+  customers,
   home,
   labels,
   notifications,
