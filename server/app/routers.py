@@ -7,6 +7,7 @@ from app.catalogue.router import router as catalogue_router
 from app.corrections.router import router as corrections_router
 from app.customers.ledger_router import router as ledger_router
 from app.customers.router import router as customers_router
+from app.expenses.router import router as expenses_router
 from app.health.router import router as health_router
 from app.invites.router import router as invites_router
 from app.live.router import router as live_router
@@ -25,6 +26,7 @@ ROUTERS = [
     corrections_router,
     ledger_router,
     customers_router,
+    expenses_router,
     health_router,
     invites_router,
     live_router,

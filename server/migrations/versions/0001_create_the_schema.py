@@ -728,6 +728,78 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_correction_shift_id"), "correction", ["shift_id"], unique=False)
     op.create_table(
+        "expense",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "rent",
+                "salary",
+                "utilities",
+                "transport",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("paid_from_drawer", sa.Boolean(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_expense_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_expense_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_expense_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_expense_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_expense")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON expense TO pg_database_owner")
+    op.execute("ALTER TABLE expense ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON expense USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_expense_branch_id_date_sequence"),
+        "expense",
+        ["branch_id", "date", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_expense_business_id_date_sequence"),
+        "expense",
+        ["business_id", "date", "sequence"],
+        unique=False,
+    )
+    op.create_table(
         "slip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1531,6 +1603,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
     op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
     op.drop_table("slip")
+    op.drop_index(op.f("ix_expense_business_id_date_sequence"), table_name="expense")
+    op.drop_index(op.f("ix_expense_branch_id_date_sequence"), table_name="expense")
+    op.drop_table("expense")
     op.drop_index(op.f("ix_correction_shift_id"), table_name="correction")
     op.drop_index(op.f("ix_correction_replacement_id"), table_name="correction")
     op.drop_index(op.f("ix_correction_business_id_business_date"), table_name="correction")

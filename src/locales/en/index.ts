@@ -19,6 +19,7 @@ import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
 import salesErrors from './errors/sales.json';
+import shiftsErrors from './errors/shifts.json';
 import staffErrors from './errors/staff.json';
 
 export const en = {
@@ -44,6 +45,7 @@ export const en = {
     ...customersErrors,
     ...generalErrors,
     ...salesErrors,
+    ...shiftsErrors,
     ...staffErrors,
   },
 };

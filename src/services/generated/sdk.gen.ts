@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetRollData, GetRollErrors, GetRollResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
+import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -432,6 +432,74 @@ export const listAgingRows = <ThrowOnError extends boolean = true>(options?: Opt
 });
 
 /**
+ * List Expenses
+ */
+export const listExpenses = <ThrowOnError extends boolean = true>(options?: Options<ListExpensesData, ThrowOnError>) => (options?.client ?? client).get<ListExpensesResponses, ListExpensesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses',
+    ...options
+});
+
+/**
+ * Create Expense
+ */
+export const createExpense = <ThrowOnError extends boolean = true>(options: Options<CreateExpenseData, ThrowOnError>) => (options.client ?? client).post<CreateExpenseResponses, CreateExpenseErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Expense Summary
+ */
+export const getExpenseSummary = <ThrowOnError extends boolean = true>(options?: Options<GetExpenseSummaryData, ThrowOnError>) => (options?.client ?? client).get<GetExpenseSummaryResponses, GetExpenseSummaryErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses/summary',
+    ...options
+});
+
+/**
+ * Delete Expense
+ */
+export const deleteExpense = <ThrowOnError extends boolean = true>(options: Options<DeleteExpenseData, ThrowOnError>) => (options.client ?? client).delete<DeleteExpenseResponses, DeleteExpenseErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses/{id}',
+    ...options
+});
+
+/**
+ * Get Expense
+ */
+export const getExpense = <ThrowOnError extends boolean = true>(options: Options<GetExpenseData, ThrowOnError>) => (options.client ?? client).get<GetExpenseResponses, GetExpenseErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses/{id}',
+    ...options
+});
+
+/**
+ * Update Expense
+ */
+export const updateExpense = <ThrowOnError extends boolean = true>(options: Options<UpdateExpenseData, ThrowOnError>) => (options.client ?? client).patch<UpdateExpenseResponses, UpdateExpenseErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/expenses/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
  * Get Health
  */
 export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
@@ -695,6 +763,16 @@ export const getQuickPicks = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
+ * List Shifts
+ */
+export const listShifts = <ThrowOnError extends boolean = true>(options?: Options<ListShiftsData, ThrowOnError>) => (options?.client ?? client).get<ListShiftsResponses, ListShiftsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts',
+    ...options
+});
+
+/**
  * Open Shift
  */
 export const openShift = <ThrowOnError extends boolean = true>(options: Options<OpenShiftData, ThrowOnError>) => (options.client ?? client).post<OpenShiftResponses, OpenShiftErrors, ThrowOnError>({
@@ -715,6 +793,92 @@ export const getCurrentShift = <ThrowOnError extends boolean = true>(options: Op
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/shifts/current',
+    ...options
+});
+
+/**
+ * Get Shift
+ */
+export const getShift = <ThrowOnError extends boolean = true>(options: Options<GetShiftData, ThrowOnError>) => (options.client ?? client).get<GetShiftResponses, GetShiftErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts/{id}',
+    ...options
+});
+
+/**
+ * Close Shift
+ */
+export const closeShift = <ThrowOnError extends boolean = true>(options: Options<CloseShiftData, ThrowOnError>) => (options.client ?? client).post<CloseShiftResponses, CloseShiftErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts/{id}/close',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Approve Shift
+ */
+export const approveShift = <ThrowOnError extends boolean = true>(options: Options<ApproveShiftData, ThrowOnError>) => (options.client ?? client).post<ApproveShiftResponses, ApproveShiftErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts/{id}/approve',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Create Cash Movement
+ */
+export const createCashMovement = <ThrowOnError extends boolean = true>(options: Options<CreateCashMovementData, ThrowOnError>) => (options.client ?? client).post<CreateCashMovementResponses, CreateCashMovementErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/shifts/{id}/cash-movements',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Cash Movement
+ */
+export const getCashMovement = <ThrowOnError extends boolean = true>(options: Options<GetCashMovementData, ThrowOnError>) => (options.client ?? client).get<GetCashMovementResponses, GetCashMovementErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cash-movements/{id}',
+    ...options
+});
+
+/**
+ * Correct Cash Movement
+ */
+export const correctCashMovement = <ThrowOnError extends boolean = true>(options: Options<CorrectCashMovementData, ThrowOnError>) => (options.client ?? client).post<CorrectCashMovementResponses, CorrectCashMovementErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/cash-movements/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Reconciliation
+ */
+export const getReconciliation = <ThrowOnError extends boolean = true>(options: Options<GetReconciliationData, ThrowOnError>) => (options.client ?? client).get<GetReconciliationResponses, GetReconciliationErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reconciliation',
     ...options
 });
 

@@ -365,6 +365,158 @@ export type BusinessUpdate = {
 };
 
 /**
+ * CashMovementContent
+ */
+export type CashMovementContent = {
+    /**
+     * Kind
+     */
+    kind: 'paid_in' | 'paid_out' | 'bank_deposit';
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Reason
+     */
+    reason: string;
+};
+
+/**
+ * CashMovementCorrection
+ */
+export type CashMovementCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: CashMovementContent | null;
+};
+
+/**
+ * CashMovementCreate
+ */
+export type CashMovementCreate = {
+    /**
+     * Kind
+     */
+    kind: 'paid_in' | 'paid_out' | 'bank_deposit';
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Reason
+     */
+    reason: string;
+    approval?: Approval | null;
+};
+
+/**
+ * CashMovementKind
+ */
+export type CashMovementKind = 'paid_in' | 'paid_out' | 'bank_deposit' | 'expense' | 'supplier_payment';
+
+/**
+ * CashMovementRead
+ */
+export type CashMovementRead = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: CashMovementKind;
+    /**
+     * Amount
+     *
+     * Negative if the cash left the drawer.
+     */
+    amount: string;
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Sourceid
+     */
+    sourceId: string | null;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Shiftid
+     */
+    shiftId: string;
+    shiftStatus: ShiftStatus;
+    /**
+     * Isafterclose
+     */
+    isAfterClose: boolean;
+    /**
+     * Isreversed
+     */
+    isReversed: boolean;
+    correction: CorrectionRead | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Approvedbyname
+     */
+    approvedByName: string | null;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
+ * CashTotals
+ *
+ * The terms of expected cash. Cash that left the drawer is negative.
+ */
+export type CashTotals = {
+    /**
+     * Openingfloat
+     */
+    openingFloat: string;
+    /**
+     * Sales
+     */
+    sales: string;
+    /**
+     * Repayments
+     */
+    repayments: string;
+    /**
+     * Paidin
+     */
+    paidIn: string;
+    /**
+     * Refunds
+     */
+    refunds: string;
+    /**
+     * Paidout
+     */
+    paidOut: string;
+    /**
+     * Expenses
+     */
+    expenses: string;
+    /**
+     * Supplierpayments
+     */
+    supplierPayments: string;
+    /**
+     * Bankdeposits
+     */
+    bankDeposits: string;
+};
+
+/**
  * CatalogueChanges
  */
 export type CatalogueChanges = {
@@ -606,6 +758,12 @@ export type CurrentMemberRead = {
  */
 export type CurrentShiftRead = {
     shift: ShiftRead | null;
+    /**
+     * Expectedfloat
+     *
+     * The cash last left in the drawer, unless a shift has taken it over.
+     */
+    expectedFloat: string | null;
 };
 
 /**
@@ -778,7 +936,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
     /**
      * Message
      */
@@ -792,6 +950,137 @@ export type ErrorResponse = {
      */
     lineIds?: Array<string> | null;
     [key: string]: unknown;
+};
+
+/**
+ * ExpenseCategory
+ */
+export type ExpenseCategory = 'rent' | 'salary' | 'utilities' | 'transport' | 'other';
+
+/**
+ * ExpenseCategoryTotal
+ */
+export type ExpenseCategoryTotal = {
+    category: ExpenseCategory;
+    /**
+     * Amount
+     */
+    amount: string;
+};
+
+/**
+ * ExpenseCreate
+ */
+export type ExpenseCreate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    category: ExpenseCategory;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Date
+     *
+     * The default is today.
+     */
+    date?: string | null;
+    /**
+     * Note
+     */
+    note?: string;
+    /**
+     * Paidfromdrawer
+     *
+     * Needs an open shift in the branch.
+     */
+    paidFromDrawer?: boolean;
+};
+
+/**
+ * ExpenseRead
+ */
+export type ExpenseRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    category: ExpenseCategory;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Paidfromdrawer
+     */
+    paidFromDrawer: boolean;
+    /**
+     * Isshiftclosed
+     *
+     * The shift that paid it has closed.
+     */
+    isShiftClosed: boolean;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+};
+
+/**
+ * ExpenseSummaryRead
+ */
+export type ExpenseSummaryRead = {
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Categories
+     *
+     * The largest first.
+     */
+    categories: Array<ExpenseCategoryTotal>;
+};
+
+/**
+ * ExpenseUpdate
+ */
+export type ExpenseUpdate = {
+    category?: ExpenseCategory | null;
+    /**
+     * Amount
+     */
+    amount?: string | null;
+    /**
+     * Date
+     */
+    date?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
+    /**
+     * Paidfromdrawer
+     */
+    paidFromDrawer?: boolean | null;
 };
 
 /**
@@ -1182,6 +1471,23 @@ export type MemberUpdate = {
 export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
 
 /**
+ * NonCashTotal
+ */
+export type NonCashTotal = {
+    method: PaymentMethod;
+    /**
+     * Paymentcount
+     */
+    paymentCount: number;
+    /**
+     * Amount
+     *
+     * Sales and repayments, less refunds.
+     */
+    amount: string;
+};
+
+/**
  * NotificationRead
  */
 export type NotificationRead = {
@@ -1338,6 +1644,20 @@ export type PageCustomerRead = {
 };
 
 /**
+ * Page[ExpenseRead]
+ */
+export type PageExpenseRead = {
+    /**
+     * Items
+     */
+    items: Array<ExpenseRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[InviteRead]
  */
 export type PageInviteRead = {
@@ -1415,6 +1735,20 @@ export type PageRollRead = {
      * Items
      */
     items: Array<RollRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ShiftRead]
+ */
+export type PageShiftRead = {
+    /**
+     * Items
+     */
+    items: Array<ShiftRead>;
     /**
      * Nextcursor
      */
@@ -1661,6 +1995,47 @@ export type QuickPicksRead = {
 };
 
 /**
+ * ReconciliationRead
+ *
+ * The shifts opened on one day. The sums leave out those that are still open.
+ */
+export type ReconciliationRead = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+    /**
+     * Shifts
+     */
+    shifts: Array<ShiftRead>;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+    cashTotals: CashTotals;
+    /**
+     * Noncashtotals
+     */
+    nonCashTotals: Array<NonCashTotal>;
+    /**
+     * Expectedcash
+     */
+    expectedCash: string;
+    /**
+     * Countedcash
+     */
+    countedCash: string;
+    /**
+     * Cashdifference
+     */
+    cashDifference: string;
+};
+
+/**
  * RefreshRequest
  */
 export type RefreshRequest = {
@@ -1845,6 +2220,29 @@ export type RollRead = {
 export type RollStatus = 'active' | 'depleted' | 'inTransit';
 
 /**
+ * ShiftApproval
+ */
+export type ShiftApproval = {
+    approval?: Approval | null;
+};
+
+/**
+ * ShiftClosing
+ */
+export type ShiftClosing = {
+    /**
+     * Countedcash
+     */
+    countedCash: string;
+    /**
+     * Retainedcash
+     *
+     * What stays in the drawer. The default is all of countedCash.
+     */
+    retainedCash?: string | null;
+};
+
+/**
  * ShiftCreate
  */
 export type ShiftCreate = {
@@ -1856,6 +2254,103 @@ export type ShiftCreate = {
      * Openingfloat
      */
     openingFloat: string;
+};
+
+/**
+ * ShiftDetailRead
+ */
+export type ShiftDetailRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Cashieruid
+     */
+    cashierUid: string;
+    /**
+     * Cashiername
+     */
+    cashierName: string;
+    status: ShiftStatus;
+    /**
+     * Openingfloat
+     */
+    openingFloat: string;
+    /**
+     * Expectedfloat
+     */
+    expectedFloat: string | null;
+    /**
+     * Openedat
+     */
+    openedAt: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+    /**
+     * Absent for a cashier while the shift is open.
+     */
+    cashTotals?: CashTotals | null;
+    /**
+     * Noncashtotals
+     */
+    nonCashTotals: Array<NonCashTotal>;
+    /**
+     * Expectedcash
+     *
+     * Absent for a cashier while the shift is open.
+     */
+    expectedCash?: string | null;
+    /**
+     * Countedcash
+     */
+    countedCash: string | null;
+    /**
+     * Cashdifference
+     */
+    cashDifference: string | null;
+    /**
+     * Retainedcash
+     */
+    retainedCash: string | null;
+    /**
+     * Closedby
+     */
+    closedBy: string | null;
+    /**
+     * Closedbyname
+     */
+    closedByName: string | null;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+    /**
+     * Approvedbyname
+     */
+    approvedByName: string | null;
+    /**
+     * Approvedat
+     */
+    approvedAt: string | null;
+    /**
+     * Cashmovements
+     */
+    cashMovements: Array<CashMovementRead>;
+    /**
+     * Corrections
+     */
+    corrections: Array<CorrectionRead>;
 };
 
 /**
@@ -1874,19 +2369,77 @@ export type ShiftRead = {
      * Cashieruid
      */
     cashierUid: string;
+    /**
+     * Cashiername
+     */
+    cashierName: string;
     status: ShiftStatus;
     /**
      * Openingfloat
      */
     openingFloat: string;
     /**
+     * Expectedfloat
+     */
+    expectedFloat: string | null;
+    /**
      * Openedat
      */
     openedAt: string;
     /**
+     * Businessdate
+     */
+    businessDate: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+    /**
+     * Absent for a cashier while the shift is open.
+     */
+    cashTotals?: CashTotals | null;
+    /**
+     * Noncashtotals
+     */
+    nonCashTotals: Array<NonCashTotal>;
+    /**
+     * Expectedcash
+     *
+     * Absent for a cashier while the shift is open.
+     */
+    expectedCash?: string | null;
+    /**
+     * Countedcash
+     */
+    countedCash: string | null;
+    /**
+     * Cashdifference
+     */
+    cashDifference: string | null;
+    /**
+     * Retainedcash
+     */
+    retainedCash: string | null;
+    /**
+     * Closedby
+     */
+    closedBy: string | null;
+    /**
+     * Closedbyname
+     */
+    closedByName: string | null;
+    /**
      * Closedat
      */
     closedAt: string | null;
+    /**
+     * Approvedbyname
+     */
+    approvedByName: string | null;
+    /**
+     * Approvedat
+     */
+    approvedAt: string | null;
 };
 
 /**
@@ -3781,6 +4334,251 @@ export type ListAgingRowsResponses = {
 
 export type ListAgingRowsResponse = ListAgingRowsResponses[keyof ListAgingRowsResponses];
 
+export type ListExpensesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate?: string | null;
+        /**
+         * Enddate
+         */
+        endDate?: string | null;
+        /**
+         * Category
+         */
+        category?: ExpenseCategory | null;
+    };
+    url: '/expenses';
+};
+
+export type ListExpensesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListExpensesError = ListExpensesErrors[keyof ListExpensesErrors];
+
+export type ListExpensesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageExpenseRead;
+};
+
+export type ListExpensesResponse = ListExpensesResponses[keyof ListExpensesResponses];
+
+export type CreateExpenseData = {
+    body: ExpenseCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/expenses';
+};
+
+export type CreateExpenseErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateExpenseError = CreateExpenseErrors[keyof CreateExpenseErrors];
+
+export type CreateExpenseResponses = {
+    /**
+     * Successful Response
+     */
+    201: ExpenseRead;
+};
+
+export type CreateExpenseResponse = CreateExpenseResponses[keyof CreateExpenseResponses];
+
+export type GetExpenseSummaryData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate?: string | null;
+        /**
+         * Enddate
+         */
+        endDate?: string | null;
+    };
+    url: '/expenses/summary';
+};
+
+export type GetExpenseSummaryErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetExpenseSummaryError = GetExpenseSummaryErrors[keyof GetExpenseSummaryErrors];
+
+export type GetExpenseSummaryResponses = {
+    /**
+     * Successful Response
+     */
+    200: ExpenseSummaryRead;
+};
+
+export type GetExpenseSummaryResponse = GetExpenseSummaryResponses[keyof GetExpenseSummaryResponses];
+
+export type DeleteExpenseData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/expenses/{id}';
+};
+
+export type DeleteExpenseErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DeleteExpenseError = DeleteExpenseErrors[keyof DeleteExpenseErrors];
+
+export type DeleteExpenseResponses = {
+    /**
+     * Successful Response
+     */
+    200: ExpenseRead;
+};
+
+export type DeleteExpenseResponse = DeleteExpenseResponses[keyof DeleteExpenseResponses];
+
+export type GetExpenseData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/expenses/{id}';
+};
+
+export type GetExpenseErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetExpenseError = GetExpenseErrors[keyof GetExpenseErrors];
+
+export type GetExpenseResponses = {
+    /**
+     * Successful Response
+     */
+    200: ExpenseRead;
+};
+
+export type GetExpenseResponse = GetExpenseResponses[keyof GetExpenseResponses];
+
+export type UpdateExpenseData = {
+    body: ExpenseUpdate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/expenses/{id}';
+};
+
+export type UpdateExpenseErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateExpenseError = UpdateExpenseErrors[keyof UpdateExpenseErrors];
+
+export type UpdateExpenseResponses = {
+    /**
+     * Successful Response
+     */
+    200: ExpenseRead;
+};
+
+export type UpdateExpenseResponse = UpdateExpenseResponses[keyof UpdateExpenseResponses];
+
 export type GetHealthData = {
     body?: never;
     path?: never;
@@ -4543,6 +5341,52 @@ export type GetQuickPicksResponses = {
 
 export type GetQuickPicksResponse = GetQuickPicksResponses[keyof GetQuickPicksResponses];
 
+export type ListShiftsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Status
+         */
+        status?: ShiftStatus | null;
+    };
+    url: '/shifts';
+};
+
+export type ListShiftsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListShiftsError = ListShiftsErrors[keyof ListShiftsErrors];
+
+export type ListShiftsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageShiftRead;
+};
+
+export type ListShiftsResponse = ListShiftsResponses[keyof ListShiftsResponses];
+
 export type OpenShiftData = {
     body: ShiftCreate;
     headers?: {
@@ -4611,6 +5455,277 @@ export type GetCurrentShiftResponses = {
 };
 
 export type GetCurrentShiftResponse = GetCurrentShiftResponses[keyof GetCurrentShiftResponses];
+
+export type GetShiftData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/shifts/{id}';
+};
+
+export type GetShiftErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetShiftError = GetShiftErrors[keyof GetShiftErrors];
+
+export type GetShiftResponses = {
+    /**
+     * Successful Response
+     */
+    200: ShiftDetailRead;
+};
+
+export type GetShiftResponse = GetShiftResponses[keyof GetShiftResponses];
+
+export type CloseShiftData = {
+    body: ShiftClosing;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/shifts/{id}/close';
+};
+
+export type CloseShiftErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CloseShiftError = CloseShiftErrors[keyof CloseShiftErrors];
+
+export type CloseShiftResponses = {
+    /**
+     * Successful Response
+     */
+    200: ShiftDetailRead;
+};
+
+export type CloseShiftResponse = CloseShiftResponses[keyof CloseShiftResponses];
+
+export type ApproveShiftData = {
+    /**
+     *  Body
+     */
+    body?: ShiftApproval | null;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/shifts/{id}/approve';
+};
+
+export type ApproveShiftErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ApproveShiftError = ApproveShiftErrors[keyof ApproveShiftErrors];
+
+export type ApproveShiftResponses = {
+    /**
+     * Successful Response
+     */
+    200: ShiftDetailRead;
+};
+
+export type ApproveShiftResponse = ApproveShiftResponses[keyof ApproveShiftResponses];
+
+export type CreateCashMovementData = {
+    body: CashMovementCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/shifts/{id}/cash-movements';
+};
+
+export type CreateCashMovementErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateCashMovementError = CreateCashMovementErrors[keyof CreateCashMovementErrors];
+
+export type CreateCashMovementResponses = {
+    /**
+     * Successful Response
+     */
+    201: CashMovementRead;
+};
+
+export type CreateCashMovementResponse = CreateCashMovementResponses[keyof CreateCashMovementResponses];
+
+export type GetCashMovementData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/cash-movements/{id}';
+};
+
+export type GetCashMovementErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetCashMovementError = GetCashMovementErrors[keyof GetCashMovementErrors];
+
+export type GetCashMovementResponses = {
+    /**
+     * Successful Response
+     */
+    200: CashMovementRead;
+};
+
+export type GetCashMovementResponse = GetCashMovementResponses[keyof GetCashMovementResponses];
+
+export type CorrectCashMovementData = {
+    body: CashMovementCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/cash-movements/{id}/correct';
+};
+
+export type CorrectCashMovementErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectCashMovementError = CorrectCashMovementErrors[keyof CorrectCashMovementErrors];
+
+export type CorrectCashMovementResponses = {
+    /**
+     * Successful Response
+     */
+    200: CashMovementRead;
+};
+
+export type CorrectCashMovementResponse = CorrectCashMovementResponses[keyof CorrectCashMovementResponses];
+
+export type GetReconciliationData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         */
+        branchId: string;
+        /**
+         * Businessdate
+         *
+         * The default is today.
+         */
+        businessDate?: string | null;
+    };
+    url: '/reconciliation';
+};
+
+export type GetReconciliationErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetReconciliationError = GetReconciliationErrors[keyof GetReconciliationErrors];
+
+export type GetReconciliationResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReconciliationRead;
+};
+
+export type GetReconciliationResponse = GetReconciliationResponses[keyof GetReconciliationResponses];
 
 export type ListStockLevelsData = {
     body?: never;

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getAgingTotals, getBusiness, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getHealth, getLedgerEntry, getProduct, getQuickPicks, getRoll, getSlip, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetRollData, GetRollError, GetRollResponse, GetSlipData, GetSlipError, GetSlipResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getHealth, getLedgerEntry, getProduct, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -430,6 +430,87 @@ export const listAgingRowsInfiniteOptions = (options?: Options<ListAgingRowsData
     queryKey: listAgingRowsInfiniteQueryKey(options)
 });
 
+export const listExpensesQueryKey = (options?: Options<ListExpensesData>) => createQueryKey('listExpenses', options, false, ['expenses']);
+
+/**
+ * List Expenses
+ */
+export const listExpensesOptions = (options?: Options<ListExpensesData>) => queryOptions<ListExpensesResponse, AxiosError<ListExpensesError>, ListExpensesResponse, ReturnType<typeof listExpensesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listExpenses({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listExpensesQueryKey(options)
+});
+
+export const listExpensesInfiniteQueryKey = (options?: Options<ListExpensesData>): QueryKey<Options<ListExpensesData>> => createQueryKey('listExpenses', options, true, ['expenses']);
+
+/**
+ * List Expenses
+ */
+export const listExpensesInfiniteOptions = (options?: Options<ListExpensesData>) => infiniteQueryOptions<ListExpensesResponse, AxiosError<ListExpensesError>, InfiniteData<ListExpensesResponse>, QueryKey<Options<ListExpensesData>>, string | null | Pick<QueryKey<Options<ListExpensesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListExpensesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listExpenses({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listExpensesInfiniteQueryKey(options)
+});
+
+export const getExpenseSummaryQueryKey = (options?: Options<GetExpenseSummaryData>) => createQueryKey('getExpenseSummary', options, false, ['expenses']);
+
+/**
+ * Get Expense Summary
+ */
+export const getExpenseSummaryOptions = (options?: Options<GetExpenseSummaryData>) => queryOptions<GetExpenseSummaryResponse, AxiosError<GetExpenseSummaryError>, GetExpenseSummaryResponse, ReturnType<typeof getExpenseSummaryQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getExpenseSummary({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getExpenseSummaryQueryKey(options)
+});
+
+export const getExpenseQueryKey = (options: Options<GetExpenseData>) => createQueryKey('getExpense', options, false, ['expenses']);
+
+/**
+ * Get Expense
+ */
+export const getExpenseOptions = (options: Options<GetExpenseData>) => queryOptions<GetExpenseResponse, AxiosError<GetExpenseError>, GetExpenseResponse, ReturnType<typeof getExpenseQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getExpense({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getExpenseQueryKey(options)
+});
+
 export const getHealthQueryKey = (options?: Options<GetHealthData>) => createQueryKey('getHealth', options, false, ['health']);
 
 /**
@@ -646,6 +727,51 @@ export const getQuickPicksOptions = (options: Options<GetQuickPicksData>) => que
     queryKey: getQuickPicksQueryKey(options)
 });
 
+export const listShiftsQueryKey = (options?: Options<ListShiftsData>) => createQueryKey('listShifts', options, false, ['shifts']);
+
+/**
+ * List Shifts
+ */
+export const listShiftsOptions = (options?: Options<ListShiftsData>) => queryOptions<ListShiftsResponse, AxiosError<ListShiftsError>, ListShiftsResponse, ReturnType<typeof listShiftsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listShifts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShiftsQueryKey(options)
+});
+
+export const listShiftsInfiniteQueryKey = (options?: Options<ListShiftsData>): QueryKey<Options<ListShiftsData>> => createQueryKey('listShifts', options, true, ['shifts']);
+
+/**
+ * List Shifts
+ */
+export const listShiftsInfiniteOptions = (options?: Options<ListShiftsData>) => infiniteQueryOptions<ListShiftsResponse, AxiosError<ListShiftsError>, InfiniteData<ListShiftsResponse>, QueryKey<Options<ListShiftsData>>, string | null | Pick<QueryKey<Options<ListShiftsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListShiftsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listShifts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listShiftsInfiniteQueryKey(options)
+});
+
 export const getCurrentShiftQueryKey = (options: Options<GetCurrentShiftData>) => createQueryKey('getCurrentShift', options, false, ['shifts']);
 
 /**
@@ -662,6 +788,60 @@ export const getCurrentShiftOptions = (options: Options<GetCurrentShiftData>) =>
         return data;
     },
     queryKey: getCurrentShiftQueryKey(options)
+});
+
+export const getShiftQueryKey = (options: Options<GetShiftData>) => createQueryKey('getShift', options, false, ['shifts']);
+
+/**
+ * Get Shift
+ */
+export const getShiftOptions = (options: Options<GetShiftData>) => queryOptions<GetShiftResponse, AxiosError<GetShiftError>, GetShiftResponse, ReturnType<typeof getShiftQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getShift({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getShiftQueryKey(options)
+});
+
+export const getCashMovementQueryKey = (options: Options<GetCashMovementData>) => createQueryKey('getCashMovement', options, false, ['shifts']);
+
+/**
+ * Get Cash Movement
+ */
+export const getCashMovementOptions = (options: Options<GetCashMovementData>) => queryOptions<GetCashMovementResponse, AxiosError<GetCashMovementError>, GetCashMovementResponse, ReturnType<typeof getCashMovementQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getCashMovement({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getCashMovementQueryKey(options)
+});
+
+export const getReconciliationQueryKey = (options: Options<GetReconciliationData>) => createQueryKey('getReconciliation', options, false, ['shifts']);
+
+/**
+ * Get Reconciliation
+ */
+export const getReconciliationOptions = (options: Options<GetReconciliationData>) => queryOptions<GetReconciliationResponse, AxiosError<GetReconciliationError>, GetReconciliationResponse, ReturnType<typeof getReconciliationQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getReconciliation({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getReconciliationQueryKey(options)
 });
 
 export const listStockLevelsQueryKey = (options?: Options<ListStockLevelsData>) => createQueryKey('listStockLevels', options, false, ['stock']);
