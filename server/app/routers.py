@@ -16,7 +16,9 @@ from app.notifications.router import router as notifications_router
 from app.sales.router import router as sales_router
 from app.shifts.router import router as shifts_router
 from app.stock.router import router as stock_router
+from app.stocktakes.router import router as stocktakes_router
 from app.sync.router import router as sync_router
+from app.transfers.router import router as transfers_router
 
 ROUTERS = [
     auth_router,
@@ -35,5 +37,7 @@ ROUTERS = [
     sales_router,
     shifts_router,
     stock_router,
+    stocktakes_router,
     sync_router,
+    transfers_router,
 ]

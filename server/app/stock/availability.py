@@ -12,8 +12,8 @@ from app.core.context import Context
 from app.core.errors import InvalidInputError, NotFoundError
 from app.core.grouping import group_by
 from app.core.models import UUID_LIST
-from app.core.money import ZERO, sum_amounts
-from app.stock.errors import InsufficientStockError
+from app.core.money import MAX_QUANTITY, ZERO, sum_amounts
+from app.stock.errors import InsufficientStockError, QtyChangedError
 from app.stock.models import Roll, RollStatus, StockLevel
 
 SELECT_ROLLS = select(Roll).where(Roll.id == any_(bindparam("roll_ids", type_=UUID_LIST)))
@@ -76,22 +76,46 @@ def load_rolls(context: Context, roll_ids: Iterable[UUID | None]) -> dict[UUID, 
     return rolls
 
 
-def require_stock(
+def require_roll_of_variant(roll: Roll, variant_id: UUID) -> None:
+    if roll.variant_id != variant_id:
+        message = f"roll_id={roll.id} is not of variant_id={variant_id}"
+        raise InvalidInputError(message, field="rollId")
+
+
+def require_expected_qty(recorded_qty: Decimal, expected_qty: Decimal | None) -> None:
+    """Refuse a measurement if the stock has moved since the client read `expected_qty`."""
+    if expected_qty is not None and expected_qty != recorded_qty:
+        raise QtyChangedError(
+            f"expected_qty={expected_qty} differs from recorded_qty={recorded_qty}",
+            recorded_qty=recorded_qty,
+        )
+
+
+def require_qty_within_limit(qty: Decimal, *, field: str) -> None:
+    if qty > MAX_QUANTITY:
+        raise InvalidInputError(f"the resulting qty={qty} exceeds {MAX_QUANTITY}", field=field)
+
+
+def load_branch_stock(
     context: Context, *, branch_id: UUID, changes: Sequence[StockChange]
 ) -> BranchStock:
-    """Return the stock that `changes` touch, or raise once with every line that it cannot cover."""
     rolls = load_rolls(context, (change.roll_id for change in changes))
     for change in changes:
         change.item.require_whole_pieces(change.qty_change)
-        if change.roll_id and rolls[change.roll_id].variant_id != change.item.variant.id:
-            message = f"roll_id={change.roll_id} is not of variant_id={change.item.variant.id}"
-            raise InvalidInputError(message, field="rollId")
+        if change.roll_id:
+            require_roll_of_variant(rolls[change.roll_id], change.item.variant.id)
 
     variant_ids = list({change.item.variant.id for change in changes})
     parameters = {"branch_id": branch_id, "variant_ids": variant_ids}
     levels = context.session.exec(SELECT_LEVELS, params=parameters)
-    stock = BranchStock(branch_id, rolls, {level.variant_id: level for level in levels})
+    return BranchStock(branch_id, rolls, {level.variant_id: level for level in levels})
 
+
+def require_stock(
+    context: Context, *, branch_id: UUID, changes: Sequence[StockChange]
+) -> BranchStock:
+    """Return the stock that `changes` touch, or raise once with every line that it cannot cover."""
+    stock = load_branch_stock(context, branch_id=branch_id, changes=changes)
     if shortages := find_shortages(stock, changes):
         first = shortages[0]
         available_qty = stock.get_available_qty(first)

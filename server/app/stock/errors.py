@@ -8,6 +8,13 @@ class InsufficientStockError(ApiError):
     code = "insufficient_stock"
 
 
+class QtyChangedError(ApiError):
+    """Carries `recorded_qty`, what the roll or stock level holds now."""
+
+    status_code = 409
+    code = "qty_changed"
+
+
 class RollNumberTakenError(ApiError):
     status_code = 409
     code = "roll_number_taken"

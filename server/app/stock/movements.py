@@ -44,7 +44,7 @@ def apply_stock_changes(
 
     movements = []
     for change in changes:
-        qty_after = update_quantity(stock, change)
+        qty_after = update_quantity(stock, kind, change)
         movement = StockMovement(
             business_id=context.business_id,
             branch_id=branch_id,
@@ -64,18 +64,22 @@ def apply_stock_changes(
         movements.append(movement)
     context.session.add_all(movements)
 
-    check_low_stock(context, branch_id=branch_id, changes=changes)
+    check_low_stock(context, branch_id=branch_id, kind=kind, changes=changes)
     mark_variants_changed(context, variant_ids)
     # Addressed to every branch, since all members see the quantities of all branches.
     context.publish_change(Topic.STOCK)
     return movements
 
 
-def check_low_stock(context: Context, *, branch_id: UUID, changes: Sequence[StockChange]) -> None:
+def check_low_stock(
+    context: Context, *, branch_id: UUID, kind: MovementKind, changes: Sequence[StockChange]
+) -> None:
     """Refresh the low-stock flags, and alert for each decrease that ends low."""
     variant_ids = {change.item.variant.id for change in changes}
     low_quantities = refresh_branch_low_stock(context, branch_id=branch_id, variant_ids=variant_ids)
-    decreased = {change.item.variant.id: change.item for change in changes if change.qty_change < 0}
+    decreased = {
+        change.item.variant.id: change.item for change in changes if is_decrease(kind, change)
+    }
     low_items = [
         (decreased[variant_id], qty)
         for variant_id, qty in low_quantities.items()
@@ -84,12 +88,22 @@ def check_low_stock(context: Context, *, branch_id: UUID, changes: Sequence[Stoc
     raise_low_stock_alerts(context, branch_id=branch_id, low_items=low_items)
 
 
-def update_quantity(stock: BranchStock, change: StockChange) -> Decimal:
+def is_decrease(kind: MovementKind, change: StockChange) -> bool:
+    """A sent roll leaves with a `qty_change` of 0, and a shortage left when it was sent."""
+    if kind is MovementKind.TRANSFER_SHORTAGE:
+        return False
+    return kind is MovementKind.TRANSFER_OUT or change.qty_change < 0
+
+
+def update_quantity(stock: BranchStock, kind: MovementKind, change: StockChange) -> Decimal:
     if change.roll_id is None:
         level = stock.levels_by_variant[change.item.variant.id]
         level.qty += change.qty_change
         return level.qty
     roll = stock.rolls[change.roll_id]
     roll.remaining_meters += change.qty_change
-    roll.status = RollStatus.ACTIVE if roll.remaining_meters > 0 else RollStatus.DEPLETED
+    if kind is MovementKind.TRANSFER_OUT:
+        roll.status = RollStatus.IN_TRANSIT
+    else:
+        roll.status = RollStatus.ACTIVE if roll.remaining_meters > 0 else RollStatus.DEPLETED
     return roll.remaining_meters

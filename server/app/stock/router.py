@@ -8,7 +8,7 @@ from app.core.changes import Topic
 from app.core.pagination import Page, PageQuery
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
-from app.stock import queries, service
+from app.stock import queries, service, variant_stock
 from app.stock.models import Roll
 from app.stock.schemas import (
     MovementQuery,
@@ -19,6 +19,7 @@ from app.stock.schemas import (
     StockLevelRead,
     StockMovementRead,
     StockQuery,
+    VariantStockRead,
 )
 
 router = APIRouter(tags=[Topic.STOCK])
@@ -32,6 +33,11 @@ def list_stock_levels(
     context: ReadContext, query: Annotated[StockQuery, Query()]
 ) -> Page[StockLevelRead]:
     return queries.list_stock_levels(context, query=query)
+
+
+@router.get("/variants/{id}/stock", dependencies=CAN_READ)
+def get_variant_stock(context: ReadContext, id: UUID) -> VariantStockRead:
+    return variant_stock.get_variant_stock(context, id)
 
 
 @router.get("/stock-movements", dependencies=CAN_READ)

@@ -1,9 +1,10 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, field_validator, model_validator
 
 from app.catalogue.schemas import ItemSummary
 from app.core.pagination import PageQuery
@@ -14,6 +15,7 @@ from app.core.schemas import (
     DecimalString,
     Note,
     PositiveQuantity,
+    Quantity,
     RequestModel,
     ShortText,
     SignedQuantity,
@@ -29,6 +31,14 @@ class AdjustmentReason(StrEnum):
     SAMPLE = "sample"
     REMEASURE = "remeasure"
     END_PIECE = "end_piece"
+
+
+DECREASING_REASONS = {AdjustmentReason.DAMAGE, AdjustmentReason.SAMPLE, AdjustmentReason.END_PIECE}
+
+ExpectedQuantity = Annotated[
+    Quantity | None,
+    Field(description="The recorded quantity as the client knows it; 409 if it has changed."),
+]
 
 
 class RollFields(RequestModel):
@@ -51,6 +61,7 @@ class StockAdjustmentCreate(RequestModel):
     qty_change: SignedQuantity
     reason: AdjustmentReason
     note: Note = ""
+    expected_qty: ExpectedQuantity = None
 
     @field_validator("qty_change")
     @classmethod
@@ -58,6 +69,12 @@ class StockAdjustmentCreate(RequestModel):
         if qty_change == 0:
             raise ValueError("qty_change must not be 0")
         return qty_change
+
+    @model_validator(mode="after")
+    def reject_positive_write_off(self) -> Self:
+        if self.reason in DECREASING_REASONS and self.qty_change > 0:
+            raise ValueError(f"reason={self.reason} needs a negative qty_change")
+        return self
 
 
 class StockQuery(PageQuery):
@@ -96,6 +113,42 @@ class RollRead(ApiModel):
     parent_roll_id: UUID | None
     created_at: datetime
     item: ItemSummary
+
+
+class RollSummary(ApiModel):
+    id: UUID
+    roll_no: str
+    barcode: str
+    dye_lot: str | None
+    remaining_meters: DecimalString
+
+
+class StockLineRead(ApiModel):
+    """A quantity of one roll or, without `roll`, of one stock level."""
+
+    id: UUID
+    variant_id: UUID
+    roll_id: UUID | None
+    qty: DecimalString
+    item: ItemSummary
+    roll: RollSummary | None
+
+
+class BranchStockRead(ApiModel):
+    branch_id: UUID
+    # Pieces, or unrolled meters.
+    qty: DecimalString
+    rolls: list[RollSummary]
+    # `qty` plus the meters on `rolls`. Stock in transit is not included.
+    total_qty: DecimalString
+    is_low: bool
+    incoming_qty: DecimalString
+    outgoing_qty: DecimalString
+
+
+class VariantStockRead(ApiModel):
+    id: UUID
+    branches: list[BranchStockRead]
 
 
 class StockMovementRead(ApiModel):

@@ -9,7 +9,12 @@ from app.catalogue.items import Item, load_item, load_items
 from app.catalogue.models import Unit
 from app.catalogue.schemas import OpeningStock
 from app.core.context import Context
-from app.stock.availability import StockChange
+from app.stock.availability import (
+    StockChange,
+    load_branch_stock,
+    require_expected_qty,
+    require_qty_within_limit,
+)
 from app.stock.models import MovementKind, Roll, StockAction, StockMovement
 from app.stock.movements import apply_stock_changes
 from app.stock.rolls import NewRoll, create_rolls
@@ -53,11 +58,16 @@ def add_rolls(context: Context, *, branch_id: UUID, bodies: Sequence[RollFields]
 def adjust_stock(context: Context, *, body: StockAdjustmentCreate) -> StockMovement:
     branch = get_active_branch(context, body.branch_id)
     item = load_item(context, body.variant_id)
+    change = StockChange(item, body.qty_change, body.roll_id)
+    stock = load_branch_stock(context, branch_id=branch.id, changes=[change])
+    recorded_qty = stock.get_available_qty(change)
+    require_expected_qty(recorded_qty, body.expected_qty)
+    require_qty_within_limit(recorded_qty + body.qty_change, field="qtyChange")
     [movement] = apply_stock_changes(
         context,
         branch_id=branch.id,
         kind=MovementKind(body.reason),
-        changes=[StockChange(item, body.qty_change, body.roll_id)],
+        changes=[change],
         note=body.note,
     )
     record_event(

@@ -539,6 +539,121 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_member_id"), "sign_in", ["member_id"], unique=False)
     op.create_table(
+        "stocktake",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "posted",
+                "cancelled",
+                name="stocktakestatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_by", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("uncounted_count", sa.Integer(), nullable=True),
+        sa.Column("counted_count", sa.Integer(), nullable=False),
+        sa.Column("difference_count", sa.Integer(), nullable=False),
+        sa.Column("difference_value", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_stocktake_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_stocktake_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_stocktake")),
+        sa.UniqueConstraint("business_id", "number", name=op.f("uq_stocktake_business_id_number")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON stocktake TO pg_database_owner")
+    op.execute("ALTER TABLE stocktake ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON stocktake USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_stocktake_branch_id_number"), "stocktake", ["branch_id", "number"], unique=False
+    )
+    op.create_index(
+        "ix_stocktake_open",
+        "stocktake",
+        ["branch_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "transfer",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("from_branch", sa.Uuid(), nullable=False),
+        sa.Column("to_branch", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "received",
+                "cancelled",
+                name="transferstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("sent_by", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint("from_branch <> to_branch", name=op.f("ck_transfer_branches")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_transfer_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_branch", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_transfer_from_branch"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_branch", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_transfer_to_branch"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_transfer")),
+        sa.UniqueConstraint("business_id", "number", name=op.f("uq_transfer_business_id_number")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON transfer TO pg_database_owner")
+    op.execute("ALTER TABLE transfer ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON transfer USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_transfer_from_branch_status"), "transfer", ["from_branch", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_transfer_to_branch_status"), "transfer", ["to_branch", "status"], unique=False
+    )
+    op.create_table(
         "unpaid_charge",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1559,9 +1674,126 @@ def upgrade() -> None:
         ["variant_id", "branch_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "stocktake_count",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("stocktake_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_id", sa.Uuid(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("expected_qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("counted_by", sa.Uuid(), nullable=False),
+        sa.Column("counted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expected_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_stocktake_count_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_stocktake_count_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["stocktake_id", "business_id"],
+            ["stocktake.id", "stocktake.business_id"],
+            name=op.f("fk_stocktake_count_stocktake_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_stocktake_count_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_stocktake_count")),
+        sa.UniqueConstraint(
+            "variant_id",
+            "stocktake_id",
+            "roll_id",
+            name=op.f("uq_stocktake_count_variant_id_stocktake_id_roll_id"),
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON stocktake_count TO pg_database_owner")
+    op.execute("ALTER TABLE stocktake_count ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON stocktake_count USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_stocktake_count_stocktake_id_counted_at_id"),
+        "stocktake_count",
+        ["stocktake_id", "counted_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "transfer_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_id", sa.Uuid(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("received_qty", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.CheckConstraint(
+            "received_qty BETWEEN 0 AND qty", name=op.f("ck_transfer_line_received_qty")
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_transfer_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_transfer_line_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["transfer_id", "business_id"],
+            ["transfer.id", "transfer.business_id"],
+            name=op.f("fk_transfer_line_transfer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_transfer_line_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_transfer_line")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON transfer_line TO pg_database_owner")
+    op.execute("ALTER TABLE transfer_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON transfer_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_transfer_line_transfer_id_sequence"),
+        "transfer_line",
+        ["transfer_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transfer_line_variant_id"), "transfer_line", ["variant_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_transfer_line_variant_id"), table_name="transfer_line")
+    op.drop_index(op.f("ix_transfer_line_transfer_id_sequence"), table_name="transfer_line")
+    op.drop_table("transfer_line")
+    op.drop_index(
+        op.f("ix_stocktake_count_stocktake_id_counted_at_id"), table_name="stocktake_count"
+    )
+    op.drop_table("stocktake_count")
     op.drop_index(
         op.f("ix_stock_movement_variant_id_branch_id_sequence"), table_name="stock_movement"
     )
@@ -1617,6 +1849,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_unpaid_charge_customer_id_due_date"), table_name="unpaid_charge")
     op.drop_index(op.f("ix_unpaid_charge_business_id_due_date"), table_name="unpaid_charge")
     op.drop_table("unpaid_charge")
+    op.drop_index(op.f("ix_transfer_to_branch_status"), table_name="transfer")
+    op.drop_index(op.f("ix_transfer_from_branch_status"), table_name="transfer")
+    op.drop_table("transfer")
+    op.drop_index(
+        "ix_stocktake_open", table_name="stocktake", postgresql_where=sa.text("status = 'open'")
+    )
+    op.drop_index(op.f("ix_stocktake_branch_id_number"), table_name="stocktake")
+    op.drop_table("stocktake")
     op.drop_index(op.f("ix_sign_in_member_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(

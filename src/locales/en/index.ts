@@ -21,6 +21,7 @@ import generalErrors from './errors/general.json';
 import salesErrors from './errors/sales.json';
 import shiftsErrors from './errors/shifts.json';
 import staffErrors from './errors/staff.json';
+import stockErrors from './errors/stock.json';
 
 export const en = {
   approval,
@@ -47,5 +48,6 @@ export const en = {
     ...salesErrors,
     ...shiftsErrors,
     ...staffErrors,
+    ...stockErrors,
   },
 };

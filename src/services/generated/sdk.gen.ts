@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses } from './types.gen';
+import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CancelStocktakeData, CancelStocktakeErrors, CancelStocktakeResponses, CancelTransferData, CancelTransferErrors, CancelTransferResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, CreateTransferData, CreateTransferErrors, CreateTransferResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetTransferData, GetTransferErrors, GetTransferResponses, GetVariantStockData, GetVariantStockErrors, GetVariantStockResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListStocktakeCountsData, ListStocktakeCountsErrors, ListStocktakeCountsResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListTransfersData, ListTransfersErrors, ListTransfersResponses, ListTransitLinesData, ListTransitLinesErrors, ListTransitLinesResponses, ListUncountedLinesData, ListUncountedLinesErrors, ListUncountedLinesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, PostStocktakeData, PostStocktakeErrors, PostStocktakeResponses, ReceiveTransferData, ReceiveTransferErrors, ReceiveTransferResponses, RecordStocktakeCountData, RecordStocktakeCountErrors, RecordStocktakeCountResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveStocktakeCountData, RemoveStocktakeCountErrors, RemoveStocktakeCountResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SendTransferData, SendTransferErrors, SendTransferResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, StartStocktakeData, StartStocktakeErrors, StartStocktakeResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses, UpdateTransferData, UpdateTransferErrors, UpdateTransferResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -893,6 +893,16 @@ export const listStockLevels = <ThrowOnError extends boolean = true>(options?: O
 });
 
 /**
+ * Get Variant Stock
+ */
+export const getVariantStock = <ThrowOnError extends boolean = true>(options: Options<GetVariantStockData, ThrowOnError>) => (options.client ?? client).get<GetVariantStockResponses, GetVariantStockErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/variants/{id}/stock',
+    ...options
+});
+
+/**
  * List Variant Movements
  */
 export const listVariantMovements = <ThrowOnError extends boolean = true>(options: Options<ListVariantMovementsData, ThrowOnError>) => (options.client ?? client).get<ListVariantMovementsResponses, ListVariantMovementsErrors, ThrowOnError>({
@@ -961,11 +971,203 @@ export const listRollMovements = <ThrowOnError extends boolean = true>(options: 
 });
 
 /**
+ * List Stocktakes
+ */
+export const listStocktakes = <ThrowOnError extends boolean = true>(options?: Options<ListStocktakesData, ThrowOnError>) => (options?.client ?? client).get<ListStocktakesResponses, ListStocktakesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes',
+    ...options
+});
+
+/**
+ * Start Stocktake
+ */
+export const startStocktake = <ThrowOnError extends boolean = true>(options: Options<StartStocktakeData, ThrowOnError>) => (options.client ?? client).post<StartStocktakeResponses, StartStocktakeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Stocktake
+ */
+export const getStocktake = <ThrowOnError extends boolean = true>(options: Options<GetStocktakeData, ThrowOnError>) => (options.client ?? client).get<GetStocktakeResponses, GetStocktakeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}',
+    ...options
+});
+
+/**
+ * List Stocktake Counts
+ */
+export const listStocktakeCounts = <ThrowOnError extends boolean = true>(options: Options<ListStocktakeCountsData, ThrowOnError>) => (options.client ?? client).get<ListStocktakeCountsResponses, ListStocktakeCountsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}/counts',
+    ...options
+});
+
+/**
+ * Record Stocktake Count
+ */
+export const recordStocktakeCount = <ThrowOnError extends boolean = true>(options: Options<RecordStocktakeCountData, ThrowOnError>) => (options.client ?? client).post<RecordStocktakeCountResponses, RecordStocktakeCountErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}/counts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Remove Stocktake Count
+ */
+export const removeStocktakeCount = <ThrowOnError extends boolean = true>(options: Options<RemoveStocktakeCountData, ThrowOnError>) => (options.client ?? client).delete<RemoveStocktakeCountResponses, RemoveStocktakeCountErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktake-counts/{id}',
+    ...options
+});
+
+/**
+ * List Uncounted Lines
+ *
+ * List the stock that has no count. `limit` is a number of products.
+ */
+export const listUncountedLines = <ThrowOnError extends boolean = true>(options: Options<ListUncountedLinesData, ThrowOnError>) => (options.client ?? client).get<ListUncountedLinesResponses, ListUncountedLinesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}/uncounted',
+    ...options
+});
+
+/**
+ * Post Stocktake
+ */
+export const postStocktake = <ThrowOnError extends boolean = true>(options: Options<PostStocktakeData, ThrowOnError>) => (options.client ?? client).post<PostStocktakeResponses, PostStocktakeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}/post',
+    ...options
+});
+
+/**
+ * Cancel Stocktake
+ */
+export const cancelStocktake = <ThrowOnError extends boolean = true>(options: Options<CancelStocktakeData, ThrowOnError>) => (options.client ?? client).post<CancelStocktakeResponses, CancelStocktakeErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stocktakes/{id}/cancel',
+    ...options
+});
+
+/**
  * List Catalogue Changes
  */
 export const listCatalogueChanges = <ThrowOnError extends boolean = true>(options: Options<ListCatalogueChangesData, ThrowOnError>) => (options.client ?? client).get<ListCatalogueChangesResponses, ListCatalogueChangesErrors, ThrowOnError>({
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/catalogue/changes',
+    ...options
+});
+
+/**
+ * List Transit Lines
+ */
+export const listTransitLines = <ThrowOnError extends boolean = true>(options: Options<ListTransitLinesData, ThrowOnError>) => (options.client ?? client).get<ListTransitLinesResponses, ListTransitLinesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/stock-in-transit',
+    ...options
+});
+
+/**
+ * List Transfers
+ */
+export const listTransfers = <ThrowOnError extends boolean = true>(options?: Options<ListTransfersData, ThrowOnError>) => (options?.client ?? client).get<ListTransfersResponses, ListTransfersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers',
+    ...options
+});
+
+/**
+ * Create Transfer
+ */
+export const createTransfer = <ThrowOnError extends boolean = true>(options: Options<CreateTransferData, ThrowOnError>) => (options.client ?? client).post<CreateTransferResponses, CreateTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Transfer
+ */
+export const getTransfer = <ThrowOnError extends boolean = true>(options: Options<GetTransferData, ThrowOnError>) => (options.client ?? client).get<GetTransferResponses, GetTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers/{id}',
+    ...options
+});
+
+/**
+ * Update Transfer
+ */
+export const updateTransfer = <ThrowOnError extends boolean = true>(options: Options<UpdateTransferData, ThrowOnError>) => (options.client ?? client).put<UpdateTransferResponses, UpdateTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Send Transfer
+ */
+export const sendTransfer = <ThrowOnError extends boolean = true>(options: Options<SendTransferData, ThrowOnError>) => (options.client ?? client).post<SendTransferResponses, SendTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers/{id}/send',
+    ...options
+});
+
+/**
+ * Receive Transfer
+ */
+export const receiveTransfer = <ThrowOnError extends boolean = true>(options: Options<ReceiveTransferData, ThrowOnError>) => (options.client ?? client).post<ReceiveTransferResponses, ReceiveTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers/{id}/receive',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Cancel Transfer
+ */
+export const cancelTransfer = <ThrowOnError extends boolean = true>(options: Options<CancelTransferData, ThrowOnError>) => (options.client ?? client).post<CancelTransferResponses, CancelTransferErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/transfers/{id}/cancel',
     ...options
 });

@@ -263,6 +263,40 @@ export type BranchRead = {
 };
 
 /**
+ * BranchStockRead
+ */
+export type BranchStockRead = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Rolls
+     */
+    rolls: Array<RollSummary>;
+    /**
+     * Totalqty
+     */
+    totalQty: string;
+    /**
+     * Islow
+     */
+    isLow: boolean;
+    /**
+     * Incomingqty
+     */
+    incomingQty: string;
+    /**
+     * Outgoingqty
+     */
+    outgoingQty: string;
+};
+
+/**
  * BranchUpdate
  */
 export type BranchUpdate = {
@@ -936,7 +970,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'too_many_attempts' | 'total_changed' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'wrong_password';
     /**
      * Message
      */
@@ -1784,6 +1818,20 @@ export type PageStockLevelRead = {
 };
 
 /**
+ * Page[StockLineRead]
+ */
+export type PageStockLineRead = {
+    /**
+     * Items
+     */
+    items: Array<StockLineRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[StockMovementRead]
  */
 export type PageStockMovementRead = {
@@ -1798,6 +1846,34 @@ export type PageStockMovementRead = {
 };
 
 /**
+ * Page[StocktakeCountRead]
+ */
+export type PageStocktakeCountRead = {
+    /**
+     * Items
+     */
+    items: Array<StocktakeCountRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[StocktakeSummary]
+ */
+export type PageStocktakeSummary = {
+    /**
+     * Items
+     */
+    items: Array<StocktakeSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[TaxRateRead]
  */
 export type PageTaxRateRead = {
@@ -1805,6 +1881,34 @@ export type PageTaxRateRead = {
      * Items
      */
     items: Array<TaxRateRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[TransferSummary]
+ */
+export type PageTransferSummary = {
+    /**
+     * Items
+     */
+    items: Array<TransferSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[TransitLineRead]
+ */
+export type PageTransitLineRead = {
+    /**
+     * Items
+     */
+    items: Array<TransitLineRead>;
     /**
      * Nextcursor
      */
@@ -1992,6 +2096,20 @@ export type QuickPicksRead = {
      * Variantids
      */
     variantIds: Array<string>;
+};
+
+/**
+ * ReceivedTransferLine
+ */
+export type ReceivedTransferLine = {
+    /**
+     * Lineid
+     */
+    lineId: string;
+    /**
+     * Receivedqty
+     */
+    receivedQty: string;
 };
 
 /**
@@ -2218,6 +2336,32 @@ export type RollRead = {
  * RollStatus
  */
 export type RollStatus = 'active' | 'depleted' | 'inTransit';
+
+/**
+ * RollSummary
+ */
+export type RollSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Rollno
+     */
+    rollNo: string;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Remainingmeters
+     */
+    remainingMeters: string;
+};
 
 /**
  * ShiftApproval
@@ -2862,6 +3006,12 @@ export type StockAdjustmentCreate = {
      * Note
      */
     note?: string;
+    /**
+     * Expectedqty
+     *
+     * The recorded quantity as the client knows it; 409 if it has changed.
+     */
+    expectedQty?: string | null;
 };
 
 /**
@@ -2884,6 +3034,32 @@ export type StockLevelRead = {
      * Qty
      */
     qty: string;
+};
+
+/**
+ * StockLineRead
+ *
+ * A quantity of one roll or, without `roll`, of one stock level.
+ */
+export type StockLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    item: ItemSummary;
+    roll: RollSummary | null;
 };
 
 /**
@@ -2939,6 +3115,177 @@ export type StockMovementRead = {
      * At
      */
     at: string;
+};
+
+/**
+ * StocktakeCountCreate
+ */
+export type StocktakeCountCreate = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId?: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Isaddition
+     *
+     * Adds `qty` to an earlier count in place of replacing it.
+     */
+    isAddition?: boolean;
+    /**
+     * Expectedqty
+     *
+     * The recorded quantity as the client knows it; 409 if it has changed.
+     */
+    expectedQty?: string | null;
+};
+
+/**
+ * StocktakeCountRead
+ */
+export type StocktakeCountRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    item: ItemSummary;
+    roll: RollSummary | null;
+    /**
+     * Expectedqty
+     */
+    expectedQty: string;
+    /**
+     * Difference
+     */
+    difference: string;
+    /**
+     * Countedbyname
+     */
+    countedByName: string;
+    /**
+     * Countedat
+     */
+    countedAt: string;
+};
+
+/**
+ * StocktakeCreate
+ */
+export type StocktakeCreate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+};
+
+/**
+ * StocktakeRead
+ */
+export type StocktakeRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    status: StocktakeStatus;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+    /**
+     * Countedcount
+     */
+    countedCount: number;
+    /**
+     * Differencecount
+     */
+    differenceCount: number;
+    /**
+     * Differencevalue
+     */
+    differenceValue: string;
+    /**
+     * Uncountedcount
+     */
+    uncountedCount: number;
+    /**
+     * Closedbyname
+     */
+    closedByName: string | null;
+};
+
+/**
+ * StocktakeStatus
+ */
+export type StocktakeStatus = 'open' | 'posted' | 'cancelled';
+
+/**
+ * StocktakeSummary
+ */
+export type StocktakeSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    status: StocktakeStatus;
+    /**
+     * Startedat
+     */
+    startedAt: string;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+    /**
+     * Countedcount
+     */
+    countedCount: number;
+    /**
+     * Differencecount
+     */
+    differenceCount: number;
+    /**
+     * Differencevalue
+     */
+    differenceValue: string;
 };
 
 /**
@@ -3031,6 +3378,253 @@ export type TokenPair = {
 };
 
 /**
+ * TransferContent
+ */
+export type TransferContent = {
+    /**
+     * Tobranch
+     */
+    toBranch: string;
+    /**
+     * Lines
+     */
+    lines: Array<TransferLineFields>;
+    /**
+     * Note
+     */
+    note?: string;
+};
+
+/**
+ * TransferCreate
+ */
+export type TransferCreate = {
+    /**
+     * Tobranch
+     */
+    toBranch: string;
+    /**
+     * Lines
+     */
+    lines: Array<TransferLineFields>;
+    /**
+     * Note
+     */
+    note?: string;
+    /**
+     * Frombranch
+     */
+    fromBranch: string;
+};
+
+/**
+ * TransferLineFields
+ */
+export type TransferLineFields = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Qty
+     *
+     * Pieces or unrolled meters. A roll moves whole and needs none.
+     */
+    qty?: string | null;
+    /**
+     * Rollid
+     */
+    rollId?: string | null;
+};
+
+/**
+ * TransferLineRead
+ */
+export type TransferLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    item: ItemSummary;
+    roll: RollSummary | null;
+    /**
+     * Receivedqty
+     */
+    receivedQty: string | null;
+};
+
+/**
+ * TransferRead
+ */
+export type TransferRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Frombranch
+     */
+    fromBranch: string;
+    /**
+     * Tobranch
+     */
+    toBranch: string;
+    status: TransferStatus;
+    /**
+     * Linecount
+     */
+    lineCount: number;
+    /**
+     * Hasshortage
+     */
+    hasShortage: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Sentat
+     */
+    sentAt: string | null;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Sentbyname
+     */
+    sentByName: string | null;
+    /**
+     * Closedbyname
+     */
+    closedByName: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<TransferLineRead>;
+};
+
+/**
+ * TransferReceipt
+ */
+export type TransferReceipt = {
+    /**
+     * Lines
+     *
+     * A line that is not listed arrived in full.
+     */
+    lines?: Array<ReceivedTransferLine>;
+};
+
+/**
+ * TransferStatus
+ */
+export type TransferStatus = 'draft' | 'sent' | 'received' | 'cancelled';
+
+/**
+ * TransferSummary
+ */
+export type TransferSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Frombranch
+     */
+    fromBranch: string;
+    /**
+     * Tobranch
+     */
+    toBranch: string;
+    status: TransferStatus;
+    /**
+     * Linecount
+     */
+    lineCount: number;
+    /**
+     * Hasshortage
+     */
+    hasShortage: boolean;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Sentat
+     */
+    sentAt: string | null;
+    /**
+     * Closedat
+     */
+    closedAt: string | null;
+};
+
+/**
+ * TransitLineRead
+ */
+export type TransitLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    item: ItemSummary;
+    roll: RollSummary | null;
+    /**
+     * Transferid
+     */
+    transferId: string;
+    /**
+     * Frombranch
+     */
+    fromBranch: string;
+    /**
+     * Tobranch
+     */
+    toBranch: string;
+};
+
+/**
  * Unit
  */
 export type Unit = 'meter' | 'piece';
@@ -3107,6 +3701,20 @@ export type VariantRead = {
      * Branchprices
      */
     branchPrices: Array<BranchPriceRead>;
+};
+
+/**
+ * VariantStockRead
+ */
+export type VariantStockRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branches
+     */
+    branches: Array<BranchStockRead>;
 };
 
 /**
@@ -5773,6 +6381,40 @@ export type ListStockLevelsResponses = {
 
 export type ListStockLevelsResponse = ListStockLevelsResponses[keyof ListStockLevelsResponses];
 
+export type GetVariantStockData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/variants/{id}/stock';
+};
+
+export type GetVariantStockErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetVariantStockError = GetVariantStockErrors[keyof GetVariantStockErrors];
+
+export type GetVariantStockResponses = {
+    /**
+     * Successful Response
+     */
+    200: VariantStockRead;
+};
+
+export type GetVariantStockResponse = GetVariantStockResponses[keyof GetVariantStockResponses];
+
 export type ListVariantMovementsData = {
     body?: never;
     path?: never;
@@ -6022,6 +6664,377 @@ export type ListRollMovementsResponses = {
 
 export type ListRollMovementsResponse = ListRollMovementsResponses[keyof ListRollMovementsResponses];
 
+export type ListStocktakesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+    };
+    url: '/stocktakes';
+};
+
+export type ListStocktakesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListStocktakesError = ListStocktakesErrors[keyof ListStocktakesErrors];
+
+export type ListStocktakesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStocktakeSummary;
+};
+
+export type ListStocktakesResponse = ListStocktakesResponses[keyof ListStocktakesResponses];
+
+export type StartStocktakeData = {
+    body: StocktakeCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/stocktakes';
+};
+
+export type StartStocktakeErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type StartStocktakeError = StartStocktakeErrors[keyof StartStocktakeErrors];
+
+export type StartStocktakeResponses = {
+    /**
+     * Successful Response
+     */
+    201: StocktakeRead;
+};
+
+export type StartStocktakeResponse = StartStocktakeResponses[keyof StartStocktakeResponses];
+
+export type GetStocktakeData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}';
+};
+
+export type GetStocktakeErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetStocktakeError = GetStocktakeErrors[keyof GetStocktakeErrors];
+
+export type GetStocktakeResponses = {
+    /**
+     * Successful Response
+     */
+    200: StocktakeRead;
+};
+
+export type GetStocktakeResponse = GetStocktakeResponses[keyof GetStocktakeResponses];
+
+export type ListStocktakeCountsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Onlydifferences
+         */
+        onlyDifferences?: boolean;
+        /**
+         * Variantid
+         *
+         * Finds the count of `rollId`, or else of the stock level.
+         */
+        variantId?: string | null;
+        /**
+         * Rollid
+         */
+        rollId?: string | null;
+    };
+    url: '/stocktakes/{id}/counts';
+};
+
+export type ListStocktakeCountsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListStocktakeCountsError = ListStocktakeCountsErrors[keyof ListStocktakeCountsErrors];
+
+export type ListStocktakeCountsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStocktakeCountRead;
+};
+
+export type ListStocktakeCountsResponse = ListStocktakeCountsResponses[keyof ListStocktakeCountsResponses];
+
+export type RecordStocktakeCountData = {
+    body: StocktakeCountCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}/counts';
+};
+
+export type RecordStocktakeCountErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RecordStocktakeCountError = RecordStocktakeCountErrors[keyof RecordStocktakeCountErrors];
+
+export type RecordStocktakeCountResponses = {
+    /**
+     * Successful Response
+     */
+    200: StocktakeCountRead;
+};
+
+export type RecordStocktakeCountResponse = RecordStocktakeCountResponses[keyof RecordStocktakeCountResponses];
+
+export type RemoveStocktakeCountData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/stocktake-counts/{id}';
+};
+
+export type RemoveStocktakeCountErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RemoveStocktakeCountError = RemoveStocktakeCountErrors[keyof RemoveStocktakeCountErrors];
+
+export type RemoveStocktakeCountResponses = {
+    /**
+     * Successful Response
+     */
+    200: StocktakeRead;
+};
+
+export type RemoveStocktakeCountResponse = RemoveStocktakeCountResponses[keyof RemoveStocktakeCountResponses];
+
+export type ListUncountedLinesData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/stocktakes/{id}/uncounted';
+};
+
+export type ListUncountedLinesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListUncountedLinesError = ListUncountedLinesErrors[keyof ListUncountedLinesErrors];
+
+export type ListUncountedLinesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStockLineRead;
+};
+
+export type ListUncountedLinesResponse = ListUncountedLinesResponses[keyof ListUncountedLinesResponses];
+
+export type PostStocktakeData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}/post';
+};
+
+export type PostStocktakeErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PostStocktakeError = PostStocktakeErrors[keyof PostStocktakeErrors];
+
+export type PostStocktakeResponses = {
+    /**
+     * Successful Response
+     */
+    200: StocktakeRead;
+};
+
+export type PostStocktakeResponse = PostStocktakeResponses[keyof PostStocktakeResponses];
+
+export type CancelStocktakeData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/stocktakes/{id}/cancel';
+};
+
+export type CancelStocktakeErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelStocktakeError = CancelStocktakeErrors[keyof CancelStocktakeErrors];
+
+export type CancelStocktakeResponses = {
+    /**
+     * Successful Response
+     */
+    200: StocktakeRead;
+};
+
+export type CancelStocktakeResponse = CancelStocktakeResponses[keyof CancelStocktakeResponses];
+
 export type ListCatalogueChangesData = {
     body?: never;
     path?: never;
@@ -6059,3 +7072,328 @@ export type ListCatalogueChangesResponses = {
 };
 
 export type ListCatalogueChangesResponse = ListCatalogueChangesResponses[keyof ListCatalogueChangesResponses];
+
+export type ListTransitLinesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         *
+         * The sender or the receiver.
+         */
+        branchId: string;
+        /**
+         * Search
+         */
+        search?: string;
+    };
+    url: '/stock-in-transit';
+};
+
+export type ListTransitLinesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTransitLinesError = ListTransitLinesErrors[keyof ListTransitLinesErrors];
+
+export type ListTransitLinesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTransitLineRead;
+};
+
+export type ListTransitLinesResponse = ListTransitLinesResponses[keyof ListTransitLinesResponses];
+
+export type ListTransfersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         *
+         * The sender or the receiver.
+         */
+        branchId?: string | null;
+        /**
+         * Status
+         */
+        status?: TransferStatus | null;
+    };
+    url: '/transfers';
+};
+
+export type ListTransfersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTransfersError = ListTransfersErrors[keyof ListTransfersErrors];
+
+export type ListTransfersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTransferSummary;
+};
+
+export type ListTransfersResponse = ListTransfersResponses[keyof ListTransfersResponses];
+
+export type CreateTransferData = {
+    body: TransferCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/transfers';
+};
+
+export type CreateTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateTransferError = CreateTransferErrors[keyof CreateTransferErrors];
+
+export type CreateTransferResponses = {
+    /**
+     * Successful Response
+     */
+    201: TransferRead;
+};
+
+export type CreateTransferResponse = CreateTransferResponses[keyof CreateTransferResponses];
+
+export type GetTransferData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/transfers/{id}';
+};
+
+export type GetTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetTransferError = GetTransferErrors[keyof GetTransferErrors];
+
+export type GetTransferResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransferRead;
+};
+
+export type GetTransferResponse = GetTransferResponses[keyof GetTransferResponses];
+
+export type UpdateTransferData = {
+    body: TransferContent;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/transfers/{id}';
+};
+
+export type UpdateTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateTransferError = UpdateTransferErrors[keyof UpdateTransferErrors];
+
+export type UpdateTransferResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransferRead;
+};
+
+export type UpdateTransferResponse = UpdateTransferResponses[keyof UpdateTransferResponses];
+
+export type SendTransferData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/transfers/{id}/send';
+};
+
+export type SendTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SendTransferError = SendTransferErrors[keyof SendTransferErrors];
+
+export type SendTransferResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransferRead;
+};
+
+export type SendTransferResponse = SendTransferResponses[keyof SendTransferResponses];
+
+export type ReceiveTransferData = {
+    body: TransferReceipt;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/transfers/{id}/receive';
+};
+
+export type ReceiveTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReceiveTransferError = ReceiveTransferErrors[keyof ReceiveTransferErrors];
+
+export type ReceiveTransferResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransferRead;
+};
+
+export type ReceiveTransferResponse = ReceiveTransferResponses[keyof ReceiveTransferResponses];
+
+export type CancelTransferData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/transfers/{id}/cancel';
+};
+
+export type CancelTransferErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelTransferError = CancelTransferErrors[keyof CancelTransferErrors];
+
+export type CancelTransferResponses = {
+    /**
+     * Successful Response
+     */
+    200: TransferRead;
+};
+
+export type CancelTransferResponse = CancelTransferResponses[keyof CancelTransferResponses];

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getHealth, getLedgerEntry, getProduct, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listTaxRates, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getHealth, getLedgerEntry, getProduct, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, getStocktake, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -889,6 +889,24 @@ export const listStockLevelsInfiniteOptions = (options?: Options<ListStockLevels
     queryKey: listStockLevelsInfiniteQueryKey(options)
 });
 
+export const getVariantStockQueryKey = (options: Options<GetVariantStockData>) => createQueryKey('getVariantStock', options, false, ['stock']);
+
+/**
+ * Get Variant Stock
+ */
+export const getVariantStockOptions = (options: Options<GetVariantStockData>) => queryOptions<GetVariantStockResponse, AxiosError<GetVariantStockError>, GetVariantStockResponse, ReturnType<typeof getVariantStockQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getVariantStock({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getVariantStockQueryKey(options)
+});
+
 export const listVariantMovementsQueryKey = (options: Options<ListVariantMovementsData>) => createQueryKey('listVariantMovements', options, false, ['stock']);
 
 /**
@@ -1042,6 +1060,163 @@ export const listRollMovementsInfiniteOptions = (options: Options<ListRollMoveme
     queryKey: listRollMovementsInfiniteQueryKey(options)
 });
 
+export const listStocktakesQueryKey = (options?: Options<ListStocktakesData>) => createQueryKey('listStocktakes', options, false, ['stocktakes']);
+
+/**
+ * List Stocktakes
+ */
+export const listStocktakesOptions = (options?: Options<ListStocktakesData>) => queryOptions<ListStocktakesResponse, AxiosError<ListStocktakesError>, ListStocktakesResponse, ReturnType<typeof listStocktakesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listStocktakes({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStocktakesQueryKey(options)
+});
+
+export const listStocktakesInfiniteQueryKey = (options?: Options<ListStocktakesData>): QueryKey<Options<ListStocktakesData>> => createQueryKey('listStocktakes', options, true, ['stocktakes']);
+
+/**
+ * List Stocktakes
+ */
+export const listStocktakesInfiniteOptions = (options?: Options<ListStocktakesData>) => infiniteQueryOptions<ListStocktakesResponse, AxiosError<ListStocktakesError>, InfiniteData<ListStocktakesResponse>, QueryKey<Options<ListStocktakesData>>, string | null | Pick<QueryKey<Options<ListStocktakesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListStocktakesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listStocktakes({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStocktakesInfiniteQueryKey(options)
+});
+
+export const getStocktakeQueryKey = (options: Options<GetStocktakeData>) => createQueryKey('getStocktake', options, false, ['stocktakes']);
+
+/**
+ * Get Stocktake
+ */
+export const getStocktakeOptions = (options: Options<GetStocktakeData>) => queryOptions<GetStocktakeResponse, AxiosError<GetStocktakeError>, GetStocktakeResponse, ReturnType<typeof getStocktakeQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getStocktake({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getStocktakeQueryKey(options)
+});
+
+export const listStocktakeCountsQueryKey = (options: Options<ListStocktakeCountsData>) => createQueryKey('listStocktakeCounts', options, false, ['stocktakes']);
+
+/**
+ * List Stocktake Counts
+ */
+export const listStocktakeCountsOptions = (options: Options<ListStocktakeCountsData>) => queryOptions<ListStocktakeCountsResponse, AxiosError<ListStocktakeCountsError>, ListStocktakeCountsResponse, ReturnType<typeof listStocktakeCountsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listStocktakeCounts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStocktakeCountsQueryKey(options)
+});
+
+export const listStocktakeCountsInfiniteQueryKey = (options: Options<ListStocktakeCountsData>): QueryKey<Options<ListStocktakeCountsData>> => createQueryKey('listStocktakeCounts', options, true, ['stocktakes']);
+
+/**
+ * List Stocktake Counts
+ */
+export const listStocktakeCountsInfiniteOptions = (options: Options<ListStocktakeCountsData>) => infiniteQueryOptions<ListStocktakeCountsResponse, AxiosError<ListStocktakeCountsError>, InfiniteData<ListStocktakeCountsResponse>, QueryKey<Options<ListStocktakeCountsData>>, string | null | Pick<QueryKey<Options<ListStocktakeCountsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListStocktakeCountsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listStocktakeCounts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStocktakeCountsInfiniteQueryKey(options)
+});
+
+export const listUncountedLinesQueryKey = (options: Options<ListUncountedLinesData>) => createQueryKey('listUncountedLines', options, false, ['stocktakes', 'stock']);
+
+/**
+ * List Uncounted Lines
+ *
+ * List the stock that has no count. `limit` is a number of products.
+ */
+export const listUncountedLinesOptions = (options: Options<ListUncountedLinesData>) => queryOptions<ListUncountedLinesResponse, AxiosError<ListUncountedLinesError>, ListUncountedLinesResponse, ReturnType<typeof listUncountedLinesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listUncountedLines({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUncountedLinesQueryKey(options)
+});
+
+export const listUncountedLinesInfiniteQueryKey = (options: Options<ListUncountedLinesData>): QueryKey<Options<ListUncountedLinesData>> => createQueryKey('listUncountedLines', options, true, ['stocktakes', 'stock']);
+
+/**
+ * List Uncounted Lines
+ *
+ * List the stock that has no count. `limit` is a number of products.
+ */
+export const listUncountedLinesInfiniteOptions = (options: Options<ListUncountedLinesData>) => infiniteQueryOptions<ListUncountedLinesResponse, AxiosError<ListUncountedLinesError>, InfiniteData<ListUncountedLinesResponse>, QueryKey<Options<ListUncountedLinesData>>, string | null | Pick<QueryKey<Options<ListUncountedLinesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListUncountedLinesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listUncountedLines({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listUncountedLinesInfiniteQueryKey(options)
+});
+
 export const listCatalogueChangesQueryKey = (options: Options<ListCatalogueChangesData>) => createQueryKey('listCatalogueChanges', options, false, ['catalogue', 'stock']);
 
 /**
@@ -1058,4 +1233,112 @@ export const listCatalogueChangesOptions = (options: Options<ListCatalogueChange
         return data;
     },
     queryKey: listCatalogueChangesQueryKey(options)
+});
+
+export const listTransitLinesQueryKey = (options: Options<ListTransitLinesData>) => createQueryKey('listTransitLines', options, false, ['transfers']);
+
+/**
+ * List Transit Lines
+ */
+export const listTransitLinesOptions = (options: Options<ListTransitLinesData>) => queryOptions<ListTransitLinesResponse, AxiosError<ListTransitLinesError>, ListTransitLinesResponse, ReturnType<typeof listTransitLinesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTransitLines({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTransitLinesQueryKey(options)
+});
+
+export const listTransitLinesInfiniteQueryKey = (options: Options<ListTransitLinesData>): QueryKey<Options<ListTransitLinesData>> => createQueryKey('listTransitLines', options, true, ['transfers']);
+
+/**
+ * List Transit Lines
+ */
+export const listTransitLinesInfiniteOptions = (options: Options<ListTransitLinesData>) => infiniteQueryOptions<ListTransitLinesResponse, AxiosError<ListTransitLinesError>, InfiniteData<ListTransitLinesResponse>, QueryKey<Options<ListTransitLinesData>>, string | null | Pick<QueryKey<Options<ListTransitLinesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListTransitLinesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listTransitLines({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTransitLinesInfiniteQueryKey(options)
+});
+
+export const listTransfersQueryKey = (options?: Options<ListTransfersData>) => createQueryKey('listTransfers', options, false, ['transfers']);
+
+/**
+ * List Transfers
+ */
+export const listTransfersOptions = (options?: Options<ListTransfersData>) => queryOptions<ListTransfersResponse, AxiosError<ListTransfersError>, ListTransfersResponse, ReturnType<typeof listTransfersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTransfers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTransfersQueryKey(options)
+});
+
+export const listTransfersInfiniteQueryKey = (options?: Options<ListTransfersData>): QueryKey<Options<ListTransfersData>> => createQueryKey('listTransfers', options, true, ['transfers']);
+
+/**
+ * List Transfers
+ */
+export const listTransfersInfiniteOptions = (options?: Options<ListTransfersData>) => infiniteQueryOptions<ListTransfersResponse, AxiosError<ListTransfersError>, InfiniteData<ListTransfersResponse>, QueryKey<Options<ListTransfersData>>, string | null | Pick<QueryKey<Options<ListTransfersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListTransfersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listTransfers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTransfersInfiniteQueryKey(options)
+});
+
+export const getTransferQueryKey = (options: Options<GetTransferData>) => createQueryKey('getTransfer', options, false, ['transfers']);
+
+/**
+ * Get Transfer
+ */
+export const getTransferOptions = (options: Options<GetTransferData>) => queryOptions<GetTransferResponse, AxiosError<GetTransferError>, GetTransferResponse, ReturnType<typeof getTransferQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getTransfer({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getTransferQueryKey(options)
 });

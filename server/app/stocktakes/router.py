@@ -1,0 +1,84 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from app.auth.dependencies import ReadContext, require_permission
+from app.core.changes import Topic
+from app.core.pagination import Page, PageQuery
+from app.core.permissions import Permission
+from app.idempotency.dependencies import IdempotentWriteDep
+from app.stock.schemas import StockLineRead
+from app.stocktakes import counts, queries, service, uncounted
+from app.stocktakes.schemas import (
+    StocktakeCountCreate,
+    StocktakeCountQuery,
+    StocktakeCountRead,
+    StocktakeCreate,
+    StocktakeQuery,
+    StocktakeRead,
+    StocktakeSummary,
+)
+
+router = APIRouter(tags=[Topic.STOCKTAKES])
+
+CAN_MANAGE = [require_permission(Permission.MANAGE_STOCK)]
+
+
+@router.get("/stocktakes", dependencies=CAN_MANAGE)
+def list_stocktakes(
+    context: ReadContext, query: Annotated[StocktakeQuery, Query()]
+) -> Page[StocktakeSummary]:
+    return queries.list_stocktakes(context, query=query)
+
+
+@router.post("/stocktakes", status_code=201, dependencies=CAN_MANAGE)
+def start_stocktake(write: IdempotentWriteDep, body: StocktakeCreate) -> StocktakeRead:
+    stocktake = service.start_stocktake(write.context, branch_id=body.branch_id)
+    return write.store_response(queries.read_stocktake(write.context, stocktake))
+
+
+@router.get("/stocktakes/{id}", dependencies=CAN_MANAGE)
+def get_stocktake(context: ReadContext, id: UUID) -> StocktakeRead:
+    return queries.read_stocktake(context, service.get_stocktake(context, id))
+
+
+@router.get("/stocktakes/{id}/counts", dependencies=CAN_MANAGE)
+def list_stocktake_counts(
+    context: ReadContext, id: UUID, query: Annotated[StocktakeCountQuery, Query()]
+) -> Page[StocktakeCountRead]:
+    return queries.list_counts(context, service.get_stocktake(context, id), query=query)
+
+
+@router.post("/stocktakes/{id}/counts", dependencies=CAN_MANAGE)
+def record_stocktake_count(
+    write: IdempotentWriteDep, id: UUID, body: StocktakeCountCreate
+) -> StocktakeCountRead:
+    count = counts.record_count(write.context, stocktake_id=id, body=body)
+    return write.store_response(queries.read_counts(write.context, [count])[0])
+
+
+@router.delete("/stocktake-counts/{id}", dependencies=CAN_MANAGE)
+def remove_stocktake_count(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
+    stocktake = counts.remove_count(write.context, count_id=id)
+    return write.store_response(queries.read_stocktake(write.context, stocktake))
+
+
+@router.get("/stocktakes/{id}/uncounted", tags=[Topic.STOCK], dependencies=CAN_MANAGE)
+def list_uncounted_lines(
+    context: ReadContext, id: UUID, query: Annotated[PageQuery, Query()]
+) -> Page[StockLineRead]:
+    """List the stock that has no count. `limit` is a number of products."""
+    return uncounted.list_uncounted_lines(context, service.get_stocktake(context, id), query=query)
+
+
+@router.post("/stocktakes/{id}/post", dependencies=CAN_MANAGE)
+def post_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
+    stocktake = service.post_stocktake(write.context, stocktake_id=id)
+    return write.store_response(queries.read_stocktake(write.context, stocktake))
+
+
+@router.post("/stocktakes/{id}/cancel", dependencies=CAN_MANAGE)
+def cancel_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
+    stocktake = service.cancel_stocktake(write.context, stocktake_id=id)
+    return write.store_response(queries.read_stocktake(write.context, stocktake))
