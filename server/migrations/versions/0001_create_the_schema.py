@@ -237,6 +237,30 @@ def upgrade() -> None:
         op.f("ix_pending_mail_next_attempt_at"), "pending_mail", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "supplier",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("phone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("payable", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_supplier_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_supplier")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON supplier TO pg_database_owner")
+    op.execute("ALTER TABLE supplier ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON supplier USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_supplier_business_id_name_id"),
+        "supplier",
+        ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
         "tax_rate",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -423,6 +447,73 @@ def upgrade() -> None:
         op.f("ix_product_business_id_name_id"),
         "product",
         ["business_id", "name", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "purchase_order",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "sent",
+                "partial",
+                "received",
+                "cancelled",
+                name="purchaseorderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_purchase_order_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_purchase_order_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id", "business_id"],
+            ["supplier.id", "supplier.business_id"],
+            name=op.f("fk_purchase_order_supplier_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_purchase_order")),
+        sa.UniqueConstraint(
+            "business_id", "number", name=op.f("uq_purchase_order_business_id_number")
+        ),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON purchase_order TO pg_database_owner")
+    op.execute("ALTER TABLE purchase_order ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON purchase_order USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_purchase_order_branch_id_number"),
+        "purchase_order",
+        ["branch_id", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchase_order_supplier_id_number"),
+        "purchase_order",
+        ["supplier_id", "number"],
         unique=False,
     )
     op.create_table(
@@ -915,6 +1006,70 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "goods_receipt",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("po_id", sa.Uuid(), nullable=True),
+        sa.Column("reference", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("received_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_goods_receipt_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_goods_receipt_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["po_id", "business_id"],
+            ["purchase_order.id", "purchase_order.business_id"],
+            name=op.f("fk_goods_receipt_po_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id", "business_id"],
+            ["supplier.id", "supplier.business_id"],
+            name=op.f("fk_goods_receipt_supplier_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_goods_receipt")),
+        sa.UniqueConstraint(
+            "business_id",
+            "number",
+            "revision",
+            name=op.f("uq_goods_receipt_business_id_number_revision"),
+        ),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON goods_receipt TO pg_database_owner")
+    op.execute("ALTER TABLE goods_receipt ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON goods_receipt USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_goods_receipt_branch_id_number_revision"),
+        "goods_receipt",
+        ["branch_id", "number", "revision"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_goods_receipt_po_id"), "goods_receipt", ["po_id"], unique=False)
+    op.create_index(
+        op.f("ix_goods_receipt_supplier_id_number_revision"),
+        "goods_receipt",
+        ["supplier_id", "number", "revision"],
+        unique=False,
+    )
+    op.create_table(
         "slip",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1345,6 +1500,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_payment_shift_id"), "payment", ["shift_id"], unique=False)
     op.create_index(op.f("ix_payment_slip_id"), "payment", ["slip_id"], unique=False)
     op.create_table(
+        "purchase_order_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("received_qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_purchase_order_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id", "business_id"],
+            ["purchase_order.id", "purchase_order.business_id"],
+            name=op.f("fk_purchase_order_line_order_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_purchase_order_line_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_purchase_order_line")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON purchase_order_line TO pg_database_owner")
+    op.execute("ALTER TABLE purchase_order_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON purchase_order_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_purchase_order_line_order_id_position"),
+        "purchase_order_line",
+        ["order_id", "position"],
+        unique=False,
+    )
+    op.create_table(
         "roll",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1518,6 +1713,161 @@ def upgrade() -> None:
         ["branch_id"],
         unique=False,
         postgresql_where=sa.text("is_low"),
+    )
+    op.create_table(
+        "supplier_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "opening",
+                "receipt",
+                "payment",
+                "reversal",
+                name="supplierentrytype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payable_change", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("payable_after", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card",
+                "bank_transfer",
+                name="supplierpaymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("reference", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_id", sa.Uuid(), nullable=True),
+        sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column("reversed_entry_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_supplier_entry_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_supplier_entry_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["receipt_id", "business_id"],
+            ["goods_receipt.id", "goods_receipt.business_id"],
+            name=op.f("fk_supplier_entry_receipt_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversed_entry_id", "business_id"],
+            ["supplier_entry.id", "supplier_entry.business_id"],
+            name=op.f("fk_supplier_entry_reversed_entry_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_supplier_entry_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id", "business_id"],
+            ["supplier.id", "supplier.business_id"],
+            name=op.f("fk_supplier_entry_supplier_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_supplier_entry")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON supplier_entry TO pg_database_owner")
+    op.execute("ALTER TABLE supplier_entry ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON supplier_entry USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_supplier_entry_receipt_id"), "supplier_entry", ["receipt_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_supplier_entry_supplier_id_sequence"),
+        "supplier_entry",
+        ["supplier_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "goods_receipt_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("receipt_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("variant_id", sa.Uuid(), nullable=False),
+        sa.Column("roll_id", sa.Uuid(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("prior_cost_price", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_goods_receipt_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["receipt_id", "business_id"],
+            ["goods_receipt.id", "goods_receipt.business_id"],
+            name=op.f("fk_goods_receipt_line_receipt_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_goods_receipt_line_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["variant_id", "business_id"],
+            ["variant.id", "variant.business_id"],
+            name=op.f("fk_goods_receipt_line_variant_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_goods_receipt_line")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON goods_receipt_line TO pg_database_owner")
+    op.execute("ALTER TABLE goods_receipt_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON goods_receipt_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_goods_receipt_line_product_id"), "goods_receipt_line", ["product_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_goods_receipt_line_receipt_id_position"),
+        "goods_receipt_line",
+        ["receipt_id", "position"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_goods_receipt_line_roll_id"), "goods_receipt_line", ["roll_id"], unique=False
     )
     op.create_table(
         "slip_line",
@@ -1801,6 +2151,15 @@ def downgrade() -> None:
     op.drop_table("stock_movement")
     op.drop_index(op.f("ix_slip_line_slip_id_position"), table_name="slip_line")
     op.drop_table("slip_line")
+    op.drop_index(op.f("ix_goods_receipt_line_roll_id"), table_name="goods_receipt_line")
+    op.drop_index(
+        op.f("ix_goods_receipt_line_receipt_id_position"), table_name="goods_receipt_line"
+    )
+    op.drop_index(op.f("ix_goods_receipt_line_product_id"), table_name="goods_receipt_line")
+    op.drop_table("goods_receipt_line")
+    op.drop_index(op.f("ix_supplier_entry_supplier_id_sequence"), table_name="supplier_entry")
+    op.drop_index(op.f("ix_supplier_entry_receipt_id"), table_name="supplier_entry")
+    op.drop_table("supplier_entry")
     op.drop_index(
         "ix_stock_level_is_low", table_name="stock_level", postgresql_where=sa.text("is_low")
     )
@@ -1811,6 +2170,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_roll_variant_id_branch_id"), table_name="roll")
     op.drop_index(op.f("ix_roll_branch_id_sequence"), table_name="roll")
     op.drop_table("roll")
+    op.drop_index(
+        op.f("ix_purchase_order_line_order_id_position"), table_name="purchase_order_line"
+    )
+    op.drop_table("purchase_order_line")
     op.drop_index(op.f("ix_payment_slip_id"), table_name="payment")
     op.drop_index(op.f("ix_payment_shift_id"), table_name="payment")
     op.drop_index(op.f("ix_payment_business_id_business_date"), table_name="payment")
@@ -1835,6 +2198,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
     op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
     op.drop_table("slip")
+    op.drop_index(op.f("ix_goods_receipt_supplier_id_number_revision"), table_name="goods_receipt")
+    op.drop_index(op.f("ix_goods_receipt_po_id"), table_name="goods_receipt")
+    op.drop_index(op.f("ix_goods_receipt_branch_id_number_revision"), table_name="goods_receipt")
+    op.drop_table("goods_receipt")
     op.drop_index(op.f("ix_expense_business_id_date_sequence"), table_name="expense")
     op.drop_index(op.f("ix_expense_branch_id_date_sequence"), table_name="expense")
     op.drop_table("expense")
@@ -1868,6 +2235,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_branch_id_sequence"), table_name="shift")
     op.drop_index(op.f("ix_shift_branch_id_closed_at"), table_name="shift")
     op.drop_table("shift")
+    op.drop_index(op.f("ix_purchase_order_supplier_id_number"), table_name="purchase_order")
+    op.drop_index(op.f("ix_purchase_order_branch_id_number"), table_name="purchase_order")
+    op.drop_table("purchase_order")
     op.drop_index(op.f("ix_product_business_id_name_id"), table_name="product")
     op.drop_table("product")
     op.drop_index(op.f("ix_password_reset_member_id"), table_name="password_reset")
@@ -1877,6 +2247,8 @@ def downgrade() -> None:
     op.drop_table("audit_event")
     op.drop_index(op.f("ix_tax_rate_business_id_name"), table_name="tax_rate")
     op.drop_table("tax_rate")
+    op.drop_index(op.f("ix_supplier_business_id_name_id"), table_name="supplier")
+    op.drop_table("supplier")
     op.drop_index(op.f("ix_pending_mail_next_attempt_at"), table_name="pending_mail")
     op.drop_table("pending_mail")
     op.drop_index(op.f("ix_member_business_id_display_name"), table_name="member")

@@ -18,6 +18,7 @@ import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
+import purchasingErrors from './errors/purchasing.json';
 import salesErrors from './errors/sales.json';
 import shiftsErrors from './errors/shifts.json';
 import staffErrors from './errors/staff.json';
@@ -45,6 +46,7 @@ export const en = {
     ...catalogueErrors,
     ...customersErrors,
     ...generalErrors,
+    ...purchasingErrors,
     ...salesErrors,
     ...shiftsErrors,
     ...staffErrors,

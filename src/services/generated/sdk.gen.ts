@@ -3,7 +3,7 @@
 
 import type { Client, Options as Options2, TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CancelStocktakeData, CancelStocktakeErrors, CancelStocktakeResponses, CancelTransferData, CancelTransferErrors, CancelTransferResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, CreateTransferData, CreateTransferErrors, CreateTransferResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetProductData, GetProductErrors, GetProductResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetTransferData, GetTransferErrors, GetTransferResponses, GetVariantStockData, GetVariantStockErrors, GetVariantStockResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListStocktakeCountsData, ListStocktakeCountsErrors, ListStocktakeCountsResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListTransfersData, ListTransfersErrors, ListTransfersResponses, ListTransitLinesData, ListTransitLinesErrors, ListTransitLinesResponses, ListUncountedLinesData, ListUncountedLinesErrors, ListUncountedLinesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, PostStocktakeData, PostStocktakeErrors, PostStocktakeResponses, ReceiveTransferData, ReceiveTransferErrors, ReceiveTransferResponses, RecordStocktakeCountData, RecordStocktakeCountErrors, RecordStocktakeCountResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveStocktakeCountData, RemoveStocktakeCountErrors, RemoveStocktakeCountResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SendTransferData, SendTransferErrors, SendTransferResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, StartStocktakeData, StartStocktakeErrors, StartStocktakeResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses, UpdateTransferData, UpdateTransferErrors, UpdateTransferResponses } from './types.gen';
+import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelPurchaseOrderData, CancelPurchaseOrderErrors, CancelPurchaseOrderResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CancelStocktakeData, CancelStocktakeErrors, CancelStocktakeResponses, CancelTransferData, CancelTransferErrors, CancelTransferResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, ClosePurchaseOrderData, ClosePurchaseOrderErrors, ClosePurchaseOrderResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectGoodsReceiptData, CorrectGoodsReceiptErrors, CorrectGoodsReceiptResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectOpeningPayableData, CorrectOpeningPayableErrors, CorrectOpeningPayableResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CorrectSupplierPaymentData, CorrectSupplierPaymentErrors, CorrectSupplierPaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreatePurchaseOrderData, CreatePurchaseOrderErrors, CreatePurchaseOrderResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, CreateTransferData, CreateTransferErrors, CreateTransferResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetGoodsReceiptData, GetGoodsReceiptErrors, GetGoodsReceiptResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLastCostData, GetLastCostErrors, GetLastCostResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetPayablesData, GetPayablesErrors, GetPayablesResponses, GetProductData, GetProductErrors, GetProductResponses, GetPurchaseOrderData, GetPurchaseOrderErrors, GetPurchaseOrderResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetSupplierData, GetSupplierEntryData, GetSupplierEntryErrors, GetSupplierEntryResponses, GetSupplierErrors, GetSupplierResponses, GetTransferData, GetTransferErrors, GetTransferResponses, GetVariantStockData, GetVariantStockErrors, GetVariantStockResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListGoodsReceiptsData, ListGoodsReceiptsErrors, ListGoodsReceiptsResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListPurchaseOrdersData, ListPurchaseOrdersErrors, ListPurchaseOrdersResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListStocktakeCountsData, ListStocktakeCountsErrors, ListStocktakeCountsResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListSupplierEntriesData, ListSupplierEntriesErrors, ListSupplierEntriesResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListTransfersData, ListTransfersErrors, ListTransfersResponses, ListTransitLinesData, ListTransitLinesErrors, ListTransitLinesResponses, ListUncountedLinesData, ListUncountedLinesErrors, ListUncountedLinesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, PaySupplierData, PaySupplierErrors, PaySupplierResponses, PostStocktakeData, PostStocktakeErrors, PostStocktakeResponses, ReceiveGoodsData, ReceiveGoodsErrors, ReceiveGoodsResponses, ReceiveTransferData, ReceiveTransferErrors, ReceiveTransferResponses, RecordStocktakeCountData, RecordStocktakeCountErrors, RecordStocktakeCountResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveStocktakeCountData, RemoveStocktakeCountErrors, RemoveStocktakeCountResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SendPurchaseOrderData, SendPurchaseOrderErrors, SendPurchaseOrderResponses, SendTransferData, SendTransferErrors, SendTransferResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetOpeningPayableData, SetOpeningPayableErrors, SetOpeningPayableResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, StartStocktakeData, StartStocktakeErrors, StartStocktakeResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdatePurchaseOrderData, UpdatePurchaseOrderErrors, UpdatePurchaseOrderResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses, UpdateTransferData, UpdateTransferErrors, UpdateTransferResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -500,6 +500,64 @@ export const updateExpense = <ThrowOnError extends boolean = true>(options: Opti
 });
 
 /**
+ * List Goods Receipts
+ */
+export const listGoodsReceipts = <ThrowOnError extends boolean = true>(options?: Options<ListGoodsReceiptsData, ThrowOnError>) => (options?.client ?? client).get<ListGoodsReceiptsResponses, ListGoodsReceiptsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/goods-receipts',
+    ...options
+});
+
+/**
+ * Receive Goods
+ */
+export const receiveGoods = <ThrowOnError extends boolean = true>(options: Options<ReceiveGoodsData, ThrowOnError>) => (options.client ?? client).post<ReceiveGoodsResponses, ReceiveGoodsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/goods-receipts',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Goods Receipt
+ */
+export const getGoodsReceipt = <ThrowOnError extends boolean = true>(options: Options<GetGoodsReceiptData, ThrowOnError>) => (options.client ?? client).get<GetGoodsReceiptResponses, GetGoodsReceiptErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/goods-receipts/{id}',
+    ...options
+});
+
+/**
+ * Correct Goods Receipt
+ */
+export const correctGoodsReceipt = <ThrowOnError extends boolean = true>(options: Options<CorrectGoodsReceiptData, ThrowOnError>) => (options.client ?? client).post<CorrectGoodsReceiptResponses, CorrectGoodsReceiptErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/goods-receipts/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Last Cost
+ */
+export const getLastCost = <ThrowOnError extends boolean = true>(options: Options<GetLastCostData, ThrowOnError>) => (options.client ?? client).get<GetLastCostResponses, GetLastCostErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/variants/{id}/last-cost',
+    ...options
+});
+
+/**
  * Get Health
  */
 export const getHealth = <ThrowOnError extends boolean = true>(options?: Options<GetHealthData, ThrowOnError>) => (options?.client ?? client).get<GetHealthResponses, GetHealthErrors, ThrowOnError>({
@@ -674,6 +732,84 @@ export const registerDevice = <ThrowOnError extends boolean = true>(options: Opt
         'Content-Type': 'application/json',
         ...options.headers
     }
+});
+
+/**
+ * List Purchase Orders
+ */
+export const listPurchaseOrders = <ThrowOnError extends boolean = true>(options?: Options<ListPurchaseOrdersData, ThrowOnError>) => (options?.client ?? client).get<ListPurchaseOrdersResponses, ListPurchaseOrdersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders',
+    ...options
+});
+
+/**
+ * Create Purchase Order
+ */
+export const createPurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<CreatePurchaseOrderData, ThrowOnError>) => (options.client ?? client).post<CreatePurchaseOrderResponses, CreatePurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Purchase Order
+ */
+export const getPurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<GetPurchaseOrderData, ThrowOnError>) => (options.client ?? client).get<GetPurchaseOrderResponses, GetPurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders/{id}',
+    ...options
+});
+
+/**
+ * Update Purchase Order
+ */
+export const updatePurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<UpdatePurchaseOrderData, ThrowOnError>) => (options.client ?? client).put<UpdatePurchaseOrderResponses, UpdatePurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Send Purchase Order
+ */
+export const sendPurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<SendPurchaseOrderData, ThrowOnError>) => (options.client ?? client).post<SendPurchaseOrderResponses, SendPurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders/{id}/send',
+    ...options
+});
+
+/**
+ * Cancel Purchase Order
+ */
+export const cancelPurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<CancelPurchaseOrderData, ThrowOnError>) => (options.client ?? client).post<CancelPurchaseOrderResponses, CancelPurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders/{id}/cancel',
+    ...options
+});
+
+/**
+ * Close Purchase Order
+ */
+export const closePurchaseOrder = <ThrowOnError extends boolean = true>(options: Options<ClosePurchaseOrderData, ThrowOnError>) => (options.client ?? client).post<ClosePurchaseOrderResponses, ClosePurchaseOrderErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/purchase-orders/{id}/close',
+    ...options
 });
 
 /**
@@ -1068,6 +1204,140 @@ export const cancelStocktake = <ThrowOnError extends boolean = true>(options: Op
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/stocktakes/{id}/cancel',
     ...options
+});
+
+/**
+ * Get Payables
+ */
+export const getPayables = <ThrowOnError extends boolean = true>(options?: Options<GetPayablesData, ThrowOnError>) => (options?.client ?? client).get<GetPayablesResponses, GetPayablesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/payables',
+    ...options
+});
+
+/**
+ * List Suppliers
+ */
+export const listSuppliers = <ThrowOnError extends boolean = true>(options?: Options<ListSuppliersData, ThrowOnError>) => (options?.client ?? client).get<ListSuppliersResponses, ListSuppliersErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers',
+    ...options
+});
+
+/**
+ * Create Supplier
+ */
+export const createSupplier = <ThrowOnError extends boolean = true>(options: Options<CreateSupplierData, ThrowOnError>) => (options.client ?? client).post<CreateSupplierResponses, CreateSupplierErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Get Supplier
+ */
+export const getSupplier = <ThrowOnError extends boolean = true>(options: Options<GetSupplierData, ThrowOnError>) => (options.client ?? client).get<GetSupplierResponses, GetSupplierErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers/{id}',
+    ...options
+});
+
+/**
+ * Update Supplier
+ */
+export const updateSupplier = <ThrowOnError extends boolean = true>(options: Options<UpdateSupplierData, ThrowOnError>) => (options.client ?? client).patch<UpdateSupplierResponses, UpdateSupplierErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers/{id}',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * List Supplier Entries
+ */
+export const listSupplierEntries = <ThrowOnError extends boolean = true>(options: Options<ListSupplierEntriesData, ThrowOnError>) => (options.client ?? client).get<ListSupplierEntriesResponses, ListSupplierEntriesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers/{id}/entries',
+    ...options
+});
+
+/**
+ * Get Supplier Entry
+ */
+export const getSupplierEntry = <ThrowOnError extends boolean = true>(options: Options<GetSupplierEntryData, ThrowOnError>) => (options.client ?? client).get<GetSupplierEntryResponses, GetSupplierEntryErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/supplier-entries/{id}',
+    ...options
+});
+
+/**
+ * Set Opening Payable
+ */
+export const setOpeningPayable = <ThrowOnError extends boolean = true>(options: Options<SetOpeningPayableData, ThrowOnError>) => (options.client ?? client).post<SetOpeningPayableResponses, SetOpeningPayableErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers/{id}/opening-payable',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Correct Opening Payable
+ */
+export const correctOpeningPayable = <ThrowOnError extends boolean = true>(options: Options<CorrectOpeningPayableData, ThrowOnError>) => (options.client ?? client).post<CorrectOpeningPayableResponses, CorrectOpeningPayableErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/opening-payables/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Pay Supplier
+ */
+export const paySupplier = <ThrowOnError extends boolean = true>(options: Options<PaySupplierData, ThrowOnError>) => (options.client ?? client).post<PaySupplierResponses, PaySupplierErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/suppliers/{id}/payments',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
+});
+
+/**
+ * Correct Supplier Payment
+ */
+export const correctSupplierPayment = <ThrowOnError extends boolean = true>(options: Options<CorrectSupplierPaymentData, ThrowOnError>) => (options.client ?? client).post<CorrectSupplierPaymentResponses, CorrectSupplierPaymentErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/supplier-payments/{id}/correct',
+    ...options,
+    headers: {
+        'Content-Type': 'application/json',
+        ...options.headers
+    }
 });
 
 /**

@@ -970,7 +970,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unusual_cost' | 'wrong_password';
     /**
      * Message
      */
@@ -1128,6 +1128,268 @@ export type ForgotPasswordRequest = {
 };
 
 /**
+ * GoodsReceiptContent
+ */
+export type GoodsReceiptContent = {
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    /**
+     * Reference
+     */
+    reference?: string;
+    /**
+     * Lines
+     */
+    lines: Array<GoodsReceiptLineFields>;
+    /**
+     * Acceptunusualcosts
+     *
+     * Confirms costs above double or below half the last one.
+     */
+    acceptUnusualCosts?: boolean;
+};
+
+/**
+ * GoodsReceiptCorrection
+ */
+export type GoodsReceiptCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: GoodsReceiptContent | null;
+};
+
+/**
+ * GoodsReceiptCreate
+ */
+export type GoodsReceiptCreate = {
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    /**
+     * Reference
+     */
+    reference?: string;
+    /**
+     * Lines
+     */
+    lines: Array<GoodsReceiptLineFields>;
+    /**
+     * Acceptunusualcosts
+     *
+     * Confirms costs above double or below half the last one.
+     */
+    acceptUnusualCosts?: boolean;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Poid
+     */
+    poId?: string | null;
+};
+
+/**
+ * GoodsReceiptLineFields
+ *
+ * A line of fabric is one roll of `qty` meters, unless it is `unrolled`.
+ */
+export type GoodsReceiptLineFields = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Cost
+     *
+     * Per meter or piece.
+     */
+    cost: string;
+    /**
+     * Unrolled
+     */
+    unrolled?: boolean;
+    /**
+     * Rollno
+     *
+     * Of a new roll. Generated if blank.
+     */
+    rollNo?: string;
+    /**
+     * Dyelot
+     *
+     * If omitted, a roll keeps its lot.
+     */
+    dyeLot?: string | null;
+    /**
+     * Rollid
+     *
+     * In a correction: the roll of the original that this line keeps.
+     */
+    rollId?: string | null;
+};
+
+/**
+ * GoodsReceiptLineRead
+ */
+export type GoodsReceiptLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    item: ItemSummary;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+    /**
+     * Rollno
+     */
+    rollNo: string | null;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Cost
+     */
+    cost: string;
+    /**
+     * Linetotal
+     */
+    lineTotal: string;
+};
+
+/**
+ * GoodsReceiptRead
+ */
+export type GoodsReceiptRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Revision
+     */
+    revision: number;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    supplier: SupplierRead;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Poid
+     */
+    poId: string | null;
+    /**
+     * Reference
+     */
+    reference: string;
+    /**
+     * Total
+     */
+    total: string;
+    correction: CorrectionRead | null;
+    /**
+     * Receivedby
+     */
+    receivedBy: string;
+    /**
+     * Receivedbyname
+     */
+    receivedByName: string;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Ponumber
+     */
+    poNumber: number | null;
+    /**
+     * Lines
+     */
+    lines: Array<GoodsReceiptLineRead>;
+};
+
+/**
+ * GoodsReceiptSummary
+ */
+export type GoodsReceiptSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Revision
+     */
+    revision: number;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    supplier: SupplierRead;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Poid
+     */
+    poId: string | null;
+    /**
+     * Reference
+     */
+    reference: string;
+    /**
+     * Total
+     */
+    total: string;
+    correction: CorrectionRead | null;
+    /**
+     * Receivedby
+     */
+    receivedBy: string;
+    /**
+     * Receivedbyname
+     */
+    receivedByName: string;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
  * HealthRead
  */
 export type HealthRead = {
@@ -1247,6 +1509,16 @@ export type ItemSummary = {
  * Language
  */
 export type Language = 'en' | 'ur' | 'hi';
+
+/**
+ * LastCostRead
+ */
+export type LastCostRead = {
+    /**
+     * Cost
+     */
+    cost: string;
+};
 
 /**
  * LedgerEntryDetailRead
@@ -1606,6 +1878,35 @@ export type OpeningBalanceCreate = {
 };
 
 /**
+ * OpeningPayableCorrection
+ */
+export type OpeningPayableCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: OpeningPayableFields | null;
+};
+
+/**
+ * OpeningPayableFields
+ */
+export type OpeningPayableFields = {
+    /**
+     * Openingpayable
+     *
+     * Negative for an advance.
+     */
+    openingPayable: string;
+    /**
+     * Openingpayabledate
+     *
+     * Defaults to today.
+     */
+    openingPayableDate?: string | null;
+};
+
+/**
  * OpeningStock
  */
 export type OpeningStock = {
@@ -1692,6 +1993,20 @@ export type PageExpenseRead = {
 };
 
 /**
+ * Page[GoodsReceiptSummary]
+ */
+export type PageGoodsReceiptSummary = {
+    /**
+     * Items
+     */
+    items: Array<GoodsReceiptSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[InviteRead]
  */
 export type PageInviteRead = {
@@ -1755,6 +2070,20 @@ export type PageProductRead = {
      * Items
      */
     items: Array<ProductRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[PurchaseOrderSummary]
+ */
+export type PagePurchaseOrderSummary = {
+    /**
+     * Items
+     */
+    items: Array<PurchaseOrderSummary>;
     /**
      * Nextcursor
      */
@@ -1874,6 +2203,34 @@ export type PageStocktakeSummary = {
 };
 
 /**
+ * Page[SupplierEntryRead]
+ */
+export type PageSupplierEntryRead = {
+    /**
+     * Items
+     */
+    items: Array<SupplierEntryRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[SupplierRead]
+ */
+export type PageSupplierRead = {
+    /**
+     * Items
+     */
+    items: Array<SupplierRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[TaxRateRead]
  */
 export type PageTaxRateRead = {
@@ -1913,6 +2270,24 @@ export type PageTransitLineRead = {
      * Nextcursor
      */
     nextCursor: string | null;
+};
+
+/**
+ * PayablesRead
+ */
+export type PayablesRead = {
+    /**
+     * Totalpayable
+     */
+    totalPayable: string;
+    /**
+     * Totaladvance
+     */
+    totalAdvance: string;
+    /**
+     * Owedsuppliercount
+     */
+    owedSupplierCount: number;
 };
 
 /**
@@ -2086,6 +2461,194 @@ export type ProductUpdate = {
      * Variants not listed stay unchanged.
      */
     variants?: Array<VariantUpdate>;
+};
+
+/**
+ * PurchaseLineFields
+ */
+export type PurchaseLineFields = {
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Cost
+     *
+     * Per meter or piece.
+     */
+    cost: string;
+};
+
+/**
+ * PurchaseOrderContent
+ */
+export type PurchaseOrderContent = {
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    /**
+     * Note
+     */
+    note?: string;
+    /**
+     * Lines
+     */
+    lines: Array<PurchaseLineFields>;
+};
+
+/**
+ * PurchaseOrderCreate
+ */
+export type PurchaseOrderCreate = {
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    /**
+     * Note
+     */
+    note?: string;
+    /**
+     * Lines
+     */
+    lines: Array<PurchaseLineFields>;
+    /**
+     * Branchid
+     */
+    branchId: string;
+};
+
+/**
+ * PurchaseOrderLineRead
+ */
+export type PurchaseOrderLineRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    item: ItemSummary;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Cost
+     */
+    cost: string;
+    /**
+     * Linetotal
+     */
+    lineTotal: string;
+    /**
+     * Receivedqty
+     */
+    receivedQty: string;
+};
+
+/**
+ * PurchaseOrderRead
+ */
+export type PurchaseOrderRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    supplier: SupplierRead;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    status: PurchaseOrderStatus;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Linecount
+     */
+    lineCount: number;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Lines
+     */
+    lines: Array<PurchaseOrderLineRead>;
+};
+
+/**
+ * PurchaseOrderStatus
+ */
+export type PurchaseOrderStatus = 'draft' | 'sent' | 'partial' | 'received' | 'cancelled';
+
+/**
+ * PurchaseOrderSummary
+ */
+export type PurchaseOrderSummary = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    supplier: SupplierRead;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    status: PurchaseOrderStatus;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Linecount
+     */
+    lineCount: number;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
 };
 
 /**
@@ -3286,6 +3849,212 @@ export type StocktakeSummary = {
      * Differencevalue
      */
     differenceValue: string;
+};
+
+/**
+ * SupplierCreate
+ */
+export type SupplierCreate = {
+    /**
+     * Openingpayable
+     *
+     * Negative for an advance.
+     */
+    openingPayable?: string;
+    /**
+     * Openingpayabledate
+     *
+     * Defaults to today.
+     */
+    openingPayableDate?: string | null;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone?: string;
+    /**
+     * Note
+     */
+    note?: string;
+};
+
+/**
+ * SupplierEntryRead
+ */
+export type SupplierEntryRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+    type: SupplierEntryType;
+    /**
+     * Payablechange
+     */
+    payableChange: string;
+    /**
+     * Payableafter
+     */
+    payableAfter: string;
+    /**
+     * Branchid
+     */
+    branchId: string | null;
+    method: SupplierPaymentMethod | null;
+    /**
+     * Reference
+     */
+    reference: string;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Receiptid
+     */
+    receiptId: string | null;
+    /**
+     * Receiptnumber
+     */
+    receiptNumber: number | null;
+    /**
+     * Reversedentryid
+     */
+    reversedEntryId: string | null;
+    correction: CorrectionRead | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Businessdate
+     */
+    businessDate: string;
+};
+
+/**
+ * SupplierEntryType
+ */
+export type SupplierEntryType = 'opening' | 'receipt' | 'payment' | 'reversal';
+
+/**
+ * SupplierPaymentCorrection
+ */
+export type SupplierPaymentCorrection = {
+    /**
+     * Reason
+     */
+    reason: string;
+    replacement?: SupplierPaymentReplacement | null;
+};
+
+/**
+ * SupplierPaymentCreate
+ */
+export type SupplierPaymentCreate = {
+    method: SupplierPaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Reference
+     */
+    reference?: string;
+    /**
+     * Fromdrawer
+     *
+     * Pays the cash out of an open shift.
+     */
+    fromDrawer?: boolean;
+    /**
+     * Branchid
+     */
+    branchId: string;
+};
+
+/**
+ * SupplierPaymentMethod
+ */
+export type SupplierPaymentMethod = 'cash' | 'card' | 'bank_transfer';
+
+/**
+ * SupplierPaymentReplacement
+ */
+export type SupplierPaymentReplacement = {
+    method: SupplierPaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Reference
+     */
+    reference?: string;
+    /**
+     * Fromdrawer
+     *
+     * Pays the cash out of an open shift.
+     */
+    fromDrawer?: boolean;
+    /**
+     * Supplierid
+     */
+    supplierId: string;
+};
+
+/**
+ * SupplierRead
+ */
+export type SupplierRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+    /**
+     * Note
+     */
+    note: string;
+    /**
+     * Payable
+     */
+    payable: string;
+};
+
+/**
+ * SupplierUpdate
+ */
+export type SupplierUpdate = {
+    /**
+     * Name
+     */
+    name?: string | null;
+    /**
+     * Phone
+     */
+    phone?: string | null;
+    /**
+     * Note
+     */
+    note?: string | null;
 };
 
 /**
@@ -5187,6 +5956,209 @@ export type UpdateExpenseResponses = {
 
 export type UpdateExpenseResponse = UpdateExpenseResponses[keyof UpdateExpenseResponses];
 
+export type ListGoodsReceiptsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Supplierid
+         */
+        supplierId?: string | null;
+        /**
+         * Search
+         *
+         * A number or a supplier's name.
+         */
+        search?: string;
+        /**
+         * Poid
+         */
+        poId?: string | null;
+        /**
+         * Rollid
+         */
+        rollId?: string | null;
+    };
+    url: '/goods-receipts';
+};
+
+export type ListGoodsReceiptsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListGoodsReceiptsError = ListGoodsReceiptsErrors[keyof ListGoodsReceiptsErrors];
+
+export type ListGoodsReceiptsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageGoodsReceiptSummary;
+};
+
+export type ListGoodsReceiptsResponse = ListGoodsReceiptsResponses[keyof ListGoodsReceiptsResponses];
+
+export type ReceiveGoodsData = {
+    body: GoodsReceiptCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/goods-receipts';
+};
+
+export type ReceiveGoodsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ReceiveGoodsError = ReceiveGoodsErrors[keyof ReceiveGoodsErrors];
+
+export type ReceiveGoodsResponses = {
+    /**
+     * Successful Response
+     */
+    201: GoodsReceiptRead;
+};
+
+export type ReceiveGoodsResponse = ReceiveGoodsResponses[keyof ReceiveGoodsResponses];
+
+export type GetGoodsReceiptData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/goods-receipts/{id}';
+};
+
+export type GetGoodsReceiptErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetGoodsReceiptError = GetGoodsReceiptErrors[keyof GetGoodsReceiptErrors];
+
+export type GetGoodsReceiptResponses = {
+    /**
+     * Successful Response
+     */
+    200: GoodsReceiptRead;
+};
+
+export type GetGoodsReceiptResponse = GetGoodsReceiptResponses[keyof GetGoodsReceiptResponses];
+
+export type CorrectGoodsReceiptData = {
+    body: GoodsReceiptCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/goods-receipts/{id}/correct';
+};
+
+export type CorrectGoodsReceiptErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectGoodsReceiptError = CorrectGoodsReceiptErrors[keyof CorrectGoodsReceiptErrors];
+
+export type CorrectGoodsReceiptResponses = {
+    /**
+     * Successful Response
+     */
+    200: GoodsReceiptRead;
+};
+
+export type CorrectGoodsReceiptResponse = CorrectGoodsReceiptResponses[keyof CorrectGoodsReceiptResponses];
+
+export type GetLastCostData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/variants/{id}/last-cost';
+};
+
+export type GetLastCostErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetLastCostError = GetLastCostErrors[keyof GetLastCostErrors];
+
+export type GetLastCostResponses = {
+    /**
+     * Successful Response
+     */
+    200: LastCostRead;
+};
+
+export type GetLastCostResponse = GetLastCostResponses[keyof GetLastCostResponses];
+
 export type GetHealthData = {
     body?: never;
     path?: never;
@@ -5649,6 +6621,293 @@ export type RegisterDeviceResponses = {
 };
 
 export type RegisterDeviceResponse = RegisterDeviceResponses[keyof RegisterDeviceResponses];
+
+export type ListPurchaseOrdersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        /**
+         * Supplierid
+         */
+        supplierId?: string | null;
+        /**
+         * Search
+         *
+         * A number or a supplier's name.
+         */
+        search?: string;
+        /**
+         * Openonly
+         *
+         * Only orders that still await goods.
+         */
+        openOnly?: boolean;
+    };
+    url: '/purchase-orders';
+};
+
+export type ListPurchaseOrdersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListPurchaseOrdersError = ListPurchaseOrdersErrors[keyof ListPurchaseOrdersErrors];
+
+export type ListPurchaseOrdersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PagePurchaseOrderSummary;
+};
+
+export type ListPurchaseOrdersResponse = ListPurchaseOrdersResponses[keyof ListPurchaseOrdersResponses];
+
+export type CreatePurchaseOrderData = {
+    body: PurchaseOrderCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/purchase-orders';
+};
+
+export type CreatePurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreatePurchaseOrderError = CreatePurchaseOrderErrors[keyof CreatePurchaseOrderErrors];
+
+export type CreatePurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    201: PurchaseOrderRead;
+};
+
+export type CreatePurchaseOrderResponse = CreatePurchaseOrderResponses[keyof CreatePurchaseOrderResponses];
+
+export type GetPurchaseOrderData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/purchase-orders/{id}';
+};
+
+export type GetPurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetPurchaseOrderError = GetPurchaseOrderErrors[keyof GetPurchaseOrderErrors];
+
+export type GetPurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: PurchaseOrderRead;
+};
+
+export type GetPurchaseOrderResponse = GetPurchaseOrderResponses[keyof GetPurchaseOrderResponses];
+
+export type UpdatePurchaseOrderData = {
+    body: PurchaseOrderContent;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/purchase-orders/{id}';
+};
+
+export type UpdatePurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdatePurchaseOrderError = UpdatePurchaseOrderErrors[keyof UpdatePurchaseOrderErrors];
+
+export type UpdatePurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: PurchaseOrderRead;
+};
+
+export type UpdatePurchaseOrderResponse = UpdatePurchaseOrderResponses[keyof UpdatePurchaseOrderResponses];
+
+export type SendPurchaseOrderData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/purchase-orders/{id}/send';
+};
+
+export type SendPurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SendPurchaseOrderError = SendPurchaseOrderErrors[keyof SendPurchaseOrderErrors];
+
+export type SendPurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: PurchaseOrderRead;
+};
+
+export type SendPurchaseOrderResponse = SendPurchaseOrderResponses[keyof SendPurchaseOrderResponses];
+
+export type CancelPurchaseOrderData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/purchase-orders/{id}/cancel';
+};
+
+export type CancelPurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CancelPurchaseOrderError = CancelPurchaseOrderErrors[keyof CancelPurchaseOrderErrors];
+
+export type CancelPurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: PurchaseOrderRead;
+};
+
+export type CancelPurchaseOrderResponse = CancelPurchaseOrderResponses[keyof CancelPurchaseOrderResponses];
+
+export type ClosePurchaseOrderData = {
+    body?: never;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/purchase-orders/{id}/close';
+};
+
+export type ClosePurchaseOrderErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ClosePurchaseOrderError = ClosePurchaseOrderErrors[keyof ClosePurchaseOrderErrors];
+
+export type ClosePurchaseOrderResponses = {
+    /**
+     * Successful Response
+     */
+    200: PurchaseOrderRead;
+};
+
+export type ClosePurchaseOrderResponse = ClosePurchaseOrderResponses[keyof ClosePurchaseOrderResponses];
 
 export type ListSlipsData = {
     body?: never;
@@ -7034,6 +8293,417 @@ export type CancelStocktakeResponses = {
 };
 
 export type CancelStocktakeResponse = CancelStocktakeResponses[keyof CancelStocktakeResponses];
+
+export type GetPayablesData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/payables';
+};
+
+export type GetPayablesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetPayablesError = GetPayablesErrors[keyof GetPayablesErrors];
+
+export type GetPayablesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PayablesRead;
+};
+
+export type GetPayablesResponse = GetPayablesResponses[keyof GetPayablesResponses];
+
+export type ListSuppliersData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Search
+         */
+        search?: string;
+    };
+    url: '/suppliers';
+};
+
+export type ListSuppliersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSuppliersError = ListSuppliersErrors[keyof ListSuppliersErrors];
+
+export type ListSuppliersResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageSupplierRead;
+};
+
+export type ListSuppliersResponse = ListSuppliersResponses[keyof ListSuppliersResponses];
+
+export type CreateSupplierData = {
+    body: SupplierCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path?: never;
+    query?: never;
+    url: '/suppliers';
+};
+
+export type CreateSupplierErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateSupplierError = CreateSupplierErrors[keyof CreateSupplierErrors];
+
+export type CreateSupplierResponses = {
+    /**
+     * Successful Response
+     */
+    201: SupplierRead;
+};
+
+export type CreateSupplierResponse = CreateSupplierResponses[keyof CreateSupplierResponses];
+
+export type GetSupplierData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/suppliers/{id}';
+};
+
+export type GetSupplierErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetSupplierError = GetSupplierErrors[keyof GetSupplierErrors];
+
+export type GetSupplierResponses = {
+    /**
+     * Successful Response
+     */
+    200: SupplierRead;
+};
+
+export type GetSupplierResponse = GetSupplierResponses[keyof GetSupplierResponses];
+
+export type UpdateSupplierData = {
+    body: SupplierUpdate;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/suppliers/{id}';
+};
+
+export type UpdateSupplierErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UpdateSupplierError = UpdateSupplierErrors[keyof UpdateSupplierErrors];
+
+export type UpdateSupplierResponses = {
+    /**
+     * Successful Response
+     */
+    200: SupplierRead;
+};
+
+export type UpdateSupplierResponse = UpdateSupplierResponses[keyof UpdateSupplierResponses];
+
+export type ListSupplierEntriesData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/suppliers/{id}/entries';
+};
+
+export type ListSupplierEntriesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSupplierEntriesError = ListSupplierEntriesErrors[keyof ListSupplierEntriesErrors];
+
+export type ListSupplierEntriesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageSupplierEntryRead;
+};
+
+export type ListSupplierEntriesResponse = ListSupplierEntriesResponses[keyof ListSupplierEntriesResponses];
+
+export type GetSupplierEntryData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/supplier-entries/{id}';
+};
+
+export type GetSupplierEntryErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetSupplierEntryError = GetSupplierEntryErrors[keyof GetSupplierEntryErrors];
+
+export type GetSupplierEntryResponses = {
+    /**
+     * Successful Response
+     */
+    200: SupplierEntryRead;
+};
+
+export type GetSupplierEntryResponse = GetSupplierEntryResponses[keyof GetSupplierEntryResponses];
+
+export type SetOpeningPayableData = {
+    body: OpeningPayableFields;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/suppliers/{id}/opening-payable';
+};
+
+export type SetOpeningPayableErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type SetOpeningPayableError = SetOpeningPayableErrors[keyof SetOpeningPayableErrors];
+
+export type SetOpeningPayableResponses = {
+    /**
+     * Successful Response
+     */
+    201: SupplierEntryRead;
+};
+
+export type SetOpeningPayableResponse = SetOpeningPayableResponses[keyof SetOpeningPayableResponses];
+
+export type CorrectOpeningPayableData = {
+    body: OpeningPayableCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/opening-payables/{id}/correct';
+};
+
+export type CorrectOpeningPayableErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectOpeningPayableError = CorrectOpeningPayableErrors[keyof CorrectOpeningPayableErrors];
+
+export type CorrectOpeningPayableResponses = {
+    /**
+     * Successful Response
+     */
+    200: SupplierEntryRead;
+};
+
+export type CorrectOpeningPayableResponse = CorrectOpeningPayableResponses[keyof CorrectOpeningPayableResponses];
+
+export type PaySupplierData = {
+    body: SupplierPaymentCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/suppliers/{id}/payments';
+};
+
+export type PaySupplierErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PaySupplierError = PaySupplierErrors[keyof PaySupplierErrors];
+
+export type PaySupplierResponses = {
+    /**
+     * Successful Response
+     */
+    201: SupplierEntryRead;
+};
+
+export type PaySupplierResponse = PaySupplierResponses[keyof PaySupplierResponses];
+
+export type CorrectSupplierPaymentData = {
+    body: SupplierPaymentCorrection;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/supplier-payments/{id}/correct';
+};
+
+export type CorrectSupplierPaymentErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CorrectSupplierPaymentError = CorrectSupplierPaymentErrors[keyof CorrectSupplierPaymentErrors];
+
+export type CorrectSupplierPaymentResponses = {
+    /**
+     * Successful Response
+     */
+    200: SupplierEntryRead;
+};
+
+export type CorrectSupplierPaymentResponse = CorrectSupplierPaymentResponses[keyof CorrectSupplierPaymentResponses];
 
 export type ListCatalogueChangesData = {
     body?: never;

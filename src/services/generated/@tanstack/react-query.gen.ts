@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getHealth, getLedgerEntry, getProduct, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, getStocktake, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetProductData, GetProductError, GetProductResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getGoodsReceipt, getHealth, getLastCost, getLedgerEntry, getPayables, getProduct, getPurchaseOrder, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, getStocktake, getSupplier, getSupplierEntry, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listGoodsReceipts, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listPurchaseOrders, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listSupplierEntries, listSuppliers, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options } from '../sdk.gen';
+import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetGoodsReceiptData, GetGoodsReceiptError, GetGoodsReceiptResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLastCostData, GetLastCostError, GetLastCostResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetPayablesData, GetPayablesError, GetPayablesResponse, GetProductData, GetProductError, GetProductResponse, GetPurchaseOrderData, GetPurchaseOrderError, GetPurchaseOrderResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetSupplierData, GetSupplierEntryData, GetSupplierEntryError, GetSupplierEntryResponse, GetSupplierError, GetSupplierResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListGoodsReceiptsData, ListGoodsReceiptsError, ListGoodsReceiptsResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListPurchaseOrdersData, ListPurchaseOrdersError, ListPurchaseOrdersResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListSupplierEntriesData, ListSupplierEntriesError, ListSupplierEntriesResponse, ListSuppliersData, ListSuppliersError, ListSuppliersResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -511,6 +511,87 @@ export const getExpenseOptions = (options: Options<GetExpenseData>) => queryOpti
     queryKey: getExpenseQueryKey(options)
 });
 
+export const listGoodsReceiptsQueryKey = (options?: Options<ListGoodsReceiptsData>) => createQueryKey('listGoodsReceipts', options, false, ['purchasing']);
+
+/**
+ * List Goods Receipts
+ */
+export const listGoodsReceiptsOptions = (options?: Options<ListGoodsReceiptsData>) => queryOptions<ListGoodsReceiptsResponse, AxiosError<ListGoodsReceiptsError>, ListGoodsReceiptsResponse, ReturnType<typeof listGoodsReceiptsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listGoodsReceipts({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listGoodsReceiptsQueryKey(options)
+});
+
+export const listGoodsReceiptsInfiniteQueryKey = (options?: Options<ListGoodsReceiptsData>): QueryKey<Options<ListGoodsReceiptsData>> => createQueryKey('listGoodsReceipts', options, true, ['purchasing']);
+
+/**
+ * List Goods Receipts
+ */
+export const listGoodsReceiptsInfiniteOptions = (options?: Options<ListGoodsReceiptsData>) => infiniteQueryOptions<ListGoodsReceiptsResponse, AxiosError<ListGoodsReceiptsError>, InfiniteData<ListGoodsReceiptsResponse>, QueryKey<Options<ListGoodsReceiptsData>>, string | null | Pick<QueryKey<Options<ListGoodsReceiptsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListGoodsReceiptsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listGoodsReceipts({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listGoodsReceiptsInfiniteQueryKey(options)
+});
+
+export const getGoodsReceiptQueryKey = (options: Options<GetGoodsReceiptData>) => createQueryKey('getGoodsReceipt', options, false, ['purchasing']);
+
+/**
+ * Get Goods Receipt
+ */
+export const getGoodsReceiptOptions = (options: Options<GetGoodsReceiptData>) => queryOptions<GetGoodsReceiptResponse, AxiosError<GetGoodsReceiptError>, GetGoodsReceiptResponse, ReturnType<typeof getGoodsReceiptQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getGoodsReceipt({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getGoodsReceiptQueryKey(options)
+});
+
+export const getLastCostQueryKey = (options: Options<GetLastCostData>) => createQueryKey('getLastCost', options, false, ['purchasing']);
+
+/**
+ * Get Last Cost
+ */
+export const getLastCostOptions = (options: Options<GetLastCostData>) => queryOptions<GetLastCostResponse, AxiosError<GetLastCostError>, GetLastCostResponse, ReturnType<typeof getLastCostQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getLastCost({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getLastCostQueryKey(options)
+});
+
 export const getHealthQueryKey = (options?: Options<GetHealthData>) => createQueryKey('getHealth', options, false, ['health']);
 
 /**
@@ -644,6 +725,69 @@ export const listNotificationsInfiniteOptions = (options?: Options<ListNotificat
         return data;
     },
     queryKey: listNotificationsInfiniteQueryKey(options)
+});
+
+export const listPurchaseOrdersQueryKey = (options?: Options<ListPurchaseOrdersData>) => createQueryKey('listPurchaseOrders', options, false, ['purchasing']);
+
+/**
+ * List Purchase Orders
+ */
+export const listPurchaseOrdersOptions = (options?: Options<ListPurchaseOrdersData>) => queryOptions<ListPurchaseOrdersResponse, AxiosError<ListPurchaseOrdersError>, ListPurchaseOrdersResponse, ReturnType<typeof listPurchaseOrdersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listPurchaseOrders({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listPurchaseOrdersQueryKey(options)
+});
+
+export const listPurchaseOrdersInfiniteQueryKey = (options?: Options<ListPurchaseOrdersData>): QueryKey<Options<ListPurchaseOrdersData>> => createQueryKey('listPurchaseOrders', options, true, ['purchasing']);
+
+/**
+ * List Purchase Orders
+ */
+export const listPurchaseOrdersInfiniteOptions = (options?: Options<ListPurchaseOrdersData>) => infiniteQueryOptions<ListPurchaseOrdersResponse, AxiosError<ListPurchaseOrdersError>, InfiniteData<ListPurchaseOrdersResponse>, QueryKey<Options<ListPurchaseOrdersData>>, string | null | Pick<QueryKey<Options<ListPurchaseOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListPurchaseOrdersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listPurchaseOrders({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listPurchaseOrdersInfiniteQueryKey(options)
+});
+
+export const getPurchaseOrderQueryKey = (options: Options<GetPurchaseOrderData>) => createQueryKey('getPurchaseOrder', options, false, ['purchasing']);
+
+/**
+ * Get Purchase Order
+ */
+export const getPurchaseOrderOptions = (options: Options<GetPurchaseOrderData>) => queryOptions<GetPurchaseOrderResponse, AxiosError<GetPurchaseOrderError>, GetPurchaseOrderResponse, ReturnType<typeof getPurchaseOrderQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getPurchaseOrder({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getPurchaseOrderQueryKey(options)
 });
 
 export const listSlipsQueryKey = (options?: Options<ListSlipsData>) => createQueryKey('listSlips', options, false, ['slips']);
@@ -1215,6 +1359,150 @@ export const listUncountedLinesInfiniteOptions = (options: Options<ListUncounted
         return data;
     },
     queryKey: listUncountedLinesInfiniteQueryKey(options)
+});
+
+export const getPayablesQueryKey = (options?: Options<GetPayablesData>) => createQueryKey('getPayables', options, false, ['purchasing']);
+
+/**
+ * Get Payables
+ */
+export const getPayablesOptions = (options?: Options<GetPayablesData>) => queryOptions<GetPayablesResponse, AxiosError<GetPayablesError>, GetPayablesResponse, ReturnType<typeof getPayablesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getPayables({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getPayablesQueryKey(options)
+});
+
+export const listSuppliersQueryKey = (options?: Options<ListSuppliersData>) => createQueryKey('listSuppliers', options, false, ['purchasing']);
+
+/**
+ * List Suppliers
+ */
+export const listSuppliersOptions = (options?: Options<ListSuppliersData>) => queryOptions<ListSuppliersResponse, AxiosError<ListSuppliersError>, ListSuppliersResponse, ReturnType<typeof listSuppliersQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSuppliers({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSuppliersQueryKey(options)
+});
+
+export const listSuppliersInfiniteQueryKey = (options?: Options<ListSuppliersData>): QueryKey<Options<ListSuppliersData>> => createQueryKey('listSuppliers', options, true, ['purchasing']);
+
+/**
+ * List Suppliers
+ */
+export const listSuppliersInfiniteOptions = (options?: Options<ListSuppliersData>) => infiniteQueryOptions<ListSuppliersResponse, AxiosError<ListSuppliersError>, InfiniteData<ListSuppliersResponse>, QueryKey<Options<ListSuppliersData>>, string | null | Pick<QueryKey<Options<ListSuppliersData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListSuppliersData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listSuppliers({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSuppliersInfiniteQueryKey(options)
+});
+
+export const getSupplierQueryKey = (options: Options<GetSupplierData>) => createQueryKey('getSupplier', options, false, ['purchasing']);
+
+/**
+ * Get Supplier
+ */
+export const getSupplierOptions = (options: Options<GetSupplierData>) => queryOptions<GetSupplierResponse, AxiosError<GetSupplierError>, GetSupplierResponse, ReturnType<typeof getSupplierQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getSupplier({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getSupplierQueryKey(options)
+});
+
+export const listSupplierEntriesQueryKey = (options: Options<ListSupplierEntriesData>) => createQueryKey('listSupplierEntries', options, false, ['purchasing']);
+
+/**
+ * List Supplier Entries
+ */
+export const listSupplierEntriesOptions = (options: Options<ListSupplierEntriesData>) => queryOptions<ListSupplierEntriesResponse, AxiosError<ListSupplierEntriesError>, ListSupplierEntriesResponse, ReturnType<typeof listSupplierEntriesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSupplierEntries({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSupplierEntriesQueryKey(options)
+});
+
+export const listSupplierEntriesInfiniteQueryKey = (options: Options<ListSupplierEntriesData>): QueryKey<Options<ListSupplierEntriesData>> => createQueryKey('listSupplierEntries', options, true, ['purchasing']);
+
+/**
+ * List Supplier Entries
+ */
+export const listSupplierEntriesInfiniteOptions = (options: Options<ListSupplierEntriesData>) => infiniteQueryOptions<ListSupplierEntriesResponse, AxiosError<ListSupplierEntriesError>, InfiniteData<ListSupplierEntriesResponse>, QueryKey<Options<ListSupplierEntriesData>>, string | null | Pick<QueryKey<Options<ListSupplierEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListSupplierEntriesData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listSupplierEntries({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSupplierEntriesInfiniteQueryKey(options)
+});
+
+export const getSupplierEntryQueryKey = (options: Options<GetSupplierEntryData>) => createQueryKey('getSupplierEntry', options, false, ['purchasing']);
+
+/**
+ * Get Supplier Entry
+ */
+export const getSupplierEntryOptions = (options: Options<GetSupplierEntryData>) => queryOptions<GetSupplierEntryResponse, AxiosError<GetSupplierEntryError>, GetSupplierEntryResponse, ReturnType<typeof getSupplierEntryQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getSupplierEntry({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getSupplierEntryQueryKey(options)
 });
 
 export const listCatalogueChangesQueryKey = (options: Options<ListCatalogueChangesData>) => createQueryKey('listCatalogueChanges', options, false, ['catalogue', 'stock']);

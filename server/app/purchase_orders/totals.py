@@ -1,0 +1,24 @@
+"""The arithmetic of order and receipt lines."""
+
+from collections.abc import Iterable
+from decimal import Decimal
+from typing import Protocol
+
+from app.core.money import MAX_AMOUNT, round_amount, sum_amounts
+from app.sales.errors import AmountTooLargeError
+
+
+class CostedLine(Protocol):
+    qty: Decimal
+    cost: Decimal
+
+
+def compute_line_total(line: CostedLine) -> Decimal:
+    return round_amount(line.qty * line.cost)
+
+
+def compute_total(lines: Iterable[CostedLine]) -> Decimal:
+    total = sum_amounts(map(compute_line_total, lines))
+    if total > MAX_AMOUNT:
+        raise AmountTooLargeError(f"total={total} exceeds the limit of {MAX_AMOUNT}")
+    return total
