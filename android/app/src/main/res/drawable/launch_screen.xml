@@ -1,0 +1,14 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:drawable="@color/background" />
+    <item android:width="96dp" android:height="96dp" android:gravity="center">
+        <shape>
+            <solid android:color="@color/logo_background" />
+            <corners android:radius="27dp" />
+        </shape>
+    </item>
+    <item
+        android:width="162dp"
+        android:height="162dp"
+        android:gravity="center"
+        android:drawable="@drawable/ic_launcher_foreground" />
+</layer-list>
