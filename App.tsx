@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 
+import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { AppThemeProvider } from './src/context/AppThemeContext';
 import { DependenciesContext } from './src/context/DependenciesContext';
@@ -24,9 +25,11 @@ export function App(appDependencies: AppDependencies): ReactNode {
           <StoreProvider store={store}>
             <PersistGate persistor={persistor}>
               <AppThemeProvider>
-                <ToastHost>
-                  <SessionRoot />
-                </ToastHost>
+                <ErrorBoundary crashReporter={dependencies.crashReporter}>
+                  <ToastHost>
+                    <SessionRoot />
+                  </ToastHost>
+                </ErrorBoundary>
               </AppThemeProvider>
             </PersistGate>
           </StoreProvider>

@@ -7,6 +7,7 @@ import { TaxRatesScreen } from '../screens/catalogue/TaxRatesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { PaidScreen } from '../screens/sales/PaidScreen';
 import { PaymentScreen } from '../screens/sales/PaymentScreen';
 import { QueueScreen } from '../screens/sales/QueueScreen';
@@ -29,6 +30,7 @@ export const signedInScreens = {
   Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
+  Privacy: PrivacyScreen,
   Queue: QueueScreen,
   RollDetail: RollDetailScreen,
   Settings: SettingsScreen,

@@ -4,10 +4,12 @@ import catalogue from './catalogue.json';
 import common from './common.json';
 import corrections from './corrections.json';
 import customers from './customers.json';
+import device from './device.json';
 import home from './home.json';
 import labels from './labels.json';
 import notifications from './notifications.json';
 import printing from './printing.json';
+import privacy from './privacy.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
@@ -31,10 +33,12 @@ export const en = {
   common,
   corrections,
   customers,
+  device,
   home,
   labels,
   notifications,
   printing,
+  privacy,
   sales,
   scanner,
   settings,

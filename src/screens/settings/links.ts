@@ -3,5 +3,7 @@ export const SETTINGS_LINKS = {
     { route: 'TaxRates', icon: 'calculator-outline', permission: 'manage_catalogue' },
   ],
   phone: [],
-  account: [],
+  account: [
+    { route: 'Privacy', icon: 'shield-checkmark-outline', permission: 'use_account' },
+  ],
 } as const;
