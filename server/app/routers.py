@@ -15,6 +15,7 @@ from app.live.router import router as live_router
 from app.members.router import router as members_router
 from app.notifications.router import router as notifications_router
 from app.purchase_orders.router import router as purchase_orders_router
+from app.reversals.router import router as reversals_router
 from app.sales.router import router as sales_router
 from app.shifts.router import router as shifts_router
 from app.stock.router import router as stock_router
@@ -39,6 +40,7 @@ ROUTERS = [
     members_router,
     notifications_router,
     purchase_orders_router,
+    reversals_router,
     sales_router,
     shifts_router,
     stock_router,

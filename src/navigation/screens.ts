@@ -8,6 +8,9 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ReturnScreen } from '../screens/returns/ReturnScreen';
+import { ReversalScreen } from '../screens/returns/ReversalScreen';
+import { VoidSlipScreen } from '../screens/returns/VoidSlipScreen';
 import { PaidScreen } from '../screens/sales/PaidScreen';
 import { PaymentScreen } from '../screens/sales/PaymentScreen';
 import { QueueScreen } from '../screens/sales/QueueScreen';
@@ -32,6 +35,8 @@ export const signedInScreens = {
   Payment: PaymentScreen,
   Privacy: PrivacyScreen,
   Queue: QueueScreen,
+  Return: ReturnScreen,
+  Reversal: ReversalScreen,
   RollDetail: RollDetailScreen,
   Settings: SettingsScreen,
   SlipBuilder: SlipBuilderScreen,
@@ -41,6 +46,7 @@ export const signedInScreens = {
   Stock: StockScreen,
   StockItem: StockItemScreen,
   TaxRates: TaxRatesScreen,
+  VoidSlip: VoidSlipScreen,
 };
 
 export const signedOutScreens = {

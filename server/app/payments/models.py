@@ -36,6 +36,7 @@ class Payment(BusinessRecord, table=True):
         build_foreign_key("branch_id", "branch"),
         build_foreign_key("shift_id", "shift"),
         build_foreign_key("slip_id", "slip"),
+        build_foreign_key("reversal_id", "reversal"),
         build_foreign_key("customer_id", "customer"),
         APPEND_ONLY,
     )
@@ -52,6 +53,8 @@ class Payment(BusinessRecord, table=True):
     branch_id: UUID
     shift_id: UUID | None = Field(default=None, index=True)
     slip_id: UUID | None = Field(default=None, index=True)
+    # Set on a refund: the void or return that it pays back.
+    reversal_id: UUID | None = None
     customer_id: UUID | None = None
     created_by: UUID
     at: datetime

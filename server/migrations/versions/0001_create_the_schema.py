@@ -1411,95 +1411,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("sent_at IS NULL"),
     )
     op.create_table(
-        "payment",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "sale",
-                "refund",
-                "repayment",
-                name="paymentkind",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column(
-            "method",
-            sa.Enum(
-                "cash",
-                "card",
-                "bank_transfer",
-                "ledger",
-                name="paymentmethod",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("tendered", sa.Numeric(precision=16, scale=2), nullable=False),
-        sa.Column("card_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
-        sa.Column("branch_id", sa.Uuid(), nullable=False),
-        sa.Column("shift_id", sa.Uuid(), nullable=True),
-        sa.Column("slip_id", sa.Uuid(), nullable=True),
-        sa.Column("customer_id", sa.Uuid(), nullable=True),
-        sa.Column("created_by", sa.Uuid(), nullable=False),
-        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("business_date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["branch_id", "business_id"],
-            ["branch.id", "branch.business_id"],
-            name=op.f("fk_payment_branch_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["business_id"], ["business.id"], name=op.f("fk_payment_business_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["customer_id", "business_id"],
-            ["customer.id", "customer.business_id"],
-            name=op.f("fk_payment_customer_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["shift_id", "business_id"],
-            ["shift.id", "shift.business_id"],
-            name=op.f("fk_payment_shift_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.ForeignKeyConstraint(
-            ["slip_id", "business_id"],
-            ["slip.id", "slip.business_id"],
-            name=op.f("fk_payment_slip_id"),
-            initially="DEFERRED",
-            deferrable=True,
-        ),
-        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_payment")),
-        info={"append_only": True},
-    )
-    op.execute("GRANT SELECT, INSERT ON payment TO pg_database_owner")
-    op.execute("ALTER TABLE payment ENABLE ROW LEVEL SECURITY")
-    op.execute(
-        "CREATE POLICY business_isolation ON payment USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
-    )
-    op.create_index(
-        op.f("ix_payment_business_id_business_date"),
-        "payment",
-        ["business_id", "business_date"],
-        unique=False,
-    )
-    op.create_index(op.f("ix_payment_shift_id"), "payment", ["shift_id"], unique=False)
-    op.create_index(op.f("ix_payment_slip_id"), "payment", ["slip_id"], unique=False)
-    op.create_table(
         "purchase_order_line",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -1539,6 +1450,83 @@ def upgrade() -> None:
         ["order_id", "position"],
         unique=False,
     )
+    op.create_table(
+        "reversal",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "void",
+                "return",
+                name="reversalkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("slip_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("selling_branch_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("customer_balance", sa.Numeric(precision=16, scale=2), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_reversal_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_reversal_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by", "business_id"],
+            ["member.id", "member.business_id"],
+            name=op.f("fk_reversal_created_by"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["selling_branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_reversal_selling_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_reversal_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_reversal_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_reversal")),
+        sa.UniqueConstraint("number", "branch_id", name=op.f("uq_reversal_number_branch_id")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON reversal TO pg_database_owner")
+    op.execute("ALTER TABLE reversal ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON reversal USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(op.f("ix_reversal_slip_id"), "reversal", ["slip_id"], unique=False)
     op.create_table(
         "roll",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1870,6 +1858,103 @@ def upgrade() -> None:
         op.f("ix_goods_receipt_line_roll_id"), "goods_receipt_line", ["roll_id"], unique=False
     )
     op.create_table(
+        "payment",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "sale",
+                "refund",
+                "repayment",
+                name="paymentkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "method",
+            sa.Enum(
+                "cash",
+                "card",
+                "bank_transfer",
+                "ledger",
+                name="paymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tendered", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("card_ref", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_id", sa.Uuid(), nullable=True),
+        sa.Column("reversal_id", sa.Uuid(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_payment_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_payment_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id", "business_id"],
+            ["customer.id", "customer.business_id"],
+            name=op.f("fk_payment_customer_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversal_id", "business_id"],
+            ["reversal.id", "reversal.business_id"],
+            name=op.f("fk_payment_reversal_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id", "business_id"],
+            ["shift.id", "shift.business_id"],
+            name=op.f("fk_payment_shift_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_id", "business_id"],
+            ["slip.id", "slip.business_id"],
+            name=op.f("fk_payment_slip_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_payment")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON payment TO pg_database_owner")
+    op.execute("ALTER TABLE payment ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON payment USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_payment_business_id_business_date"),
+        "payment",
+        ["business_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_payment_shift_id"), "payment", ["shift_id"], unique=False)
+    op.create_index(op.f("ix_payment_slip_id"), "payment", ["slip_id"], unique=False)
+    op.create_table(
         "slip_line",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -2134,9 +2219,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_transfer_line_variant_id"), "transfer_line", ["variant_id"], unique=False
     )
+    op.create_table(
+        "reversal_line",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("reversal_id", sa.Uuid(), nullable=False),
+        sa.Column("slip_line_id", sa.Uuid(), nullable=False),
+        sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("tax", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column(
+            "disposition",
+            sa.Enum(
+                "restocked",
+                "remnant",
+                "written_off",
+                name="disposition",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("remnant_roll_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["business.id"], name=op.f("fk_reversal_line_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["remnant_roll_id", "business_id"],
+            ["roll.id", "roll.business_id"],
+            name=op.f("fk_reversal_line_remnant_roll_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["reversal_id", "business_id"],
+            ["reversal.id", "reversal.business_id"],
+            name=op.f("fk_reversal_line_reversal_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slip_line_id", "business_id"],
+            ["slip_line.id", "slip_line.business_id"],
+            name=op.f("fk_reversal_line_slip_line_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_reversal_line")),
+        info={"append_only": True},
+    )
+    op.execute("GRANT SELECT, INSERT ON reversal_line TO pg_database_owner")
+    op.execute("ALTER TABLE reversal_line ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON reversal_line USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_reversal_line_reversal_id"), "reversal_line", ["reversal_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reversal_line_slip_line_id"), "reversal_line", ["slip_line_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_reversal_line_slip_line_id"), table_name="reversal_line")
+    op.drop_index(op.f("ix_reversal_line_reversal_id"), table_name="reversal_line")
+    op.drop_table("reversal_line")
     op.drop_index(op.f("ix_transfer_line_variant_id"), table_name="transfer_line")
     op.drop_index(op.f("ix_transfer_line_transfer_id_sequence"), table_name="transfer_line")
     op.drop_table("transfer_line")
@@ -2151,6 +2300,10 @@ def downgrade() -> None:
     op.drop_table("stock_movement")
     op.drop_index(op.f("ix_slip_line_slip_id_position"), table_name="slip_line")
     op.drop_table("slip_line")
+    op.drop_index(op.f("ix_payment_slip_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_shift_id"), table_name="payment")
+    op.drop_index(op.f("ix_payment_business_id_business_date"), table_name="payment")
+    op.drop_table("payment")
     op.drop_index(op.f("ix_goods_receipt_line_roll_id"), table_name="goods_receipt_line")
     op.drop_index(
         op.f("ix_goods_receipt_line_receipt_id_position"), table_name="goods_receipt_line"
@@ -2170,14 +2323,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_roll_variant_id_branch_id"), table_name="roll")
     op.drop_index(op.f("ix_roll_branch_id_sequence"), table_name="roll")
     op.drop_table("roll")
+    op.drop_index(op.f("ix_reversal_slip_id"), table_name="reversal")
+    op.drop_table("reversal")
     op.drop_index(
         op.f("ix_purchase_order_line_order_id_position"), table_name="purchase_order_line"
     )
     op.drop_table("purchase_order_line")
-    op.drop_index(op.f("ix_payment_slip_id"), table_name="payment")
-    op.drop_index(op.f("ix_payment_shift_id"), table_name="payment")
-    op.drop_index(op.f("ix_payment_business_id_business_date"), table_name="payment")
-    op.drop_table("payment")
     op.drop_index(
         "ix_notification_unsent",
         table_name="notification",

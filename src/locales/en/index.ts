@@ -10,6 +10,7 @@ import labels from './labels.json';
 import notifications from './notifications.json';
 import printing from './printing.json';
 import privacy from './privacy.json';
+import returns from './returns.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
@@ -21,6 +22,7 @@ import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
 import purchasingErrors from './errors/purchasing.json';
+import returnsErrors from './errors/returns.json';
 import salesErrors from './errors/sales.json';
 import shiftsErrors from './errors/shifts.json';
 import staffErrors from './errors/staff.json';
@@ -39,6 +41,7 @@ export const en = {
   notifications,
   printing,
   privacy,
+  returns,
   sales,
   scanner,
   settings,
@@ -51,6 +54,7 @@ export const en = {
     ...customersErrors,
     ...generalErrors,
     ...purchasingErrors,
+    ...returnsErrors,
     ...salesErrors,
     ...shiftsErrors,
     ...staffErrors,

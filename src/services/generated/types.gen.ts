@@ -964,13 +964,20 @@ export type DeviceToken = {
 };
 
 /**
+ * Disposition
+ *
+ * What became of a reversed line's goods.
+ */
+export type Disposition = 'restocked' | 'remnant' | 'written_off';
+
+/**
  * ErrorResponse
  */
 export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_not_pending' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unusual_cost' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unusual_cost' | 'wrong_password';
     /**
      * Message
      */
@@ -2091,6 +2098,20 @@ export type PagePurchaseOrderSummary = {
 };
 
 /**
+ * Page[ReversalRead]
+ */
+export type PageReversalRead = {
+    /**
+     * Items
+     */
+    items: Array<ReversalRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[RollRead]
  */
 export type PageRollRead = {
@@ -2727,6 +2748,32 @@ export type RefreshRequest = {
 };
 
 /**
+ * RefundPaymentRead
+ */
+export type RefundPaymentRead = {
+    method: PaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Cardref
+     */
+    cardRef: string | null;
+};
+
+/**
+ * RefundRead
+ */
+export type RefundRead = {
+    method: PaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+};
+
+/**
  * RepaymentCorrection
  */
 export type RepaymentCorrection = {
@@ -2796,6 +2843,247 @@ export type ResetPasswordRequest = {
      * Newpassword
      */
     newPassword: string;
+};
+
+/**
+ * ReturnContent
+ *
+ * What decides a return's refund.
+ */
+export type ReturnContent = {
+    /**
+     * Lines
+     */
+    lines: Array<ReturnLine>;
+    /**
+     * Pays what is left after the customer's debt for the slip is cleared.
+     */
+    refundMethod: PaymentMethod;
+};
+
+/**
+ * ReturnCreate
+ */
+export type ReturnCreate = {
+    /**
+     * Lines
+     */
+    lines: Array<ReturnLine>;
+    /**
+     * Pays what is left after the customer's debt for the slip is cleared.
+     */
+    refundMethod: PaymentMethod;
+    /**
+     * Branchid
+     *
+     * Takes the return. Defaults to the caller's only branch, or else the slip's.
+     */
+    branchId?: string | null;
+    /**
+     * Reason
+     */
+    reason?: string;
+    /**
+     * Cardref
+     */
+    cardRef?: string;
+    approval?: Approval | null;
+};
+
+/**
+ * ReturnLine
+ */
+export type ReturnLine = {
+    /**
+     * Lineid
+     */
+    lineId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Damaged
+     *
+     * The goods are written off at cost.
+     */
+    damaged?: boolean;
+};
+
+/**
+ * ReversalKind
+ */
+export type ReversalKind = 'void' | 'return';
+
+/**
+ * ReversalLineRead
+ */
+export type ReversalLineRead = {
+    /**
+     * Lineid
+     */
+    lineId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Productname
+     */
+    productName: string;
+    /**
+     * Size
+     */
+    size: string | null;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    unit: Unit;
+    /**
+     * Taxname
+     */
+    taxName: string | null;
+    /**
+     * Taxpercent
+     */
+    taxPercent: string;
+    /**
+     * Taxinclusive
+     */
+    taxInclusive: boolean;
+    /**
+     * Tax
+     */
+    tax: string;
+    disposition: Disposition;
+    /**
+     * Remnantrollid
+     */
+    remnantRollId: string | null;
+    /**
+     * Remnantrollno
+     */
+    remnantRollNo: string | null;
+};
+
+/**
+ * ReversalPreview
+ */
+export type ReversalPreview = {
+    /**
+     * Lines
+     */
+    lines: Array<ReversalPreviewLine>;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Refunds
+     */
+    refunds: Array<RefundRead>;
+};
+
+/**
+ * ReversalPreviewLine
+ */
+export type ReversalPreviewLine = {
+    /**
+     * Lineid
+     */
+    lineId: string;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Total
+     */
+    total: string;
+};
+
+/**
+ * ReversalRead
+ */
+export type ReversalRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    kind: ReversalKind;
+    /**
+     * Slipid
+     */
+    slipId: string;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Sellingbranchid
+     */
+    sellingBranchId: string;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Lines
+     */
+    lines: Array<ReversalLineRead>;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Refunds
+     */
+    refunds: Array<RefundPaymentRead>;
+    /**
+     * Customername
+     */
+    customerName: string | null;
+    /**
+     * Customerbalance
+     */
+    customerBalance: string | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Approvedbyname
+     */
+    approvedByName: string | null;
+    /**
+     * At
+     */
+    at: string;
 };
 
 /**
@@ -3543,6 +3831,29 @@ export type SlipSettlement = {
  * A draft lives on the phone, so a stored slip starts as pending.
  */
 export type SlipStatus = 'pending' | 'settled' | 'voided' | 'cancelled';
+
+/**
+ * SlipVoid
+ */
+export type SlipVoid = {
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Fabricwascut
+     *
+     * Each cut becomes a remnant roll.
+     */
+    fabricWasCut?: boolean;
+    /**
+     * Damaged
+     *
+     * Cut fabric is written off instead.
+     */
+    damaged?: boolean;
+    approval?: Approval | null;
+};
 
 /**
  * StockAdjustmentCreate
@@ -4526,6 +4837,81 @@ export type VariantUpdate = {
      * Archived
      */
     archived?: boolean;
+};
+
+/**
+ * VoidRead
+ */
+export type VoidRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Number
+     */
+    number: number;
+    kind: ReversalKind;
+    /**
+     * Slipid
+     */
+    slipId: string;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Sellingbranchid
+     */
+    sellingBranchId: string;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Reason
+     */
+    reason: string;
+    /**
+     * Lines
+     */
+    lines: Array<ReversalLineRead>;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Refunds
+     */
+    refunds: Array<RefundPaymentRead>;
+    /**
+     * Customername
+     */
+    customerName: string | null;
+    /**
+     * Customerbalance
+     */
+    customerBalance: string | null;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Approvedbyname
+     */
+    approvedByName: string | null;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * The slip's status.
+     */
+    status: SlipStatus;
 };
 
 export type SignUpData = {
@@ -6908,6 +7294,222 @@ export type ClosePurchaseOrderResponses = {
 };
 
 export type ClosePurchaseOrderResponse = ClosePurchaseOrderResponses[keyof ClosePurchaseOrderResponses];
+
+export type VoidSlipData = {
+    body: SlipVoid;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/void';
+};
+
+export type VoidSlipErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VoidSlipError = VoidSlipErrors[keyof VoidSlipErrors];
+
+export type VoidSlipResponses = {
+    /**
+     * Successful Response
+     */
+    200: VoidRead;
+};
+
+export type VoidSlipResponse = VoidSlipResponses[keyof VoidSlipResponses];
+
+export type PreviewVoidData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/void/preview';
+};
+
+export type PreviewVoidErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewVoidError = PreviewVoidErrors[keyof PreviewVoidErrors];
+
+export type PreviewVoidResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReversalPreview;
+};
+
+export type PreviewVoidResponse = PreviewVoidResponses[keyof PreviewVoidResponses];
+
+export type CreateReturnData = {
+    body: ReturnCreate;
+    headers?: {
+        /**
+         * Idempotency-Key
+         */
+        'Idempotency-Key'?: string | null;
+    };
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/returns';
+};
+
+export type CreateReturnErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type CreateReturnError = CreateReturnErrors[keyof CreateReturnErrors];
+
+export type CreateReturnResponses = {
+    /**
+     * Successful Response
+     */
+    201: ReversalRead;
+};
+
+export type CreateReturnResponse = CreateReturnResponses[keyof CreateReturnResponses];
+
+export type PreviewReturnData = {
+    body: ReturnContent;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/returns/preview';
+};
+
+export type PreviewReturnErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type PreviewReturnError = PreviewReturnErrors[keyof PreviewReturnErrors];
+
+export type PreviewReturnResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReversalPreview;
+};
+
+export type PreviewReturnResponse = PreviewReturnResponses[keyof PreviewReturnResponses];
+
+export type ListSlipReversalsData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/slips/{id}/reversals';
+};
+
+export type ListSlipReversalsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSlipReversalsError = ListSlipReversalsErrors[keyof ListSlipReversalsErrors];
+
+export type ListSlipReversalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageReversalRead;
+};
+
+export type ListSlipReversalsResponse = ListSlipReversalsResponses[keyof ListSlipReversalsResponses];
+
+export type GetReversalData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/reversals/{id}';
+};
+
+export type GetReversalErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetReversalError = GetReversalErrors[keyof GetReversalErrors];
+
+export type GetReversalResponses = {
+    /**
+     * Successful Response
+     */
+    200: ReversalRead;
+};
+
+export type GetReversalResponse = GetReversalResponses[keyof GetReversalResponses];
 
 export type ListSlipsData = {
     body?: never;

@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getGoodsReceipt, getHealth, getLastCost, getLedgerEntry, getPayables, getProduct, getPurchaseOrder, getQuickPicks, getReconciliation, getRoll, getShift, getSlip, getStocktake, getSupplier, getSupplierEntry, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listGoodsReceipts, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listPurchaseOrders, listRollMovements, listRolls, listShifts, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listSupplierEntries, listSuppliers, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options } from '../sdk.gen';
-import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetGoodsReceiptData, GetGoodsReceiptError, GetGoodsReceiptResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLastCostData, GetLastCostError, GetLastCostResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetPayablesData, GetPayablesError, GetPayablesResponse, GetProductData, GetProductError, GetProductResponse, GetPurchaseOrderData, GetPurchaseOrderError, GetPurchaseOrderResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetSupplierData, GetSupplierEntryData, GetSupplierEntryError, GetSupplierEntryResponse, GetSupplierError, GetSupplierResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListGoodsReceiptsData, ListGoodsReceiptsError, ListGoodsReceiptsResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListPurchaseOrdersData, ListPurchaseOrdersError, ListPurchaseOrdersResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListSupplierEntriesData, ListSupplierEntriesError, ListSupplierEntriesResponse, ListSuppliersData, ListSuppliersError, ListSuppliersResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse } from '../types.gen';
+import { getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getGoodsReceipt, getHealth, getLastCost, getLedgerEntry, getPayables, getProduct, getPurchaseOrder, getQuickPicks, getReconciliation, getReversal, getRoll, getShift, getSlip, getStocktake, getSupplier, getSupplierEntry, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listGoodsReceipts, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listPurchaseOrders, listRollMovements, listRolls, listShifts, listSlipReversals, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listSupplierEntries, listSuppliers, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options, previewVoid } from '../sdk.gen';
+import type { GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetGoodsReceiptData, GetGoodsReceiptError, GetGoodsReceiptResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLastCostData, GetLastCostError, GetLastCostResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetPayablesData, GetPayablesError, GetPayablesResponse, GetProductData, GetProductError, GetProductResponse, GetPurchaseOrderData, GetPurchaseOrderError, GetPurchaseOrderResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetReversalData, GetReversalError, GetReversalResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetSupplierData, GetSupplierEntryData, GetSupplierEntryError, GetSupplierEntryResponse, GetSupplierError, GetSupplierResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListGoodsReceiptsData, ListGoodsReceiptsError, ListGoodsReceiptsResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListPurchaseOrdersData, ListPurchaseOrdersError, ListPurchaseOrdersResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipReversalsData, ListSlipReversalsError, ListSlipReversalsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListSupplierEntriesData, ListSupplierEntriesError, ListSupplierEntriesResponse, ListSuppliersData, ListSuppliersError, ListSuppliersResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse, PreviewVoidData, PreviewVoidError, PreviewVoidResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -788,6 +788,60 @@ export const getPurchaseOrderOptions = (options: Options<GetPurchaseOrderData>) 
         return data;
     },
     queryKey: getPurchaseOrderQueryKey(options)
+});
+
+export const previewVoidQueryKey = (options: Options<PreviewVoidData>) => createQueryKey('previewVoid', options, false, ['slips', 'customers']);
+
+/**
+ * Preview Void
+ */
+export const previewVoidOptions = (options: Options<PreviewVoidData>) => queryOptions<PreviewVoidResponse, AxiosError<PreviewVoidError>, PreviewVoidResponse, ReturnType<typeof previewVoidQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await previewVoid({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: previewVoidQueryKey(options)
+});
+
+export const listSlipReversalsQueryKey = (options: Options<ListSlipReversalsData>) => createQueryKey('listSlipReversals', options, false, ['slips']);
+
+/**
+ * List Slip Reversals
+ */
+export const listSlipReversalsOptions = (options: Options<ListSlipReversalsData>) => queryOptions<ListSlipReversalsResponse, AxiosError<ListSlipReversalsError>, ListSlipReversalsResponse, ReturnType<typeof listSlipReversalsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSlipReversals({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSlipReversalsQueryKey(options)
+});
+
+export const getReversalQueryKey = (options: Options<GetReversalData>) => createQueryKey('getReversal', options, false, ['slips']);
+
+/**
+ * Get Reversal
+ */
+export const getReversalOptions = (options: Options<GetReversalData>) => queryOptions<GetReversalResponse, AxiosError<GetReversalError>, GetReversalResponse, ReturnType<typeof getReversalQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getReversal({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getReversalQueryKey(options)
 });
 
 export const listSlipsQueryKey = (options?: Options<ListSlipsData>) => createQueryKey('listSlips', options, false, ['slips']);
