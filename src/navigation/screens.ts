@@ -4,6 +4,14 @@ import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
 import { EditProductScreen } from '../screens/catalogue/EditProductScreen';
 import { NewProductScreen } from '../screens/catalogue/NewProductScreen';
 import { TaxRatesScreen } from '../screens/catalogue/TaxRatesScreen';
+import { AgingReportScreen } from '../screens/customers/AgingReportScreen';
+import { CorrectOpeningBalanceScreen } from '../screens/customers/CorrectOpeningBalanceScreen';
+import { CorrectRepaymentScreen } from '../screens/customers/CorrectRepaymentScreen';
+import { CustomerDetailScreen } from '../screens/customers/CustomerDetailScreen';
+import { CustomersScreen } from '../screens/customers/CustomersScreen';
+import { LedgerEntryScreen } from '../screens/customers/LedgerEntryScreen';
+import { RepaymentReceiptScreen } from '../screens/customers/RepaymentReceiptScreen';
+import { RepaymentScreen } from '../screens/customers/RepaymentScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -26,15 +34,23 @@ import { StockScreen } from '../screens/stock/StockScreen';
 // The first screen of each group is the one that it opens with.
 export const signedInScreens = {
   Home: HomeScreen,
+  AgingReport: AgingReportScreen,
   Catalogue: CatalogueScreen,
+  CorrectOpeningBalance: CorrectOpeningBalanceScreen,
+  CorrectRepayment: CorrectRepaymentScreen,
+  CustomerDetail: CustomerDetailScreen,
+  Customers: CustomersScreen,
   EditProduct: EditProductScreen,
   Labels: LabelsScreen,
+  LedgerEntry: LedgerEntryScreen,
   NewProduct: NewProductScreen,
   Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
   Privacy: PrivacyScreen,
   Queue: QueueScreen,
+  Repayment: RepaymentScreen,
+  RepaymentReceipt: RepaymentReceiptScreen,
   Return: ReturnScreen,
   Reversal: ReversalScreen,
   RollDetail: RollDetailScreen,

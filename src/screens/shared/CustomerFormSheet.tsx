@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useCreateCustomer, useUpdateCustomer } from '../../hooks/customers';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { CustomerAccountRead, CustomerRead } from '../../services/generated';
-import { convertToLatinDigits } from '../../utils/numberInput';
+import { convertToLatinDigits, formatNumberInput } from '../../utils/numberInput';
 import { amountSchema, nameSchema, shortTextSchema } from '../../utils/validation';
 import {
   buildOpeningBalance,
@@ -47,7 +46,7 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
   const form = useValidatedForm(schema, {
     name: customer?.name ?? (isPhoneSearch ? '' : search),
     phone: customer?.phone ?? (isPhoneSearch ? search : ''),
-    creditLimit: customer ? new Big(customer.creditLimit).toFixed() : '',
+    creditLimit: formatNumberInput(customer?.creditLimit),
     amount: '',
     isAdvance: false,
     businessDate: getToday(),

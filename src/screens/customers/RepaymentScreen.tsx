@@ -1,0 +1,138 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import Big from 'big.js';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Chip, ChipRow } from '../../components/Chip';
+import { Stack } from '../../components/Layout';
+import { NumberDisplay } from '../../components/NumberDisplay';
+import { NumberPad } from '../../components/NumberPad';
+import { QueryScreen } from '../../components/QueryScreen';
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TextField } from '../../components/TextField';
+import { useFormatters, useMember } from '../../context/MemberContext';
+import { useCustomer } from '../../hooks/customers';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { AMOUNT_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
+import type { CustomerAccountRead, RepaymentMethod } from '../../services/generated';
+import { isPositive } from '../../utils/decimal';
+import { formatNumberInput } from '../../utils/numberInput';
+import { AccountCard } from './components/AccountCard';
+import { MethodChips } from './components/MethodChips';
+import { formatBalance } from './ledgerText';
+import { useRepayment } from './useRepayment';
+
+export function RepaymentScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('customers.takePayment')} query={useCustomer(route.params.customerId)}>
+      {customer => <RepaymentView customer={customer} />}
+    </QueryScreen>
+  );
+}
+
+function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNode {
+  const { t } = useTranslation();
+  const { branch } = useMember();
+  const { formatShortMoney } = useFormatters();
+  const isOnline = useIsOnline();
+  const isShort = useIsShortScreen();
+  const owedText = isPositive(customer.balance) ? formatNumberInput(customer.balance) : '';
+  const amount = useNumberEntry(owedText, AMOUNT_LIMITS);
+  const [method, setMethod] = useState<RepaymentMethod>('cash');
+  const [reference, setReference] = useState('');
+  const repayment = useRepayment(customer, {
+    branchId: branch.id,
+    method,
+    amount: amount.value.toFixed(2),
+    cardRef: method === 'cash' ? null : reference,
+  });
+
+  function describeNewBalance(): string {
+    const balance = new Big(customer.balance).minus(amount.value);
+    if (balance.eq(0)) return t('customers.clearsBalance');
+    return t('customers.leaves', { balance: formatBalance(balance, t, formatShortMoney) });
+  }
+
+  const confirmLabel = t('customers.confirmAmount', { amount: formatShortMoney(amount.value) });
+  const footer = (
+    <>
+      {repayment.isRetry ? (
+        <Banner title={t('customers.noAnswer')} message={t('customers.noAnswerHint')} />
+      ) : (
+        <ErrorBanner error={repayment.error} />
+      )}
+      <Button
+        label={repayment.isRetry ? t('common.retry') : confirmLabel}
+        isDisabled={amount.value.eq(0) || (!isOnline && !repayment.isRetry)}
+        isLoading={repayment.isRunning}
+        onPress={repayment.submit}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('customers.takePayment')} subtitle={customer.name} footer={footer}>
+      <ScrollContent>
+        {!isShort && <AccountCard customer={customer} />}
+        <Stack justify="center" style={styles.display}>
+          <NumberDisplay
+            text={amount.text}
+            message={amount.value.gt(0) && !repayment.isRetry ? describeNewBalance() : undefined}
+          />
+        </Stack>
+        <MethodChips value={method} onChange={setMethod} />
+        {method === 'cash' ? (
+          <AmountShortcuts customer={customer} onPick={amount.suggest} />
+        ) : (
+          <TextField
+            hidesLabel
+            label={t(`common.references.${method}`)}
+            placeholder={t(`common.references.${method}`)}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={200}
+            value={reference}
+            onChangeText={setReference}
+          />
+        )}
+        <NumberPad onKeyPress={amount.pressKey} />
+      </ScrollContent>
+      {repayment.prompt}
+    </Screen>
+  );
+}
+
+interface AmountShortcutsProps {
+  customer: CustomerAccountRead;
+  onPick: (amountText: string) => void;
+}
+
+function AmountShortcuts({ customer, onPick }: AmountShortcutsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortAmount } = useFormatters();
+  const { balance, overdueAmount } = customer;
+  if (!isPositive(balance)) return null;
+  return (
+    <ChipRow>
+      <Chip
+        fills
+        label={t('customers.wholeBalance', { amount: formatShortAmount(balance) })}
+        onPress={() => onPick(formatNumberInput(balance))}
+      />
+      {isPositive(overdueAmount) && overdueAmount !== balance && (
+        <Chip
+          fills
+          label={t('customers.amountOverdue', { amount: formatShortAmount(overdueAmount) })}
+          onPress={() => onPick(formatNumberInput(overdueAmount))}
+        />
+      )}
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({ display: { flexGrow: 1 } });
