@@ -5,10 +5,7 @@ import pytest
 
 from tests.support.accounts import PASSWORD, build_signup
 from tests.support.client import get_error, run_concurrently
-
-
-def log_in(http_client, email, password=PASSWORD):
-    return http_client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.staff import log_in
 
 
 def refresh_tokens(http_client, tokens):
