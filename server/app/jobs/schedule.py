@@ -10,6 +10,7 @@ from app.core.settings import Settings
 from app.gateways.interfaces import Gateways
 from app.jobs.cleanup import delete_expired_records
 from app.mail.tasks import deliver_pending_mail
+from app.notifications.tasks import deliver_pending_notifications
 
 
 @dataclass(frozen=True)
@@ -24,7 +25,12 @@ class PeriodicJob:
         return self.run.__name__
 
 
+def deliver_notifications(engine: Engine, _settings: Settings, gateways: Gateways) -> None:
+    deliver_pending_notifications(engine, gateways)
+
+
 PERIODIC_JOBS = [
+    PeriodicJob(deliver_notifications, timedelta(seconds=3)),
     PeriodicJob(deliver_pending_mail, timedelta(seconds=3)),
     PeriodicJob(delete_expired_records, timedelta(hours=1)),
 ]

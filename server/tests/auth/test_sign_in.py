@@ -3,7 +3,7 @@ from functools import partial
 
 import pytest
 
-from tests.support.accounts import PASSWORD, build_signup
+from tests.support.accounts import build_signup
 from tests.support.client import get_error, run_concurrently
 from tests.support.staff import log_in
 
