@@ -5,9 +5,15 @@ import { useDispatch } from 'react-redux';
 import { useDependencies } from '../context/DependenciesContext';
 import { endSession, startSession } from '../features/sessionSlice';
 import {
+  acceptInvite,
+  type AcceptInviteRequest,
   type CurrentMemberRead,
+  type ForgotPasswordRequest,
   logIn,
   type LoginRequest,
+  requestPasswordReset,
+  resetPassword,
+  type ResetPasswordRequest,
   signUp,
   type SignupRequest,
   type TokenPair,
@@ -32,6 +38,18 @@ export function useSignIn(): ApiMutation<LoginRequest, TokenPair> {
 
 export function useSignUp(): ApiMutation<SignupRequest, TokenPair> {
   return useApiMutation(body => signUp({ body }), useStartSession());
+}
+
+export function useAcceptInvite(): ApiMutation<AcceptInviteRequest, TokenPair> {
+  return useApiMutation(body => acceptInvite({ body }), useStartSession());
+}
+
+export function useRequestPasswordReset(): ApiMutation<ForgotPasswordRequest, void> {
+  return useApiMutation(body => requestPasswordReset({ body }));
+}
+
+export function useResetPassword(): ApiMutation<ResetPasswordRequest, TokenPair> {
+  return useApiMutation(body => resetPassword({ body }), useStartSession());
 }
 
 export function useSignOut(): () => Promise<void> {

@@ -1,5 +1,11 @@
+import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AppearanceScreen } from '../screens/business/AppearanceScreen';
+import { BranchesScreen } from '../screens/business/BranchesScreen';
+import { BusinessSettingsScreen } from '../screens/business/BusinessSettingsScreen';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
 import { EditProductScreen } from '../screens/catalogue/EditProductScreen';
 import { NewProductScreen } from '../screens/catalogue/NewProductScreen';
@@ -27,6 +33,11 @@ import { SlipDetailScreen } from '../screens/sales/SlipDetailScreen';
 import { SlipSentScreen } from '../screens/sales/SlipSentScreen';
 import { SlipsScreen } from '../screens/sales/SlipsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { AccountScreen } from '../screens/staff/AccountScreen';
+import { EditMemberScreen } from '../screens/staff/EditMemberScreen';
+import { InviteCodeScreen } from '../screens/staff/InviteCodeScreen';
+import { InviteStaffScreen } from '../screens/staff/InviteStaffScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
 import { RollDetailScreen } from '../screens/stock/RollDetailScreen';
 import { StockItemScreen } from '../screens/stock/StockItemScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
@@ -34,13 +45,20 @@ import { StockScreen } from '../screens/stock/StockScreen';
 // The first screen of each group is the one that it opens with.
 export const signedInScreens = {
   Home: HomeScreen,
+  Account: AccountScreen,
   AgingReport: AgingReportScreen,
+  Appearance: AppearanceScreen,
+  Branches: BranchesScreen,
+  BusinessSettings: BusinessSettingsScreen,
   Catalogue: CatalogueScreen,
   CorrectOpeningBalance: CorrectOpeningBalanceScreen,
   CorrectRepayment: CorrectRepaymentScreen,
   CustomerDetail: CustomerDetailScreen,
   Customers: CustomersScreen,
+  EditMember: EditMemberScreen,
   EditProduct: EditProductScreen,
+  InviteCode: InviteCodeScreen,
+  InviteStaff: InviteStaffScreen,
   Labels: LabelsScreen,
   LedgerEntry: LedgerEntryScreen,
   NewProduct: NewProductScreen,
@@ -59,6 +77,7 @@ export const signedInScreens = {
   SlipDetail: SlipDetailScreen,
   SlipSent: SlipSentScreen,
   Slips: SlipsScreen,
+  Staff: StaffScreen,
   Stock: StockScreen,
   StockItem: StockItemScreen,
   TaxRates: TaxRatesScreen,
@@ -67,5 +86,8 @@ export const signedInScreens = {
 
 export const signedOutScreens = {
   SignIn: SignInScreen,
+  AcceptInvite: AcceptInviteScreen,
   CreateBusiness: CreateBusinessScreen,
+  ForgotPassword: ForgotPasswordScreen,
+  ResetPassword: ResetPasswordScreen,
 };

@@ -1,5 +1,6 @@
 import approval from './approval.json';
 import auth from './auth.json';
+import business from './business.json';
 import catalogue from './catalogue.json';
 import common from './common.json';
 import corrections from './corrections.json';
@@ -15,6 +16,7 @@ import sales from './sales.json';
 import scanner from './scanner.json';
 import settings from './settings.json';
 import shifts from './shifts.json';
+import staff from './staff.json';
 import states from './states.json';
 import stock from './stock.json';
 import validation from './validation.json';
@@ -31,6 +33,7 @@ import stockErrors from './errors/stock.json';
 export const en = {
   approval,
   auth,
+  business,
   catalogue,
   common,
   corrections,
@@ -46,6 +49,7 @@ export const en = {
   scanner,
   settings,
   shifts,
+  staff,
   states,
   stock,
   validation,

@@ -7,10 +7,11 @@ import { AppText } from '../../components/AppText';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/FormField';
-import { Stack } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { TextLink } from '../../components/TextLink';
 import { useAppSelector } from '../../features/store';
 import { useSignIn } from '../../hooks/auth';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -18,6 +19,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { spacing } from '../../theme';
 import { emailSchema, passwordSchema } from '../../utils/validation';
+import { LanguagePicker } from './components/LanguagePicker';
 
 const schema = object({ email: emailSchema, password: passwordSchema });
 
@@ -32,7 +34,10 @@ export function SignInScreen(): ReactNode {
       <ScrollContent>
         <Stack gap="xl" justify="space-between" style={styles.page}>
           <Stack gap="lg">
-            <Logo size={72} />
+            <Row align="flex-start" justify="space-between">
+              <Logo size={72} />
+              <LanguagePicker />
+            </Row>
             <Stack gap="xs" style={styles.name}>
               <AppText role="heading" preset="amount">
                 {t('common.appName')}
@@ -57,6 +62,14 @@ export function SignInScreen(): ReactNode {
               returnKeyType="go"
               onSubmitEditing={() => submission.run()}
             />
+            <Row justify="flex-end">
+              <TextLink
+                label={t('auth.forgotPassword')}
+                onPress={() =>
+                  navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+                }
+              />
+            </Row>
             <ErrorBanner error={submission.error} />
             <Button
               label={t('auth.signIn')}
@@ -64,11 +77,18 @@ export function SignInScreen(): ReactNode {
               onPress={submission.run}
             />
           </Stack>
-          <Button
-            variant="secondary"
-            label={t('auth.createBusiness')}
-            onPress={() => navigation.navigate('CreateBusiness')}
-          />
+          <Stack gap="sm">
+            <Button
+              variant="secondary"
+              label={t('auth.createBusiness')}
+              onPress={() => navigation.navigate('CreateBusiness')}
+            />
+            <Button
+              variant="text"
+              label={t('auth.haveInvite')}
+              onPress={() => navigation.navigate('AcceptInvite')}
+            />
+          </Stack>
         </Stack>
       </ScrollContent>
     </Screen>

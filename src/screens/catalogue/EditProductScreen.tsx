@@ -34,13 +34,15 @@ function EditProductForm({ product }: { product: ProductRead }): ReactNode {
   const showToast = useShowToast();
   const updateProduct = useUpdateProduct(product.id);
   const form = useValidatedForm(productSchema, buildProductValues(product));
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, defaultValues } = form.formState;
   const [isConfirming, setIsConfirming] = useState(false);
   const action = product.archived ? 'restore' : 'archive';
 
-  // The form may have opened on the phone's stored copy, ahead of the server's answer.
+  // The form may have opened on the phone's stored copy, ahead of the server's answer. A reset
+  // collapses the variant cards, so it is skipped when only a branch price has changed.
   const showLatestValues = useEffectEvent((latest: ProductRead) => {
-    if (!isDirty) form.reset(buildProductValues(latest));
+    const values = buildProductValues(latest);
+    if (!isDirty && JSON.stringify(values) !== JSON.stringify(defaultValues)) form.reset(values);
   });
   useEffect(() => showLatestValues(product), [product]);
 

@@ -38,3 +38,9 @@ test('removing the last size keeps the colours', () => {
 
   expect(listNames(removeAxisValue(variants, 'size', 'M'))).toEqual(['Red', 'Teal']);
 });
+
+test('a colour can be added when every variant is archived', () => {
+  const archived = buildVariant({ color: 'Red', variantId: 'red', archived: true });
+
+  expect(listNames(addAxisValue([archived], 'color', { color: 'Teal' }))).toEqual(['Red', 'Teal']);
+});

@@ -26,6 +26,9 @@ export function addAxisValue(
       hasValue(variant, axis, fields[axis]) ? { ...variant, archived: false } : variant,
     );
   }
+  if (variants.every(variant => variant.archived)) {
+    return [...variants, { ...BLANK_VARIANT, ...fields }];
+  }
   if (variants.every(variant => variant.archived || variant[axis] === '')) {
     return variants.map(variant => (variant.archived ? variant : { ...variant, ...fields }));
   }

@@ -1,9 +1,15 @@
 export const SETTINGS_LINKS = {
   shop: [
+    { route: 'BusinessSettings', icon: 'storefront-outline', permission: 'manage_business' },
+    { route: 'Branches', icon: 'business-outline', permission: 'manage_business' },
+    { route: 'Staff', icon: 'people-outline', permission: 'manage_business' },
     { route: 'TaxRates', icon: 'calculator-outline', permission: 'manage_catalogue' },
   ],
-  phone: [],
+  phone: [
+    { route: 'Appearance', icon: 'language-outline', permission: 'use_account' },
+  ],
   account: [
+    { route: 'Account', icon: 'key-outline', permission: 'use_account' },
     { route: 'Privacy', icon: 'shield-checkmark-outline', permission: 'use_account' },
   ],
 } as const;

@@ -11,7 +11,7 @@ import { SelectField } from '../../../components/SelectField';
 import { useFormatters } from '../../../context/MemberContext';
 import { priceLine } from '../../../domain/pricing';
 import { useTaxRates } from '../../../hooks/taxRates';
-import type { ProductRead } from '../../../services/generated';
+import type { ProductRead, Unit } from '../../../services/generated';
 import { parseNumberInput } from '../../../utils/numberInput';
 import type { ProductValues } from '../productForm';
 import { VariantEditor } from './VariantEditor';
@@ -32,6 +32,16 @@ export function ProductFields({ form, product }: ProductFormProps): ReactNode {
     label: `${rate.name} ${formatPercent(rate.percent)}`,
     subtitle: t(rate.inclusive ? 'catalogue.taxInclusive' : 'catalogue.taxExclusive'),
   }));
+
+  function changeUnit(selectedUnit: Unit): void {
+    unit.onChange(selectedUnit);
+    if (selectedUnit === 'meter') return;
+    // Pieces have one count where fabric has a length for each roll.
+    form.getValues('variants').forEach(({ openingStock }, index) => {
+      form.setValue(`variants.${index}.openingStock`, openingStock.slice(0, 1));
+    });
+  }
+
   return (
     <>
       {!product && (
@@ -41,7 +51,7 @@ export function ProductFields({ form, product }: ProductFormProps): ReactNode {
             { value: 'piece', label: t('catalogue.soldBy.piece') },
           ]}
           value={unit.value}
-          onChange={unit.onChange}
+          onChange={changeUnit}
         />
       )}
       <FormField

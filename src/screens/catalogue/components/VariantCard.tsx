@@ -14,6 +14,7 @@ import { TextLink } from '../../../components/TextLink';
 import { useMember } from '../../../context/MemberContext';
 import { joinParts } from '../../../utils/formatters';
 import { formatNumberInput } from '../../../utils/numberInput';
+import { BranchPriceList } from './BranchPriceList';
 import type { ProductFormProps } from './ProductFields';
 
 interface VariantProps extends ProductFormProps {
@@ -21,20 +22,30 @@ interface VariantProps extends ProductFormProps {
 }
 
 export function VariantCard(props: VariantProps): ReactNode {
-  const { form, index } = props;
+  const { form, product, index } = props;
   const { t } = useTranslation();
+  const { getBranch, hasSeveralBranches } = useMember();
   const variant = useWatch({ control: form.control, name: `variants.${index}` });
   const errors = useFormState({ control: form.control }).errors.variants?.[index];
   const [isExpanded, setIsExpanded] = useState(false);
   const hasDetailError = Object.keys(errors ?? {}).some(field => field !== 'openingStock');
+  const savedVariant = product?.variants.find(({ id }) => id === variant.variantId);
+  const overrides = savedVariant?.branchPrices.filter(price => getBranch(price.branchId).active);
   return (
     <Card>
       <Row>
         <Swatch item={variant} size={36} />
-        <Stack fills>
+        <Stack gap="none" fills>
           <AppText preset="rowTitle">
             {joinParts(variant.color, variant.size) || t('catalogue.plainVariant')}
           </AppText>
+          {hasSeveralBranches && !variant.archived && (
+            <AppText preset="caption" color="textSecondary">
+              {overrides?.length
+                ? t('catalogue.branchPriceCount', { count: overrides.length })
+                : t('catalogue.noBranchPrices')}
+            </AppText>
+          )}
         </Stack>
         {variant.archived && <Badge tone="neutral" label={t('catalogue.archived')} />}
         <TextLink
@@ -77,9 +88,9 @@ function OpeningStockFields({ form, index }: VariantProps): ReactNode {
   );
 }
 
-function VariantDetails({ form, index }: VariantProps): ReactNode {
+function VariantDetails({ form, product, index }: VariantProps): ReactNode {
   const { t } = useTranslation();
-  const { business } = useMember();
+  const { business, hasSeveralBranches } = useMember();
   const name = `variants.${index}` as const;
   const { variantId, archived } = useWatch({ control: form.control, name });
   const [isScanning, setIsScanning] = useState(false);
@@ -124,6 +135,7 @@ function VariantDetails({ form, index }: VariantProps): ReactNode {
         label={t('catalogue.lowStockThreshold')}
         placeholder={formatNumberInput(business.lowStockThreshold)}
       />
+      {hasSeveralBranches && <BranchPriceList product={product} variantId={variantId} />}
       {variantId !== null && (
         <TextLink
           label={t(archived ? 'catalogue.restoreVariant' : 'catalogue.archiveVariant')}
