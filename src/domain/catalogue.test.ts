@@ -1,0 +1,37 @@
+import { buildItem, buildRoll } from '../../dev/api/records';
+import { createCatalogue, findByCode, mergeItems, searchCatalogue } from './catalogue';
+
+const buildCatalogue = (...items) => mergeItems(createCatalogue(), items, 1);
+
+test.each(['075678164125', '0075678164125'])('findByCode finds a UPC-A variant by %s', code => {
+  const item = buildItem({ barcode: '075678164125' });
+
+  expect(findByCode(buildCatalogue(item), code)).toEqual({ item });
+});
+
+test('findByCode finds a roll by its number in any case', () => {
+  const roll = buildRoll({ rollNo: 'R-0142' });
+
+  expect(findByCode(buildCatalogue(buildItem({ rolls: [roll] })), 'r-0142').roll).toBe(roll);
+});
+
+test('findByCode forgets a roll that has left the branch', () => {
+  const roll = buildRoll();
+  const item = buildItem({ rolls: [roll] });
+
+  const catalogue = mergeItems(buildCatalogue(item), [{ ...item, rolls: [] }], 2);
+
+  expect(findByCode(catalogue, roll.barcode)).toBeUndefined();
+});
+
+test('searchCatalogue needs every word, in any order', () => {
+  const maroon = buildItem({ color: 'Maroon' });
+
+  expect(
+    searchCatalogue(buildCatalogue(maroon, buildItem({ color: 'Teal' })), 'maroon SILK'),
+  ).toEqual([maroon]);
+});
+
+test('searchCatalogue leaves out archived items', () => {
+  expect(searchCatalogue(buildCatalogue(buildItem({ archived: true })), 'silk')).toEqual([]);
+});
