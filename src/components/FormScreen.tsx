@@ -1,4 +1,3 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
@@ -6,7 +5,7 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useFormSubmit } from '../hooks/useFormSubmit';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
-import { DiscardSheet } from './ConfirmSheet';
+import { DiscardGuard } from './DiscardGuard';
 import { Screen, type ScreenProps } from './Screen';
 import { ScrollContent } from './ScrollContent';
 
@@ -26,14 +25,11 @@ export function FormScreen<Values extends FieldValues, Result>(
   const navigation = useAppNavigation();
   const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const submission = useFormSubmit(form, async values =>
     setSaved({ result: await onSubmit(values) }),
   );
 
-  usePreventRemove(isDirty && !saved, ({ data }) => setBlockedAction(data.action));
-
-  // Leaving waits for the render in which the guard above is off.
+  // Leaving waits for the render in which the discard guard is off.
   const leaveScreen = useEffectEvent((result: Result) =>
     onSaved ? onSaved(result) : navigation.goBack(),
   );
@@ -57,12 +53,7 @@ export function FormScreen<Values extends FieldValues, Result>(
       }
     >
       <ScrollContent>{children}</ScrollContent>
-      {blockedAction && (
-        <DiscardSheet
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isActive={isDirty && !saved} />
     </Screen>
   );
 }

@@ -26,6 +26,12 @@ test('choosing another method after typing splits the total', () => {
   expect(amounts).toEqual({ cash: '1000.00', card: '2500.00' });
 });
 
+test('an exchange leaves only the difference to pay', () => {
+  const amounts = listAmounts({ exchangeCredit: '3000', activeMethod: 'card' });
+
+  expect(amounts).toEqual({ cash: '3000.00', card: '500.00' });
+});
+
 test.each([
   ['cash', '4000', 'covered'],
   ['cash', '3499.99', 'short'],

@@ -10,6 +10,8 @@ const NOTE_VALUES = [100, 500, 1000, 5000];
 const MAX_SUGGESTION_COUNT = 3;
 
 export interface PaymentEntry {
+  /** A refund that the customer spends on this slip. It counts as cash already tendered. */
+  exchangeCredit: string;
   activeMethod: PaymentMethod;
   /** What was typed or chosen for each method. */
   typedAmounts: Partial<Record<PaymentMethod, string>>;
@@ -21,17 +23,20 @@ export type PaymentBalance =
   | { status: 'short'; missing: Big }
   | { status: 'overpaid'; excess: Big };
 
-/** `exchangeCredit` is a refund that the customer spends on this slip, as cash. */
 export function createPaymentEntry(exchangeCredit?: string | null): PaymentEntry {
-  const typedAmounts = exchangeCredit ? { cash: new Big(exchangeCredit).toFixed() } : {};
-  return { activeMethod: 'cash', typedAmounts, references: {} };
+  return {
+    exchangeCredit: exchangeCredit ?? '0',
+    activeMethod: 'cash',
+    typedAmounts: {},
+    references: {},
+  };
 }
 
 /** Returns what is left of `total` for the active method after the other methods. */
 export function computeRemainder(entry: PaymentEntry, total: string): Big {
   const others = PAYMENT_METHODS.filter(method => method !== entry.activeMethod);
   const paid = sumDecimals(others.map(method => entry.typedAmounts[method] || 0));
-  return clampToZero(new Big(total).minus(paid));
+  return clampToZero(new Big(total).minus(entry.exchangeCredit).minus(paid));
 }
 
 /** Until an amount is typed for it, the active method pays the remainder. */
@@ -44,7 +49,9 @@ export function getMethodAmount(entry: PaymentEntry, total: string, method: Paym
 export function listTenders(entry: PaymentEntry, total: string): Tender[] {
   return PAYMENT_METHODS.map(method => ({
     method,
-    amount: getMethodAmount(entry, total, method).toFixed(2),
+    amount: getMethodAmount(entry, total, method)
+      .plus(method === 'cash' ? entry.exchangeCredit : 0)
+      .toFixed(2),
     cardRef: entry.references[method]?.trim() || null,
   })).filter(tender => tender.amount !== '0.00');
 }

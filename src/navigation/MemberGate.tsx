@@ -11,6 +11,7 @@ import { AppThemeProvider } from '../context/AppThemeContext';
 import { listOwnBranches, MemberProvider } from '../context/MemberContext';
 import { useAppSelector } from '../features/store';
 import { useCurrentMemberQuery, useSignOut } from '../hooks/auth';
+import { PrintHost } from '../screens/printing/PrintHost';
 import { BackgroundSync } from './BackgroundSync';
 
 /** Draws `children` once the signed-in member and a branch to work in are known. */
@@ -30,7 +31,7 @@ export function MemberGate({ children }: { children: ReactNode }): ReactNode {
       <AppThemeProvider brandColor={member.business.brandColor}>
         <MemberProvider member={member} branch={branch}>
           <BackgroundSync />
-          {children}
+          <PrintHost>{children}</PrintHost>
         </MemberProvider>
       </AppThemeProvider>
     );

@@ -109,6 +109,8 @@ class SlipLine(BusinessRecord, table=True):
     qty: Decimal = Field(sa_type=QUANTITY)
     unit_price: Decimal = Field(sa_type=AMOUNT)
     unit_cost: Decimal = Field(sa_type=AMOUNT)
+    # What corrections of goods receipts have added to `unit_cost` since the sale.
+    unit_cost_correction: Decimal = Field(default=ZERO, sa_type=AMOUNT)
     discount_percent: Decimal | None = Field(default=None, sa_type=PERCENT)
     # `discount` is the line's own discount plus `allocated_discount`, its share of the slip's.
     discount: Decimal = Field(sa_type=AMOUNT)

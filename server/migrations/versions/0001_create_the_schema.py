@@ -1978,6 +1978,7 @@ def upgrade() -> None:
         sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("unit_price", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=False),
+        sa.Column("unit_cost_correction", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("discount_percent", sa.Numeric(precision=6, scale=3), nullable=True),
         sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=False),
         sa.Column("allocated_discount", sa.Numeric(precision=16, scale=2), nullable=False),

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
@@ -17,6 +17,7 @@ import { useSlip } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SlipRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
+import { ReceiptActions } from '../shared/ReceiptActions';
 
 export function PaidScreen({
   route,
@@ -34,23 +35,35 @@ function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean 
   const navigation = useAppNavigation();
   const { business, getBranch } = useMember();
   const { formatMoney } = useFormatters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const receipt = buildSlipReceipt(slip, business, getBranch(slip.branchId));
   const hasChange = isPositive(slip.changeDue);
   return (
     <Screen
       footer={
-        <Row gap="sm">
-          <Button
-            fills
-            variant="secondary"
-            label={t('common.done')}
-            onPress={() => navigation.popToTop()}
+        <>
+          <ReceiptActions
+            printsAutomatically
+            receipt={receipt}
+            fileName={`slip-${slip.number}`}
+            onSheetToggle={setIsSheetOpen}
           />
-          <Button
-            fills
-            label={t('sales.nextSlip')}
-            onPress={() => (isFromQueue ? navigation.goBack() : navigation.replace('SlipBuilder'))}
-          />
-        </Row>
+          <Row gap="sm">
+            <Button
+              fills
+              variant="secondary"
+              label={t('common.done')}
+              onPress={() => navigation.popToTop()}
+            />
+            <Button
+              fills
+              label={t('sales.nextSlip')}
+              onPress={() =>
+                isFromQueue ? navigation.goBack() : navigation.replace('SlipBuilder')
+              }
+            />
+          </Row>
+        </>
       }
     >
       <ScrollContent>
@@ -63,9 +76,12 @@ function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean 
             {formatMoney(hasChange ? slip.changeDue : slip.total)}
           </AppText>
         </Stack>
-        <ReceiptView receipt={buildSlipReceipt(slip, business, getBranch(slip.branchId))} />
+        <ReceiptView receipt={receipt} />
       </ScrollContent>
-      <ScannerInput isActive onCode={code => navigation.replace('SlipBuilder', { code })} />
+      <ScannerInput
+        isActive={!isSheetOpen}
+        onCode={code => navigation.replace('SlipBuilder', { code })}
+      />
     </Screen>
   );
 }

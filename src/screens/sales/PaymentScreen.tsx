@@ -11,14 +11,21 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Sheet } from '../../components/Sheet';
 import { TextLink } from '../../components/TextLink';
 import { useFormatters } from '../../context/MemberContext';
-import { computePaymentBalance, createPaymentEntry, listTenders } from '../../domain/payments';
-import { convertSlipToDraft } from '../../domain/slipDraft';
+import {
+  computePaymentBalance,
+  createPaymentEntry,
+  getMethodAmount,
+  listTenders,
+} from '../../domain/payments';
+import { convertSlipToDraft, getSlipCustomer, type SlipCustomer } from '../../domain/slipDraft';
 import { useSlip } from '../../hooks/slips';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { getApiError, hasErrorCode, isRefusal } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { joinParts } from '../../utils/formatters';
+import { ExchangeBanner } from './components/ExchangeBanner';
+import { LedgerCustomerRow } from './components/LedgerCustomerRow';
 import { PaymentBalanceLine } from './components/PaymentBalanceLine';
 import { SettlementError } from './components/SettlementError';
 import { SlipSummary } from './components/SlipSummary';
@@ -48,11 +55,13 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
   const editSlip = useEditSlip();
   const settlement = useSettlement(slip);
   const [entry, setEntry] = useState(() => createPaymentEntry(exchangeCredit));
+  const [pickedCustomer, setPickedCustomer] = useState<SlipCustomer | null>(null);
+  const customer = pickedCustomer ?? getSlipCustomer(slip);
   const payments = listTenders(entry, slip.total);
   const balance = computePaymentBalance(payments, slip.total);
   const header = {
     title: t('sales.takePayment'),
-    subtitle: joinParts(t('sales.slipNumber', { number: slip.number }), slip.customerName),
+    subtitle: joinParts(t('sales.slipNumber', { number: slip.number }), customer?.name),
   };
 
   if (hasErrorCode(settlement.error, 'stock_changed')) {
@@ -87,14 +96,32 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
             label={t(isRetry ? 'common.retry' : 'sales.confirmPayment')}
             isDisabled={balance.status !== 'covered'}
             isLoading={settlement.isRunning}
-            onPress={() => settlement.settle({ expectedTotal: slip.total, payments })}
+            onPress={() =>
+              settlement.settle({
+                expectedTotal: slip.total,
+                payments,
+                customerId: pickedCustomer?.id,
+              })
+            }
           />
         </>
       }
     >
       <ScrollContent>
         <AmountDue slip={slip} />
-        <TenderPad total={slip.total} entry={entry} onChange={setEntry} />
+        {exchangeCredit && <ExchangeBanner credit={exchangeCredit} />}
+        <TenderPad
+          total={slip.total}
+          entry={entry}
+          onChange={setEntry}
+          ledgerDetail={
+            <LedgerCustomerRow
+              customer={customer}
+              amount={getMethodAmount(entry, slip.total, 'ledger')}
+              onChange={setPickedCustomer}
+            />
+          }
+        />
       </ScrollContent>
       {settlement.prompt}
     </Screen>

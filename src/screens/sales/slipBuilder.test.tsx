@@ -28,14 +28,14 @@ test('a picked fabric is cut from the smallest sufficient roll', async () => {
 
   await typeDigits('3.5');
 
-  expect(screen.getByText('Roll R-0002 · Lot 7B · 4 m left')).toBeOnTheScreen();
+  expect(await screen.findByText('Roll R-0002 · Lot 7B · 4 m left')).toBeOnTheScreen();
 });
 
 test('cuts from two dye lots show a shade warning', async () => {
   await addCut(longRoll, '2');
   await addCut(shortRoll, '2');
 
-  expect(screen.getByText('Shades may differ')).toBeOnTheScreen();
+  expect(await screen.findByText('Shades may differ')).toBeOnTheScreen();
 });
 
 test('five camera callbacks for one code make one line', async () => {
@@ -45,7 +45,7 @@ test('five camera callbacks for one code make one line', async () => {
   await act(async () => Array.from({ length: 5 }, () => devices.camera.codes.emit(kurta.barcode)));
   await tapButton(/^Add ·/);
 
-  expect(screen.getByText('Liberty Market · 1 item')).toBeOnTheScreen();
+  expect(await screen.findByText('Liberty Market · 1 item')).toBeOnTheScreen();
   expect(devices.hapticSignals).toEqual(['success']);
 });
 
@@ -56,7 +56,7 @@ test('a code can be typed when the camera is denied', async () => {
   await fillField('Or type the code', 'R-0001');
   await tapButton('Use this code');
 
-  expect(screen.getByText('Roll R-0001 · Lot 7A · 50 m left')).toBeOnTheScreen();
+  expect(await screen.findByText('Roll R-0001 · Lot 7A · 50 m left')).toBeOnTheScreen();
 });
 
 test.each([
@@ -91,7 +91,7 @@ test('a held slip can be taken up after another is started', async () => {
   await tapButton('1 slip on hold');
   await tapButton('Walk-in');
 
-  expect(screen.getByText('Rs 2,000.00')).toBeOnTheScreen();
+  expect(await screen.findByText('Rs 2,000.00')).toBeOnTheScreen();
 });
 
 test('Retry after a 5xx settles with the same idempotency key', async () => {

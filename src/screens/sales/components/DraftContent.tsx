@@ -14,6 +14,7 @@ import { sumDecimals } from '../../../utils/decimal';
 import { NoProductsState } from '../../shared/NoProductsState';
 import { DraftLineRow } from './DraftLineRow';
 import type { DraftSheetName } from './DraftSheets';
+import { ExchangeBanner } from './ExchangeBanner';
 
 interface DraftContentProps {
   priced: PricedDraft;
@@ -26,19 +27,11 @@ interface DraftContentProps {
 export function DraftContent(props: DraftContentProps): ReactNode {
   const { priced, hasProducts, onOpenSheet } = props;
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
   const { draft, heldDrafts } = useSlipDrafts();
   if (!hasProducts) return <NoProductsState />;
   return (
     <>
-      {draft?.exchangeCredit && (
-        <Banner
-          tone="brand"
-          icon="swap-horizontal-outline"
-          title={t('sales.exchange')}
-          message={t('sales.exchangeHint', { amount: formatMoney(draft.exchangeCredit) })}
-        />
-      )}
+      {draft?.exchangeCredit && <ExchangeBanner credit={draft.exchangeCredit} />}
       {priced.rows.length > 0 ? (
         <DraftLines {...props} />
       ) : (
@@ -70,6 +63,7 @@ function DraftLines({
 }: DraftContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
+  const customer = useSlipDrafts().draft?.customer;
   const lineSum = sumDecimals(priced.rows.map(row => row.lineTotal));
   const slipDiscount = lineSum.minus(priced.subtotal.minus(priced.discountTotal));
   return (
@@ -94,6 +88,12 @@ function DraftLines({
         ))}
       </RowGroup>
       <RowGroup>
+        <ListRow
+          icon={customer ? 'person-outline' : 'person-add-outline'}
+          title={customer?.name ?? t('customers.addCustomer')}
+          subtitle={t(customer ? 'sales.changeCustomer' : 'sales.neededForLedger')}
+          onPress={() => onOpenSheet('customer')}
+        />
         <ListRow
           icon="pricetag-outline"
           title={t('sales.slipDiscount')}

@@ -11,9 +11,10 @@ import { getItemName } from '../../../domain/items';
 import type { SlipDraft } from '../../../domain/slipDraft';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import type { SheetState } from '../../../hooks/useSheet';
+import { CustomerPickerSheet } from '../../shared/CustomerPickerSheet';
 import { DiscountSheet } from './DiscountSheet';
 
-export type DraftSheetName = 'menu' | 'held' | 'discount' | 'discard';
+export type DraftSheetName = 'menu' | 'held' | 'customer' | 'discount' | 'discard';
 
 interface DraftSheetsProps {
   sheet: SheetState<DraftSheetName>;
@@ -68,6 +69,11 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
               subtitle: t('sales.holdHint'),
               onPress: () => holdDraft(draft.id),
             },
+            draft.customer !== null && {
+              icon: 'person-remove-outline',
+              title: t('sales.removeCustomer'),
+              onPress: () => drafts.update(() => ({ customer: null })),
+            },
             {
               icon: 'trash-outline',
               tone: 'danger',
@@ -75,6 +81,13 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
               onPress: () => sheet.open('discard'),
             },
           ]}
+        />
+      );
+    case 'customer':
+      return (
+        <CustomerPickerSheet
+          onPick={({ id, name }) => drafts.update(() => ({ customer: { id, name } }))}
+          onClose={sheet.close}
         />
       );
     case 'discard':
