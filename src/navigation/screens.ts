@@ -18,6 +18,7 @@ import { CustomersScreen } from '../screens/customers/CustomersScreen';
 import { LedgerEntryScreen } from '../screens/customers/LedgerEntryScreen';
 import { RepaymentReceiptScreen } from '../screens/customers/RepaymentReceiptScreen';
 import { RepaymentScreen } from '../screens/customers/RepaymentScreen';
+import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -33,6 +34,10 @@ import { SlipDetailScreen } from '../screens/sales/SlipDetailScreen';
 import { SlipSentScreen } from '../screens/sales/SlipSentScreen';
 import { SlipsScreen } from '../screens/sales/SlipsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { CashMovementScreen } from '../screens/shifts/CashMovementScreen';
+import { ReconciliationScreen } from '../screens/shifts/ReconciliationScreen';
+import { ShiftDetailScreen } from '../screens/shifts/ShiftDetailScreen';
+import { ShiftsScreen } from '../screens/shifts/ShiftsScreen';
 import { AccountScreen } from '../screens/staff/AccountScreen';
 import { EditMemberScreen } from '../screens/staff/EditMemberScreen';
 import { InviteCodeScreen } from '../screens/staff/InviteCodeScreen';
@@ -50,6 +55,7 @@ export const signedInScreens = {
   Appearance: AppearanceScreen,
   Branches: BranchesScreen,
   BusinessSettings: BusinessSettingsScreen,
+  CashMovement: CashMovementScreen,
   Catalogue: CatalogueScreen,
   CorrectOpeningBalance: CorrectOpeningBalanceScreen,
   CorrectRepayment: CorrectRepaymentScreen,
@@ -57,6 +63,7 @@ export const signedInScreens = {
   Customers: CustomersScreen,
   EditMember: EditMemberScreen,
   EditProduct: EditProductScreen,
+  Expenses: ExpensesScreen,
   InviteCode: InviteCodeScreen,
   InviteStaff: InviteStaffScreen,
   Labels: LabelsScreen,
@@ -67,12 +74,15 @@ export const signedInScreens = {
   Payment: PaymentScreen,
   Privacy: PrivacyScreen,
   Queue: QueueScreen,
+  Reconciliation: ReconciliationScreen,
   Repayment: RepaymentScreen,
   RepaymentReceipt: RepaymentReceiptScreen,
   Return: ReturnScreen,
   Reversal: ReversalScreen,
   RollDetail: RollDetailScreen,
   Settings: SettingsScreen,
+  ShiftDetail: ShiftDetailScreen,
+  Shifts: ShiftsScreen,
   SlipBuilder: SlipBuilderScreen,
   SlipDetail: SlipDetailScreen,
   SlipSent: SlipSentScreen,

@@ -6,6 +6,7 @@ import common from './common.json';
 import corrections from './corrections.json';
 import customers from './customers.json';
 import device from './device.json';
+import expenses from './expenses.json';
 import home from './home.json';
 import labels from './labels.json';
 import notifications from './notifications.json';
@@ -39,6 +40,7 @@ export const en = {
   corrections,
   customers,
   device,
+  expenses,
   home,
   labels,
   notifications,

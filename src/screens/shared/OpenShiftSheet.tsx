@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
 import { FormField } from '../../components/FormField';
 import { FormSheet } from '../../components/FormSheet';
-import { useMember } from '../../context/MemberContext';
+import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
-import { useOpenShift } from '../../hooks/shifts';
+import { useCurrentShift, useOpenShift } from '../../hooks/shifts';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { formatNumberInput } from '../../utils/numberInput';
 import { amountSchema, makeRequired } from '../../utils/validation';
 
 const schema = object({ openingFloat: makeRequired(amountSchema) });
@@ -21,9 +22,16 @@ interface OpenShiftSheetProps {
 export function OpenShiftSheet({ branchId, onOpened, onClose }: OpenShiftSheetProps): ReactNode {
   const { t } = useTranslation();
   const { getBranch } = useMember();
+  const { formatShortMoney } = useFormatters();
   const showToast = useShowToast();
   const openShift = useOpenShift();
-  const form = useValidatedForm(schema, { openingFloat: '' });
+  const expectedFloat = useCurrentShift(branchId).data?.expectedFloat;
+  const openingFloat = formatNumberInput(expectedFloat);
+  const form = useValidatedForm(schema, { openingFloat });
+
+  // The cached figure can be older than a closing on another phone.
+  useEffect(() => form.reset({ openingFloat }, { keepDirtyValues: true }), [form, openingFloat]);
+
   return (
     <FormSheet
       title={t('shifts.openTitle')}
@@ -43,7 +51,11 @@ export function OpenShiftSheet({ branchId, onOpened, onClose }: OpenShiftSheetPr
         kind="decimal"
         autoFocus
         label={t('shifts.openingFloat')}
-        hint={t('shifts.openingFloatHint')}
+        hint={
+          expectedFloat
+            ? t('shifts.expectedFloatHint', { amount: formatShortMoney(expectedFloat) })
+            : t('shifts.openingFloatHint')
+        }
       />
     </FormSheet>
   );
