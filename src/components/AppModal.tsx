@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../context/AppThemeContext';
 
@@ -19,6 +20,8 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
   const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
 
   useEffect(() => {
+    // KeyboardAvoidingView does not learn of a keyboard that was up before it mounted.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     const timer = setTimeout(() => setIsPresented(true), IOS_PRESENTATION_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
@@ -33,9 +36,11 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
-        {children}
-      </KeyboardAvoidingView>
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
+          {children}
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -17,6 +17,7 @@ export function ScannerInput({ isActive, onCode }: ScannerInputProps): ReactNode
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [hasFocus, setHasFocus] = useState(false);
+  const [text, setText] = useState('');
   const needsFocus = useIsFocused() && isActive;
 
   useEffect(() => {
@@ -37,11 +38,14 @@ export function ScannerInput({ isActive, onCode }: ScannerInputProps): ReactNode
       autoCorrect={false}
       caretHidden
       style={styles.hidden}
+      value={text}
+      onChangeText={setText}
       onFocus={() => setHasFocus(true)}
       onBlur={() => setHasFocus(false)}
       onSubmitEditing={({ nativeEvent }) => {
+        // A scanner types faster than `text` follows, so the code comes from the event.
         const code = nativeEvent.text.trim();
-        inputRef.current?.clear();
+        setText('');
         if (code) onCode(code);
       }}
     />

@@ -57,8 +57,8 @@ export function ScannerModal({
     if (!isRepeat) deliverCode(code);
   }
 
-  function submitTypedCode(): void {
-    if (typedCode.trim()) deliverCode(typedCode.trim());
+  function submitTypedCode(text: string): void {
+    if (text.trim()) deliverCode(text.trim());
     setTypedCode('');
   }
 
@@ -74,13 +74,13 @@ export function ScannerModal({
         autoCorrect={false}
         value={typedCode}
         onChangeText={setTypedCode}
-        onSubmitEditing={submitTypedCode}
+        onSubmitEditing={event => submitTypedCode(event.nativeEvent.text)}
       />
       <IconButton
         variant="primary"
         icon="arrow-forward"
         label={t('scanner.useCode')}
-        onPress={submitTypedCode}
+        onPress={() => submitTypedCode(typedCode)}
       />
     </Row>
   );

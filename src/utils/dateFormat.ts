@@ -27,7 +27,9 @@ export interface DateFormatters {
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', ur: 'ur-PK', hi: 'hi-IN' };
 
-export function createDateFormatters(timeZone: string, language: Language): DateFormatters {
+export function createDateFormatters(zoneName: string, language: Language): DateFormatters {
+  // Hermes on iOS has rejected India's zone under its current name (facebook/hermes#1607).
+  const timeZone = zoneName === 'Asia/Kolkata' ? 'Asia/Calcutta' : zoneName;
   const t = i18n.getFixedT(language);
   const locale = LOCALES[language];
   const dayOptions = { timeZone: 'UTC', day: 'numeric', month: 'short' } as const;

@@ -8,8 +8,8 @@ import { convertToLatinDigits, parseNumberInput } from './numberInput';
 
 type TextSchema = StringSchema<string>;
 
-const MAX_NAME_LENGTH = 200;
-const MAX_NOTE_LENGTH = 2000;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_BYTES = 72;
 

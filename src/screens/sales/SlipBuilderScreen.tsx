@@ -80,10 +80,11 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   }
 
   // A handheld scanner types into the search field while that has the focus.
-  function submitSearch(): void {
-    if (!findByCode(catalogue, search) && searchCatalogue(catalogue, search, 1).length > 0) return;
+  function submitSearch(text: string): void {
+    const hasResults = searchCatalogue(catalogue, text, 1).length > 0;
+    if (text === '' || (hasResults && !findByCode(catalogue, text))) return;
     setSearch('');
-    void openCode(search.trim());
+    void openCode(text);
   }
 
   const openInitialCode = useEffectEvent(openCode);
@@ -98,7 +99,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         placeholder={t('common.searchItems')}
         value={search}
         onChangeText={setSearch}
-        onSubmitEditing={search.trim() ? submitSearch : undefined}
+        onSubmitEditing={event => submitSearch(event.nativeEvent.text.trim())}
         onFocus={() => setIsSearchFocused(true)}
         onBlur={() => setIsSearchFocused(false)}
       />
