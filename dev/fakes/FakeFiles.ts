@@ -5,6 +5,7 @@ import type {
   SharedPdf,
   Sharing,
 } from '../../src/services/devices/files';
+import { Emitter } from './Emitter';
 
 export type SharedItem =
   | { kind: 'text'; message: string }
@@ -13,6 +14,7 @@ export type SharedItem =
 
 export class FakeSharing implements Sharing {
   readonly items: SharedItem[] = [];
+  readonly shareEvents = new Emitter<SharedItem>();
 
   readonly shareText = (message: string): Promise<void> =>
     this.recordItem({ kind: 'text', message });
@@ -22,6 +24,7 @@ export class FakeSharing implements Sharing {
 
   private recordItem(item: SharedItem): Promise<void> {
     this.items.push(item);
+    this.shareEvents.emit(item);
     return Promise.resolve();
   }
 }

@@ -4,6 +4,7 @@ import { Emitter } from './Emitter';
 export class FakeNotifier implements Notifier {
   isPermitted = true;
   readonly displayed: LocalNotification[] = [];
+  readonly displayEvents = new Emitter<LocalNotification>();
   /** Emit a notification's data to tap it. */
   readonly taps = new Emitter<LocalNotification['data']>();
 
@@ -12,6 +13,7 @@ export class FakeNotifier implements Notifier {
 
   readonly display = (notification: LocalNotification): Promise<void> => {
     this.displayed.push(notification);
+    this.displayEvents.emit(notification);
     return Promise.resolve();
   };
 }

@@ -3,6 +3,7 @@ import type {
   PrinterAddress,
   PrinterTransport,
 } from '../../src/services/devices/printer';
+import { Emitter } from './Emitter';
 
 export class FakePrinterTransport implements PrinterTransport {
   isSwitchedOn = true;
@@ -11,6 +12,7 @@ export class FakePrinterTransport implements PrinterTransport {
     printers: [{ kind: 'bluetooth', name: 'Counter printer', address: '00:11:22:33:44:55' }],
   };
   readonly jobs: { printer: PrinterAddress; bytes: Uint8Array }[] = [];
+  readonly jobEvents = new Emitter<Uint8Array>();
 
   readonly listBluetoothPrinters = (): Promise<BluetoothListing> =>
     Promise.resolve(this.bluetoothListing);
@@ -18,6 +20,7 @@ export class FakePrinterTransport implements PrinterTransport {
   readonly send = (printer: PrinterAddress, bytes: Uint8Array): Promise<void> => {
     if (!this.isSwitchedOn) return Promise.reject(new Error('The printer is switched off'));
     this.jobs.push({ printer, bytes });
+    this.jobEvents.emit(bytes);
     return Promise.resolve();
   };
 }

@@ -1,20 +1,14 @@
 /** Stand-ins that the browser can do better than memory can. */
-import type { FilePicker } from '../../src/services/devices/files';
-import type { KeyValueStorage } from '../../src/services/devices/storage';
-import { createFakeStorage } from '../fakes/storage';
+import { toPng } from 'html-to-image';
 
-/** Survives a reload, as a phone's storage survives a restart. */
-export function createBrowserStorage(prefix: string): KeyValueStorage {
-  return createFakeStorage({
-    get: key => localStorage.getItem(prefix + key),
-    set: (key, value) => localStorage.setItem(prefix + key, value),
-    delete: key => localStorage.removeItem(prefix + key),
-    keys: () =>
-      Object.keys(localStorage)
-        .filter(key => key.startsWith(prefix))
-        .map(key => key.slice(prefix.length)),
-  });
-}
+import type { FilePicker } from '../../src/services/devices/files';
+import type { CaptureView } from '../../src/services/devices/printer';
+
+export const captureBrowserView: CaptureView = async (view, { width, height }) => {
+  if (!(view instanceof HTMLElement)) throw new Error('view is not a DOM element');
+  const dataUrl = await toPng(view, { canvasWidth: width, canvasHeight: height, pixelRatio: 1 });
+  return dataUrl.slice(dataUrl.indexOf(',') + 1);
+};
 
 export const browserFilePicker: FilePicker = {
   pickFile: kind =>

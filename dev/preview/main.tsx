@@ -1,41 +1,36 @@
-/** The browser preview's entry: the real app and the real server, with fake devices. */
-import axios from 'axios';
+/** The browser preview's entry. A wide window shows the panel, which loads this page in a frame. */
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { App } from '../../App';
-import { openSocket } from '../../src/services/socket';
-import type { AppDependencies } from '../../src/services/dependencies';
-import { FakeDevices } from '../fakes/FakeDevices';
-import { browserFilePicker, createBrowserStorage } from './browserDevices';
+import { Workbench } from './panel/Workbench';
+import { PreviewPhone } from './PreviewPhone';
 
-const devices = new FakeDevices();
-const dependencies: AppDependencies = {
-  ...devices,
-  apiUrl: `${location.origin}/api`,
-  httpAdapter: axios.getAdapter('xhr'),
-  openSocket,
-  storage: createBrowserStorage('storage/'),
-  secureStorage: createBrowserStorage('keychain/'),
-  filePicker: browserFilePicker,
-};
-
-// End-to-end tests read and drive the fakes through this.
-Object.assign(window, { devices });
-addEventListener('online', () => devices.network.emit(true));
-addEventListener('offline', () => devices.network.emit(false));
+const wideWindowQuery = matchMedia('(min-width: 900px)');
+const root = createRoot(document.getElementById('root')!);
 
 /** react-native-web takes the layout direction from `dir`, where a phone takes it from a style. */
-function Preview(): ReactNode {
+function PhoneScreen({ phone }: { phone: PreviewPhone }): ReactNode {
   const { i18n } = useTranslation();
   document.body.dir = i18n.dir();
   return (
     <View style={{ flex: 1 }} {...{ dir: i18n.dir() }}>
-      <App {...dependencies} />
+      <App {...phone.dependencies} />
     </View>
   );
 }
 
-createRoot(document.getElementById('root')!).render(<Preview />);
+wideWindowQuery.addEventListener('change', () => location.reload());
+
+if (wideWindowQuery.matches) {
+  root.render(<Workbench />);
+} else {
+  const phone = new PreviewPhone();
+  window.phone = phone;
+  window.devices = phone.devices;
+  // A phone has its fonts from the start. A receipt's raster is measured as soon as it is drawn.
+  document.fonts.forEach(font => void font.load().catch(() => undefined));
+  root.render(<PhoneScreen phone={phone} />);
+}

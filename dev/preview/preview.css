@@ -1,4 +1,5 @@
 @import './fonts.css';
+@import './panel/panel.css';
 
 html,
 body,
@@ -19,10 +20,22 @@ textarea {
 }
 
 /* A phone mirrors text alignment in a right-to-left layout; a browser does not. */
-[dir='rtl'] div[style*='text-align: left'] {
-  text-align: right !important;
+[dir='ltr'],
+[style*='direction: ltr'] {
+  --start-side: left;
+  --end-side: right;
 }
 
-[dir='rtl'] div[style*='text-align: right'] {
-  text-align: left !important;
+[dir='rtl'],
+[style*='direction: rtl'] {
+  --start-side: right;
+  --end-side: left;
+}
+
+div[style*='text-align: left'] {
+  text-align: var(--start-side) !important;
+}
+
+div[style*='text-align: right'] {
+  text-align: var(--end-side) !important;
 }

@@ -12,6 +12,7 @@ from app.goods_receipts.router import router as goods_receipts_router
 from app.health.router import router as health_router
 from app.invites.router import router as invites_router
 from app.live.router import router as live_router
+from app.logos.router import router as logos_router
 from app.members.router import router as members_router
 from app.notifications.router import router as notifications_router
 from app.purchase_orders.router import router as purchase_orders_router
@@ -37,6 +38,7 @@ ROUTERS = [
     health_router,
     invites_router,
     live_router,
+    logos_router,
     members_router,
     notifications_router,
     purchase_orders_router,

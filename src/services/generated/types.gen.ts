@@ -159,6 +159,16 @@ export type ApproverRead = {
 export type BalanceFilter = 'owing' | 'overdue';
 
 /**
+ * Body_upload_logo
+ */
+export type BodyUploadLogo = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
  * BranchCreate
  */
 export type BranchCreate = {
@@ -977,7 +987,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unusual_cost' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_image' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'too_many_pixels' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unusual_cost' | 'wrong_password';
     /**
      * Message
      */
@@ -6694,6 +6704,106 @@ export type RevokeInviteResponses = {
 };
 
 export type RevokeInviteResponse = RevokeInviteResponses[keyof RevokeInviteResponses];
+
+export type RemoveLogoData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/branches/{id}/logo';
+};
+
+export type RemoveLogoErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type RemoveLogoError = RemoveLogoErrors[keyof RemoveLogoErrors];
+
+export type RemoveLogoResponses = {
+    /**
+     * Successful Response
+     */
+    200: BranchRead;
+};
+
+export type RemoveLogoResponse = RemoveLogoResponses[keyof RemoveLogoResponses];
+
+export type UploadLogoData = {
+    body: BodyUploadLogo;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/branches/{id}/logo';
+};
+
+export type UploadLogoErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type UploadLogoError = UploadLogoErrors[keyof UploadLogoErrors];
+
+export type UploadLogoResponses = {
+    /**
+     * Successful Response
+     */
+    200: BranchRead;
+};
+
+export type UploadLogoResponse = UploadLogoResponses[keyof UploadLogoResponses];
+
+export type DownloadLogoData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/logos/{id}';
+};
+
+export type DownloadLogoErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DownloadLogoError = DownloadLogoErrors[keyof DownloadLogoErrors];
+
+export type DownloadLogoResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
 
 export type GetCurrentMemberData = {
     body?: never;

@@ -1,0 +1,43 @@
+"""Turns an uploaded picture into a PNG that suits a receipt."""
+
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageOps
+
+from app.core.errors import BodyTooLargeError
+from app.logos.errors import InvalidImageError, TooManyPixelsError
+
+MAX_UPLOAD_BYTES = 2 * 1024 * 1024
+# A few kilobytes of PNG can expand to gigabytes, so the size is checked before decoding.
+MAX_PIXEL_COUNT = 16_000_000
+ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP")
+# In printer dots. 58 mm paper is 384 wide.
+MAX_LOGO_SIZE = (320, 160)
+
+
+def normalize_logo(upload: BinaryIO) -> bytes:
+    """Return `upload` upright, on white, within `MAX_LOGO_SIZE` and without its metadata."""
+    content = upload.read(MAX_UPLOAD_BYTES + 1)
+    if len(content) > MAX_UPLOAD_BYTES:
+        raise BodyTooLargeError(f"file exceeds max_bytes={MAX_UPLOAD_BYTES}")
+    try:
+        thumbnail = decode_thumbnail(content)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(f"file exceeds max_pixel_count={MAX_PIXEL_COUNT}") from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise InvalidImageError(f"file is no valid image in formats={ACCEPTED_FORMATS}") from error
+    logo = Image.new("RGB", thumbnail.size, "white")
+    logo.paste(thumbnail, mask=thumbnail)
+    output = BytesIO()
+    logo.save(output, "PNG", optimize=True)
+    return output.getvalue()
+
+
+def decode_thumbnail(content: bytes) -> Image.Image:
+    with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError(f"size={image.size}")
+        thumbnail = ImageOps.exif_transpose(image).convert("RGBA")
+    thumbnail.thumbnail(MAX_LOGO_SIZE)
+    return thumbnail
