@@ -42,7 +42,9 @@ export class PreviewPhone {
     await dependencies.tokens.revokeTokens();
     store.dispatch(endSession());
     await dependencies.tokens.saveTokens(tokenPair);
-    store.dispatch(startSession({ memberId: jwtDecode<{ sub: string }>(tokenPair.accessToken).sub }));
+    store.dispatch(
+      startSession({ memberId: jwtDecode<{ sub: string }>(tokenPair.accessToken).sub }),
+    );
   }
 
   /** Shows `code` to the camera if it is open, and otherwise types it as a handheld scanner does. */

@@ -14,7 +14,9 @@ export function useLogo(url: string | null | undefined): LogoImage | undefined {
 }
 
 export function useUploadLogo(branchId: string): ApiMutation<PickedFile, BranchRead> {
-  return useApiMutation(file => uploadLogo({ path: { id: branchId }, ...buildUploadOptions(file) }));
+  return useApiMutation(file =>
+    uploadLogo({ path: { id: branchId }, ...buildUploadOptions(file) }),
+  );
 }
 
 export function useRemoveLogo(branchId: string): ApiMutation<void, BranchRead> {

@@ -51,6 +51,10 @@ function RasterImage({ image, onScan }: { image: PrintedImage; onScan: ScanHandl
     void readBarcodes(imageData).then(([barcode]) => setCode(barcode?.text));
   }, [image]);
 
-  const buttonProps = code && { role: 'button', title: `Scan ${code}`, onClick: () => onScan(code) };
+  const buttonProps = code && {
+    role: 'button',
+    title: `Scan ${code}`,
+    onClick: () => onScan(code),
+  };
   return <canvas ref={canvasRef} width={image.width} height={image.height} {...buttonProps} />;
 }

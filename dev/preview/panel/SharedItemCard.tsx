@@ -21,7 +21,13 @@ function PdfPreview({ fileName, html }: SharedPdf): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
   return (
     <>
-      <iframe ref={frameRef} className="pdf" title={fileName} sandbox="allow-same-origin allow-modals" srcDoc={html} />
+      <iframe
+        ref={frameRef}
+        className="pdf"
+        title={fileName}
+        sandbox="allow-same-origin allow-modals"
+        srcDoc={html}
+      />
       <button onClick={() => frameRef.current?.contentWindow?.print()}>Save {fileName}.pdf</button>
     </>
   );

@@ -5,7 +5,9 @@
   gap: 40px;
   background: #e2e8f0;
   color: #0f172a;
-  font: 14px/1.4 Inter-Medium, sans-serif;
+  font:
+    14px/1.4 Inter-Medium,
+    sans-serif;
 
   .phone {
     flex: none;
@@ -135,7 +137,10 @@
   pre {
     min-height: 30px;
     margin: 0;
-    font: 20px/1.4 'Liberation Mono', Menlo, monospace;
+    font:
+      20px/1.4 'Liberation Mono',
+      Menlo,
+      monospace;
   }
 
   .inverted {

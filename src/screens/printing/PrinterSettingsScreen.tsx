@@ -47,7 +47,9 @@ function PrinterSettingsView({ printer, printsAutomatically }: PrinterSettings):
             <RowGroup>
               <ListRow
                 icon={printer.kind === 'bluetooth' ? 'bluetooth' : 'wifi'}
-                title={printer.kind === 'bluetooth' ? printer.name : `${printer.host}:${printer.port}`}
+                title={
+                  printer.kind === 'bluetooth' ? printer.name : `${printer.host}:${printer.port}`
+                }
                 subtitle={t(`printing.kinds.${printer.kind}`)}
                 onPress={openPairing}
               />
@@ -60,7 +62,11 @@ function PrinterSettingsView({ printer, printsAutomatically }: PrinterSettings):
               />
             </RowGroup>
             <PaperWidthField />
-            <Button variant="text" label={t('printing.forget')} onPress={() => sheet.open('forget')} />
+            <Button
+              variant="text"
+              label={t('printing.forget')}
+              onPress={() => sheet.open('forget')}
+            />
           </>
         ) : (
           <EmptyState

@@ -24,6 +24,11 @@ export function buildPreviewReceipt(business: BusinessRead, branch: BranchRead):
       SAMPLE_TOTAL,
       `${format.formatMeters(SAMPLE_METERS)} × ${format.formatShortAmount(SAMPLE_PRICE)}`,
     ),
-    { kind: 'row', label: t('common.total'), value: format.formatMoney(SAMPLE_TOTAL), isBold: true },
+    {
+      kind: 'row',
+      label: t('common.total'),
+      value: format.formatMoney(SAMPLE_TOTAL),
+      isBold: true,
+    },
   ]);
 }

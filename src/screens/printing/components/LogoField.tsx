@@ -51,7 +51,12 @@ export function LogoField({ branch }: { branch: BranchRead }): ReactNode {
           onPress={upload.run}
         />
         {hasLogo && (
-          <Button isCompact variant="danger" label={t('common.remove')} onPress={() => setIsRemoving(true)} />
+          <Button
+            isCompact
+            variant="danger"
+            label={t('common.remove')}
+            onPress={() => setIsRemoving(true)}
+          />
         )}
       </Row>
       {isRemoving && (

@@ -31,7 +31,12 @@ export function ReceiptForm({ branch }: { branch: BranchRead }): ReactNode {
   const showToast = useShowToast();
   const updateBranch = useUpdateBranch(branch.id);
   const { receiptHeader, receiptFooter, taxNumber, receiptLanguage } = branch;
-  const form = useRecordForm(receiptSchema, { receiptHeader, receiptFooter, taxNumber, receiptLanguage });
+  const form = useRecordForm(receiptSchema, {
+    receiptHeader,
+    receiptFooter,
+    taxNumber,
+    receiptLanguage,
+  });
   const editedBranch = { ...branch, ...useWatch({ control: form.control }) };
 
   async function saveReceipt(changes: BranchUpdate): Promise<void> {
@@ -50,9 +55,27 @@ export function ReceiptForm({ branch }: { branch: BranchRead }): ReactNode {
       <FieldFrame label={t('printing.preview')}>
         <ReceiptView receipt={buildPreviewReceipt(business, editedBranch)} />
       </FieldFrame>
-      <FormField multiline form={form} name="receiptHeader" label={t('printing.header')} placeholder={t('printing.headerHint')} />
-      <FormField multiline form={form} name="receiptFooter" label={t('printing.footer')} placeholder={t('printing.footerHint')} />
-      <FormField form={form} name="taxNumber" kind="code" label={t('printing.taxNumber')} placeholder={t('common.optional')} />
+      <FormField
+        multiline
+        form={form}
+        name="receiptHeader"
+        label={t('printing.header')}
+        placeholder={t('printing.headerHint')}
+      />
+      <FormField
+        multiline
+        form={form}
+        name="receiptFooter"
+        label={t('printing.footer')}
+        placeholder={t('printing.footerHint')}
+      />
+      <FormField
+        form={form}
+        name="taxNumber"
+        kind="code"
+        label={t('printing.taxNumber')}
+        placeholder={t('common.optional')}
+      />
       <FieldFrame label={t('printing.language')}>
         <ChipGroup
           options={LANGUAGE_OPTIONS}
