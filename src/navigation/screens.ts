@@ -22,6 +22,8 @@ import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { PrinterSettingsScreen } from '../screens/printing/PrinterSettingsScreen';
+import { ReceiptSettingsScreen } from '../screens/printing/ReceiptSettingsScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { ReversalScreen } from '../screens/returns/ReversalScreen';
@@ -72,8 +74,10 @@ export const signedInScreens = {
   Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
+  PrinterSettings: PrinterSettingsScreen,
   Privacy: PrivacyScreen,
   Queue: QueueScreen,
+  ReceiptSettings: ReceiptSettingsScreen,
   Reconciliation: ReconciliationScreen,
   Repayment: RepaymentScreen,
   RepaymentReceipt: RepaymentReceiptScreen,

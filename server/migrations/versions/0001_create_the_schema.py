@@ -382,6 +382,30 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON invite USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_table(
+        "logo",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("png", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id", "business_id"],
+            ["branch.id", "branch.business_id"],
+            name=op.f("fk_logo_branch_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(["business_id"], ["business.id"], name=op.f("fk_logo_business_id")),
+        sa.PrimaryKeyConstraint("id", "business_id", name=op.f("pk_logo")),
+    )
+    op.execute("GRANT SELECT, INSERT, UPDATE, DELETE ON logo TO pg_database_owner")
+    op.execute("ALTER TABLE logo ENABLE ROW LEVEL SECURITY")
+    op.execute(
+        "CREATE POLICY business_isolation ON logo USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        op.f("ix_logo_business_id_branch_id"), "logo", ["business_id", "branch_id"], unique=False
+    )
+    op.create_table(
         "password_reset",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -2394,6 +2418,8 @@ def downgrade() -> None:
     op.drop_table("product")
     op.drop_index(op.f("ix_password_reset_member_id"), table_name="password_reset")
     op.drop_table("password_reset")
+    op.drop_index(op.f("ix_logo_business_id_branch_id"), table_name="logo")
+    op.drop_table("logo")
     op.drop_table("invite")
     op.drop_table("device")
     op.drop_table("audit_event")

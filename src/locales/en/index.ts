@@ -24,6 +24,7 @@ import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
+import printingErrors from './errors/printing.json';
 import purchasingErrors from './errors/purchasing.json';
 import returnsErrors from './errors/returns.json';
 import salesErrors from './errors/sales.json';
@@ -59,6 +60,7 @@ export const en = {
     ...catalogueErrors,
     ...customersErrors,
     ...generalErrors,
+    ...printingErrors,
     ...purchasingErrors,
     ...returnsErrors,
     ...salesErrors,

@@ -4,8 +4,10 @@ export const SETTINGS_LINKS = {
     { route: 'Branches', icon: 'business-outline', permission: 'manage_business' },
     { route: 'Staff', icon: 'people-outline', permission: 'manage_business' },
     { route: 'TaxRates', icon: 'calculator-outline', permission: 'manage_catalogue' },
+    { route: 'ReceiptSettings', icon: 'receipt-outline', permission: 'manage_business' },
   ],
   phone: [
+    { route: 'PrinterSettings', icon: 'print-outline', permission: 'use_account' },
     { route: 'Appearance', icon: 'language-outline', permission: 'use_account' },
   ],
   account: [
