@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { buildPage } from '../../../dev/api/records';
 import { fillField, renderApp, tapButton, typeDigits } from '../../../dev/testing/renderApp';
 
 const REPAYMENT_ROUTE = 'POST /customers/{id}/repayments';
@@ -17,7 +18,7 @@ const CUSTOMER = {
 
 function createApi() {
   const api = new InMemoryApi();
-  api.handle('GET /customers', () => ({ items: [CUSTOMER], nextCursor: null }));
+  api.handle('GET /customers', () => buildPage([CUSTOMER]));
   api.handle('GET /customers/{id}', () => CUSTOMER);
   return api;
 }
