@@ -24,8 +24,14 @@ export function buildOpeningBalance(values: OpeningBalanceValues): OpeningBalanc
   return { amount: amount.toFixed(2), businessDate: values.businessDate };
 }
 
+/** The texts default to those for a customer. */
+interface OpeningBalanceFieldsProps {
+  hint?: string;
+  owedLabel?: string;
+}
+
 /** Edits the fields of `openingBalanceSchema` in the enclosing `FormProvider`. */
-export function OpeningBalanceFields(): ReactNode {
+export function OpeningBalanceFields({ hint, owedLabel }: OpeningBalanceFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { getToday } = useFormatters();
   const form = useFormContext<OpeningBalanceValues>();
@@ -41,13 +47,13 @@ export function OpeningBalanceFields(): ReactNode {
         kind="decimal"
         placeholder="0"
         label={t('customers.openingBalance')}
-        hint={t('customers.openingBalanceHint')}
+        hint={hint ?? t('customers.openingBalanceHint')}
       />
       {amount !== '' && (
         <>
           <ChipGroup
             options={[
-              { value: false, label: t('customers.owesYou') },
+              { value: false, label: owedLabel ?? t('customers.owesYou') },
               { value: true, label: t('customers.paidInAdvance') },
             ]}
             value={isAdvance.value}
