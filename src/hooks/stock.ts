@@ -1,5 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { useMember } from '../context/MemberContext';
+import { getApiError } from '../services/apiErrors';
 import {
   adjustStock,
   createRoll,
@@ -7,9 +10,11 @@ import {
   type RollRead,
   type StockAdjustmentCreate,
   type StockMovementRead,
+  type VariantStockRead,
 } from '../services/generated';
 import {
   getRollOptions,
+  getVariantStockOptions,
   listRollMovementsInfiniteOptions,
   listVariantMovementsInfiniteOptions,
 } from '../services/queries';
@@ -37,4 +42,24 @@ export function useCreateRoll(): ApiMutation<RollCreate, RollRead> {
 
 export function useAdjustStock(): ApiMutation<StockAdjustmentCreate, StockMovementRead> {
   return useApiMutation(body => adjustStock({ body }));
+}
+
+export function useVariantStock(id: string): UseQueryResult<VariantStockRead> {
+  return useQuery(getVariantStockOptions({ path: { id } }));
+}
+
+export function useCanManageStock(branchId: string): boolean {
+  const { hasPermission, ownBranches } = useMember();
+  return hasPermission('manage_stock') && ownBranches.some(({ id }) => id === branchId);
+}
+
+/**
+ * Returns the `expectedQty` of a measurement: `recordedQty` as it was on mount. It does not follow
+ * live updates, so that the server refuses the measurement once after a sale, which `error` reports.
+ */
+export function useExpectedQty(recordedQty: string, error: unknown): string {
+  const [expectedQty, setExpectedQty] = useState(recordedQty);
+  const changedQty = getApiError(error)?.recordedQty;
+  if (typeof changedQty === 'string' && changedQty !== expectedQty) setExpectedQty(changedQty);
+  return expectedQty;
 }

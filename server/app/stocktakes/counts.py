@@ -48,14 +48,16 @@ def record_count(
     )
     if previous := context.session.exec(select(StocktakeCount).filter_by(**key)).first():
         update_totals(context, stocktake, previous, sign=-1)
-        count.id = previous.id
+        context.session.delete(previous)
+        context.session.flush()
         if body.is_addition:
             count.qty += previous.qty
             count.expected_qty = previous.expected_qty
             count.expected_at = previous.expected_at
     require_qty_within_limit(count.qty, field="qty")
     update_totals(context, stocktake, count, sign=1)
-    return context.session.merge(count)
+    context.session.add(count)
+    return count
 
 
 def remove_count(context: Context, *, count_id: UUID) -> Stocktake:

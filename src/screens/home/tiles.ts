@@ -4,6 +4,8 @@ export const TILES = [
   { route: 'Customers', icon: 'people-outline', permission: 'handle_payments' },
   { route: 'Slips', icon: 'receipt-outline', permission: 'build_slips' },
   { route: 'Shifts', icon: 'time-outline', permission: 'handle_payments' },
+  { route: 'Transfers', icon: 'swap-horizontal-outline', permission: 'manage_stock' },
   { route: 'Expenses', icon: 'wallet-outline', permission: 'manage_expenses' },
   { route: 'Labels', icon: 'pricetags-outline', permission: 'build_slips' },
+  { route: 'Stocktakes', icon: 'clipboard-outline', permission: 'manage_stock' },
 ] as const;

@@ -2,31 +2,22 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Row, Stack } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { QueryScreen } from '../../components/QueryScreen';
-import { RollGauge } from '../../components/RollGauge';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Swatch } from '../../components/Swatch';
-import { useFormatters, useMember } from '../../context/MemberContext';
-import { getItemName } from '../../domain/items';
-import { useRoll, useRollMovements } from '../../hooks/stock';
+import { useMember } from '../../context/MemberContext';
+import { computeLongestCut } from '../../domain/cuts';
+import { useCanManageStock, useRoll, useRollMovements } from '../../hooks/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { RollRead, RollStatus } from '../../services/generated';
-import type { Tone } from '../../theme';
-import { joinParts } from '../../utils/formatters';
+import { useSheet } from '../../hooks/useSheet';
+import type { RollRead } from '../../services/generated';
+import { ActionRow } from './components/ActionRow';
+import { AdjustmentSheet, RemeasureSheet } from './components/AdjustmentSheet';
+import { EndPieceNotice } from './components/EndPieceNotice';
 import { MovementRow } from './components/MovementRow';
-
-const STATUS_TONES: Record<RollStatus, Tone> = {
-  active: 'success',
-  depleted: 'neutral',
-  inTransit: 'warning',
-};
+import { RollCard } from './components/RollCard';
 
 export function RollDetailScreen({ route }: StaticScreenProps<{ rollId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -38,66 +29,83 @@ export function RollDetailScreen({ route }: StaticScreenProps<{ rollId: string }
 }
 
 function RollView({ roll }: { roll: RollRead }): ReactNode {
+  const { branchId, barcode } = roll;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { branch, getBranch } = useMember();
+  const { branch, getBranch, hasSeveralBranches } = useMember();
   const movements = useRollMovements(roll.id);
-  const canSell = roll.status === 'active' && roll.branchId === branch.id;
+  const sheet = useSheet<'adjust' | 'remeasure'>();
+  const isActive = roll.status === 'active';
+  const canAdjust = useCanManageStock(branchId) && roll.status !== 'inTransit';
+  const stock = { item: roll.item, roll, qty: roll.remainingMeters };
+
+  function renderFooter(): ReactNode {
+    if (!isActive) return null;
+    if (computeLongestCut(roll.remainingMeters).eq(0))
+      return canAdjust && <EndPieceNotice roll={roll} />;
+    const sellCut = (): void => navigation.navigate('SlipBuilder', { code: barcode });
+    return (
+      branchId === branch.id && (
+        <Button icon="cut-outline" label={t('stock.sellCut')} onPress={sellCut} />
+      )
+    );
+  }
+
+  const header = (
+    <>
+      <RollCard roll={roll} />
+      <ActionRow
+        actions={[
+          isActive && {
+            icon: 'pricetag-outline',
+            label: t('stock.label'),
+            onPress: () => navigation.navigate('Labels', { rollIds: [roll.id], branchId }),
+          },
+          canAdjust && {
+            icon: 'resize-outline',
+            label: t('stock.reasons.remeasure.title'),
+            onPress: () => sheet.open('remeasure'),
+          },
+          canAdjust &&
+            isActive &&
+            hasSeveralBranches && {
+              icon: 'swap-horizontal-outline',
+              label: t('stock.transfer'),
+              onPress: () =>
+                navigation.navigate('NewTransfer', { fromBranch: branchId, code: barcode }),
+            },
+        ]}
+      />
+      <SectionTitle title={t('common.history')} />
+    </>
+  );
+
   return (
     <Screen
       title={t('common.roll', { rollNo: roll.rollNo })}
-      subtitle={getBranch(roll.branchId).name}
-      footer={
-        canSell && (
-          <Button
-            icon="cut-outline"
-            label={t('stock.sellCut')}
-            onPress={() => navigation.navigate('SlipBuilder', { code: roll.barcode })}
-          />
-        )
-      }
+      subtitle={getBranch(branchId).name}
+      actions={[
+        canAdjust &&
+          isActive && {
+            icon: 'ellipsis-horizontal',
+            label: t('stock.adjustTitle'),
+            onPress: () => sheet.open('adjust'),
+          },
+      ]}
+      footer={renderFooter()}
     >
       <PagedList
         query={movements}
-        header={
-          <>
-            <RollCard roll={roll} />
-            <SectionTitle title={t('common.history')} />
-          </>
-        }
+        header={header}
         renderItem={movement => <MovementRow movement={movement} unit="meter" />}
         empty={{ icon: 'layers-outline', title: t('stock.noMovements') }}
       />
+      {sheet.name === 'adjust' && (
+        <AdjustmentSheet branchId={branchId} stock={stock} onClose={sheet.close} />
+      )}
+      {sheet.name === 'remeasure' && (
+        <RemeasureSheet branchId={branchId} stock={stock} onClose={sheet.close} />
+      )}
     </Screen>
-  );
-}
-
-function RollCard({ roll }: { roll: RollRead }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMeters } = useFormatters();
-  const { dyeLot } = roll;
-  return (
-    <Card>
-      <Row>
-        <Swatch item={roll.item} size={56} />
-        <Stack gap="none" fills>
-          <AppText preset="section">{getItemName(roll.item)}</AppText>
-          <AppText preset="caption" color="textSecondary">
-            {joinParts(dyeLot && t('common.dyeLot', { dyeLot }), roll.barcode)}
-          </AppText>
-        </Stack>
-        <Badge tone={STATUS_TONES[roll.status]} label={t(`stock.rollStatus.${roll.status}`)} />
-      </Row>
-      <Row gap="sm" align="baseline" wraps>
-        <AppText preset="amount">{formatMeters(roll.remainingMeters)}</AppText>
-        <AppText color="textSecondary">
-          {t('stock.leftOf', { meters: formatMeters(roll.initialMeters) })}
-        </AppText>
-      </Row>
-      <RollGauge
-        initialMeters={Number(roll.initialMeters)}
-        remainingMeters={Number(roll.remainingMeters)}
-      />
-    </Card>
   );
 }

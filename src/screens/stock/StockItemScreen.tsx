@@ -1,27 +1,26 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card, RowGroup } from '../../components/Card';
-import { Row, Stack } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Swatch } from '../../components/Swatch';
-import { useFormatters, useMember } from '../../context/MemberContext';
+import { useMember } from '../../context/MemberContext';
 import { findItem } from '../../domain/catalogue';
-import { computeTotalQty, getItemName } from '../../domain/items';
+import { getItemName } from '../../domain/items';
 import { useCatalogue } from '../../hooks/catalogue';
-import { useVariantMovements } from '../../hooks/stock';
+import { useCanManageStock, useVariantMovements } from '../../hooks/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useSheet } from '../../hooks/useSheet';
 import type { CatalogueItem } from '../../services/generated';
-import { joinParts } from '../../utils/formatters';
+import { isPositive } from '../../utils/decimal';
+import { BranchPriceSheet } from '../shared/BranchPriceSheet';
+import { ActionRow } from './components/ActionRow';
 import { AddStockSheet } from './components/AddStockSheet';
+import { AdjustmentSheet } from './components/AdjustmentSheet';
+import { BranchSection, ItemStockCard, RollSection } from './components/ItemSections';
 import { MovementRow } from './components/MovementRow';
 
 export function StockItemScreen({
@@ -35,55 +34,47 @@ export function StockItemScreen({
       title={t('stock.title')}
       query={{ data: data && findItem(data, variantId), error, isPaused, refetch }}
     >
-      {item => <StockItemView item={item} branchId={branchId} />}
+      {item => <StockItemView key={branchId} item={item} branchId={branchId} />}
     </QueryScreen>
   );
 }
 
 function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: string }): ReactNode {
+  const { variantId, productId, unit } = item;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { hasPermission, getBranch } = useMember();
-  const { formatQty, formatMeters } = useFormatters();
-  const movements = useVariantMovements(branchId, item.variantId);
-  const [isAdding, setIsAdding] = useState(false);
+  const { hasPermission, hasSeveralBranches, getBranch } = useMember();
+  const movements = useVariantMovements(branchId, variantId);
+  const sheet = useSheet<'add' | 'price' | 'adjust'>();
+  const canManage = useCanManageStock(branchId);
+  // A roll is adjusted on its own screen.
+  const canAdjust = canManage && (unit === 'piece' || isPositive(item.qty));
+  const canSetPrice = canManage && hasSeveralBranches && hasPermission('set_branch_prices');
 
   const header = (
     <>
-      <Card>
-        <Row>
-          <Swatch item={item} size={56} />
-          <Stack gap="none" fills>
-            <AppText preset="label" color="textSecondary">
-              {t('stock.inStock')}
-            </AppText>
-            <AppText preset="amount" shrinksToFit>
-              {formatQty(computeTotalQty(item), item.unit)}
-            </AppText>
-          </Stack>
-          {item.isLow && <Badge tone="warning" label={t('common.lowStock')} />}
-        </Row>
-      </Card>
-      {item.rolls.length > 0 && (
-        <>
-          <SectionTitle title={t('stock.rolls')} />
-          <RowGroup>
-            {item.rolls.map(({ id, rollNo, dyeLot, isRemnant, remainingMeters, initialMeters }) => (
-              <ListRow
-                key={id}
-                title={t('common.roll', { rollNo })}
-                subtitle={joinParts(
-                  dyeLot && t('common.dyeLot', { dyeLot }),
-                  isRemnant && t('common.remnant'),
-                )}
-                value={formatMeters(remainingMeters)}
-                valueCaption={t('stock.leftOf', { meters: formatMeters(initialMeters) })}
-                onPress={() => navigation.navigate('RollDetail', { rollId: id })}
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
+      <ItemStockCard item={item} />
+      <ActionRow
+        actions={[
+          {
+            icon: 'pricetag-outline',
+            label: t('stock.label'),
+            onPress: () => navigation.navigate('Labels', { variantIds: [variantId], branchId }),
+          },
+          canAdjust && {
+            icon: 'create-outline',
+            label: t('stock.adjust'),
+            onPress: () => sheet.open('adjust'),
+          },
+          canSetPrice && {
+            icon: 'cash-outline',
+            label: t('stock.price'),
+            onPress: () => sheet.open('price'),
+          },
+        ]}
+      />
+      {item.rolls.length > 0 && <RollSection item={item} />}
+      {hasSeveralBranches && <BranchSection item={item} branchId={branchId} />}
       <SectionTitle title={t('common.history')} />
     </>
   );
@@ -93,27 +84,38 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
       title={getItemName(item)}
       subtitle={getBranch(branchId).name}
       footer={
-        hasPermission('manage_stock') && (
-          <Button
-            icon="add"
-            label={t(`stock.add.${item.unit}`)}
-            onPress={() => setIsAdding(true)}
-          />
+        canManage && (
+          <Button icon="add" label={t(`stock.add.${unit}`)} onPress={() => sheet.open('add')} />
         )
       }
     >
       <PagedList
         query={movements}
         header={header}
-        renderItem={movement => <MovementRow movement={movement} unit={item.unit} showsRoll />}
+        renderItem={movement => <MovementRow movement={movement} unit={unit} showsRoll />}
         empty={{
           icon: 'layers-outline',
           title: t('stock.noMovements'),
           message: t('stock.noMovementsHint'),
         }}
       />
-      {isAdding && (
-        <AddStockSheet item={item} branchId={branchId} onClose={() => setIsAdding(false)} />
+      {sheet.name === 'add' && (
+        <AddStockSheet item={item} branchId={branchId} onClose={sheet.close} />
+      )}
+      {sheet.name === 'price' && (
+        <BranchPriceSheet
+          productId={productId}
+          variantId={variantId}
+          branchId={branchId}
+          onClose={sheet.close}
+        />
+      )}
+      {sheet.name === 'adjust' && (
+        <AdjustmentSheet
+          branchId={branchId}
+          stock={{ item, qty: item.qty }}
+          onClose={sheet.close}
+        />
       )}
     </Screen>
   );

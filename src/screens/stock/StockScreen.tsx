@@ -1,21 +1,24 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '../../components/CardList';
 import { ChipGroup } from '../../components/Chip';
-import { EmptyState, NoMatchesState } from '../../components/EmptyState';
-import { QueryFallback } from '../../components/QueryScreen';
+import { ScannerInput } from '../../components/ScannerInput';
+import { ScannerModal } from '../../components/ScannerModal';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SelectSheet } from '../../components/SelectField';
 import { useMember } from '../../context/MemberContext';
-import { searchCatalogue } from '../../domain/catalogue';
+import { useShowToast } from '../../context/ToastContext';
+import { type CodeMatch, findByCode } from '../../domain/catalogue';
 import { useCatalogue } from '../../hooks/catalogue';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { ItemRow } from '../shared/ItemRow';
-import { NoProductsState } from '../shared/NoProductsState';
+import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useSheet } from '../../hooks/useSheet';
+import { StockList } from './components/StockList';
+import { TransitList } from './components/TransitList';
 
-const FILTERS = ['all', 'low'] as const;
+const FILTERS = ['all', 'low', 'remnants', 'inTransit'] as const;
 
 type StockFilter = (typeof FILTERS)[number];
 
@@ -24,61 +27,89 @@ export function StockScreen({
 }: StaticScreenProps<{ filter: StockFilter } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { branch } = useMember();
-  const catalogue = useCatalogue();
-  const [search, setSearch] = useState('');
+  const { member, branch, hasSeveralBranches, getBranch } = useMember();
+  const showToast = useShowToast();
+  const [branchId, setBranchId] = useState(branch.id);
+  const catalogue = useCatalogue(branchId).data;
+  const lookUpCode = useCodeLookup(branchId);
+  const sheet = useSheet<'branch' | 'camera'>();
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
-  const items = useMemo(() => {
-    const matches = catalogue.data ? searchCatalogue(catalogue.data, search) : [];
-    return filter === 'low' ? matches.filter(item => item.isLow) : matches;
-  }, [catalogue.data, search, filter]);
+  const [searchText, setSearchText] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const search = useDeferredValue(searchText.trim());
 
-  function renderEmpty(): ReactNode {
-    if (!catalogue.data) return <QueryFallback query={catalogue} />;
-    if (search) return <NoMatchesState />;
-    if (filter === 'all') return <NoProductsState />;
-    return (
-      <EmptyState
-        icon="checkmark"
-        tone="success"
-        title={t('stock.nothingLow')}
-        message={t('stock.nothingLowHint')}
-      />
-    );
+  function openMatch({ item, roll }: CodeMatch): void {
+    if (roll) navigation.navigate('RollDetail', { rollId: roll.id });
+    else navigation.navigate('StockItem', { variantId: item.variantId, branchId });
   }
+
+  async function openCode(code: string): Promise<void> {
+    const lookup = await lookUpCode(code);
+    if (lookup.match) openMatch(lookup.match);
+    else showToast({ tone: 'danger', message: lookup.message });
+  }
+
+  // A handheld scanner types into the search field while that has the focus.
+  function submitSearch(): void {
+    const match = catalogue && findByCode(catalogue, searchText);
+    if (!match) return;
+    setSearchText('');
+    openMatch(match);
+  }
+
+  const toolbar = (
+    <>
+      <SearchField
+        placeholder={t('common.searchItems')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onSubmitEditing={submitSearch}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
+      />
+      <ChipGroup
+        options={FILTERS.filter(value => value !== 'inTransit' || hasSeveralBranches).map(
+          value => ({ value, label: t(`stock.filters.${value}`) }),
+        )}
+        value={filter}
+        onChange={setFilter}
+      />
+    </>
+  );
 
   return (
     <Screen
       title={t('stock.title')}
-      subtitle={branch.name}
-      toolbar={
-        <>
-          <SearchField
-            placeholder={t('common.searchItems')}
-            value={search}
-            onChangeText={setSearch}
-          />
-          <ChipGroup
-            options={FILTERS.map(value => ({ value, label: t(`stock.filters.${value}`) }))}
-            value={filter}
-            onChange={setFilter}
-          />
-        </>
-      }
+      subtitle={getBranch(branchId).name}
+      onSubtitlePress={hasSeveralBranches ? () => sheet.open('branch') : undefined}
+      actions={[
+        { icon: 'barcode-outline', label: t('common.scan'), onPress: () => sheet.open('camera') },
+      ]}
+      toolbar={toolbar}
     >
-      <CardList
-        items={items}
-        getKey={item => item.variantId}
-        renderItem={item => (
-          <ItemRow
-            item={item}
-            onPress={() =>
-              navigation.navigate('StockItem', { variantId: item.variantId, branchId: branch.id })
-            }
-          />
-        )}
-        empty={renderEmpty()}
+      {filter === 'inTransit' ? (
+        <TransitList branchId={branchId} search={search} />
+      ) : (
+        <StockList branchId={branchId} filter={filter} search={search} onOpen={openMatch} />
+      )}
+      <ScannerInput
+        isActive={!isSearchFocused && !sheet.name}
+        onCode={code => void openCode(code)}
       />
+      {sheet.name === 'camera' && (
+        <ScannerModal onCode={code => void openCode(code)} onClose={sheet.close} />
+      )}
+      {sheet.name === 'branch' && (
+        <SelectSheet
+          title={t('common.branch')}
+          options={member.branches
+            .filter(({ active }) => active)
+            .map(({ id, name }) => ({ value: id, label: name }))}
+          value={branchId}
+          onChange={setBranchId}
+          onClose={sheet.close}
+        />
+      )}
     </Screen>
   );
 }

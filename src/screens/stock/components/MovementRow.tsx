@@ -1,49 +1,89 @@
+import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { useFormatters } from '../../../context/MemberContext';
-import type { MovementKind, StockMovementRead, Unit } from '../../../services/generated';
-import type { Tone } from '../../../theme';
+import { useFormatters, useMember } from '../../../context/MemberContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type {
+  MovementKind,
+  Permission,
+  StockMovementRead,
+  Unit,
+} from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-
-const KIND_ICONS: Record<MovementKind, { icon: IconName; tone: Tone }> = {
-  opening: { icon: 'cube-outline', tone: 'success' },
-  sale: { icon: 'cut-outline', tone: 'brand' },
-  void: { icon: 'arrow-undo-outline', tone: 'neutral' },
-  return: { icon: 'arrow-undo-outline', tone: 'neutral' },
-  cancelled_cut: { icon: 'cut-outline', tone: 'neutral' },
-  receipt: { icon: 'cube-outline', tone: 'success' },
-  receipt_correction: { icon: 'create-outline', tone: 'warning' },
-  transfer_out: { icon: 'swap-horizontal-outline', tone: 'brand' },
-  transfer_in: { icon: 'swap-horizontal-outline', tone: 'success' },
-  transfer_return: { icon: 'swap-horizontal-outline', tone: 'neutral' },
-  transfer_shortage: { icon: 'alert-circle-outline', tone: 'danger' },
-  damage: { icon: 'warning-outline', tone: 'danger' },
-  sample: { icon: 'color-palette-outline', tone: 'warning' },
-  remeasure: { icon: 'resize-outline', tone: 'warning' },
-  end_piece: { icon: 'trash-outline', tone: 'warning' },
-  stocktake: { icon: 'clipboard-outline', tone: 'warning' },
-};
+import { MOVEMENT_ICONS } from '../movementIcons';
 
 interface MovementRowProps {
   movement: StockMovementRead;
   unit: Unit;
+  /** For an item's history, which mixes its rolls. */
   showsRoll?: boolean;
 }
 
 export function MovementRow({ movement, unit, showsRoll = false }: MovementRowProps): ReactNode {
+  const { kind, qtyChange, qtyAfter } = movement;
   const { t } = useTranslation();
+  const { getBranch } = useMember();
   const { formatDateTime, formatQty, formatQtyChange } = useFormatters();
-  const kind = movement.kind === 'sale' && unit === 'meter' ? 'cut' : movement.kind;
+  const openDocument = useOpenDocument(movement);
+  // A transferred roll keeps its length, and all of it leaves or enters the branch.
+  const isWholeRoll = new Big(qtyChange).eq(0);
+  const wholeRollChange = new Big(qtyAfter).times(kind === 'transfer_out' ? -1 : 1);
   return (
     <ListRow
-      {...KIND_ICONS[movement.kind]}
-      title={t(`stock.movements.${kind}`, { number: movement.documentNumber })}
-      subtitle={joinParts(formatDateTime(movement.at), showsRoll && movement.rollNo, movement.note)}
-      value={formatQtyChange(movement.qtyChange, unit)}
-      valueCaption={formatQty(movement.qtyAfter, unit)}
+      {...MOVEMENT_ICONS[kind]}
+      title={t(`stock.movements.${getTitleKey(kind, unit)}`, { number: movement.documentNumber })}
+      subtitle={joinParts(
+        formatDateTime(movement.at),
+        showsRoll ? movement.rollNo : isWholeRoll && getBranch(movement.branchId).name,
+        !movement.documentId &&
+          kind !== 'opening' &&
+          t('common.byName', { name: movement.createdByName }),
+        movement.note,
+      )}
+      value={formatQtyChange(isWholeRoll ? wholeRollChange : qtyChange, unit)}
+      valueCaption={isWholeRoll ? t('stock.wholeRoll') : formatQty(qtyAfter, unit)}
+      onPress={openDocument}
     />
   );
+}
+
+function getTitleKey(kind: MovementKind, unit: Unit): MovementKind | 'cut' | 'recount' {
+  if (kind === 'sale' && unit === 'meter') return 'cut';
+  return kind === 'remeasure' && unit === 'piece' ? 'recount' : kind;
+}
+
+/** Returns a function that opens the movement's document, if the member may read it. */
+function useOpenDocument({
+  kind,
+  documentId,
+  branchId,
+}: StockMovementRead): (() => void) | undefined {
+  const navigation = useAppNavigation();
+  const { member, hasPermission } = useMember();
+  if (!documentId || !member.branchIds.includes(branchId)) return undefined;
+  const restrictTo = (permission: Permission, open: () => void): (() => void) | undefined =>
+    hasPermission(permission) ? open : undefined;
+
+  switch (kind) {
+    case 'transfer_out':
+    case 'transfer_in':
+    case 'transfer_return':
+    case 'transfer_shortage':
+      return restrictTo('manage_stock', () =>
+        navigation.navigate('TransferDetail', { transferId: documentId }),
+      );
+    case 'stocktake':
+      return restrictTo('manage_stock', () =>
+        navigation.navigate('StocktakeDetail', { stocktakeId: documentId }),
+      );
+    case 'receipt':
+    case 'receipt_correction':
+      return undefined;
+    default:
+      return restrictTo('handle_payments', () =>
+        navigation.navigate('SlipDetail', { slipId: documentId }),
+      );
+  }
 }

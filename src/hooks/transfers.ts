@@ -1,0 +1,64 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  cancelTransfer,
+  createTransfer,
+  receiveTransfer,
+  sendTransfer,
+  type TransferCreate,
+  type TransferRead,
+  type TransferReceipt,
+  type TransferStatus,
+  type TransferSummary,
+  type TransitLineRead,
+  updateTransfer,
+} from '../services/generated';
+import {
+  getTransferOptions,
+  listTransfersInfiniteOptions,
+  listTransitLinesInfiniteOptions,
+} from '../services/queries';
+import { type PagedQuery, usePagedQuery } from './paging';
+import { type ApiMutation, useApiMutation } from './useApiMutation';
+
+export function useTransfers(
+  branchId: string,
+  status?: TransferStatus,
+): PagedQuery<TransferSummary> {
+  return usePagedQuery(listTransfersInfiniteOptions({ query: { branchId, status } }));
+}
+
+export function useTransfer(id: string): UseQueryResult<TransferRead> {
+  return useQuery(getTransferOptions({ path: { id } }));
+}
+
+export function useTransitLines(branchId: string, search: string): PagedQuery<TransitLineRead> {
+  return usePagedQuery(listTransitLinesInfiniteOptions({ query: { branchId, search } }));
+}
+
+/** Stores a written transfer, so that its screen never shows the previous status. */
+function useCacheTransfer(): (transfer: TransferRead) => void {
+  const queryClient = useQueryClient();
+  return transfer =>
+    queryClient.setQueryData(getTransferOptions({ path: { id: transfer.id } }).queryKey, transfer);
+}
+
+/** Creates a draft or, with `id`, replaces its content. */
+export function useSaveTransfer(id?: string): ApiMutation<TransferCreate, TransferRead> {
+  return useApiMutation<TransferCreate, TransferRead>(
+    body => (id ? updateTransfer({ path: { id }, body }) : createTransfer({ body })),
+    useCacheTransfer(),
+  );
+}
+
+export function useSendTransfer(id: string): ApiMutation<void, TransferRead> {
+  return useApiMutation(() => sendTransfer({ path: { id } }), useCacheTransfer());
+}
+
+export function useReceiveTransfer(id: string): ApiMutation<TransferReceipt, TransferRead> {
+  return useApiMutation(body => receiveTransfer({ path: { id }, body }), useCacheTransfer());
+}
+
+export function useCancelTransfer(id: string): ApiMutation<void, TransferRead> {
+  return useApiMutation(() => cancelTransfer({ path: { id } }), useCacheTransfer());
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { ScannerInput } from '../../components/ScannerInput';
+import { ScannerModal } from '../../components/ScannerModal';
+import { type Toast, useShowToast } from '../../context/ToastContext';
+import { describeError } from '../../services/apiErrors';
+
+interface BatchScannerProps {
+  isCameraOpen: boolean;
+  /** Returns what to tell the user about the code, if anything. */
+  onCode: (code: string) => Promise<Toast | undefined> | Toast | undefined;
+  onCloseCamera: () => void;
+  /** The screen's open sheet, or null. Scanning pauses until it closes. */
+  sheet: ReactNode;
+}
+
+/** Reads one code after another, from a handheld scanner or the camera, and shows each result. */
+export function BatchScanner({
+  isCameraOpen,
+  onCode,
+  onCloseCamera,
+  sheet,
+}: BatchScannerProps): ReactNode {
+  const showToast = useShowToast();
+  // A toast would be hidden behind the camera.
+  const [cameraResult, setCameraResult] = useState<Toast>();
+
+  async function readCode(code: string): Promise<void> {
+    if (sheet) return;
+    const result = await Promise.resolve(onCode(code)).catch((error: unknown): Toast => ({
+      tone: 'danger',
+      message: describeError(error),
+    }));
+    if (isCameraOpen) setCameraResult(result);
+    else if (result) showToast(result);
+  }
+
+  function closeCamera(): void {
+    setCameraResult(undefined);
+    onCloseCamera();
+  }
+
+  return (
+    <>
+      <ScannerInput isActive={!isCameraOpen && !sheet} onCode={code => void readCode(code)} />
+      {isCameraOpen ? (
+        <ScannerModal isContinuous onCode={code => void readCode(code)} onClose={closeCamera}>
+          {cameraResult && (
+            <Banner
+              title={cameraResult.message}
+              tone={cameraResult.tone ?? 'success'}
+              icon={cameraResult.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
+            />
+          )}
+          {sheet}
+        </ScannerModal>
+      ) : (
+        sheet
+      )}
+    </>
+  );
+}
+
+interface ScanOrFindButtonsProps {
+  onScan: () => void;
+  onFind: () => void;
+}
+
+export function ScanOrFindButtons({ onScan, onFind }: ScanOrFindButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="sm">
+      <Button
+        fills
+        variant="secondary"
+        icon="barcode-outline"
+        label={t('common.scan')}
+        onPress={onScan}
+      />
+      <Button
+        fills
+        variant="secondary"
+        icon="search-outline"
+        label={t('stock.findItem')}
+        onPress={onFind}
+      />
+    </Row>
+  );
+}

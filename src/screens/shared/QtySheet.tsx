@@ -1,0 +1,111 @@
+import type Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorBanner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
+import { NumberDisplay } from '../../components/NumberDisplay';
+import { NumberPad } from '../../components/NumberPad';
+import { Sheet } from '../../components/Sheet';
+import { Swatch } from '../../components/Swatch';
+import { useFormatters } from '../../context/MemberContext';
+import { getItemName } from '../../domain/items';
+import type { StockTarget } from '../../domain/stockTargets';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useNumberEntry } from '../../hooks/useNumberEntry';
+import type { Unit } from '../../services/generated';
+import { joinParts } from '../../utils/formatters';
+import { formatNumberInput } from '../../utils/numberInput';
+
+const QTY_LIMITS = { integerDigits: 6, decimalPlaces: 2 };
+
+interface QtySheetProps {
+  target: StockTarget;
+  /** Follows the roll's number under the title. */
+  subtitle: string;
+  initialQty?: string;
+  maxQty?: string;
+  allowsZero?: boolean;
+  /** Returns the consequence of a valid quantity. */
+  describeQty: (qty: Big) => string;
+  submitLabel: string;
+  /** The sheet closes once this or `onRemove` has finished, and shows its error if it fails. */
+  onSubmit: (qty: Big) => unknown;
+  onRemove?: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Asks for the meters or pieces of a roll or an item on a number pad. */
+export function QtySheet(props: QtySheetProps): ReactNode {
+  const { target, maxQty, allowsZero = false, onRemove, onClose } = props;
+  const { item, roll } = target;
+  const { t } = useTranslation();
+  const { formatQty } = useFormatters();
+  const { text, value, pressKey } = useNumberEntry(formatNumberInput(props.initialQty), QTY_LIMITS);
+  const submission = useAsyncAction(async (action: () => unknown) => {
+    await action();
+    onClose();
+  });
+  const isFabric = item.unit === 'meter';
+  const isTooLarge = maxQty !== undefined && value.gt(maxQty);
+
+  function getMessage(): string | undefined {
+    if (isTooLarge) return t('validation.tooLarge', { max: formatQty(maxQty, item.unit) });
+    return text ? props.describeQty(value) : undefined;
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={submission.error} />
+      <Row gap="sm">
+        {onRemove && (
+          <IconButton
+            icon="trash-outline"
+            label={t('common.remove')}
+            onPress={() => submission.run(onRemove)}
+          />
+        )}
+        <Button
+          fills
+          label={props.submitLabel}
+          isDisabled={!text || isTooLarge || (value.eq(0) && !allowsZero)}
+          isLoading={submission.isRunning}
+          onPress={() => submission.run(() => props.onSubmit(value))}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={getItemName(item)}
+      subtitle={joinParts(roll && t('common.roll', { rollNo: roll.rollNo }), props.subtitle)}
+      leading={<Swatch item={item} size={48} />}
+      footer={footer}
+      onClose={onClose}
+    >
+      <NumberDisplay
+        text={text}
+        unit={isFabric ? t('common.meterSymbol') : undefined}
+        isInvalid={isTooLarge}
+        message={getMessage()}
+      />
+      {props.children}
+      <NumberPad hasDecimalPoint={isFabric} onKeyPress={pressKey} />
+    </Sheet>
+  );
+}
+
+/** Returns a function that words a measured quantity less the expected one. */
+export function useDescribeDifference(unit: Unit): (difference: Big) => string {
+  const { t } = useTranslation();
+  const { formatQty } = useFormatters();
+  return difference => {
+    if (difference.eq(0)) return t('stock.difference.none');
+    const qty = formatQty(difference.abs(), unit);
+    return t(difference.lt(0) ? 'stock.difference.short' : 'stock.difference.extra', { qty });
+  };
+}

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { BRANCH_ID, buildBranch, buildItem, buildPage, buildRoll } from '../../../dev/api/records';
+import { renderApp, scanCode, tapButton, tapChoice } from '../../../dev/testing/renderApp';
+
+test('the remnants filter lists only remnant rolls', async () => {
+  const rolls = [buildRoll(), buildRoll({ rollNo: 'R-0002', isRemnant: true })];
+  await renderApp(new InMemoryApi({ items: [buildItem({ rolls })] }));
+  await tapButton('Stock');
+
+  await tapChoice('Remnants');
+
+  expect(screen.getByText('Roll R-0002')).toBeOnTheScreen();
+  expect(screen.queryByText('Roll R-0001')).toBeNull();
+});
+
+test('a remainder under 0.1 m is written off in one tap', async () => {
+  const roll = buildRoll({ remainingMeters: '0.07' });
+  const item = buildItem({ rolls: [roll] });
+  const api = new InMemoryApi({ items: [item] });
+  const location = { variantId: item.variantId, branchId: BRANCH_ID };
+  api.handle('GET /rolls/{id}', () => ({ ...roll, ...location, item, status: 'active' }));
+  api.handle('GET /rolls/{id}/movements', () => buildPage([]));
+  api.handle('POST /stock-adjustments', () => ({}));
+  await renderApp(api);
+  await tapButton('Stock');
+  await scanCode(roll.barcode);
+
+  await tapButton('Write off the last 0.07 m');
+
+  expect(api.listRequests('POST /stock-adjustments')).toMatchObject([
+    { body: { ...location, rollId: roll.id, reason: 'end_piece', qtyChange: '-0.07' } },
+  ]);
+});
+
+test('an item that is out of stock shows the branch that has it', async () => {
+  const item = buildItem();
+  const api = new InMemoryApi({ role: 'salesperson', items: [item] });
+  api.member.branches.push(buildBranch({ id: 'branch-2', name: 'Anarkali' }));
+  const stock = { rolls: [], totalQty: '0.00', incomingQty: '0.00', outgoingQty: '0.00' };
+  api.handle('GET /variants/{id}/stock', () => ({
+    branches: [
+      { ...stock, branchId: BRANCH_ID },
+      { ...stock, branchId: 'branch-2', totalQty: '32.00' },
+    ],
+  }));
+  await renderApp(api);
+
+  await scanCode(item.barcode);
+
+  expect(await screen.findByText('Anarkali')).toBeOnTheScreen();
+  expect(screen.getByText('32 m')).toBeOnTheScreen();
+});

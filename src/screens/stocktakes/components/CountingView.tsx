@@ -1,0 +1,180 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Screen } from '../../../components/Screen';
+import { TotalLine } from '../../../components/TotalLine';
+import { useFormatters, useMember } from '../../../context/MemberContext';
+import type { Toast } from '../../../context/ToastContext';
+import type { Catalogue, CodeMatch } from '../../../domain/catalogue';
+import { getItemName } from '../../../domain/items';
+import { getAvailableQty, type StockTarget } from '../../../domain/stockTargets';
+import { usePostStocktake, useRecordCount } from '../../../hooks/stocktakes';
+import { useCodeLookup } from '../../../hooks/useCodeLookup';
+import { getApiError } from '../../../services/apiErrors';
+import type { CatalogueItem, StocktakeRead } from '../../../services/generated';
+import { joinParts } from '../../../utils/formatters';
+import { BatchScanner, ScanOrFindButtons } from '../../shared/BatchScanner';
+import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
+import { RollPickerSheet } from '../../shared/RollPickerSheet';
+import { CancelSheet, PostSheet } from './ClosingSheets';
+import { CountSheet } from './CountSheet';
+import { CountList, UncountedList } from './StocktakeLists';
+import { type StocktakeTab, StocktakeTabs } from './StocktakeTabs';
+
+type OpenSheet =
+  | { name: 'items' | 'post' | 'cancel' }
+  | { name: 'rolls'; item: CatalogueItem }
+  | { name: 'count'; target: StockTarget };
+
+/** An open stocktake: counting, and the review that leads to posting. */
+export function CountingView({
+  stocktake,
+  catalogue,
+}: {
+  stocktake: StocktakeRead;
+  catalogue: Catalogue;
+}): ReactNode {
+  const { id, number, branchId } = stocktake;
+  const { t } = useTranslation();
+  const { getBranch } = useMember();
+  const { formatMoney, formatQty } = useFormatters();
+  const lookUpCode = useCodeLookup(branchId);
+  const recordCount = useRecordCount(id);
+  const posting = usePostStocktake(id);
+  const [tab, setTab] = useState<StocktakeTab>('counted');
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const closeSheet = (): void => setSheet(null);
+  const askCount = (target: StockTarget): void => setSheet({ name: 'count', target });
+
+  function openMatch({ item, roll }: CodeMatch): void {
+    if (!roll && item.rolls.length > 0) setSheet({ name: 'rolls', item });
+    else askCount({ item, roll });
+  }
+
+  /** Each scan of a price tag counts one more piece. Fabric asks for its length. */
+  async function countCode(code: string): Promise<Toast | undefined> {
+    const lookup = await lookUpCode(code);
+    if (!lookup.match) return { tone: 'danger', message: lookup.message };
+    const { variantId, unit } = lookup.match.item;
+    if (unit === 'meter') {
+      openMatch(lookup.match);
+      return undefined;
+    }
+    const { item, qty } = await recordCount.mutateAsync({ variantId, qty: '1', isAddition: true });
+    return { message: joinParts(getItemName(item), formatQty(qty, unit)) };
+  }
+
+  function renderSheet(): ReactNode {
+    switch (sheet?.name) {
+      case 'items':
+        return (
+          <ItemPickerSheet
+            branchId={branchId}
+            onPick={item => openMatch({ item })}
+            onClose={closeSheet}
+          />
+        );
+      case 'rolls':
+        return <RollPickerSheet item={sheet.item} onPick={askCount} onClose={closeSheet} />;
+      case 'count':
+        return (
+          <CountSheet
+            stocktake={stocktake}
+            target={sheet.target}
+            recordedQty={getAvailableQty(catalogue, sheet.target)}
+            onClose={closeSheet}
+          />
+        );
+      case 'post':
+        return (
+          <PostSheet stocktake={stocktake} onPost={posting.mutateAsync} onClose={closeSheet} />
+        );
+      case 'cancel':
+        return <CancelSheet stocktake={stocktake} onClose={closeSheet} />;
+      default:
+        return null;
+    }
+  }
+
+  const header = (
+    <>
+      <ProgressCard stocktake={stocktake} />
+      <StocktakeTabs stocktake={stocktake} value={tab} onChange={setTab} />
+    </>
+  );
+  const footer =
+    tab === 'differences' ? (
+      <>
+        <TotalLine
+          label={t('stocktakes.atCost')}
+          caption={t('stocktakes.differenceCount', { count: stocktake.differenceCount })}
+          value={formatMoney(stocktake.differenceValue)}
+        />
+        <Button label={t('stocktakes.post')} onPress={() => setSheet({ name: 'post' })} />
+      </>
+    ) : (
+      <Button label={t('stocktakes.review')} onPress={() => setTab('differences')} />
+    );
+
+  return (
+    <Screen
+      title={t('stocktakes.number', { number })}
+      subtitle={getBranch(branchId).name}
+      actions={[
+        {
+          icon: 'trash-outline',
+          label: t('stocktakes.cancel'),
+          onPress: () => setSheet({ name: 'cancel' }),
+        },
+      ]}
+      toolbar={
+        <ScanOrFindButtons
+          onScan={() => setIsCameraOpen(true)}
+          onFind={() => setSheet({ name: 'items' })}
+        />
+      }
+      footer={stocktake.countedCount > 0 && footer}
+    >
+      {tab === 'uncounted' ? (
+        <UncountedList stocktakeId={id} header={header} onCount={askCount} />
+      ) : (
+        <CountList
+          key={tab}
+          stocktakeId={id}
+          onlyDifferences={tab === 'differences'}
+          header={header}
+          outdatedIds={getApiError(posting.error)?.lineIds}
+          onCount={askCount}
+        />
+      )}
+      <BatchScanner
+        isCameraOpen={isCameraOpen}
+        sheet={renderSheet()}
+        onCode={countCode}
+        onCloseCamera={() => setIsCameraOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+function ProgressCard({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
+  const { countedCount, uncountedCount } = stocktake;
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const totalCount = countedCount + uncountedCount;
+  const progress = t('stocktakes.progress', {
+    counted: formatNumber(countedCount),
+    total: formatNumber(totalCount),
+  });
+  return (
+    <Card gap="sm">
+      <AppText preset="section">{progress}</AppText>
+      <ProgressBar label={progress} fraction={countedCount / Math.max(totalCount, 1)} />
+    </Card>
+  );
+}
