@@ -48,6 +48,13 @@ import { StaffScreen } from '../screens/staff/StaffScreen';
 import { RollDetailScreen } from '../screens/stock/RollDetailScreen';
 import { StockItemScreen } from '../screens/stock/StockItemScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
+import { StocktakeDetailScreen } from '../screens/stocktakes/StocktakeDetailScreen';
+import { StocktakesScreen } from '../screens/stocktakes/StocktakesScreen';
+import { EditTransferScreen } from '../screens/transfers/EditTransferScreen';
+import { NewTransferScreen } from '../screens/transfers/NewTransferScreen';
+import { ReceiveTransferScreen } from '../screens/transfers/ReceiveTransferScreen';
+import { TransferDetailScreen } from '../screens/transfers/TransferDetailScreen';
+import { TransfersScreen } from '../screens/transfers/TransfersScreen';
 
 // The first screen of each group is the one that it opens with.
 export const signedInScreens = {
@@ -65,12 +72,14 @@ export const signedInScreens = {
   Customers: CustomersScreen,
   EditMember: EditMemberScreen,
   EditProduct: EditProductScreen,
+  EditTransfer: EditTransferScreen,
   Expenses: ExpensesScreen,
   InviteCode: InviteCodeScreen,
   InviteStaff: InviteStaffScreen,
   Labels: LabelsScreen,
   LedgerEntry: LedgerEntryScreen,
   NewProduct: NewProductScreen,
+  NewTransfer: NewTransferScreen,
   Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
@@ -78,6 +87,7 @@ export const signedInScreens = {
   Privacy: PrivacyScreen,
   Queue: QueueScreen,
   ReceiptSettings: ReceiptSettingsScreen,
+  ReceiveTransfer: ReceiveTransferScreen,
   Reconciliation: ReconciliationScreen,
   Repayment: RepaymentScreen,
   RepaymentReceipt: RepaymentReceiptScreen,
@@ -94,7 +104,11 @@ export const signedInScreens = {
   Staff: StaffScreen,
   Stock: StockScreen,
   StockItem: StockItemScreen,
+  StocktakeDetail: StocktakeDetailScreen,
+  Stocktakes: StocktakesScreen,
   TaxRates: TaxRatesScreen,
+  TransferDetail: TransferDetailScreen,
+  Transfers: TransfersScreen,
   VoidSlip: VoidSlipScreen,
 };
 

@@ -169,11 +169,12 @@ def test_count_below_later_sales_is_outdated(owner_client, path, count_pieces, s
     assert response.json()["lineIds"] == [count["id"]]
 
 
-def test_count_before_remeasurement_is_outdated(
-    owner_client, path, branch_id, variant, count_pieces
+@pytest.mark.parametrize("reason", ["remeasure", "opening"])
+def test_count_before_correction_is_outdated(
+    reason, owner_client, path, branch_id, variant, count_pieces
 ):
-    count_pieces("8")
-    adjustment = {"variantId": variant["id"], "qtyChange": "-2", "reason": "remeasure"}
+    count_pieces("12")
+    adjustment = {"variantId": variant["id"], "qtyChange": "2", "reason": reason}
     owner_client.post("/stock-adjustments", {**adjustment, "branchId": branch_id})
 
     assert get_error(owner_client.request("POST", f"{path}/post")) == (409, "count_outdated")

@@ -20,6 +20,8 @@ import shifts from './shifts.json';
 import staff from './staff.json';
 import states from './states.json';
 import stock from './stock.json';
+import stocktakes from './stocktakes.json';
+import transfers from './transfers.json';
 import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
@@ -55,6 +57,8 @@ export const en = {
   staff,
   states,
   stock,
+  stocktakes,
+  transfers,
   validation,
   errors: {
     ...catalogueErrors,

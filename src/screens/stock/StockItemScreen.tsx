@@ -34,7 +34,7 @@ export function StockItemScreen({
       title={t('stock.title')}
       query={{ data: data && findItem(data, variantId), error, isPaused, refetch }}
     >
-      {item => <StockItemView key={branchId} item={item} branchId={branchId} />}
+      {item => <StockItemView item={item} branchId={branchId} />}
     </QueryScreen>
   );
 }

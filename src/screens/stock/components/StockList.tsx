@@ -73,6 +73,12 @@ export function StockList({ branchId, filter, search, onOpen }: StockListProps):
   }
 
   return (
-    <CardList items={matches} getKey={getTargetId} renderItem={renderMatch} empty={renderEmpty()} />
+    <CardList
+      key={filter}
+      items={matches}
+      getKey={getTargetId}
+      renderItem={renderMatch}
+      empty={renderEmpty()}
+    />
   );
 }

@@ -39,7 +39,7 @@ export function TransferCard({ transfer }: { transfer: TransferRead }): ReactNod
       <Row>
         <Badge {...badge} />
       </Row>
-      <Row>
+      <Row align="flex-start">
         {renderBranch(t('common.from'), transfer.fromBranch, 'start')}
         <IconTile name="arrow-forward" tone={badge.tone} size={36} />
         {renderBranch(t('common.to'), transfer.toBranch, 'end')}
