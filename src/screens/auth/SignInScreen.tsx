@@ -16,6 +16,7 @@ import { useAppSelector } from '../../features/store';
 import { useSignIn } from '../../hooks/auth';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { spacing } from '../../theme';
 import { emailSchema, passwordSchema } from '../../utils/validation';
@@ -27,18 +28,23 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const hasExpired = useAppSelector(state => state.session.hasExpired);
+  const isShortScreen = useIsShortScreen();
   const form = useValidatedForm(schema, { email: '', password: '' });
   const submission = useFormSubmit(form, useSignIn().mutateAsync);
   return (
     <Screen>
       <ScrollContent>
-        <Stack gap="xl" justify="space-between" style={styles.page}>
-          <Stack gap="lg">
+        <Stack
+          gap="xl"
+          justify="space-between"
+          style={[styles.page, !isShortScreen && styles.tallPage]}
+        >
+          <Stack gap={isShortScreen ? 'md' : 'lg'}>
             <Row align="flex-start" justify="space-between">
-              <Logo size={72} />
+              <Logo size={isShortScreen ? 52 : 72} />
               <LanguagePicker />
             </Row>
-            <Stack gap="xs" style={styles.name}>
+            <Stack gap="xs" style={!isShortScreen && styles.name}>
               <AppText role="heading" preset="amount">
                 {t('common.appName')}
               </AppText>
@@ -96,6 +102,7 @@ export function SignInScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, paddingHorizontal: spacing.sm, paddingTop: spacing.xl },
+  page: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  tallPage: { paddingTop: spacing.xl },
   name: { marginBottom: spacing.lg },
 });

@@ -22,6 +22,22 @@ test('a wrong password is explained and the e-mail is kept', async () => {
   expect(screen.getByDisplayValue('noor@example.com')).toBeOnTheScreen();
 });
 
+test('a password reset sends a code typed in Urdu digits as Latin digits', async () => {
+  const { api } = await startApp();
+  api.handle('POST /auth/forgot-password', () => null);
+  await fillField('E-mail', 'Noor@example.com');
+  await tapButton('Forgot password?');
+  await tapButton('Send code');
+  await fillField('8-digit code', '۱۲۳۴ ۵۶۷۸');
+  await fillField('New password', 'another-password');
+
+  await tapButton('Save and sign in');
+
+  expect(api.listRequests('POST /auth/reset-password').map(({ body }) => body)).toEqual([
+    { email: 'noor@example.com', code: '12345678', newPassword: 'another-password' },
+  ]);
+});
+
 test('a refused refresh returns to sign-in', async () => {
   const { api } = await renderApp();
   api.expireAccessToken();

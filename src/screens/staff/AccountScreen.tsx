@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
 import { ListRow, ValueRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -20,8 +21,11 @@ export function AccountScreen(): ReactNode {
     <Screen title={t('settings.links.Account')} subtitle={business.name}>
       <ScrollContent>
         <RowGroup>
-          <ValueRow label={t('common.name')} value={member.displayName} />
-          <ValueRow label={t('auth.email')} value={member.email} />
+          <ListRow
+            leading={<Avatar name={member.displayName} />}
+            title={member.displayName}
+            subtitle={member.email}
+          />
           <ValueRow label={t('staff.role')} value={useAssignmentCaption(member)} />
         </RowGroup>
         <SectionTitle title={t('staff.security')} />

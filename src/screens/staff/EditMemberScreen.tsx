@@ -42,6 +42,9 @@ function MemberForm({ member }: { member: MemberRead }): ReactNode {
       title={name}
       subtitle={member.email}
       form={form}
+      footer={
+        fieldState.error?.message && <Banner tone="danger" title={fieldState.error.message} />
+      }
       submitLabel={t('common.save')}
       onSubmit={async ({ assignment }) => {
         await updateMember.mutateAsync(assignment);
@@ -55,11 +58,7 @@ function MemberForm({ member }: { member: MemberRead }): ReactNode {
           message={t('staff.deactivatedHint')}
         />
       )}
-      <AssignmentFields
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
+      <AssignmentFields value={field.value} onChange={field.onChange} />
       {!isCurrentMember && (
         <ActivationButton
           name={name}

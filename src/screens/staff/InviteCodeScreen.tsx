@@ -84,5 +84,5 @@ export function InviteCodeScreen({ route }: Props): ReactNode {
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   codeCard: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xl },
-  code: { letterSpacing: 1.5 },
+  code: { letterSpacing: 0.5 },
 });

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { Banner } from '../../components/Banner';
 import { FormField } from '../../components/FormField';
 import { FormScreen } from '../../components/FormScreen';
 import { useMember } from '../../context/MemberContext';
@@ -30,6 +31,9 @@ export function InviteStaffScreen(): ReactNode {
       title={t('staff.invite')}
       subtitle={t('staff.inviteHint')}
       form={form}
+      footer={
+        fieldState.error?.message && <Banner tone="danger" title={fieldState.error.message} />
+      }
       submitLabel={t('staff.sendInvite')}
       onSubmit={({ email, assignment }) => createInvite.mutateAsync({ email, ...assignment })}
       onSaved={invite => navigation.replace('InviteCode', { invite })}
@@ -42,11 +46,7 @@ export function InviteStaffScreen(): ReactNode {
         icon="mail-outline"
         label={t('staff.theirEmail')}
       />
-      <AssignmentFields
-        value={field.value}
-        error={fieldState.error?.message}
-        onChange={field.onChange}
-      />
+      <AssignmentFields value={field.value} onChange={field.onChange} />
     </FormScreen>
   );
 }

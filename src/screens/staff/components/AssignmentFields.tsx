@@ -5,7 +5,6 @@ import { RowGroup } from '../../../components/Card';
 import { RadioList } from '../../../components/RadioList';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { FieldFrame } from '../../../components/TextField';
 import { useMember } from '../../../context/MemberContext';
 import type { Assignment } from '../assignment';
 
@@ -18,11 +17,10 @@ const ROLES = [
 
 interface AssignmentFieldsProps {
   value: Assignment;
-  error?: string;
   onChange: (value: Assignment) => void;
 }
 
-export function AssignmentFields({ value, error, onChange }: AssignmentFieldsProps): ReactNode {
+export function AssignmentFields({ value, onChange }: AssignmentFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { branch, ownBranches, hasSeveralBranches } = useMember();
   // Even in a one-branch shop, a member of a deactivated branch must be moved to the active one.
@@ -49,18 +47,16 @@ export function AssignmentFields({ value, error, onChange }: AssignmentFieldsPro
       {showsBranches && (
         <>
           <SectionTitle title={t('staff.worksIn')} />
-          <FieldFrame label={t('staff.worksIn')} hidesLabel error={error}>
-            <RowGroup>
-              {ownBranches.map(({ id, name }) => (
-                <SwitchRow
-                  key={id}
-                  title={name}
-                  value={value.branchIds.includes(id)}
-                  onChange={isAssigned => toggleBranch(id, isAssigned)}
-                />
-              ))}
-            </RowGroup>
-          </FieldFrame>
+          <RowGroup>
+            {ownBranches.map(({ id, name }) => (
+              <SwitchRow
+                key={id}
+                title={name}
+                value={value.branchIds.includes(id)}
+                onChange={isAssigned => toggleBranch(id, isAssigned)}
+              />
+            ))}
+          </RowGroup>
         </>
       )}
     </>

@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { BRANCH_ID, buildBranch, buildPage } from '../../../dev/api/records';
+import { fillField, renderApp, tapButton, tapChoice } from '../../../dev/testing/renderApp';
+
+const VARIANT = {
+  id: 'variant-1',
+  productId: 'product-1',
+  size: null,
+  color: 'Maroon',
+  swatchColor: null,
+  barcode: '2000000000015',
+  lowStockThreshold: null,
+  archived: false,
+  branchPrices: [{ id: 'price-1', branchId: BRANCH_ID, variantId: 'variant-1', price: '1100.00' }],
+};
+
+const PRODUCT = {
+  id: 'product-1',
+  name: 'Raw silk',
+  fabricType: '',
+  brand: '',
+  unit: 'meter',
+  costPrice: '600.00',
+  basePrice: '1000.00',
+  taxRateId: null,
+  archived: false,
+  variants: [VARIANT],
+};
+
+async function openCatalogue(api = new InMemoryApi()) {
+  api.handle('GET /products', () => buildPage([PRODUCT]));
+  const routes = [
+    'GET /products/{id}',
+    'PATCH /products/{id}',
+    'POST /products',
+    'PUT /branch-prices',
+  ];
+  for (const route of routes) api.handle(route, () => PRODUCT);
+  await renderApp(api);
+  await tapButton('Catalogue');
+  return api;
+}
+
+const listBodies = (api, route) => api.listRequests(route).map(request => request.body);
+
+test('editing the price does not send the unchanged cost', async () => {
+  const api = await openCatalogue();
+  await tapButton('Raw silk');
+  await fillField('Price per meter', '1,250');
+
+  await tapButton('Save product');
+
+  const [body] = listBodies(api, 'PATCH /products/{id}');
+  expect([body.basePrice, body.costPrice]).toEqual(['1250', undefined]);
+});
+
+test('a product is archived only after confirmation', async () => {
+  const api = await openCatalogue();
+  await tapButton('Raw silk');
+  await tapButton('Archive product');
+  await screen.findByText(/^An archived product can't be sold/);
+
+  await tapButton('Archive product');
+
+  expect(listBodies(api, 'PATCH /products/{id}')).toEqual([{ archived: true }]);
+});
+
+test('a one-branch shop sees no branch prices', async () => {
+  await openCatalogue();
+  await tapButton('Raw silk');
+
+  await tapButton('Details');
+
+  expect(screen.getByLabelText('Barcode')).toBeOnTheScreen();
+  expect(screen.queryByText(/branch/)).toBeNull();
+});
+
+test('a blank branch price restores the base price', async () => {
+  const api = new InMemoryApi();
+  api.member.branches.push(buildBranch({ id: 'branch-2', name: 'Anarkali' }));
+  await openCatalogue(api);
+  await tapButton('Raw silk');
+  await tapButton('Details');
+  await tapButton('Liberty Market, Its own price');
+  await screen.findByText('Price in Liberty Market');
+  await fillField('Price per meter', '');
+
+  await tapButton('Save');
+
+  expect(listBodies(api, 'PUT /branch-prices')).toEqual([
+    { branchId: BRANCH_ID, variantId: VARIANT.id, price: null },
+  ]);
+});
+
+test('switching a new product to pieces leaves one stock field', async () => {
+  await openCatalogue();
+  await tapButton('Add product');
+  await tapButton('Add another roll');
+
+  await tapChoice('By the piece');
+
+  expect(screen.getAllByLabelText('Pieces in stock')).toHaveLength(1);
+});
