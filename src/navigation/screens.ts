@@ -25,6 +25,16 @@ import { NotificationsScreen } from '../screens/notifications/NotificationsScree
 import { PrinterSettingsScreen } from '../screens/printing/PrinterSettingsScreen';
 import { ReceiptSettingsScreen } from '../screens/printing/ReceiptSettingsScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { CorrectReceiptScreen } from '../screens/purchasing/CorrectReceiptScreen';
+import { EditOrderScreen } from '../screens/purchasing/EditOrderScreen';
+import { GoodsReceiptScreen } from '../screens/purchasing/GoodsReceiptScreen';
+import { NewOrderScreen } from '../screens/purchasing/NewOrderScreen';
+import { PurchaseOrderScreen } from '../screens/purchasing/PurchaseOrderScreen';
+import { PurchasesScreen } from '../screens/purchasing/PurchasesScreen';
+import { ReceiveGoodsScreen } from '../screens/purchasing/ReceiveGoodsScreen';
+import { ReceiveOrderScreen } from '../screens/purchasing/ReceiveOrderScreen';
+import { SupplierDetailScreen } from '../screens/purchasing/SupplierDetailScreen';
+import { SupplierEntryScreen } from '../screens/purchasing/SupplierEntryScreen';
 import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { ReversalScreen } from '../screens/returns/ReversalScreen';
 import { VoidSlipScreen } from '../screens/returns/VoidSlipScreen';
@@ -67,17 +77,21 @@ export const signedInScreens = {
   CashMovement: CashMovementScreen,
   Catalogue: CatalogueScreen,
   CorrectOpeningBalance: CorrectOpeningBalanceScreen,
+  CorrectReceipt: CorrectReceiptScreen,
   CorrectRepayment: CorrectRepaymentScreen,
   CustomerDetail: CustomerDetailScreen,
   Customers: CustomersScreen,
   EditMember: EditMemberScreen,
+  EditOrder: EditOrderScreen,
   EditProduct: EditProductScreen,
   EditTransfer: EditTransferScreen,
   Expenses: ExpensesScreen,
+  GoodsReceipt: GoodsReceiptScreen,
   InviteCode: InviteCodeScreen,
   InviteStaff: InviteStaffScreen,
   Labels: LabelsScreen,
   LedgerEntry: LedgerEntryScreen,
+  NewOrder: NewOrderScreen,
   NewProduct: NewProductScreen,
   NewTransfer: NewTransferScreen,
   Notifications: NotificationsScreen,
@@ -85,8 +99,12 @@ export const signedInScreens = {
   Payment: PaymentScreen,
   PrinterSettings: PrinterSettingsScreen,
   Privacy: PrivacyScreen,
+  PurchaseOrder: PurchaseOrderScreen,
+  Purchases: PurchasesScreen,
   Queue: QueueScreen,
   ReceiptSettings: ReceiptSettingsScreen,
+  ReceiveGoods: ReceiveGoodsScreen,
+  ReceiveOrder: ReceiveOrderScreen,
   ReceiveTransfer: ReceiveTransferScreen,
   Reconciliation: ReconciliationScreen,
   Repayment: RepaymentScreen,
@@ -106,6 +124,8 @@ export const signedInScreens = {
   StockItem: StockItemScreen,
   StocktakeDetail: StocktakeDetailScreen,
   Stocktakes: StocktakesScreen,
+  SupplierDetail: SupplierDetailScreen,
+  SupplierEntry: SupplierEntryScreen,
   TaxRates: TaxRatesScreen,
   TransferDetail: TransferDetailScreen,
   Transfers: TransfersScreen,

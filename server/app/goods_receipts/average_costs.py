@@ -94,8 +94,7 @@ def correct_cost_prices(context: Context, revision: ReceiptRevision) -> list[Cos
             old_average.add_movement(movement)
             new_average.add_movement(movement)
             if movement.kind in CONSUMPTION_KINDS:
-                amount = -movement.qty_change * (new_average.cost - old_average.cost)
-                differences.append(CostDifference(movement.branch_id, movement.variant_id, amount))
+                differences.append(CostDifference(movement, new_average.cost - old_average.cost))
 
         product = revision.items[first_line.variant_id].product
         cost_price = product.cost_price + new_average.cost - old_average.cost

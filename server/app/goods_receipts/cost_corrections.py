@@ -3,25 +3,34 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from app.catalogue.items import load_items
 from app.core.changes import Topic
 from app.core.context import Context
 from app.core.grouping import group_by
-from app.core.money import round_amount, sum_amounts
+from app.core.money import ZERO, round_amount, sum_amounts
 from app.goods_receipts.average_costs import correct_cost_prices
 from app.goods_receipts.revisions import CONSUMPTION_KINDS, CostDifference, ReceiptRevision
 from app.sales.models import SoldLine, SoldLineKind
-from app.stock.models import Roll, StockMovement
+from app.sales.records import SELECT_LINES
+from app.stock.models import MovementKind, Roll, StockMovement
 
 
 def correct_costs(context: Context, revision: ReceiptRevision) -> None:
     differences = correct_roll_costs(context, revision) + correct_cost_prices(context, revision)
-    items = load_items(context, (difference.variant_id for difference in differences))
-    groups = group_by(differences, lambda difference: (difference.branch_id, difference.variant_id))
+    post_cost_of_goods(context, differences)
+    correct_slip_line_costs(context, differences)
+
+
+def post_cost_of_goods(context: Context, differences: Sequence[CostDifference]) -> None:
+    groups = group_by(
+        differences,
+        lambda difference: (difference.movement.branch_id, difference.movement.variant_id),
+    )
+    items = load_items(context, (variant_id for _, variant_id in groups))
     for (branch_id, variant_id), group in groups.items():
-        cost = round_amount(sum_amounts(difference.amount for difference in group))
+        cost = round_amount(sum_amounts(difference.cost_of_goods for difference in group))
         if cost == 0:
             continue
         sold_line = SoldLine(
@@ -39,6 +48,20 @@ def correct_costs(context: Context, revision: ReceiptRevision) -> None:
         context.publish_change(Topic.SLIPS, branch_id)
 
 
+def correct_slip_line_costs(context: Context, differences: Sequence[CostDifference]) -> None:
+    """Note the difference on each sold line, so that a later return reverses the right cost."""
+    per_unit_by_line = {}
+    for difference in differences:
+        movement = difference.movement
+        if movement.kind is MovementKind.SALE and difference.per_unit != 0:
+            key = (movement.document_id, movement.variant_id, movement.roll_id)
+            per_unit_by_line[key] = difference.per_unit
+    slip_ids = list({slip_id for slip_id, _, _ in per_unit_by_line})
+    for line in context.session.exec(SELECT_LINES, params={"slip_ids": slip_ids}):
+        key = (line.slip_id, line.variant_id, line.roll_id)
+        line.unit_cost_correction += per_unit_by_line.get(key, ZERO)
+
+
 def correct_roll_costs(context: Context, revision: ReceiptRevision) -> list[CostDifference]:
     """Change the cost of each kept roll and of the remnants that were cut from it."""
     old_costs = {line.roll_id: line.cost for line in revision.old_lines if line.roll_id}
@@ -54,23 +77,13 @@ def correct_roll_costs(context: Context, revision: ReceiptRevision) -> list[Cost
             new_costs[roll.id] = new_costs[roll.parent_roll_id]
         roll.unit_cost = new_costs[roll.id]
 
-    columns = (
-        col(StockMovement.roll_id),
-        col(StockMovement.branch_id),
-        col(StockMovement.variant_id),
-    )
-    statement = (
-        select(*columns, func.sum(col(StockMovement.qty_change)))
-        .where(
-            col(StockMovement.roll_id).in_(cost_changes),
-            col(StockMovement.kind).in_(CONSUMPTION_KINDS),
-        )
-        .group_by(*columns)
+    statement = select(StockMovement).where(
+        col(StockMovement.roll_id).in_(cost_changes), col(StockMovement.kind).in_(CONSUMPTION_KINDS)
     )
     return [
-        CostDifference(branch_id, variant_id, -qty_change * cost_changes[roll_id])
-        for roll_id, branch_id, variant_id, qty_change in context.session.exec(statement)
-        if roll_id
+        CostDifference(movement, cost_changes[movement.roll_id])
+        for movement in context.session.exec(statement)
+        if movement.roll_id
     ]
 
 

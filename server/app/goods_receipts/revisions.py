@@ -7,7 +7,7 @@ from uuid import UUID
 
 from app.catalogue.items import Item
 from app.goods_receipts.models import GoodsReceipt, GoodsReceiptLine
-from app.stock.models import MovementKind
+from app.stock.models import MovementKind, StockMovement
 
 RECEIPT_KINDS = (MovementKind.RECEIPT, MovementKind.RECEIPT_CORRECTION)
 # Stock in transit still belongs to the business.
@@ -31,8 +31,11 @@ class ReceiptRevision:
 
 @dataclass(frozen=True)
 class CostDifference:
-    """What stock that is no longer on hand should have cost, minus what it did cost."""
+    """What a unit of a past `movement` should have cost, minus what it did cost."""
 
-    branch_id: UUID
-    variant_id: UUID
-    amount: Decimal
+    movement: StockMovement
+    per_unit: Decimal
+
+    @property
+    def cost_of_goods(self) -> Decimal:
+        return -self.movement.qty_change * self.per_unit

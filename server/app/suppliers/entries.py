@@ -1,13 +1,28 @@
 """The one place where a supplier's payable changes."""
 
+from datetime import date
 from decimal import Decimal
+from typing import TypedDict, Unpack
 from uuid import UUID
 
 from app.core.changes import Topic
 from app.core.context import Context
 from app.core.errors import NotFoundError
 from app.corrections.service import require_uncorrected
-from app.suppliers.models import Supplier, SupplierEntry, SupplierEntryType
+from app.suppliers.models import Supplier, SupplierEntry, SupplierEntryType, SupplierPaymentMethod
+
+
+class EntryFields(TypedDict, total=False):
+    """The columns of SupplierEntry that only some types of entry set."""
+
+    id: UUID
+    branch_id: UUID | None
+    method: SupplierPaymentMethod
+    reference: str
+    shift_id: UUID | None
+    receipt_id: UUID | None
+    receipt_number: int | None
+    reversed_entry_id: UUID
 
 
 def post_entry(
@@ -16,11 +31,11 @@ def post_entry(
     supplier: Supplier,
     entry_type: SupplierEntryType,
     payable_change: Decimal,
-    **fields: object,
+    business_date: date | None = None,
+    **fields: Unpack[EntryFields],
 ) -> SupplierEntry:
-    """Append an entry without running a query. `fields` are further columns of SupplierEntry."""
+    """Append an entry without running a query. `business_date` defaults to today."""
     supplier.payable += payable_change
-    fields.setdefault("business_date", context.today)
     entry = SupplierEntry(
         business_id=context.business_id,
         supplier_id=supplier.id,
@@ -29,6 +44,7 @@ def post_entry(
         payable_after=supplier.payable,
         created_by=context.actor.id,
         at=context.now,
+        business_date=business_date or context.today,
         **fields,
     )
     context.session.add(entry)

@@ -8,7 +8,7 @@ from app.core.context import Context
 from app.corrections.models import CorrectionKind
 from app.corrections.service import EntrySummary, record_correction
 from app.shifts.drawer import CashEntry, record_drawer_payout, replace_drawer_payout
-from app.shifts.models import CashMovement, CashMovementKind
+from app.shifts.models import CashMovementKind
 from app.suppliers.entries import get_correctable_entry, post_entry, reverse_entry
 from app.suppliers.models import Supplier, SupplierAction, SupplierEntry, SupplierEntryType
 from app.suppliers.schemas import (
@@ -24,10 +24,7 @@ def pay_supplier(
     """Pay `body.amount`. What exceeds the payable becomes an advance."""
     branch = get_active_branch(context, body.branch_id)
     supplier = context.get_record(Supplier, supplier_id)
-    movement = None
-    if payout := build_payout(context, supplier.id, body):
-        movement = record_drawer_payout(context, branch_id=branch.id, entry=payout)
-    entry = post_payment(context, supplier.id, body, branch_id=branch.id, movement=movement)
+    entry = post_payment(context, supplier, body, branch_id=branch.id)
     record_event(
         context,
         SupplierAction.PAID,
@@ -47,19 +44,15 @@ def correct_payment(
     original = get_correctable_entry(context, entry_id, SupplierEntryType.PAYMENT)
     branch_id = original.branch_id
     assert branch_id, f"payment entry_id={entry_id} has no branch_id"
-    fields = body.replacement
     reverse_entry(context, original)
-    movement = replace_drawer_payout(
-        context,
-        branch_id=branch_id,
-        source_id=original.id,
-        replacement=build_payout(context, fields.supplier_id, fields) if fields else None,
-    )
     replacement = None
-    if fields:
+    if body.replacement:
+        supplier = context.get_record(Supplier, body.replacement.supplier_id)
         replacement = post_payment(
-            context, fields.supplier_id, fields, branch_id=branch_id, movement=movement
+            context, supplier, body.replacement, branch_id=branch_id, original_id=original.id
         )
+    else:
+        replace_drawer_payout(context, branch_id=branch_id, source_id=original.id, replacement=None)
     record_correction(
         context,
         kind=CorrectionKind.SUPPLIER_PAYMENT,
@@ -72,34 +65,37 @@ def correct_payment(
     return replacement or original
 
 
-def build_payout(
-    context: Context, supplier_id: UUID, fields: SupplierPaymentFields
-) -> CashEntry | None:
-    """Describe the drawer's side of a payment. Its `source_id` becomes the entry's id."""
-    if not fields.from_drawer:
-        return None
-    supplier = context.get_record(Supplier, supplier_id)
-    return CashEntry(CashMovementKind.SUPPLIER_PAYMENT, fields.amount, supplier.name, uuid4())
-
-
 def post_payment(
     context: Context,
-    supplier_id: UUID,
+    supplier: Supplier,
     fields: SupplierPaymentFields,
     *,
     branch_id: UUID,
-    movement: CashMovement | None,
+    original_id: UUID | None = None,
 ) -> SupplierEntry:
-    drawer_fields = {"id": movement.source_id, "shift_id": movement.shift_id} if movement else {}
+    """Post a payment and its drawer payout, which replaces the payout of `original_id`."""
+    entry_id = uuid4()
+    payout = movement = None
+    if fields.from_drawer:
+        payout = CashEntry(
+            CashMovementKind.SUPPLIER_PAYMENT, fields.amount, supplier.name, entry_id
+        )
+    if original_id:
+        movement = replace_drawer_payout(
+            context, branch_id=branch_id, source_id=original_id, replacement=payout
+        )
+    elif payout:
+        movement = record_drawer_payout(context, branch_id=branch_id, entry=payout)
     return post_entry(
         context,
-        supplier=context.get_record(Supplier, supplier_id),
+        id=entry_id,
+        supplier=supplier,
         entry_type=SupplierEntryType.PAYMENT,
         payable_change=-fields.amount,
         branch_id=branch_id,
         method=fields.method,
         reference=fields.reference,
-        **drawer_fields,
+        shift_id=movement.shift_id if movement else None,
     )
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.client import get_error, parse_success, run_concurrently
 from tests.support.purchasing import create_supplier, get_payable
+from tests.support.shifts import close_shift, get_expected_cash
 
 
 @pytest.fixture
@@ -29,10 +30,6 @@ def request_correction(client, entry, **replacement):
     collection = "opening-payables" if entry["type"] == "opening" else "supplier-payments"
     body = {"reason": "Mistyped", "replacement": replacement or None}
     return client.request("POST", f"/{collection}/{entry['id']}/correct", body)
-
-
-def close_shift(client, shift):
-    return client.post(f"/shifts/{shift['id']}/close", {"countedCash": "0"})
 
 
 def test_opening_payable_is_dated_entry(owner_client, supplier):
@@ -116,11 +113,11 @@ def test_repeated_payment_applies_once(owner_client, supplier, request_payment):
 
 @pytest.mark.parametrize(("from_drawer", "expected_cash"), [(True, "300.00"), (False, "500.00")])
 def test_only_drawer_payment_lowers_expected_cash(
-    cashier_client, open_shift, request_payment, from_drawer, expected_cash
+    owner_client, open_shift, request_payment, from_drawer, expected_cash
 ):
     parse_success(request_payment("200", fromDrawer=from_drawer))
 
-    assert close_shift(cashier_client, open_shift)["expectedCash"] == expected_cash
+    assert get_expected_cash(owner_client, open_shift) == expected_cash
 
 
 def test_drawer_payment_needs_open_shift(request_payment):
@@ -160,25 +157,25 @@ def test_payment_correction_moves_it_to_other_supplier(owner_client, supplier, r
 
 
 def test_payment_correction_restores_expected_cash(
-    owner_client, cashier_client, open_shift, supplier, request_payment
+    owner_client, open_shift, supplier, request_payment
 ):
     payment = request_payment("200", fromDrawer=True).json()
     replacement = {"supplierId": supplier["id"], "method": "cash", "fromDrawer": True}
 
     request_correction(owner_client, payment, **replacement, amount="20")
 
-    assert close_shift(cashier_client, open_shift)["expectedCash"] == "480.00"
+    assert get_expected_cash(owner_client, open_shift) == "480.00"
 
 
 def test_payment_correction_leaves_closed_shift_unchanged(
     owner_client, cashier_client, open_shift, request_payment
 ):
     payment = request_payment("200", fromDrawer=True).json()
-    close_shift(cashier_client, open_shift)
+    close_shift(cashier_client, open_shift, "300")
 
     parse_success(request_correction(owner_client, payment))
 
-    assert owner_client.get(f"/shifts/{open_shift['id']}")["expectedCash"] == "300.00"
+    assert get_expected_cash(owner_client, open_shift) == "300.00"
 
 
 def test_concurrent_payment_corrections_apply_once(owner_client, supplier, request_payment):

@@ -12,6 +12,7 @@ import labels from './labels.json';
 import notifications from './notifications.json';
 import printing from './printing.json';
 import privacy from './privacy.json';
+import purchasing from './purchasing.json';
 import returns from './returns.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
@@ -21,6 +22,7 @@ import staff from './staff.json';
 import states from './states.json';
 import stock from './stock.json';
 import stocktakes from './stocktakes.json';
+import suppliers from './suppliers.json';
 import transfers from './transfers.json';
 import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
@@ -49,6 +51,7 @@ export const en = {
   notifications,
   printing,
   privacy,
+  purchasing,
   returns,
   sales,
   scanner,
@@ -58,6 +61,7 @@ export const en = {
   states,
   stock,
   stocktakes,
+  suppliers,
   transfers,
   validation,
   errors: {

@@ -5,6 +5,7 @@ export const TILES = [
   { route: 'Slips', icon: 'receipt-outline', permission: 'build_slips' },
   { route: 'Shifts', icon: 'time-outline', permission: 'handle_payments' },
   { route: 'Transfers', icon: 'swap-horizontal-outline', permission: 'manage_stock' },
+  { route: 'Purchases', icon: 'cube-outline', permission: 'manage_purchasing' },
   { route: 'Expenses', icon: 'wallet-outline', permission: 'manage_expenses' },
   { route: 'Labels', icon: 'pricetags-outline', permission: 'build_slips' },
   { route: 'Stocktakes', icon: 'clipboard-outline', permission: 'manage_stock' },

@@ -1,0 +1,30 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMember } from '../../context/MemberContext';
+import { useCreateOrder } from '../../hooks/purchaseOrders';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { OrderForm } from './components/OrderForm';
+import { createDraft, type DraftSupplier } from './purchaseDraft';
+import { usePurchaseDraft } from './usePurchaseDraft';
+
+export function NewOrderScreen({
+  route,
+}: StaticScreenProps<{ supplier: DraftSupplier } | undefined>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const branchId = useMember().branch.id;
+  const createOrder = useCreateOrder();
+  return (
+    <OrderForm
+      title={t('purchasing.newOrder')}
+      branchId={branchId}
+      state={usePurchaseDraft(`purchaseOrder:${branchId}`, createDraft(route.params?.supplier))}
+      onSave={async content => {
+        const order = await createOrder.mutateAsync({ ...content, branchId });
+        navigation.replace('PurchaseOrder', { orderId: order.id });
+      }}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '../../components/Button';
+import { ChipGroup } from '../../components/Chip';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useFormatters, useMember } from '../../context/MemberContext';
+import { usePayables } from '../../hooks/suppliers';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSavedEntry } from '../../hooks/useSavedEntry';
+import { isPositive } from '../../utils/decimal';
+import { joinParts } from '../../utils/formatters';
+import { convertToLatinDigits } from '../../utils/numberInput';
+import { AmountCard } from './components/AmountCard';
+import { OrderList, ReceiptList, SupplierList } from './components/PurchaseLists';
+import { SupplierFormSheet } from './components/SupplierFormSheet';
+import { getReceiptEntryName } from './usePurchaseDraft';
+
+const TABS = ['suppliers', 'orders', 'receipts'] as const;
+
+export function PurchasesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { branch } = useMember();
+  const hasUnfinishedReceipt = useSavedEntry(getReceiptEntryName(branch.id)).value !== undefined;
+  const [tab, setTab] = useState<(typeof TABS)[number]>('suppliers');
+  const [searchText, setSearchText] = useState('');
+  const [isAddingSupplier, setIsAddingSupplier] = useState(false);
+  const search = useDebouncedValue(convertToLatinDigits(searchText.trim()));
+
+  const addSupplier = { label: t('suppliers.add'), onPress: () => setIsAddingSupplier(true) };
+  const addOrder: ButtonProps = {
+    label: t('purchasing.newOrder'),
+    onPress: () => navigation.navigate('NewOrder'),
+  };
+  const addReceipt: ButtonProps = {
+    label: t(hasUnfinishedReceipt ? 'purchasing.continueReceiving' : 'purchasing.receiveGoods'),
+    onPress: () => navigation.navigate('ReceiveGoods'),
+  };
+  const header = (
+    <>
+      <PayablesCard />
+      <ChipGroup
+        options={TABS.map(value => ({ value, label: t(`purchasing.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+      <SearchField
+        placeholder={t(tab === 'suppliers' ? 'suppliers.search' : 'purchasing.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={t('purchasing.title')}
+      subtitle={branch.name}
+      actions={[{ ...addSupplier, icon: 'person-add-outline' }]}
+      footer={
+        <Row gap="sm">
+          <Button {...addOrder} fills variant="secondary" />
+          <Button {...addReceipt} fills icon="cube-outline" />
+        </Row>
+      }
+    >
+      {tab === 'suppliers' && (
+        <SupplierList header={header} search={search} addAction={addSupplier} />
+      )}
+      {tab === 'orders' && <OrderList header={header} search={search} addAction={addOrder} />}
+      {tab === 'receipts' && <ReceiptList header={header} search={search} addAction={addReceipt} />}
+      {isAddingSupplier && <SupplierFormSheet onClose={() => setIsAddingSupplier(false)} />}
+    </Screen>
+  );
+}
+
+function PayablesCard(): ReactNode {
+  const { t } = useTranslation();
+  const { hasSeveralBranches } = useMember();
+  const { formatShortMoney } = useFormatters();
+  const payables = usePayables().data;
+  if (!payables) return <AmountCard label={t('suppliers.youOwe')} amount="–" />;
+  const { totalPayable, totalAdvance, owedSupplierCount } = payables;
+  return (
+    <AmountCard
+      label={t('suppliers.youOwe')}
+      amount={formatShortMoney(totalPayable)}
+      badge={
+        owedSupplierCount > 0 && {
+          label: t('suppliers.supplierCount', { count: owedSupplierCount }),
+        }
+      }
+      caption={joinParts(
+        hasSeveralBranches && t('common.allBranches'),
+        isPositive(totalAdvance) &&
+          t('suppliers.advanceTotal', { amount: formatShortMoney(totalAdvance) }),
+      )}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { useFormatters } from '../../../context/MemberContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { SupplierEntryRead, SupplierEntryType } from '../../../services/generated';
+import type { Tone } from '../../../theme';
+import { joinParts } from '../../../utils/formatters';
+
+const TYPE_ICONS: Record<SupplierEntryType, { icon: IconName; tone: Tone }> = {
+  opening: { icon: 'book-outline', tone: 'brand' },
+  receipt: { icon: 'arrow-up', tone: 'danger' },
+  payment: { icon: 'arrow-down', tone: 'success' },
+  reversal: { icon: 'arrow-undo-outline', tone: 'neutral' },
+};
+
+export function useEntryTitle({ type, method, receiptNumber }: SupplierEntryRead): string {
+  const { t } = useTranslation();
+  if (type === 'payment') return t(`suppliers.paidBy.${method ?? 'cash'}`);
+  const key = type === 'reversal' && receiptNumber ? 'receiptReversal' : type;
+  return t(`suppliers.entries.${key}`, { number: receiptNumber });
+}
+
+export function EntryRow({ entry }: { entry: SupplierEntryRead }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { formatAmountChange, formatDay, formatShortAmount } = useFormatters();
+  const { receiptId } = entry;
+  return (
+    <ListRow
+      {...TYPE_ICONS[entry.type]}
+      title={useEntryTitle(entry)}
+      subtitle={joinParts(formatDay(entry.businessDate), entry.reference)}
+      value={formatAmountChange(entry.payableChange)}
+      valueCaption={formatShortAmount(entry.payableAfter)}
+      badge={entry.correction && { tone: 'warning', label: t('corrections.corrected') }}
+      onPress={() =>
+        receiptId
+          ? navigation.push('GoodsReceipt', { receiptId })
+          : navigation.push('SupplierEntry', { entryId: entry.reversedEntryId ?? entry.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BadgeProps } from '../../../components/Badge';
+import { RowGroup } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Row } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { Swatch } from '../../../components/Swatch';
+import { useFormatters } from '../../../context/MemberContext';
+import { getItemName } from '../../../domain/items';
+import { spacing } from '../../../theme';
+import { joinParts } from '../../../utils/formatters';
+import {
+  countLines,
+  type DraftEntry,
+  type DraftGroup,
+  isCostMissing,
+  sumCost,
+  sumQty,
+} from '../purchaseDraft';
+
+/** 40 rolls · 2,000 m · 12 pieces */
+export function useQtySummary(groups: DraftGroup[]): string {
+  const { t } = useTranslation();
+  const { formatQtyTotals } = useFormatters();
+  const filledGroups = groups.filter(group => group.entries.length > 0);
+  const rollCount = countLines(groups.filter(group => group.hasRolls));
+  return joinParts(
+    rollCount > 0 && t('common.rollCount', { count: rollCount }),
+    formatQtyTotals(filledGroups.map(group => ({ qty: sumQty([group]), unit: group.item.unit }))),
+  );
+}
+
+interface EntryChipProps {
+  entry: DraftEntry;
+  onPress: () => void;
+}
+
+export function EntryChip({ entry: { count, qty, roll }, onPress }: EntryChipProps): ReactNode {
+  const meters = useFormatters().formatMeters(qty);
+  const label = joinParts(roll?.rollNo, count > 1 ? `${count} × ${meters}` : meters);
+  return <Chip label={label} fills={roll !== undefined} onPress={onPress} />;
+}
+
+interface GroupCardProps {
+  group: DraftGroup;
+  onPress?: () => void;
+  onEntryPress: (entry: DraftEntry, index: number) => void;
+}
+
+/** An item with its quantity and cost, above its rolls. */
+export function GroupCard({ group, onPress, onEntryPress }: GroupCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatQty, formatShortAmount } = useFormatters();
+  const qtySummary = useQtySummary([group]);
+  const { item, cost, entries, hasRolls, outstandingQty } = group;
+  const isEmpty = entries.length === 0;
+
+  function getSubtitle(): string {
+    if (isEmpty) return t('purchasing.tapToEnterRolls');
+    return cost === '' ? qtySummary : `${qtySummary} × ${formatShortAmount(cost)}`;
+  }
+
+  function getBadge(): BadgeProps | null {
+    if (isCostMissing(group)) return { tone: 'danger', label: t('purchasing.addCost') };
+    if (!outstandingQty || sumQty([group]).eq(outstandingQty)) return null;
+    const qty = formatQty(outstandingQty, item.unit);
+    return { tone: 'warning', label: t('purchasing.outstandingQty', { qty }) };
+  }
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Swatch item={item} />}
+        title={joinParts(
+          getItemName(item),
+          group.dyeLot && t('common.dyeLot', { dyeLot: group.dyeLot }),
+        )}
+        subtitle={getSubtitle()}
+        value={isEmpty ? undefined : formatShortAmount(sumCost([group]))}
+        badge={getBadge()}
+        onPress={onPress}
+      />
+      {hasRolls && !isEmpty && (
+        <Row gap="sm" wraps style={styles.entries}>
+          {entries.map((entry, index) => (
+            <EntryChip key={index} entry={entry} onPress={() => onEntryPress(entry, index)} />
+          ))}
+        </Row>
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  entries: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

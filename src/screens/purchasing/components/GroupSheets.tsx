@@ -1,0 +1,174 @@
+/** The short forms that edit one group of a draft. */
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+
+import { Button } from '../../../components/Button';
+import { FormField } from '../../../components/FormField';
+import { FormSheet } from '../../../components/FormSheet';
+import { Row } from '../../../components/Layout';
+import { Swatch } from '../../../components/Swatch';
+import { getItemName } from '../../../domain/items';
+import { useValidatedForm } from '../../../hooks/useValidatedForm';
+import { formatNumberInput } from '../../../utils/numberInput';
+import {
+  amountSchema,
+  makePositive,
+  makeRequired,
+  metersSchema,
+  piecesSchema,
+  shortTextSchema,
+} from '../../../utils/validation';
+import { type DraftGroup, replaceEntry } from '../purchaseDraft';
+
+const costSchema = makeRequired(amountSchema);
+const lengthSchema = makePositive(makeRequired(metersSchema));
+const countSchema = makePositive(makeRequired(piecesSchema));
+const QTY_SCHEMAS = {
+  meter: object({ qty: lengthSchema, cost: costSchema }),
+  piece: object({ qty: countSchema, cost: costSchema }),
+};
+const rollCostSchema = object({ cost: costSchema, dyeLot: shortTextSchema });
+const rollLengthSchema = object({ count: countSchema, qty: lengthSchema });
+
+export interface GroupSheetProps {
+  group: DraftGroup;
+  onChange: (group: DraftGroup) => void;
+  onClose: () => void;
+}
+
+/** Edits a group that has no rolls. */
+export function QtySheet(props: GroupSheetProps & { onRemove: () => void }): ReactNode {
+  const { group, onChange, onRemove, onClose } = props;
+  const { t } = useTranslation();
+  const { item, entries } = group;
+  const form = useValidatedForm(QTY_SCHEMAS[item.unit], {
+    qty: formatNumberInput(entries[0]?.qty),
+    cost: formatNumberInput(group.cost),
+  });
+  return (
+    <FormSheet
+      title={getItemName(item)}
+      leading={<Swatch item={item} />}
+      form={form}
+      submitLabel={t('common.done')}
+      footer={
+        entries.length > 0 && (
+          <Button variant="danger" label={t('common.remove')} onPress={onRemove} />
+        )
+      }
+      onSubmit={({ qty, cost }) => onChange({ ...group, cost, entries: [{ count: 1, qty }] })}
+      onClose={onClose}
+    >
+      <Row align="flex-start">
+        <FormField
+          form={form}
+          name="qty"
+          next="cost"
+          kind={item.unit === 'meter' ? 'decimal' : 'integer'}
+          autoFocus
+          fills
+          label={t(`purchasing.qty.${item.unit}`)}
+        />
+        <FormField
+          form={form}
+          name="cost"
+          kind="decimal"
+          fills
+          label={t(`catalogue.cost.${item.unit}`)}
+        />
+      </Row>
+    </FormSheet>
+  );
+}
+
+export function RollCostSheet({ group, onChange, onClose }: GroupSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useValidatedForm(rollCostSchema, {
+    cost: formatNumberInput(group.cost),
+    dyeLot: group.dyeLot,
+  });
+  return (
+    <FormSheet
+      title={t('purchasing.costAndLot')}
+      subtitle={t('purchasing.costAndLotHint')}
+      form={form}
+      submitLabel={t('common.apply')}
+      onSubmit={values => onChange({ ...group, ...values })}
+      onClose={onClose}
+    >
+      <Row align="flex-start">
+        <FormField
+          form={form}
+          name="cost"
+          next="dyeLot"
+          kind="decimal"
+          fills
+          label={t('catalogue.cost.meter')}
+        />
+        <FormField
+          form={form}
+          name="dyeLot"
+          kind="code"
+          fills
+          label={t('stock.dyeLot')}
+          placeholder={t('common.optional')}
+        />
+      </Row>
+    </FormSheet>
+  );
+}
+
+/** Edits or removes the rolls at `index` of the group's entries. */
+export function RollLengthSheet(props: GroupSheetProps & { index: number }): ReactNode {
+  const { group, index, onChange, onClose } = props;
+  const { t } = useTranslation();
+  const entry = group.entries[index];
+  const roll = entry?.roll;
+  const form = useValidatedForm(rollLengthSchema, {
+    count: String(entry?.count ?? 1),
+    qty: formatNumberInput(entry?.qty),
+  });
+
+  function removeEntry(): void {
+    onChange(replaceEntry(group, index, null));
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={roll ? t('common.roll', { rollNo: roll.rollNo }) : t('purchasing.editRolls')}
+      subtitle={getItemName(group.item)}
+      form={form}
+      submitLabel={t('common.apply')}
+      footer={<Button variant="danger" label={t('common.remove')} onPress={removeEntry} />}
+      onSubmit={({ count, qty }) =>
+        onChange(replaceEntry(group, index, { count: Number(count), qty, roll }))
+      }
+      onClose={onClose}
+    >
+      <Row align="flex-start">
+        {!roll && (
+          <FormField
+            form={form}
+            name="count"
+            next="qty"
+            kind="integer"
+            fills
+            label={t('stock.rolls')}
+          />
+        )}
+        <FormField
+          form={form}
+          name="qty"
+          kind="decimal"
+          autoFocus
+          fills
+          label={t('stock.length')}
+          hint={roll && t('purchasing.fullLengthHint')}
+          suffix={t('common.meterSymbol')}
+        />
+      </Row>
+    </FormSheet>
+  );
+}

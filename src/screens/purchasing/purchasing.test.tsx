@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { buildItem, buildPage } from '../../../dev/api/records';
+import {
+  fillField,
+  renderApp,
+  restartApp,
+  tapButton,
+  typeDigits,
+} from '../../../dev/testing/renderApp';
+
+const SUPPLIER = {
+  id: 'supplier-1',
+  name: 'Chenab Mills',
+  phone: '',
+  note: '',
+  payable: '5000.00',
+};
+
+function createApi() {
+  const api = new InMemoryApi({ items: [buildItem()] });
+  api.handle('GET /suppliers', () => buildPage([SUPPLIER]));
+  api.handle('GET /suppliers/{id}', () => SUPPLIER);
+  api.handle('POST /suppliers/{id}/payments', () => ({}));
+  api.handle('GET /variants/{id}/last-cost', () => ({ cost: '600.00' }));
+  return api;
+}
+
+async function enterRoll(meters) {
+  await tapButton('Purchases');
+  await tapButton('Receive goods');
+  await tapButton('Chenab Mills');
+  await tapButton('Raw silk · Maroon');
+  await typeDigits(meters);
+  await tapButton('Next');
+}
+
+test('entered rolls survive a restart', async () => {
+  const app = await renderApp(createApi());
+  await enterRoll('48.5');
+
+  await restartApp(app);
+  await tapButton('Purchases');
+  await tapButton('Finish receiving');
+
+  expect(await screen.findByText('Rs 29,100.00')).toBeOnTheScreen();
+});
+
+test('an unusual cost is accepted only after confirmation', async () => {
+  const { api } = await renderApp(createApi());
+  const unusualCosts = [{ itemName: 'Raw silk · Maroon', cost: '600.00', lastCost: '60.00' }];
+  api.refuse('POST /goods-receipts', 409, 'unusual_cost', { unusualCosts });
+  await enterRoll('50');
+  await tapButton('Done');
+
+  await tapButton('Add to stock');
+  expect(await screen.findByText('Last time Rs 60')).toBeOnTheScreen();
+  await tapButton('Yes, save it');
+
+  const requests = api.listRequests('POST /goods-receipts');
+  expect(requests.map(request => request.body.acceptUnusualCosts)).toEqual([false, true]);
+});
+
+test('a payment above the payable is sent only after confirmation', async () => {
+  const { api } = await renderApp(createApi());
+  await tapButton('Purchases');
+  await tapButton('Chenab Mills');
+  await tapButton('Pay supplier');
+  await fillField('Amount', '50,000');
+
+  await tapButton('Save payment');
+  expect(api.listRequests('POST /suppliers/{id}/payments')).toEqual([]);
+  await tapButton('Pay anyway');
+
+  expect(api.listRequests('POST /suppliers/{id}/payments')).toMatchObject([
+    { body: { amount: '50000' } },
+  ]);
+});
