@@ -42,6 +42,7 @@ test('acceptance check 5: khata above the limit is refused without a manager PIN
   await phone.tapButton('Confirm payment');
 
   await expect(phone.getText("This goes over the customer's credit limit.")).toBeVisible();
+  await expect(phone.getButton('Approve')).toBeDisabled();
   expect(await getBalance(shop, customer)).toBe('9000.00');
 
   await phone.typeDigits('4321');
@@ -70,7 +71,7 @@ test('acceptance check 6: 400 repaid of a 45-day-old 1,000 leaves 600 in 31–60
 test('a repayment takes 4 taps from Home to its printed receipt', async ({ shop, phone }) => {
   await createCustomer(shop, '1000');
   await shop.openShift();
-  await pairPrinter(phone);
+  await pairPrinter(phone, { printsAutomatically: true });
   await phone.signIn(shop.owner);
 
   await takeRepayment(phone, '400');

@@ -122,7 +122,7 @@ export function buildAgingDocument(
     ],
     rows: [
       ...rows.map(row => [
-        joinParts(row.name, row.phone),
+        `${row.name}\n${row.phone}`,
         ...fields.map(field => format.formatShortAmount(row[field])),
       ]),
       [t('common.total'), ...fields.map(field => format.formatShortAmount(sumField(field)))],
