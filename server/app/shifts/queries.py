@@ -110,7 +110,18 @@ def list_cash_movements(context: Context, shift: Shift) -> list[CashMovementRead
         .where(IS_SHOWN_IN_SHIFT)
         .order_by(col(CashMovement.sequence))
     )
-    return read_cash_movements(context, shift, context.session.exec(statement).all())
+    movements = read_cash_movements(context, shift, context.session.exec(statement).all())
+    return sort_replacements_after_originals(movements)
+
+
+def sort_replacements_after_originals(movements: list[CashMovementRead]) -> list[CashMovementRead]:
+    """Move each replacement next to its original. `movements` must be in posting order."""
+    indexes: dict[UUID, int] = {}
+    for index, movement in enumerate(movements):
+        indexes.setdefault(movement.id, index)
+        if movement.correction and movement.correction.replacement_id:
+            indexes[movement.correction.replacement_id] = indexes[movement.id]
+    return sorted(movements, key=lambda movement: indexes[movement.id])
 
 
 def read_cash_movement(context: Context, movement: CashMovement) -> CashMovementRead:

@@ -78,9 +78,10 @@ def test_correction_changes_expected_cash_of_open_shift(
 
 
 def test_shift_lists_original_beside_replacement(owner_client, open_shift, payout):
+    create_cash_movement(owner_client, open_shift, "paid_in", "100")
     correct_movement(owner_client, payout["id"], "30")
 
-    original, replacement = get_shift(owner_client, open_shift)["cashMovements"]
+    original, replacement, _ = get_shift(owner_client, open_shift)["cashMovements"]
 
     assert (original["amount"], original["isReversed"]) == ("-300.00", True)
     assert (replacement["amount"], replacement["isReversed"]) == ("-30.00", False)

@@ -1,4 +1,5 @@
 from tests.support.client import get_error, run_concurrently
+from tests.support.customers import create_customer, take_repayment
 from tests.support.sales import request_settlement, settle_slip
 from tests.support.shifts import close_shift, get_expected_cash, get_shift, request_closing
 
@@ -25,6 +26,28 @@ def test_expected_cash_excludes_change(
     settle_slip(cashier_client, create_pending_slip("749"), cash="1000")
 
     assert get_expected_cash(owner_client, open_shift) == "1249.00"
+
+
+def test_cash_repayment_is_expected_cash_but_not_sales(cashier_client, owner_client, open_shift):
+    take_repayment(cashier_client, create_customer(owner_client, balance="500"), "500")
+
+    shift = get_shift(owner_client, open_shift)
+
+    assert shift["expectedCash"] == "1000.00"
+    assert (shift["cashTotals"]["repayments"], shift["cashTotals"]["sales"]) == ("500.00", "0.00")
+
+
+def test_closed_shift_lists_corrected_repayment_and_keeps_its_figures(
+    cashier_client, owner_client, open_shift
+):
+    repayment = take_repayment(cashier_client, create_customer(owner_client, balance="500"), "500")
+    closed_shift = close_shift(cashier_client, open_shift, "500")
+
+    owner_client.post(f"/repayments/{repayment['id']}/correct", {"reason": "Never paid"})
+
+    shift = get_shift(owner_client, open_shift)
+    assert [correction["kind"] for correction in shift["corrections"]] == ["repayment"]
+    assert {**shift, "corrections": []} == closed_shift
 
 
 def test_split_payment_counts_one_slip_and_only_its_cash(

@@ -102,7 +102,7 @@ function RelatedLinks({ movement }: { movement: CashMovementRead }): ReactNode {
   const navigation = useAppNavigation();
   const { hasPermission } = useMember();
   const { getBusinessDate } = useFormatters();
-  const { kind, branchId, shiftId } = movement;
+  const { kind, branchId, shiftId, sourceId } = movement;
   const range = buildDateRange(getBusinessDate(movement.at), EXPENSE_RANGE_DAYS);
   return (
     <RowGroup>
@@ -117,6 +117,14 @@ function RelatedLinks({ movement }: { movement: CashMovementRead }): ReactNode {
           title={t('shifts.movements.viewExpenses')}
           subtitle={t('shifts.movements.expenseHint')}
           onPress={() => navigation.navigate('Expenses', { branchId, range })}
+        />
+      )}
+      {kind === 'supplier_payment' && sourceId !== null && hasPermission('manage_purchasing') && (
+        <ListRow
+          icon="cube-outline"
+          title={t('shifts.movements.viewSupplierPayment')}
+          subtitle={t('shifts.movements.supplierPaymentHint')}
+          onPress={() => navigation.navigate('SupplierEntry', { entryId: sourceId })}
         />
       )}
     </RowGroup>

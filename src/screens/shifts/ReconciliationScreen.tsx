@@ -13,6 +13,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { useReconciliation } from '../../hooks/shifts';
+import { hasErrorCode } from '../../services/apiErrors';
 import type { ReconciliationRead, ShiftStatus } from '../../services/generated';
 import { addDays } from '../../utils/dates';
 import { joinParts } from '../../utils/formatters';
@@ -32,7 +33,7 @@ export function ReconciliationScreen({ route: { params } }: Props): ReactNode {
   const [businessDate, setBusinessDate] = useState(today);
   const branch = params ? getBranch(params.branchId) : currentBranch;
   const query = useReconciliation({ branchId: branch.id, businessDate });
-  const report = query.data;
+  const report = hasErrorCode(query.error, 'not_allowed') ? undefined : query.data;
   return (
     <Screen
       title={t('shifts.reconciliation.title')}
@@ -111,7 +112,7 @@ function ReconciliationContent({ report }: { report: ReconciliationRead }): Reac
             )}
           />
           <StatementSection
-            title={t('shifts.cashDrawer')}
+            title={t('shifts.reconciliation.cashOfAllShifts')}
             lines={[...listCashLines(report, t), removedCashLine]}
           />
           <StatementSection

@@ -5,7 +5,6 @@ import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DiscardSheet } from '../../../components/ConfirmSheet';
-import { Row } from '../../../components/Layout';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
 import { Sheet } from '../../../components/Sheet';
@@ -47,24 +46,22 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
   const countFooter = (
     <Button label={t('shifts.closing.next')} isDisabled={!hasCount} onPress={confirmCount} />
   );
+  // Recount takes the position of Next, so that a double tap cannot close the shift.
   const retainFooter = (
     <>
       <ErrorBanner error={closing.error} />
-      <Row gap="sm">
-        <Button
-          variant="secondary"
-          label={t('shifts.closing.recount')}
-          isDisabled={closing.isRunning}
-          onPress={() => setStep('count')}
-        />
-        <Button
-          fills
-          label={t('shifts.closing.close')}
-          isDisabled={retained.value.gt(counted.value)}
-          isLoading={closing.isRunning}
-          onPress={closing.run}
-        />
-      </Row>
+      <Button
+        label={t('shifts.closing.close')}
+        isDisabled={retained.value.gt(counted.value)}
+        isLoading={closing.isRunning}
+        onPress={closing.run}
+      />
+      <Button
+        variant="neutral"
+        label={t('shifts.closing.recount')}
+        isDisabled={closing.isRunning}
+        onPress={() => setStep('count')}
+      />
     </>
   );
   return (

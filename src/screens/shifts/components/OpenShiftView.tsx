@@ -55,7 +55,7 @@ export function OpenShiftView({ shift }: { shift: ShiftDetailRead }): ReactNode 
   return (
     <Screen
       title={t('shifts.shiftOpen')}
-      subtitle={joinParts(shift.cashierName, formatDateTime(shift.openedAt))}
+      subtitle={joinParts(formatDateTime(shift.openedAt), shift.cashierName)}
       footer={canWrite && footer}
     >
       <ScrollContent isRefreshable>

@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/Card';
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
-import { useFormatters } from '../../../context/MemberContext';
+import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type {
   CashMovementKind,
@@ -94,9 +94,14 @@ function CorrectionRow({ correction }: { correction: CorrectionRead }): ReactNod
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDateTime, formatShortAmount } = useFormatters();
+  const { hasPermission } = useMember();
   const { newAmount, originalId } = correction;
   const openersByKind: Partial<Record<CorrectionKind, () => void>> = {
     cash_movement: () => navigation.navigate('CashMovement', { movementId: originalId }),
+    repayment: () => navigation.navigate('LedgerEntry', { entryId: originalId }),
+    supplier_payment: hasPermission('manage_purchasing')
+      ? () => navigation.navigate('SupplierEntry', { entryId: originalId })
+      : undefined,
   };
   return (
     <ListRow

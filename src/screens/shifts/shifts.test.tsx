@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { buildPage } from '../../../dev/api/records';
+import {
+  fillField,
+  findControl,
+  renderApp,
+  tapButton,
+  typeDigits,
+} from '../../../dev/testing/renderApp';
+
+const OPEN_SHIFT = {
+  id: 'shift',
+  cashierUid: 'cashier',
+  cashierName: 'Hina',
+  status: 'open',
+  openingFloat: '500.00',
+  expectedFloat: null,
+  openedAt: '2025-03-19T05:00:00Z',
+  businessDate: '2025-03-19',
+  slipCount: 0,
+  nonCashTotals: [],
+  cashMovements: [],
+  corrections: [],
+};
+const SHORT_SHIFT = { ...OPEN_SHIFT, status: 'closed', cashDifference: '-50.00' };
+
+let api;
+
+beforeEach(() => {
+  api = new InMemoryApi({ role: 'manager' });
+  setExpectedFloat('500.00');
+});
+
+function setExpectedFloat(expectedFloat) {
+  api.handle('GET /shifts/current', () => ({ shift: null, expectedFloat }));
+}
+
+async function showShiftList(shifts) {
+  api.handle('GET /shifts', () => buildPage(shifts));
+  await renderApp(api);
+  await tapButton('Shifts');
+}
+
+async function showShift(shift) {
+  api.handle(`GET /shifts/${shift.id}`, () => shift);
+  await showShiftList([shift]);
+  await tapButton(shift.cashierName);
+}
+
+async function enterCount(digits) {
+  await showShift(OPEN_SHIFT);
+  await tapButton('Count and close');
+  await typeDigits(digits);
+  await tapButton('Next');
+}
+
+test('the opening float is prefilled with the cash left in the drawer', async () => {
+  await showShiftList([]);
+
+  await tapButton('Open a shift');
+
+  expect(screen.getByLabelText('Opening float')).toHaveDisplayValue('500');
+});
+
+test('a refetched float does not replace the typed one', async () => {
+  api.refuse('POST /shifts', 409, 'branch_inactive');
+  await showShiftList([]);
+  await tapButton('Open a shift');
+  await fillField('Opening float', '450');
+  setExpectedFloat('700.00');
+
+  await tapButton('Open shift');
+
+  expect(await screen.findByText(/^The last shift left Rs\s700/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Opening float')).toHaveDisplayValue('450');
+});
+
+test('a shift cannot close with more left in the drawer than was counted', async () => {
+  await enterCount('300');
+
+  await typeDigits('301');
+
+  expect(screen.getByText('More than you counted')).toBeOnTheScreen();
+  expect(await findControl('button', 'Close shift')).toBeDisabled();
+});
+
+test('a failed closing keeps the count for the retry', async () => {
+  api.refuse('POST /shifts/{id}/close', 503, 'service_unavailable');
+  await enterCount('2450');
+  await tapButton('Close shift');
+
+  await tapButton('Close shift');
+
+  const expectedBody = { countedCash: '2450.00', retainedCash: '500.00' };
+  const requests = api.listRequests('POST /shifts/{id}/close');
+  expect(requests.map(request => request.body)).toEqual([expectedBody, expectedBody]);
+});
+
+test("a manager approves another member's shift without a PIN", async () => {
+  api.handle('POST /shifts/{id}/approve', () => ({ ...SHORT_SHIFT, status: 'approved' }));
+  await showShift(SHORT_SHIFT);
+
+  await tapButton('Approve the difference');
+
+  expect(await screen.findByText('Shift approved')).toBeOnTheScreen();
+});
+
+test('a manager who counted the drawer is asked for a PIN', async () => {
+  await showShift({ ...SHORT_SHIFT, closedBy: api.member.id });
+
+  expect(await findControl('button', 'Approve with manager PIN')).toBeOnTheScreen();
+});
