@@ -9,7 +9,7 @@ import { useIsOnline } from './useIsOnline';
 
 const ROLL_LOOKUP_TIMEOUT_MS = 2000;
 
-export type CodeLookup = { match: CodeMatch } | { match: null; message: string };
+export type CodeLookup = { match: CodeMatch } | { match: null; message: string; roll?: RollRead };
 
 /** Returns a function that resolves a scanned code in a branch, or says why it is not there. */
 export function useCodeLookup(otherBranchId?: string): (code: string) => Promise<CodeLookup> {
@@ -35,10 +35,8 @@ export function useCodeLookup(otherBranchId?: string): (code: string) => Promise
       return { match };
     }
     haptics.signalFailure();
-    return {
-      match: null,
-      message: describeMissingCode(isOnline ? await findRoll(code) : undefined),
-    };
+    const roll = isOnline ? await findRoll(code) : undefined;
+    return { match: null, message: describeMissingCode(roll), roll };
   };
 }
 

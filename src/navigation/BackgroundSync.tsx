@@ -1,5 +1,6 @@
 import { useCatalogue } from '../hooks/catalogue';
 import { useOutboxReplay } from '../hooks/outbox';
+import { usePendingSlips } from '../hooks/slips';
 import { useTaxRates } from '../hooks/taxRates';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 
@@ -7,6 +8,7 @@ import { useLiveUpdates } from '../hooks/useLiveUpdates';
 export function BackgroundSync(): null {
   useCatalogue();
   useTaxRates();
+  usePendingSlips();
   useOutboxReplay();
   useLiveUpdates();
   return null;

@@ -15,6 +15,8 @@ export interface DateFormatters {
   formatFullDate: (date: IsoDate) => string;
   /** Today, Yesterday or 3 Jan */
   formatDay: (date: IsoDate) => string;
+  /** Friday */
+  formatWeekday: (date: IsoDate) => string;
   /** 10 Dec – 8 Jan */
   formatDateRange: (range: DateRange) => string;
   /** 4:12 pm */
@@ -35,6 +37,7 @@ export function createDateFormatters(zoneName: string, language: Language): Date
   const dayOptions = { timeZone: 'UTC', day: 'numeric', month: 'short' } as const;
   const dayFormat = new Intl.DateTimeFormat(locale, dayOptions);
   const yearFormat = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
+  const weekdayFormat = new Intl.DateTimeFormat(locale, { timeZone: 'UTC', weekday: 'long' });
   const timeFormat = new Intl.DateTimeFormat(locale, {
     timeZone,
     hour: 'numeric',
@@ -72,6 +75,7 @@ export function createDateFormatters(zoneName: string, language: Language): Date
     formatFullDate,
     formatDay,
     formatTime,
+    formatWeekday: date => weekdayFormat.format(new Date(date)),
     formatDateRange: ({ startDate, endDate }) =>
       startDate === endDate
         ? formatDate(endDate)

@@ -20,6 +20,8 @@ export interface NumberFormatters {
   formatAmountChange: (value: BigSource) => string;
   /** 17.5% */
   formatPercent: (value: BigSource) => string;
+  /** +12% or −3.5% */
+  formatPercentChange: (value: BigSource) => string;
   /** 3.5 m */
   formatMeters: (value: BigSource) => string;
   /** 3.5 m or 2 pieces */
@@ -79,6 +81,7 @@ export function createNumberFormatters(currencyCode: string, language: Language)
     formatShortMoney: value => formatShort(value, { prefix: currency.prefix }),
     formatAmountChange: value => formatShort(value, { plusSign: '+' }),
     formatPercent: value => formatDigits(value, { suffix: '%' }),
+    formatPercentChange: value => formatDigits(value, { suffix: '%', plusSign: '+' }),
     formatMeters: value => formatWithUnit(value, 'meter'),
     formatQty: (value, unit) => formatWithUnit(value, unit),
     formatQtyChange: (value, unit) => formatWithUnit(value, unit, { plusSign: '+' }),

@@ -1,39 +1,36 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
-import { MetricCard } from '../../components/MetricCard';
 import { ScannerInput } from '../../components/ScannerInput';
 import { ScannerModal } from '../../components/ScannerModal';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useFormatters, useMember } from '../../context/MemberContext';
+import { SelectSheet } from '../../components/SelectField';
+import { useMember } from '../../context/MemberContext';
 import { parseSlipCode } from '../../domain/slipCodes';
-import { selectOwnOutbox, useAppSelector } from '../../features/store';
-import { useCatalogue } from '../../hooks/catalogue';
+import { selectBranch } from '../../features/sessionSlice';
 import { useNewestUnreadId, useSystemNotifications } from '../../hooks/notifications';
-import { listPagedItems } from '../../hooks/paging';
 import { useSlipDrafts } from '../../hooks/slipDrafts';
-import { usePendingSlips } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
-import { FirstRunChecklist } from './components/FirstRunChecklist';
+import { Dashboard } from './components/Dashboard';
+import { OwnSlips } from './components/OwnSlips';
 import { ShiftCard } from './components/ShiftCard';
 import { TileGrid } from './components/TileGrid';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { business, branch, hasPermission } = useMember();
-  const { formatNumber } = useFormatters();
-  const sheet = useSheet<'scanner' | 'openShift'>();
+  const dispatch = useDispatch();
+  const { business, branch, ownBranches, hasPermission } = useMember();
+  const sheet = useSheet<'scanner' | 'openShift' | 'branch'>();
+  const [showsAllBranches, setShowsAllBranches] = useState(false);
   const hasDraft = Boolean(useSlipDrafts().draft?.lines.length);
-  const pendingCount =
-    listPagedItems(usePendingSlips()).length + useAppSelector(selectOwnOutbox).length;
-  const lowStockCount = useCatalogue().data?.items.filter(item => item.isLow).length ?? 0;
   const hasUnreadAlerts = useNewestUnreadId() !== undefined;
   // Home stays mounted under every other screen.
   useSystemNotifications();
@@ -44,10 +41,19 @@ export function HomeScreen(): ReactNode {
     else navigation.navigate('SlipBuilder', { code });
   }
 
+  /** Null sums all branches on Home, while work goes on in the current one. */
+  function showBranch(branchId: string | null): void {
+    setShowsAllBranches(branchId === null);
+    if (branchId) dispatch(selectBranch(branchId));
+  }
+
   return (
     <Screen
       title={business.name}
-      subtitle={branch.name}
+      subtitle={showsAllBranches ? t('common.allBranches') : branch.name}
+      onSubtitlePress={
+        ownBranches.length > 1 || showsAllBranches ? () => sheet.open('branch') : undefined
+      }
       leading={<Logo size={44} />}
       actions={[
         hasPermission('manage_stock') && {
@@ -80,32 +86,36 @@ export function HomeScreen(): ReactNode {
       }
     >
       <ScrollContent isRefreshable>
-        {hasPermission('manage_catalogue') && (
-          <FirstRunChecklist onOpenShift={() => sheet.open('openShift')} />
-        )}
-        <Row align="stretch">
-          <MetricCard
-            icon="receipt-outline"
-            value={formatNumber(pendingCount)}
-            caption={t('home.slipsWaiting')}
-            onPress={() => navigation.navigate('Queue')}
-          />
-          <MetricCard
-            icon="alert-circle-outline"
-            tone="warning"
-            value={formatNumber(lowStockCount)}
-            caption={t('home.lowOnStock')}
-            onPress={() => navigation.navigate('Stock', { filter: 'low' })}
-          />
-        </Row>
-        {hasPermission('handle_payments') && (
+        <Dashboard
+          showsAllBranches={showsAllBranches}
+          onShowBranch={showBranch}
+          onOpenShift={() => sheet.open('openShift')}
+        />
+        {hasPermission('handle_payments') && !showsAllBranches && (
           <ShiftCard onOpenShift={() => sheet.open('openShift')} />
         )}
         <TileGrid />
+        {!hasPermission('handle_payments') && <OwnSlips />}
       </ScrollContent>
       <ScannerInput isActive={sheet.name === null} onCode={openCode} />
       {sheet.name === 'scanner' && <ScannerModal onCode={openCode} onClose={sheet.close} />}
       {sheet.name === 'openShift' && <OpenShiftSheet branchId={branch.id} onClose={sheet.close} />}
+      {sheet.name === 'branch' && (
+        <SelectSheet
+          title={t('common.branch')}
+          options={[
+            { value: null, label: t('common.allBranches'), icon: 'grid-outline' },
+            ...ownBranches.map(({ id, name }) => ({
+              value: id,
+              label: name,
+              icon: 'storefront-outline' as const,
+            })),
+          ]}
+          value={showsAllBranches ? null : branch.id}
+          onChange={showBranch}
+          onClose={sheet.close}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,24 +3,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../components/Chip';
-import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { PeriodChips } from '../../components/PeriodChips';
 import { ScannerModal } from '../../components/ScannerModal';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { Swatch } from '../../components/Swatch';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { parseSlipCode } from '../../domain/slipCodes';
 import { type SlipFilter, useSlips } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import type { SlipRead, SlipStatus } from '../../services/generated';
+import type { SlipStatus } from '../../services/generated';
 import { buildDateRange, type DateRange } from '../../utils/dates';
-import { joinParts } from '../../utils/formatters';
 import { convertToLatinDigits } from '../../utils/numberInput';
-import { SLIP_STATUS_TONES } from './slipStatus';
+import { SlipRow } from '../shared/SlipRow';
 
 const STATUSES: SlipStatus[] = ['settled', 'pending', 'voided', 'cancelled'];
 
@@ -107,24 +104,5 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
       />
       {isScanning && <ScannerModal onCode={openReceiptCode} onClose={() => setIsScanning(false)} />}
     </Screen>
-  );
-}
-
-function SlipRow({ slip }: { slip: SlipRead }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { formatAmount, formatDateTime } = useFormatters();
-  return (
-    <ListRow
-      leading={<Swatch item={slip.lines[0] ?? {}} />}
-      title={joinParts(t('sales.slipNumber', { number: slip.number }), slip.customerName)}
-      subtitle={joinParts(
-        formatDateTime(slip.settledAt ?? slip.createdAt),
-        t('common.itemCount', { count: slip.lines.length }),
-      )}
-      value={formatAmount(slip.total)}
-      badge={{ tone: SLIP_STATUS_TONES[slip.status], label: t(`sales.statuses.${slip.status}`) }}
-      onPress={() => navigation.navigate('SlipDetail', { slipId: slip.id })}
-    />
   );
 }

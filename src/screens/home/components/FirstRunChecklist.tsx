@@ -5,19 +5,15 @@ import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useCatalogue } from '../../../hooks/catalogue';
-import { listPagedItems } from '../../../hooks/paging';
 import { useCurrentShift } from '../../../hooks/shifts';
-import { useSlips } from '../../../hooks/slips';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
-/** Leads a new owner to the first sale, and is gone after it. */
+/** Leads a new owner to the first sale. */
 export function FirstRunChecklist({ onOpenShift }: { onOpenShift: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const sales = useSlips({ status: 'settled', limit: 1 });
   const hasProduct = Boolean(useCatalogue().data?.items.length);
   const hasShift = Boolean(useCurrentShift().data?.shift);
-  if (!sales.data || listPagedItems(sales).length > 0) return null;
 
   const steps = [
     {

@@ -14,10 +14,14 @@ import { TILES } from '../tiles';
 export function TileGrid(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { hasPermission } = useMember();
+  const { hasPermission, hasSeveralBranches } = useMember();
+  const tiles = TILES.filter(
+    ({ route, permission }) =>
+      hasPermission(permission) && (route !== 'Transfers' || hasSeveralBranches),
+  );
   return (
     <Card gap="none" wraps style={styles.grid}>
-      {TILES.filter(tile => hasPermission(tile.permission)).map(({ route, icon }) => (
+      {tiles.map(({ route, icon }) => (
         <Touchable
           key={route}
           label={t(`home.tiles.${route}`)}

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useFormatters } from '../../../context/MemberContext';
 import type { SlipRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { SLIP_STATUS_TONES } from '../slipStatus';
+import { SLIP_STATUS_TONES } from '../../shared/SlipRow';
 
 export function SlipHeaderCard({ slip }: { slip: SlipRead }): ReactNode {
   const { t } = useTranslation();

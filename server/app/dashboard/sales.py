@@ -1,0 +1,76 @@
+"""Today's gross sales: slip totals including tax, less reversals."""
+
+from datetime import date, timedelta
+from decimal import Decimal
+from itertools import accumulate
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import Integer, and_, cast, col, extract, func, select
+
+from app.branches.access import filter_by_branch
+from app.core.context import Context
+from app.core.money import ZERO, sum_amounts
+from app.core.permissions import Permission
+from app.dashboard.schemas import BranchSales, MethodSales, TodaySales
+from app.payments.models import Payment, PaymentKind, PaymentMethod
+from app.sales.models import SoldLine
+
+GROSS_SALES = func.coalesce(func.sum(col(SoldLine.net_amount) + col(SoldLine.tax)), ZERO)
+
+
+def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
+    def match_day(day: date) -> ColumnElement[bool]:
+        in_branch = filter_by_branch(context, SoldLine.branch_id, branch_id)
+        return and_(in_branch, SoldLine.business_date == day)
+
+    rows = context.session.exec(
+        select(SoldLine.branch_id, GROSS_SALES, func.sum(SoldLine.slip_count))
+        .where(match_day(context.today))
+        .group_by(col(SoldLine.branch_id))
+    )
+    by_branch = [
+        BranchSales(branch_id=row_branch_id, gross_sales=gross_sales, slip_count=slip_count)
+        for row_branch_id, gross_sales, slip_count in rows
+    ]
+    week = timedelta(weeks=1)
+    last_week_sales = select(GROSS_SALES).where(
+        match_day(context.today - week), SoldLine.at <= context.now - week
+    )
+    sees_methods = context.actor.has_permission(Permission.VIEW_REPORTS)
+    return TodaySales(
+        date=context.today,
+        gross_sales=sum_amounts(branch.gross_sales for branch in by_branch),
+        slip_count=sum(branch.slip_count for branch in by_branch),
+        last_week_gross_sales=context.session.exec(last_week_sales).one(),
+        hourly_totals=list_hourly_totals(context, match_day(context.today)),
+        by_method=list_method_sales(context, branch_id) if sees_methods else [],
+        by_branch=by_branch,
+    )
+
+
+def list_hourly_totals(context: Context, condition: ColumnElement[bool]) -> list[Decimal]:
+    local_time = func.timezone(context.time_zone.key, SoldLine.at)
+    hour = cast(extract("hour", local_time), Integer).label("hour")
+    statement = select(hour, GROSS_SALES).where(condition).group_by("hour")
+    sales_by_hour = dict(context.session.exec(statement).all())
+    if not sales_by_hour:
+        return []
+    hours = range(min(sales_by_hour), context.now.astimezone(context.time_zone).hour + 1)
+    return list(accumulate(sales_by_hour.get(hour, ZERO) for hour in hours))
+
+
+def list_method_sales(context: Context, branch_id: UUID | None) -> list[MethodSales]:
+    statement = (
+        select(col(Payment.method), func.sum(Payment.amount))
+        .where(
+            filter_by_branch(context, Payment.branch_id, branch_id),
+            Payment.business_date == context.today,
+            Payment.kind != PaymentKind.REPAYMENT,
+        )
+        .group_by(col(Payment.method))
+    )
+    amounts = dict(context.session.exec(statement).all())
+    return [
+        MethodSales(method=method, amount=amounts.get(method, ZERO)) for method in PaymentMethod
+    ]
