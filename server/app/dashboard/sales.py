@@ -12,8 +12,9 @@ from app.branches.access import filter_by_branch
 from app.core.context import Context
 from app.core.money import ZERO, sum_amounts
 from app.core.permissions import Permission
-from app.dashboard.schemas import BranchSales, MethodSales, TodaySales
-from app.payments.models import Payment, PaymentKind, PaymentMethod
+from app.dashboard.schemas import BranchSales, TodaySales
+from app.reports.schemas import ReportQuery
+from app.reports.summary import list_method_sales
 from app.sales.models import SoldLine
 
 GROSS_SALES = func.coalesce(func.sum(col(SoldLine.net_amount) + col(SoldLine.tax)), ZERO)
@@ -37,6 +38,7 @@ def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
     last_week_sales = select(GROSS_SALES).where(
         match_day(context.today - week), SoldLine.at <= context.now - week
     )
+    today = ReportQuery(branch_id=branch_id, start_date=context.today, end_date=context.today)
     sees_methods = context.actor.has_permission(Permission.VIEW_REPORTS)
     return TodaySales(
         date=context.today,
@@ -44,7 +46,7 @@ def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
         slip_count=sum(branch.slip_count for branch in by_branch),
         last_week_gross_sales=context.session.exec(last_week_sales).one(),
         hourly_totals=list_hourly_totals(context, match_day(context.today)),
-        by_method=list_method_sales(context, branch_id) if sees_methods else [],
+        by_method=list_method_sales(context, query=today) if sees_methods else [],
         by_branch=by_branch,
     )
 
@@ -58,19 +60,3 @@ def list_hourly_totals(context: Context, condition: ColumnElement[bool]) -> list
         return []
     hours = range(min(sales_by_hour), context.now.astimezone(context.time_zone).hour + 1)
     return list(accumulate(sales_by_hour.get(hour, ZERO) for hour in hours))
-
-
-def list_method_sales(context: Context, branch_id: UUID | None) -> list[MethodSales]:
-    statement = (
-        select(col(Payment.method), func.sum(Payment.amount))
-        .where(
-            filter_by_branch(context, Payment.branch_id, branch_id),
-            Payment.business_date == context.today,
-            Payment.kind != PaymentKind.REPAYMENT,
-        )
-        .group_by(col(Payment.method))
-    )
-    amounts = dict(context.session.exec(statement).all())
-    return [
-        MethodSales(method=method, amount=amounts.get(method, ZERO)) for method in PaymentMethod
-    ]

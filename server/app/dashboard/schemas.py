@@ -2,17 +2,12 @@ from datetime import date
 from uuid import UUID
 
 from app.core.schemas import ApiModel, DecimalString
-from app.payments.models import PaymentMethod
+from app.reports.schemas import MethodSales
 
 
 class DashboardQuery(ApiModel):
     # Without it, all branches of the member.
     branch_id: UUID | None = None
-
-
-class MethodSales(ApiModel):
-    method: PaymentMethod
-    amount: DecimalString
 
 
 class BranchSales(ApiModel):

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlmodel import Field, Index, UniqueConstraint
+from sqlmodel import Field, Index, UniqueConstraint, text
 
 from app.audit.models import AuditAction
 from app.catalogue.models import Unit
@@ -43,6 +43,14 @@ class Slip(BusinessRecord, table=True):
         Index(None, "business_id", "sequence"),
         Index(None, "branch_id", "status", "sequence"),
         Index(None, "customer_id", "sequence"),
+        # For the exceptions report.
+        Index("ix_slip_discounted", "business_date", postgresql_where=text("discount_total > 0")),
+        Index(
+            "ix_slip_approved", "business_date", postgresql_where=text("approved_by IS NOT NULL")
+        ),
+        Index(
+            "ix_slip_cancelled", "business_date", postgresql_where=text("cancelled_at IS NOT NULL")
+        ),
         build_foreign_key("branch_id", "branch"),
         build_foreign_key("customer_id", "customer"),
         build_foreign_key("created_by", "member"),
