@@ -1,5 +1,6 @@
 """Every router of the API."""
 
+from app.audit.router import router as audit_router
 from app.auth.router import router as auth_router
 from app.branches.router import router as branches_router
 from app.businesses.router import router as businesses_router
@@ -7,6 +8,7 @@ from app.catalogue.router import router as catalogue_router
 from app.corrections.router import router as corrections_router
 from app.customers.ledger_router import router as ledger_router
 from app.customers.router import router as customers_router
+from app.dashboard.router import router as dashboard_router
 from app.expenses.router import router as expenses_router
 from app.goods_receipts.router import router as goods_receipts_router
 from app.health.router import router as health_router
@@ -16,6 +18,7 @@ from app.logos.router import router as logos_router
 from app.members.router import router as members_router
 from app.notifications.router import router as notifications_router
 from app.purchase_orders.router import router as purchase_orders_router
+from app.reports.router import router as reports_router
 from app.reversals.router import router as reversals_router
 from app.sales.router import router as sales_router
 from app.shifts.router import router as shifts_router
@@ -26,6 +29,7 @@ from app.sync.router import router as sync_router
 from app.transfers.router import router as transfers_router
 
 ROUTERS = [
+    audit_router,
     auth_router,
     branches_router,
     businesses_router,
@@ -33,6 +37,7 @@ ROUTERS = [
     corrections_router,
     ledger_router,
     customers_router,
+    dashboard_router,
     expenses_router,
     goods_receipts_router,
     health_router,
@@ -42,6 +47,7 @@ ROUTERS = [
     members_router,
     notifications_router,
     purchase_orders_router,
+    reports_router,
     reversals_router,
     sales_router,
     shifts_router,

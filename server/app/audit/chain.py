@@ -3,6 +3,7 @@
 import hashlib
 import hmac
 from datetime import UTC
+from uuid import UUID
 
 import rfc8785
 
@@ -33,3 +34,14 @@ def compute_head_signature(settings: Settings, head: AuditHead) -> str:
     key = settings.audit_hmac_key.get_secret_value().encode()
     message = f"{head.business_id}:{head.sequence}:{head.hash}".encode()
     return hmac.new(key, message, hashlib.sha256).hexdigest()
+
+
+def has_valid_signature(settings: Settings, head: AuditHead) -> bool:
+    expected = compute_head_signature(settings, head)
+    return hmac.compare_digest(head.signature.encode(), expected.encode())
+
+
+def build_first_head(settings: Settings, business_id: UUID) -> AuditHead:
+    head = AuditHead(business_id=business_id)
+    head.signature = compute_head_signature(settings, head)
+    return head

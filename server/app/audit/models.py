@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import BigInteger, Field, SQLModel, UniqueConstraint
+from sqlmodel import BigInteger, Field, Index, SQLModel, UniqueConstraint
 
 from app.core.models import APPEND_ONLY, BusinessRecord, build_foreign_key
 
@@ -13,10 +13,17 @@ class AuditAction(StrEnum):
     """Base of each domain's actions. A value is `<entity>.<past tense verb>`."""
 
 
+def list_audit_actions() -> list[str]:
+    return sorted(action.value for actions in AuditAction.__subclasses__() for action in actions)
+
+
 class AuditEvent(BusinessRecord, table=True):
     __tablename__ = "audit_event"
     __table_args__ = (
         UniqueConstraint("business_id", "sequence"),
+        Index(None, "business_id", "at", "sequence"),
+        Index(None, "entity", "at"),
+        Index(None, "actor", "at"),
         build_foreign_key("actor", "member"),
         APPEND_ONLY,
     )

@@ -8,7 +8,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
 from sqlmodel import Session, SQLModel, select
 
-from app.audit.chain import compute_event_hash, compute_head_signature
+from app.audit.chain import compute_event_hash, compute_head_signature, has_valid_signature
 from app.audit.models import AuditAction, AuditEvent, AuditHead
 from app.core.context import Context
 
@@ -39,9 +39,12 @@ def record_event(context: Context, action: AuditAction, entity_id: UUID, /, **pa
         prev_hash=head.hash,
     )
     event.hash = compute_event_hash(event)
+    # Signing a head that was tampered with would make the tampering verify.
+    is_authentic = has_valid_signature(context.settings, head)
     head.sequence = event.sequence
     head.hash = event.hash
-    head.signature = compute_head_signature(context.settings, head)
+    if is_authentic:
+        head.signature = compute_head_signature(context.settings, head)
     context.session.add(event)
 
 

@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 from sqlmodel import Session
 
-from app.audit.models import AuditHead
+from app.audit.chain import build_first_head
 from app.audit.service import lock_business, record_event
 from app.auth.attempts import limit_attempts
 from app.auth.errors import InvalidCredentialsError
@@ -56,7 +56,7 @@ def sign_up(session: Session, settings: Settings, *, body: SignupRequest) -> Mem
         branch_ids=[],
         password_hash=password_hash,
     )
-    session.add_all([owner, AuditHead(business_id=business.id)])
+    session.add_all([owner, build_first_head(settings, business.id)])
     context = begin_member_write(session, settings, member=owner)
     record_event(context, BusinessAction.CREATED, business.id, name=business.name)
     owner.branch_ids = [create_branch(context, body=BranchCreate(name=body.branch_name)).id]

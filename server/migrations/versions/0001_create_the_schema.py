@@ -314,6 +314,14 @@ def upgrade() -> None:
     op.execute(
         "CREATE POLICY business_isolation ON audit_event USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
+    op.create_index(op.f("ix_audit_event_actor_at"), "audit_event", ["actor", "at"], unique=False)
+    op.create_index(
+        op.f("ix_audit_event_business_id_at_sequence"),
+        "audit_event",
+        ["business_id", "at", "sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_audit_event_entity_at"), "audit_event", ["entity", "at"], unique=False)
     op.create_table(
         "device",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1171,6 +1179,13 @@ def upgrade() -> None:
         "CREATE POLICY business_isolation ON slip USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
     )
     op.create_index(
+        "ix_slip_approved",
+        "slip",
+        ["business_date"],
+        unique=False,
+        postgresql_where=sa.text("approved_by IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_slip_branch_id_status_sequence"),
         "slip",
         ["branch_id", "status", "sequence"],
@@ -1180,7 +1195,21 @@ def upgrade() -> None:
         op.f("ix_slip_business_id_sequence"), "slip", ["business_id", "sequence"], unique=False
     )
     op.create_index(
+        "ix_slip_cancelled",
+        "slip",
+        ["business_date"],
+        unique=False,
+        postgresql_where=sa.text("cancelled_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_slip_customer_id_sequence"), "slip", ["customer_id", "sequence"], unique=False
+    )
+    op.create_index(
+        "ix_slip_discounted",
+        "slip",
+        ["business_date"],
+        unique=False,
+        postgresql_where=sa.text("discount_total > 0"),
     )
     op.create_table(
         "variant",
@@ -2370,9 +2399,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_variant_product_id"), table_name="variant")
     op.drop_index(op.f("ix_variant_business_id_revision"), table_name="variant")
     op.drop_table("variant")
+    op.drop_index(
+        "ix_slip_discounted", table_name="slip", postgresql_where=sa.text("discount_total > 0")
+    )
     op.drop_index(op.f("ix_slip_customer_id_sequence"), table_name="slip")
+    op.drop_index(
+        "ix_slip_cancelled", table_name="slip", postgresql_where=sa.text("cancelled_at IS NOT NULL")
+    )
     op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
     op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
+    op.drop_index(
+        "ix_slip_approved", table_name="slip", postgresql_where=sa.text("approved_by IS NOT NULL")
+    )
     op.drop_table("slip")
     op.drop_index(op.f("ix_goods_receipt_supplier_id_number_revision"), table_name="goods_receipt")
     op.drop_index(op.f("ix_goods_receipt_po_id"), table_name="goods_receipt")
@@ -2422,6 +2460,9 @@ def downgrade() -> None:
     op.drop_table("logo")
     op.drop_table("invite")
     op.drop_table("device")
+    op.drop_index(op.f("ix_audit_event_entity_at"), table_name="audit_event")
+    op.drop_index(op.f("ix_audit_event_business_id_at_sequence"), table_name="audit_event")
+    op.drop_index(op.f("ix_audit_event_actor_at"), table_name="audit_event")
     op.drop_table("audit_event")
     op.drop_index(op.f("ix_tax_rate_business_id_name"), table_name="tax_rate")
     op.drop_table("tax_rate")

@@ -3,7 +3,7 @@
 
 import { type Client, formDataBodySerializer, type Options as Options2, type TDataShape } from './client';
 import { client } from './client.gen';
-import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelPurchaseOrderData, CancelPurchaseOrderErrors, CancelPurchaseOrderResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CancelStocktakeData, CancelStocktakeErrors, CancelStocktakeResponses, CancelTransferData, CancelTransferErrors, CancelTransferResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, ClosePurchaseOrderData, ClosePurchaseOrderErrors, ClosePurchaseOrderResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectGoodsReceiptData, CorrectGoodsReceiptErrors, CorrectGoodsReceiptResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectOpeningPayableData, CorrectOpeningPayableErrors, CorrectOpeningPayableResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CorrectSupplierPaymentData, CorrectSupplierPaymentErrors, CorrectSupplierPaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreatePurchaseOrderData, CreatePurchaseOrderErrors, CreatePurchaseOrderResponses, CreateReturnData, CreateReturnErrors, CreateReturnResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, CreateTransferData, CreateTransferErrors, CreateTransferResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, DownloadLogoData, DownloadLogoErrors, DownloadLogoResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetGoodsReceiptData, GetGoodsReceiptErrors, GetGoodsReceiptResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLastCostData, GetLastCostErrors, GetLastCostResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetPayablesData, GetPayablesErrors, GetPayablesResponses, GetProductData, GetProductErrors, GetProductResponses, GetPurchaseOrderData, GetPurchaseOrderErrors, GetPurchaseOrderResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetReversalData, GetReversalErrors, GetReversalResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetSupplierData, GetSupplierEntryData, GetSupplierEntryErrors, GetSupplierEntryResponses, GetSupplierErrors, GetSupplierResponses, GetTransferData, GetTransferErrors, GetTransferResponses, GetVariantStockData, GetVariantStockErrors, GetVariantStockResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListGoodsReceiptsData, ListGoodsReceiptsErrors, ListGoodsReceiptsResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListPurchaseOrdersData, ListPurchaseOrdersErrors, ListPurchaseOrdersResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipReversalsData, ListSlipReversalsErrors, ListSlipReversalsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListStocktakeCountsData, ListStocktakeCountsErrors, ListStocktakeCountsResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListSupplierEntriesData, ListSupplierEntriesErrors, ListSupplierEntriesResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListTransfersData, ListTransfersErrors, ListTransfersResponses, ListTransitLinesData, ListTransitLinesErrors, ListTransitLinesResponses, ListUncountedLinesData, ListUncountedLinesErrors, ListUncountedLinesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, PaySupplierData, PaySupplierErrors, PaySupplierResponses, PostStocktakeData, PostStocktakeErrors, PostStocktakeResponses, PreviewReturnData, PreviewReturnErrors, PreviewReturnResponses, PreviewVoidData, PreviewVoidErrors, PreviewVoidResponses, ReceiveGoodsData, ReceiveGoodsErrors, ReceiveGoodsResponses, ReceiveTransferData, ReceiveTransferErrors, ReceiveTransferResponses, RecordStocktakeCountData, RecordStocktakeCountErrors, RecordStocktakeCountResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveLogoData, RemoveLogoErrors, RemoveLogoResponses, RemoveStocktakeCountData, RemoveStocktakeCountErrors, RemoveStocktakeCountResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SendPurchaseOrderData, SendPurchaseOrderErrors, SendPurchaseOrderResponses, SendTransferData, SendTransferErrors, SendTransferResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetOpeningPayableData, SetOpeningPayableErrors, SetOpeningPayableResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, StartStocktakeData, StartStocktakeErrors, StartStocktakeResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdatePurchaseOrderData, UpdatePurchaseOrderErrors, UpdatePurchaseOrderResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses, UpdateTransferData, UpdateTransferErrors, UpdateTransferResponses, UploadLogoData, UploadLogoErrors, UploadLogoResponses, VoidSlipData, VoidSlipErrors, VoidSlipResponses } from './types.gen';
+import type { AcceptInviteData, AcceptInviteErrors, AcceptInviteResponses, AdjustStockData, AdjustStockErrors, AdjustStockResponses, ApproveShiftData, ApproveShiftErrors, ApproveShiftResponses, CancelPurchaseOrderData, CancelPurchaseOrderErrors, CancelPurchaseOrderResponses, CancelSlipData, CancelSlipErrors, CancelSlipResponses, CancelStocktakeData, CancelStocktakeErrors, CancelStocktakeResponses, CancelTransferData, CancelTransferErrors, CancelTransferResponses, ChangePasswordData, ChangePasswordErrors, ChangePasswordResponses, ClosePurchaseOrderData, ClosePurchaseOrderErrors, ClosePurchaseOrderResponses, CloseShiftData, CloseShiftErrors, CloseShiftResponses, CollectNotificationsData, CollectNotificationsErrors, CollectNotificationsResponses, CorrectCashMovementData, CorrectCashMovementErrors, CorrectCashMovementResponses, CorrectGoodsReceiptData, CorrectGoodsReceiptErrors, CorrectGoodsReceiptResponses, CorrectOpeningBalanceData, CorrectOpeningBalanceErrors, CorrectOpeningBalanceResponses, CorrectOpeningPayableData, CorrectOpeningPayableErrors, CorrectOpeningPayableResponses, CorrectRepaymentData, CorrectRepaymentErrors, CorrectRepaymentResponses, CorrectSupplierPaymentData, CorrectSupplierPaymentErrors, CorrectSupplierPaymentResponses, CreateBranchData, CreateBranchErrors, CreateBranchResponses, CreateCashMovementData, CreateCashMovementErrors, CreateCashMovementResponses, CreateCustomerData, CreateCustomerErrors, CreateCustomerResponses, CreateExpenseData, CreateExpenseErrors, CreateExpenseResponses, CreateInviteData, CreateInviteErrors, CreateInviteResponses, CreateProductData, CreateProductErrors, CreateProductResponses, CreatePurchaseOrderData, CreatePurchaseOrderErrors, CreatePurchaseOrderResponses, CreateReturnData, CreateReturnErrors, CreateReturnResponses, CreateRollData, CreateRollErrors, CreateRollResponses, CreateSlipData, CreateSlipErrors, CreateSlipResponses, CreateSupplierData, CreateSupplierErrors, CreateSupplierResponses, CreateTaxRateData, CreateTaxRateErrors, CreateTaxRateResponses, CreateTransferData, CreateTransferErrors, CreateTransferResponses, DeleteExpenseData, DeleteExpenseErrors, DeleteExpenseResponses, DownloadLogoData, DownloadLogoErrors, DownloadLogoResponses, GetAgingTotalsData, GetAgingTotalsErrors, GetAgingTotalsResponses, GetAuditEventData, GetAuditEventErrors, GetAuditEventResponses, GetBusinessData, GetBusinessErrors, GetBusinessResponses, GetCashMovementData, GetCashMovementErrors, GetCashMovementResponses, GetCorrectionData, GetCorrectionErrors, GetCorrectionResponses, GetCurrentMemberData, GetCurrentMemberErrors, GetCurrentMemberResponses, GetCurrentShiftData, GetCurrentShiftErrors, GetCurrentShiftResponses, GetCustomerAgingData, GetCustomerAgingErrors, GetCustomerAgingResponses, GetCustomerData, GetCustomerErrors, GetCustomerResponses, GetCustomerStatementData, GetCustomerStatementErrors, GetCustomerStatementResponses, GetDashboardData, GetDashboardErrors, GetDashboardResponses, GetExpenseData, GetExpenseErrors, GetExpenseResponses, GetExpenseSummaryData, GetExpenseSummaryErrors, GetExpenseSummaryResponses, GetGoodsReceiptData, GetGoodsReceiptErrors, GetGoodsReceiptResponses, GetHealthData, GetHealthErrors, GetHealthResponses, GetLastCostData, GetLastCostErrors, GetLastCostResponses, GetLedgerEntryData, GetLedgerEntryErrors, GetLedgerEntryResponses, GetPayablesData, GetPayablesErrors, GetPayablesResponses, GetProductData, GetProductErrors, GetProductResponses, GetPurchaseOrderData, GetPurchaseOrderErrors, GetPurchaseOrderResponses, GetQuickPicksData, GetQuickPicksErrors, GetQuickPicksResponses, GetReconciliationData, GetReconciliationErrors, GetReconciliationResponses, GetReversalData, GetReversalErrors, GetReversalResponses, GetRollData, GetRollErrors, GetRollResponses, GetShiftData, GetShiftErrors, GetShiftResponses, GetSlipData, GetSlipErrors, GetSlipResponses, GetStocktakeData, GetStocktakeErrors, GetStocktakeResponses, GetSummaryReportData, GetSummaryReportErrors, GetSummaryReportResponses, GetSupplierData, GetSupplierEntryData, GetSupplierEntryErrors, GetSupplierEntryResponses, GetSupplierErrors, GetSupplierResponses, GetTransferData, GetTransferErrors, GetTransferResponses, GetVariantStockData, GetVariantStockErrors, GetVariantStockResponses, ListAgingRowsData, ListAgingRowsErrors, ListAgingRowsResponses, ListApproversData, ListApproversErrors, ListApproversResponses, ListAuditEventsData, ListAuditEventsErrors, ListAuditEventsResponses, ListBranchesData, ListBranchesErrors, ListBranchesResponses, ListBranchSalesData, ListBranchSalesErrors, ListBranchSalesResponses, ListCatalogueChangesData, ListCatalogueChangesErrors, ListCatalogueChangesResponses, ListCustomersData, ListCustomersErrors, ListCustomersResponses, ListDailySalesData, ListDailySalesErrors, ListDailySalesResponses, ListExceptionsData, ListExceptionsErrors, ListExceptionsResponses, ListExceptionTotalsData, ListExceptionTotalsErrors, ListExceptionTotalsResponses, ListExpensesData, ListExpensesErrors, ListExpensesResponses, ListGoodsReceiptsData, ListGoodsReceiptsErrors, ListGoodsReceiptsResponses, ListInvitesData, ListInvitesErrors, ListInvitesResponses, ListLedgerEntriesData, ListLedgerEntriesErrors, ListLedgerEntriesResponses, ListMembersData, ListMembersErrors, ListMembersResponses, ListMethodSalesData, ListMethodSalesErrors, ListMethodSalesResponses, ListNotificationsData, ListNotificationsErrors, ListNotificationsResponses, ListProductsData, ListProductsErrors, ListProductsResponses, ListPurchaseOrdersData, ListPurchaseOrdersErrors, ListPurchaseOrdersResponses, ListRegisterRowsData, ListRegisterRowsErrors, ListRegisterRowsResponses, ListRollMovementsData, ListRollMovementsErrors, ListRollMovementsResponses, ListRollsData, ListRollsErrors, ListRollsResponses, ListShiftsData, ListShiftsErrors, ListShiftsResponses, ListSlipReversalsData, ListSlipReversalsErrors, ListSlipReversalsResponses, ListSlipsData, ListSlipsErrors, ListSlipsResponses, ListSlowRollsData, ListSlowRollsErrors, ListSlowRollsResponses, ListStaffSalesData, ListStaffSalesErrors, ListStaffSalesResponses, ListStockLevelsData, ListStockLevelsErrors, ListStockLevelsResponses, ListStocktakeCountsData, ListStocktakeCountsErrors, ListStocktakeCountsResponses, ListStocktakesData, ListStocktakesErrors, ListStocktakesResponses, ListStockValuesData, ListStockValuesErrors, ListStockValuesResponses, ListSupplierEntriesData, ListSupplierEntriesErrors, ListSupplierEntriesResponses, ListSuppliersData, ListSuppliersErrors, ListSuppliersResponses, ListTaxRatesData, ListTaxRatesErrors, ListTaxRatesResponses, ListTaxTotalsData, ListTaxTotalsErrors, ListTaxTotalsResponses, ListTopItemsData, ListTopItemsErrors, ListTopItemsResponses, ListTransfersData, ListTransfersErrors, ListTransfersResponses, ListTransitLinesData, ListTransitLinesErrors, ListTransitLinesResponses, ListUncountedLinesData, ListUncountedLinesErrors, ListUncountedLinesResponses, ListVariantMovementsData, ListVariantMovementsErrors, ListVariantMovementsResponses, ListWriteOffsData, ListWriteOffsErrors, ListWriteOffsResponses, LogInData, LogInErrors, LogInResponses, LogOutData, LogOutErrors, LogOutResponses, MarkNotificationsReadData, MarkNotificationsReadErrors, MarkNotificationsReadResponses, OpenShiftData, OpenShiftErrors, OpenShiftResponses, PaySupplierData, PaySupplierErrors, PaySupplierResponses, PostStocktakeData, PostStocktakeErrors, PostStocktakeResponses, PreviewReturnData, PreviewReturnErrors, PreviewReturnResponses, PreviewVoidData, PreviewVoidErrors, PreviewVoidResponses, ReceiveGoodsData, ReceiveGoodsErrors, ReceiveGoodsResponses, ReceiveTransferData, ReceiveTransferErrors, ReceiveTransferResponses, RecordStocktakeCountData, RecordStocktakeCountErrors, RecordStocktakeCountResponses, RefreshTokensData, RefreshTokensErrors, RefreshTokensResponses, RegisterDeviceData, RegisterDeviceErrors, RegisterDeviceResponses, RemoveLogoData, RemoveLogoErrors, RemoveLogoResponses, RemoveStocktakeCountData, RemoveStocktakeCountErrors, RemoveStocktakeCountResponses, RequestPasswordResetData, RequestPasswordResetErrors, RequestPasswordResetResponses, ResetPasswordData, ResetPasswordErrors, ResetPasswordResponses, RevokeInviteData, RevokeInviteErrors, RevokeInviteResponses, SaveSlipData, SaveSlipErrors, SaveSlipResponses, SendPurchaseOrderData, SendPurchaseOrderErrors, SendPurchaseOrderResponses, SendTransferData, SendTransferErrors, SendTransferResponses, SetBranchPriceData, SetBranchPriceErrors, SetBranchPriceResponses, SetOpeningBalanceData, SetOpeningBalanceErrors, SetOpeningBalanceResponses, SetOpeningPayableData, SetOpeningPayableErrors, SetOpeningPayableResponses, SetPinData, SetPinErrors, SetPinResponses, SettleSlipData, SettleSlipErrors, SettleSlipResponses, SignUpData, SignUpErrors, SignUpResponses, StartStocktakeData, StartStocktakeErrors, StartStocktakeResponses, TakeRepaymentData, TakeRepaymentErrors, TakeRepaymentResponses, UpdateBranchData, UpdateBranchErrors, UpdateBranchResponses, UpdateBusinessData, UpdateBusinessErrors, UpdateBusinessResponses, UpdateCustomerData, UpdateCustomerErrors, UpdateCustomerResponses, UpdateExpenseData, UpdateExpenseErrors, UpdateExpenseResponses, UpdateMemberData, UpdateMemberErrors, UpdateMemberResponses, UpdateProductData, UpdateProductErrors, UpdateProductResponses, UpdatePurchaseOrderData, UpdatePurchaseOrderErrors, UpdatePurchaseOrderResponses, UpdateSupplierData, UpdateSupplierErrors, UpdateSupplierResponses, UpdateTaxRateData, UpdateTaxRateErrors, UpdateTaxRateResponses, UpdateTransferData, UpdateTransferErrors, UpdateTransferResponses, UploadLogoData, UploadLogoErrors, UploadLogoResponses, VerifyAuditChainData, VerifyAuditChainErrors, VerifyAuditChainResponses, VoidSlipData, VoidSlipErrors, VoidSlipResponses } from './types.gen';
 
 export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends boolean = boolean, TResponse = unknown> = Options2<TData, ThrowOnError, TResponse> & {
     /**
@@ -18,6 +18,36 @@ export type Options<TData extends TDataShape = TDataShape, ThrowOnError extends 
      */
     meta?: Record<string, unknown>;
 };
+
+/**
+ * List Audit Events
+ */
+export const listAuditEvents = <ThrowOnError extends boolean = true>(options?: Options<ListAuditEventsData, ThrowOnError>) => (options?.client ?? client).get<ListAuditEventsResponses, ListAuditEventsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/audit/events',
+    ...options
+});
+
+/**
+ * Get Audit Event
+ */
+export const getAuditEvent = <ThrowOnError extends boolean = true>(options: Options<GetAuditEventData, ThrowOnError>) => (options.client ?? client).get<GetAuditEventResponses, GetAuditEventErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/audit/events/{id}',
+    ...options
+});
+
+/**
+ * Verify Audit Chain
+ */
+export const verifyAuditChain = <ThrowOnError extends boolean = true>(options?: Options<VerifyAuditChainData, ThrowOnError>) => (options?.client ?? client).get<VerifyAuditChainResponses, VerifyAuditChainErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/audit/verify',
+    ...options
+});
 
 /**
  * Sign Up
@@ -428,6 +458,16 @@ export const listAgingRows = <ThrowOnError extends boolean = true>(options?: Opt
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/aging/customers',
+    ...options
+});
+
+/**
+ * Get Dashboard
+ */
+export const getDashboard = <ThrowOnError extends boolean = true>(options?: Options<GetDashboardData, ThrowOnError>) => (options?.client ?? client).get<GetDashboardResponses, GetDashboardErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/dashboard',
     ...options
 });
 
@@ -844,6 +884,136 @@ export const closePurchaseOrder = <ThrowOnError extends boolean = true>(options:
     responseType: 'json',
     security: [{ scheme: 'bearer', type: 'http' }],
     url: '/purchase-orders/{id}/close',
+    ...options
+});
+
+/**
+ * Get Summary Report
+ */
+export const getSummaryReport = <ThrowOnError extends boolean = true>(options: Options<GetSummaryReportData, ThrowOnError>) => (options.client ?? client).get<GetSummaryReportResponses, GetSummaryReportErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/summary',
+    ...options
+});
+
+/**
+ * List Method Sales
+ */
+export const listMethodSales = <ThrowOnError extends boolean = true>(options: Options<ListMethodSalesData, ThrowOnError>) => (options.client ?? client).get<ListMethodSalesResponses, ListMethodSalesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/payment-methods',
+    ...options
+});
+
+/**
+ * List Daily Sales
+ */
+export const listDailySales = <ThrowOnError extends boolean = true>(options: Options<ListDailySalesData, ThrowOnError>) => (options.client ?? client).get<ListDailySalesResponses, ListDailySalesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/daily-sales',
+    ...options
+});
+
+/**
+ * List Top Items
+ */
+export const listTopItems = <ThrowOnError extends boolean = true>(options: Options<ListTopItemsData, ThrowOnError>) => (options.client ?? client).get<ListTopItemsResponses, ListTopItemsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/top-items',
+    ...options
+});
+
+/**
+ * List Staff Sales
+ */
+export const listStaffSales = <ThrowOnError extends boolean = true>(options: Options<ListStaffSalesData, ThrowOnError>) => (options.client ?? client).get<ListStaffSalesResponses, ListStaffSalesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/staff',
+    ...options
+});
+
+/**
+ * List Branch Sales
+ */
+export const listBranchSales = <ThrowOnError extends boolean = true>(options: Options<ListBranchSalesData, ThrowOnError>) => (options.client ?? client).get<ListBranchSalesResponses, ListBranchSalesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/branches',
+    ...options
+});
+
+/**
+ * List Tax Totals
+ */
+export const listTaxTotals = <ThrowOnError extends boolean = true>(options: Options<ListTaxTotalsData, ThrowOnError>) => (options.client ?? client).get<ListTaxTotalsResponses, ListTaxTotalsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/taxes',
+    ...options
+});
+
+/**
+ * List Register Rows
+ */
+export const listRegisterRows = <ThrowOnError extends boolean = true>(options: Options<ListRegisterRowsData, ThrowOnError>) => (options.client ?? client).get<ListRegisterRowsResponses, ListRegisterRowsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/sales-register',
+    ...options
+});
+
+/**
+ * List Write Offs
+ */
+export const listWriteOffs = <ThrowOnError extends boolean = true>(options: Options<ListWriteOffsData, ThrowOnError>) => (options.client ?? client).get<ListWriteOffsResponses, ListWriteOffsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/write-offs',
+    ...options
+});
+
+/**
+ * List Stock Values
+ */
+export const listStockValues = <ThrowOnError extends boolean = true>(options?: Options<ListStockValuesData, ThrowOnError>) => (options?.client ?? client).get<ListStockValuesResponses, ListStockValuesErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/stock-value',
+    ...options
+});
+
+/**
+ * List Slow Rolls
+ */
+export const listSlowRolls = <ThrowOnError extends boolean = true>(options?: Options<ListSlowRollsData, ThrowOnError>) => (options?.client ?? client).get<ListSlowRollsResponses, ListSlowRollsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/slow-rolls',
+    ...options
+});
+
+/**
+ * List Exception Totals
+ */
+export const listExceptionTotals = <ThrowOnError extends boolean = true>(options: Options<ListExceptionTotalsData, ThrowOnError>) => (options.client ?? client).get<ListExceptionTotalsResponses, ListExceptionTotalsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/exception-totals',
+    ...options
+});
+
+/**
+ * List Exceptions
+ */
+export const listExceptions = <ThrowOnError extends boolean = true>(options: Options<ListExceptionsData, ThrowOnError>) => (options.client ?? client).get<ListExceptionsResponses, ListExceptionsErrors, ThrowOnError>({
+    responseType: 'json',
+    security: [{ scheme: 'bearer', type: 'http' }],
+    url: '/reports/exceptions',
     ...options
 });
 

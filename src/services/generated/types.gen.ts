@@ -154,6 +154,56 @@ export type ApproverRead = {
 };
 
 /**
+ * AuditEventRead
+ */
+export type AuditEventRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Sequence
+     */
+    sequence: number;
+    /**
+     * Actor
+     */
+    actor: string;
+    /**
+     * Actorname
+     */
+    actorName: string;
+    /**
+     * Action
+     */
+    action: 'branch.created' | 'branch.logo_removed' | 'branch.logo_uploaded' | 'branch.updated' | 'branch_price.set' | 'business.created' | 'business.updated' | 'cash_movement.created' | 'correction.created' | 'customer.created' | 'customer.credit_limit_overridden' | 'customer.opening_balance_set' | 'customer.repayment_taken' | 'customer.updated' | 'expense.created' | 'expense.deleted' | 'expense.updated' | 'goods_receipt.created' | 'invite.created' | 'invite.revoked' | 'member.joined' | 'member.password_changed' | 'member.password_reset' | 'member.pin_set' | 'member.updated' | 'product.created' | 'product.updated' | 'purchase_order.cancelled' | 'purchase_order.closed' | 'purchase_order.created' | 'purchase_order.sent' | 'purchase_order.updated' | 'roll.created' | 'shift.approved' | 'shift.closed' | 'shift.opened' | 'slip.cancelled' | 'slip.created' | 'slip.discount_approved' | 'slip.returned' | 'slip.settled' | 'slip.updated' | 'slip.voided' | 'stock.adjusted' | 'stocktake.cancelled' | 'stocktake.posted' | 'stocktake.started' | 'supplier.created' | 'supplier.opening_payable_set' | 'supplier.paid' | 'supplier.updated' | 'tax_rate.created' | 'tax_rate.updated' | 'transfer.cancelled' | 'transfer.created' | 'transfer.received' | 'transfer.sent' | 'transfer.updated' | 'variant.created' | 'variant.updated';
+    /**
+     * Entity
+     */
+    entity: string;
+    /**
+     * Entityid
+     */
+    entityId: string;
+    /**
+     * Payload
+     */
+    payload: unknown;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Prevhash
+     */
+    prevHash: string;
+    /**
+     * Hash
+     */
+    hash: string;
+};
+
+/**
  * BalanceFilter
  */
 export type BalanceFilter = 'owing' | 'overdue';
@@ -270,6 +320,24 @@ export type BranchRead = {
      * Active
      */
     active: boolean;
+};
+
+/**
+ * BranchSales
+ */
+export type BranchSales = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Grosssales
+     */
+    grossSales: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
 };
 
 /**
@@ -690,6 +758,11 @@ export type CatalogueRoll = {
 };
 
 /**
+ * ChainFault
+ */
+export type ChainFault = 'altered_event' | 'missing_events' | 'head_mismatch';
+
+/**
  * ChangePasswordRequest
  */
 export type ChangePasswordRequest = {
@@ -950,6 +1023,63 @@ export type CustomerUpdate = {
 };
 
 /**
+ * DashboardRead
+ */
+export type DashboardRead = {
+    sales: TodaySales | null;
+    /**
+     * Hassold
+     */
+    hasSold: boolean;
+    /**
+     * Pendingslipcount
+     */
+    pendingSlipCount: number;
+    /**
+     * Lowstockcount
+     */
+    lowStockCount: number;
+    /**
+     * Openshiftbranchids
+     */
+    openShiftBranchIds: Array<string>;
+    /**
+     * Shiftapprovalcount
+     */
+    shiftApprovalCount: number;
+    /**
+     * Incomingtransfercount
+     */
+    incomingTransferCount: number;
+};
+
+/**
+ * DaySales
+ */
+export type DaySales = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Revenue
+     */
+    revenue: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+    /**
+     * Meters
+     */
+    meters: string;
+    /**
+     * Pieces
+     */
+    pieces: string;
+};
+
+/**
  * DeviceRead
  */
 export type DeviceRead = {
@@ -1001,6 +1131,85 @@ export type ErrorResponse = {
      */
     lineIds?: Array<string> | null;
     [key: string]: unknown;
+};
+
+/**
+ * ExceptionKind
+ */
+export type ExceptionKind = 'void' | 'return' | 'large_discount' | 'pin_override' | 'cancelled_slip' | 'write_off' | 'cash_difference' | 'float_difference' | 'cash_paid_out' | 'non_cash_repayment' | 'correction';
+
+/**
+ * ExceptionRow
+ */
+export type ExceptionRow = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: ExceptionKind;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Branchid
+     */
+    branchId: string | null;
+    /**
+     * Membername
+     */
+    memberName: string;
+    /**
+     * Approvername
+     */
+    approverName: string | null;
+    /**
+     * Amount
+     */
+    amount: string;
+    /**
+     * Recordid
+     */
+    recordId: string;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number | null;
+    /**
+     * Subject
+     */
+    subject: string | null;
+    /**
+     * Detail
+     */
+    detail: string | null;
+    /**
+     * Note
+     */
+    note: string | null;
+    /**
+     * Variantid
+     */
+    variantId: string | null;
+    /**
+     * Rollid
+     */
+    rollId: string | null;
+};
+
+/**
+ * ExceptionTotal
+ */
+export type ExceptionTotal = {
+    kind: ExceptionKind;
+    /**
+     * Rowcount
+     */
+    rowCount: number;
+    /**
+     * Amount
+     */
+    amount: string;
 };
 
 /**
@@ -1789,6 +1998,17 @@ export type MemberUpdate = {
 };
 
 /**
+ * MethodSales
+ */
+export type MethodSales = {
+    method: PaymentMethod;
+    /**
+     * Amount
+     */
+    amount: string;
+};
+
+/**
  * MovementKind
  */
 export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
@@ -1968,6 +2188,20 @@ export type PageApproverRead = {
 };
 
 /**
+ * Page[AuditEventRead]
+ */
+export type PageAuditEventRead = {
+    /**
+     * Items
+     */
+    items: Array<AuditEventRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[BranchRead]
  */
 export type PageBranchRead = {
@@ -1989,6 +2223,48 @@ export type PageCustomerRead = {
      * Items
      */
     items: Array<CustomerRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[DaySales]
+ */
+export type PageDaySales = {
+    /**
+     * Items
+     */
+    items: Array<DaySales>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ExceptionRow]
+ */
+export type PageExceptionRow = {
+    /**
+     * Items
+     */
+    items: Array<ExceptionRow>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[ExceptionTotal]
+ */
+export type PageExceptionTotal = {
+    /**
+     * Items
+     */
+    items: Array<ExceptionTotal>;
     /**
      * Nextcursor
      */
@@ -2066,6 +2342,20 @@ export type PageMemberRead = {
 };
 
 /**
+ * Page[MethodSales]
+ */
+export type PageMethodSales = {
+    /**
+     * Items
+     */
+    items: Array<MethodSales>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[NotificationRead]
  */
 export type PageNotificationRead = {
@@ -2094,6 +2384,20 @@ export type PageProductRead = {
 };
 
 /**
+ * Page[ProductSales]
+ */
+export type PageProductSales = {
+    /**
+     * Items
+     */
+    items: Array<ProductSales>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[PurchaseOrderSummary]
  */
 export type PagePurchaseOrderSummary = {
@@ -2101,6 +2405,34 @@ export type PagePurchaseOrderSummary = {
      * Items
      */
     items: Array<PurchaseOrderSummary>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[RankedSales]
+ */
+export type PageRankedSales = {
+    /**
+     * Items
+     */
+    items: Array<RankedSales>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[RegisterRow]
+ */
+export type PageRegisterRow = {
+    /**
+     * Items
+     */
+    items: Array<RegisterRow>;
     /**
      * Nextcursor
      */
@@ -2164,6 +2496,20 @@ export type PageSlipRead = {
 };
 
 /**
+ * Page[SlowRoll]
+ */
+export type PageSlowRoll = {
+    /**
+     * Items
+     */
+    items: Array<SlowRoll>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[StockLevelRead]
  */
 export type PageStockLevelRead = {
@@ -2199,6 +2545,20 @@ export type PageStockMovementRead = {
      * Items
      */
     items: Array<StockMovementRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[StockValue]
+ */
+export type PageStockValue = {
+    /**
+     * Items
+     */
+    items: Array<StockValue>;
     /**
      * Nextcursor
      */
@@ -2276,6 +2636,20 @@ export type PageTaxRateRead = {
 };
 
 /**
+ * Page[TaxRateSales]
+ */
+export type PageTaxRateSales = {
+    /**
+     * Items
+     */
+    items: Array<TaxRateSales>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
  * Page[TransferSummary]
  */
 export type PageTransferSummary = {
@@ -2297,6 +2671,20 @@ export type PageTransitLineRead = {
      * Items
      */
     items: Array<TransitLineRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[WriteOffTotal]
+ */
+export type PageWriteOffTotal = {
+    /**
+     * Items
+     */
+    items: Array<WriteOffTotal>;
     /**
      * Nextcursor
      */
@@ -2452,6 +2840,37 @@ export type ProductRead = {
      * Variants
      */
     variants: Array<VariantRead>;
+};
+
+/**
+ * ProductSales
+ */
+export type ProductSales = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    unit: Unit;
+    /**
+     * Color
+     */
+    color: string | null;
+    /**
+     * Swatchcolor
+     */
+    swatchColor: string | null;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Revenue
+     */
+    revenue: string;
 };
 
 /**
@@ -2693,6 +3112,34 @@ export type QuickPicksRead = {
 };
 
 /**
+ * RankedSales
+ *
+ * The sales of one member or one branch.
+ */
+export type RankedSales = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Revenue
+     */
+    revenue: string;
+    /**
+     * Grossprofit
+     */
+    grossProfit: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+};
+
+/**
  * ReceivedTransferLine
  */
 export type ReceivedTransferLine = {
@@ -2781,6 +3228,62 @@ export type RefundRead = {
      * Amount
      */
     amount: string;
+};
+
+/**
+ * RegisterRow
+ */
+export type RegisterRow = {
+    /**
+     * Id
+     */
+    id: string;
+    kind: SoldLineKind;
+    /**
+     * At
+     */
+    at: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Slipnumber
+     */
+    slipNumber: number | null;
+    /**
+     * Membername
+     */
+    memberName: string | null;
+    /**
+     * Itemname
+     */
+    itemName: string;
+    unit: Unit;
+    /**
+     * Qty
+     */
+    qty: string;
+    /**
+     * Discount
+     */
+    discount: string;
+    /**
+     * Netamount
+     */
+    netAmount: string;
+    /**
+     * Taxpercent
+     */
+    taxPercent: string;
+    /**
+     * Tax
+     */
+    tax: string;
+    /**
+     * Cost
+     */
+    cost: string;
 };
 
 /**
@@ -3866,6 +4369,67 @@ export type SlipVoid = {
 };
 
 /**
+ * SlowRoll
+ */
+export type SlowRoll = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Variantid
+     */
+    variantId: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Rollno
+     */
+    rollNo: string;
+    /**
+     * Barcode
+     */
+    barcode: string;
+    /**
+     * Initialmeters
+     */
+    initialMeters: string;
+    /**
+     * Remainingmeters
+     */
+    remainingMeters: string;
+    status: RollStatus;
+    /**
+     * Unitcost
+     */
+    unitCost?: string | null;
+    /**
+     * Dyelot
+     */
+    dyeLot: string | null;
+    /**
+     * Parentrollid
+     */
+    parentRollId: string | null;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    item: ItemSummary;
+    /**
+     * Lastsaledate
+     */
+    lastSaleDate: string | null;
+};
+
+/**
+ * SoldLineKind
+ */
+export type SoldLineKind = 'sale' | 'reversal' | 'cost_correction';
+
+/**
  * StockAdjustmentCreate
  */
 export type StockAdjustmentCreate = {
@@ -3999,6 +4563,30 @@ export type StockMovementRead = {
      * At
      */
     at: string;
+};
+
+/**
+ * StockValue
+ *
+ * A branch's stock now, at cost. It includes what the branch has sent and is in transit.
+ */
+export type StockValue = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Meters
+     */
+    meters: string;
+    /**
+     * Pieces
+     */
+    pieces: string;
+    /**
+     * Cost
+     */
+    cost: string;
 };
 
 /**
@@ -4170,6 +4758,60 @@ export type StocktakeSummary = {
      * Differencevalue
      */
     differenceValue: string;
+};
+
+/**
+ * SummaryRead
+ */
+export type SummaryRead = {
+    /**
+     * Grosssales
+     */
+    grossSales: string;
+    /**
+     * Discounttotal
+     */
+    discountTotal: string;
+    /**
+     * Taxtotal
+     */
+    taxTotal: string;
+    /**
+     * Revenue
+     */
+    revenue: string;
+    /**
+     * Costofgoods
+     */
+    costOfGoods: string;
+    /**
+     * Grossprofit
+     */
+    grossProfit: string;
+    /**
+     * Expensetotal
+     */
+    expenseTotal: string;
+    /**
+     * Netprofit
+     */
+    netProfit: string;
+    /**
+     * Grossmarginpercent
+     */
+    grossMarginPercent: string | null;
+    /**
+     * Netmarginpercent
+     */
+    netMarginPercent: string | null;
+    /**
+     * Writeoffcost
+     */
+    writeOffCost: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
 };
 
 /**
@@ -4419,6 +5061,24 @@ export type TaxRateRead = {
 };
 
 /**
+ * TaxRateSales
+ */
+export type TaxRateSales = {
+    /**
+     * Percent
+     */
+    percent: string;
+    /**
+     * Taxablevalue
+     */
+    taxableValue: string;
+    /**
+     * Tax
+     */
+    tax: string;
+};
+
+/**
  * TaxRateUpdate
  */
 export type TaxRateUpdate = {
@@ -4454,6 +5114,40 @@ export type Tender = {
 };
 
 /**
+ * TodaySales
+ */
+export type TodaySales = {
+    /**
+     * Date
+     */
+    date: string;
+    /**
+     * Grosssales
+     */
+    grossSales: string;
+    /**
+     * Slipcount
+     */
+    slipCount: number;
+    /**
+     * Lastweekgrosssales
+     */
+    lastWeekGrossSales: string;
+    /**
+     * Hourlytotals
+     */
+    hourlyTotals: Array<string>;
+    /**
+     * Bymethod
+     */
+    byMethod: Array<MethodSales>;
+    /**
+     * Bybranch
+     */
+    byBranch: Array<BranchSales>;
+};
+
+/**
  * TokenPair
  */
 export type TokenPair = {
@@ -4466,6 +5160,11 @@ export type TokenPair = {
      */
     refreshToken: string;
 };
+
+/**
+ * TopItemsOrder
+ */
+export type TopItemsOrder = 'revenue' | 'meters' | 'pieces';
 
 /**
  * TransferContent
@@ -4850,6 +5549,29 @@ export type VariantUpdate = {
 };
 
 /**
+ * VerificationRead
+ */
+export type VerificationRead = {
+    /**
+     * Valid
+     */
+    valid: boolean;
+    fault: ChainFault | null;
+    /**
+     * Firstinvalideventid
+     */
+    firstInvalidEventId: string | null;
+    /**
+     * Verifiedcount
+     */
+    verifiedCount: number;
+    /**
+     * At
+     */
+    at: string;
+};
+
+/**
  * VoidRead
  */
 export type VoidRead = {
@@ -4923,6 +5645,138 @@ export type VoidRead = {
      */
     status: SlipStatus;
 };
+
+/**
+ * WriteOffTotal
+ */
+export type WriteOffTotal = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    cause: MovementKind;
+    /**
+     * Cost
+     */
+    cost: string;
+};
+
+export type ListAuditEventsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Actor
+         */
+        actor?: string | null;
+        /**
+         * Entity
+         */
+        entity?: Array<string>;
+        /**
+         * Startdate
+         */
+        startDate?: string | null;
+        /**
+         * Enddate
+         */
+        endDate?: string | null;
+    };
+    url: '/audit/events';
+};
+
+export type ListAuditEventsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListAuditEventsError = ListAuditEventsErrors[keyof ListAuditEventsErrors];
+
+export type ListAuditEventsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageAuditEventRead;
+};
+
+export type ListAuditEventsResponse = ListAuditEventsResponses[keyof ListAuditEventsResponses];
+
+export type GetAuditEventData = {
+    body?: never;
+    path: {
+        /**
+         * Id
+         */
+        id: string;
+    };
+    query?: never;
+    url: '/audit/events/{id}';
+};
+
+export type GetAuditEventErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetAuditEventError = GetAuditEventErrors[keyof GetAuditEventErrors];
+
+export type GetAuditEventResponses = {
+    /**
+     * Successful Response
+     */
+    200: AuditEventRead;
+};
+
+export type GetAuditEventResponse = GetAuditEventResponses[keyof GetAuditEventResponses];
+
+export type VerifyAuditChainData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/audit/verify';
+};
+
+export type VerifyAuditChainErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type VerifyAuditChainError = VerifyAuditChainErrors[keyof VerifyAuditChainErrors];
+
+export type VerifyAuditChainResponses = {
+    /**
+     * Successful Response
+     */
+    200: VerificationRead;
+};
+
+export type VerifyAuditChainResponse = VerifyAuditChainResponses[keyof VerifyAuditChainResponses];
 
 export type SignUpData = {
     body: SignupRequest;
@@ -6106,6 +6960,40 @@ export type ListAgingRowsResponses = {
 };
 
 export type ListAgingRowsResponse = ListAgingRowsResponses[keyof ListAgingRowsResponses];
+
+export type GetDashboardData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+    };
+    url: '/dashboard';
+};
+
+export type GetDashboardErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetDashboardError = GetDashboardErrors[keyof GetDashboardErrors];
+
+export type GetDashboardResponses = {
+    /**
+     * Successful Response
+     */
+    200: DashboardRead;
+};
+
+export type GetDashboardResponse = GetDashboardResponses[keyof GetDashboardResponses];
 
 export type ListExpensesData = {
     body?: never;
@@ -7404,6 +8292,599 @@ export type ClosePurchaseOrderResponses = {
 };
 
 export type ClosePurchaseOrderResponse = ClosePurchaseOrderResponses[keyof ClosePurchaseOrderResponses];
+
+export type GetSummaryReportData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/summary';
+};
+
+export type GetSummaryReportErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetSummaryReportError = GetSummaryReportErrors[keyof GetSummaryReportErrors];
+
+export type GetSummaryReportResponses = {
+    /**
+     * Successful Response
+     */
+    200: SummaryRead;
+};
+
+export type GetSummaryReportResponse = GetSummaryReportResponses[keyof GetSummaryReportResponses];
+
+export type ListMethodSalesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/payment-methods';
+};
+
+export type ListMethodSalesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListMethodSalesError = ListMethodSalesErrors[keyof ListMethodSalesErrors];
+
+export type ListMethodSalesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageMethodSales;
+};
+
+export type ListMethodSalesResponse = ListMethodSalesResponses[keyof ListMethodSalesResponses];
+
+export type ListDailySalesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/daily-sales';
+};
+
+export type ListDailySalesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListDailySalesError = ListDailySalesErrors[keyof ListDailySalesErrors];
+
+export type ListDailySalesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageDaySales;
+};
+
+export type ListDailySalesResponse = ListDailySalesResponses[keyof ListDailySalesResponses];
+
+export type ListTopItemsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+        orderBy?: TopItemsOrder;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/reports/top-items';
+};
+
+export type ListTopItemsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTopItemsError = ListTopItemsErrors[keyof ListTopItemsErrors];
+
+export type ListTopItemsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageProductSales;
+};
+
+export type ListTopItemsResponse = ListTopItemsResponses[keyof ListTopItemsResponses];
+
+export type ListStaffSalesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/staff';
+};
+
+export type ListStaffSalesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListStaffSalesError = ListStaffSalesErrors[keyof ListStaffSalesErrors];
+
+export type ListStaffSalesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageRankedSales;
+};
+
+export type ListStaffSalesResponse = ListStaffSalesResponses[keyof ListStaffSalesResponses];
+
+export type ListBranchSalesData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/branches';
+};
+
+export type ListBranchSalesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListBranchSalesError = ListBranchSalesErrors[keyof ListBranchSalesErrors];
+
+export type ListBranchSalesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageRankedSales;
+};
+
+export type ListBranchSalesResponse = ListBranchSalesResponses[keyof ListBranchSalesResponses];
+
+export type ListTaxTotalsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/taxes';
+};
+
+export type ListTaxTotalsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListTaxTotalsError = ListTaxTotalsErrors[keyof ListTaxTotalsErrors];
+
+export type ListTaxTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageTaxRateSales;
+};
+
+export type ListTaxTotalsResponse = ListTaxTotalsResponses[keyof ListTaxTotalsResponses];
+
+export type ListRegisterRowsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/sales-register';
+};
+
+export type ListRegisterRowsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListRegisterRowsError = ListRegisterRowsErrors[keyof ListRegisterRowsErrors];
+
+export type ListRegisterRowsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageRegisterRow;
+};
+
+export type ListRegisterRowsResponse = ListRegisterRowsResponses[keyof ListRegisterRowsResponses];
+
+export type ListWriteOffsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/write-offs';
+};
+
+export type ListWriteOffsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListWriteOffsError = ListWriteOffsErrors[keyof ListWriteOffsErrors];
+
+export type ListWriteOffsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageWriteOffTotal;
+};
+
+export type ListWriteOffsResponse = ListWriteOffsResponses[keyof ListWriteOffsResponses];
+
+export type ListStockValuesData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+    };
+    url: '/reports/stock-value';
+};
+
+export type ListStockValuesErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListStockValuesError = ListStockValuesErrors[keyof ListStockValuesErrors];
+
+export type ListStockValuesResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageStockValue;
+};
+
+export type ListStockValuesResponse = ListStockValuesResponses[keyof ListStockValuesResponses];
+
+export type ListSlowRollsData = {
+    body?: never;
+    path?: never;
+    query?: {
+        /**
+         * Cursor
+         */
+        cursor?: string | null;
+        /**
+         * Limit
+         */
+        limit?: number;
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Idledaycount
+         */
+        idleDayCount?: number;
+    };
+    url: '/reports/slow-rolls';
+};
+
+export type ListSlowRollsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListSlowRollsError = ListSlowRollsErrors[keyof ListSlowRollsErrors];
+
+export type ListSlowRollsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageSlowRoll;
+};
+
+export type ListSlowRollsResponse = ListSlowRollsResponses[keyof ListSlowRollsResponses];
+
+export type ListExceptionTotalsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+    };
+    url: '/reports/exception-totals';
+};
+
+export type ListExceptionTotalsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListExceptionTotalsError = ListExceptionTotalsErrors[keyof ListExceptionTotalsErrors];
+
+export type ListExceptionTotalsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageExceptionTotal;
+};
+
+export type ListExceptionTotalsResponse = ListExceptionTotalsResponses[keyof ListExceptionTotalsResponses];
+
+export type ListExceptionsData = {
+    body?: never;
+    path?: never;
+    query: {
+        /**
+         * Branchid
+         *
+         * Default: all of the member's.
+         */
+        branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate: string;
+        /**
+         * Enddate
+         */
+        endDate: string;
+        /**
+         * Kind
+         */
+        kind?: ExceptionKind | null;
+        /**
+         * Cursor
+         */
+        cursor?: string;
+        /**
+         * Limit
+         */
+        limit?: number;
+    };
+    url: '/reports/exceptions';
+};
+
+export type ListExceptionsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListExceptionsError = ListExceptionsErrors[keyof ListExceptionsErrors];
+
+export type ListExceptionsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageExceptionRow;
+};
+
+export type ListExceptionsResponse = ListExceptionsResponses[keyof ListExceptionsResponses];
 
 export type VoidSlipData = {
     body: SlipVoid;

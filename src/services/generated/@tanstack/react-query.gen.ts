@@ -5,8 +5,8 @@ import { type InfiniteData, infiniteQueryOptions, queryOptions } from '@tanstack
 import type { AxiosError } from 'axios';
 
 import { client } from '../client.gen';
-import { downloadLogo, getAgingTotals, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getExpense, getExpenseSummary, getGoodsReceipt, getHealth, getLastCost, getLedgerEntry, getPayables, getProduct, getPurchaseOrder, getQuickPicks, getReconciliation, getReversal, getRoll, getShift, getSlip, getStocktake, getSupplier, getSupplierEntry, getTransfer, getVariantStock, listAgingRows, listApprovers, listBranches, listCatalogueChanges, listCustomers, listExpenses, listGoodsReceipts, listInvites, listLedgerEntries, listMembers, listNotifications, listProducts, listPurchaseOrders, listRollMovements, listRolls, listShifts, listSlipReversals, listSlips, listStockLevels, listStocktakeCounts, listStocktakes, listSupplierEntries, listSuppliers, listTaxRates, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, type Options, previewVoid } from '../sdk.gen';
-import type { DownloadLogoData, DownloadLogoError, GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetGoodsReceiptData, GetGoodsReceiptError, GetGoodsReceiptResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLastCostData, GetLastCostError, GetLastCostResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetPayablesData, GetPayablesError, GetPayablesResponse, GetProductData, GetProductError, GetProductResponse, GetPurchaseOrderData, GetPurchaseOrderError, GetPurchaseOrderResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetReversalData, GetReversalError, GetReversalResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetSupplierData, GetSupplierEntryData, GetSupplierEntryError, GetSupplierEntryResponse, GetSupplierError, GetSupplierResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListGoodsReceiptsData, ListGoodsReceiptsError, ListGoodsReceiptsResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListPurchaseOrdersData, ListPurchaseOrdersError, ListPurchaseOrdersResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipReversalsData, ListSlipReversalsError, ListSlipReversalsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListSupplierEntriesData, ListSupplierEntriesError, ListSupplierEntriesResponse, ListSuppliersData, ListSuppliersError, ListSuppliersResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse, PreviewVoidData, PreviewVoidError, PreviewVoidResponse } from '../types.gen';
+import { downloadLogo, getAgingTotals, getAuditEvent, getBusiness, getCashMovement, getCorrection, getCurrentMember, getCurrentShift, getCustomer, getCustomerAging, getCustomerStatement, getDashboard, getExpense, getExpenseSummary, getGoodsReceipt, getHealth, getLastCost, getLedgerEntry, getPayables, getProduct, getPurchaseOrder, getQuickPicks, getReconciliation, getReversal, getRoll, getShift, getSlip, getStocktake, getSummaryReport, getSupplier, getSupplierEntry, getTransfer, getVariantStock, listAgingRows, listApprovers, listAuditEvents, listBranches, listBranchSales, listCatalogueChanges, listCustomers, listDailySales, listExceptions, listExceptionTotals, listExpenses, listGoodsReceipts, listInvites, listLedgerEntries, listMembers, listMethodSales, listNotifications, listProducts, listPurchaseOrders, listRegisterRows, listRollMovements, listRolls, listShifts, listSlipReversals, listSlips, listSlowRolls, listStaffSales, listStockLevels, listStocktakeCounts, listStocktakes, listStockValues, listSupplierEntries, listSuppliers, listTaxRates, listTaxTotals, listTopItems, listTransfers, listTransitLines, listUncountedLines, listVariantMovements, listWriteOffs, type Options, previewVoid, verifyAuditChain } from '../sdk.gen';
+import type { DownloadLogoData, DownloadLogoError, GetAgingTotalsData, GetAgingTotalsError, GetAgingTotalsResponse, GetAuditEventData, GetAuditEventError, GetAuditEventResponse, GetBusinessData, GetBusinessError, GetBusinessResponse, GetCashMovementData, GetCashMovementError, GetCashMovementResponse, GetCorrectionData, GetCorrectionError, GetCorrectionResponse, GetCurrentMemberData, GetCurrentMemberError, GetCurrentMemberResponse, GetCurrentShiftData, GetCurrentShiftError, GetCurrentShiftResponse, GetCustomerAgingData, GetCustomerAgingError, GetCustomerAgingResponse, GetCustomerData, GetCustomerError, GetCustomerResponse, GetCustomerStatementData, GetCustomerStatementError, GetCustomerStatementResponse, GetDashboardData, GetDashboardError, GetDashboardResponse, GetExpenseData, GetExpenseError, GetExpenseResponse, GetExpenseSummaryData, GetExpenseSummaryError, GetExpenseSummaryResponse, GetGoodsReceiptData, GetGoodsReceiptError, GetGoodsReceiptResponse, GetHealthData, GetHealthError, GetHealthResponse, GetLastCostData, GetLastCostError, GetLastCostResponse, GetLedgerEntryData, GetLedgerEntryError, GetLedgerEntryResponse, GetPayablesData, GetPayablesError, GetPayablesResponse, GetProductData, GetProductError, GetProductResponse, GetPurchaseOrderData, GetPurchaseOrderError, GetPurchaseOrderResponse, GetQuickPicksData, GetQuickPicksError, GetQuickPicksResponse, GetReconciliationData, GetReconciliationError, GetReconciliationResponse, GetReversalData, GetReversalError, GetReversalResponse, GetRollData, GetRollError, GetRollResponse, GetShiftData, GetShiftError, GetShiftResponse, GetSlipData, GetSlipError, GetSlipResponse, GetStocktakeData, GetStocktakeError, GetStocktakeResponse, GetSummaryReportData, GetSummaryReportError, GetSummaryReportResponse, GetSupplierData, GetSupplierEntryData, GetSupplierEntryError, GetSupplierEntryResponse, GetSupplierError, GetSupplierResponse, GetTransferData, GetTransferError, GetTransferResponse, GetVariantStockData, GetVariantStockError, GetVariantStockResponse, ListAgingRowsData, ListAgingRowsError, ListAgingRowsResponse, ListApproversData, ListApproversError, ListApproversResponse, ListAuditEventsData, ListAuditEventsError, ListAuditEventsResponse, ListBranchesData, ListBranchesError, ListBranchesResponse, ListBranchSalesData, ListBranchSalesError, ListBranchSalesResponse, ListCatalogueChangesData, ListCatalogueChangesError, ListCatalogueChangesResponse, ListCustomersData, ListCustomersError, ListCustomersResponse, ListDailySalesData, ListDailySalesError, ListDailySalesResponse, ListExceptionsData, ListExceptionsError, ListExceptionsResponse, ListExceptionTotalsData, ListExceptionTotalsError, ListExceptionTotalsResponse, ListExpensesData, ListExpensesError, ListExpensesResponse, ListGoodsReceiptsData, ListGoodsReceiptsError, ListGoodsReceiptsResponse, ListInvitesData, ListInvitesError, ListInvitesResponse, ListLedgerEntriesData, ListLedgerEntriesError, ListLedgerEntriesResponse, ListMembersData, ListMembersError, ListMembersResponse, ListMethodSalesData, ListMethodSalesError, ListMethodSalesResponse, ListNotificationsData, ListNotificationsError, ListNotificationsResponse, ListProductsData, ListProductsError, ListProductsResponse, ListPurchaseOrdersData, ListPurchaseOrdersError, ListPurchaseOrdersResponse, ListRegisterRowsData, ListRegisterRowsError, ListRegisterRowsResponse, ListRollMovementsData, ListRollMovementsError, ListRollMovementsResponse, ListRollsData, ListRollsError, ListRollsResponse, ListShiftsData, ListShiftsError, ListShiftsResponse, ListSlipReversalsData, ListSlipReversalsError, ListSlipReversalsResponse, ListSlipsData, ListSlipsError, ListSlipsResponse, ListSlowRollsData, ListSlowRollsError, ListSlowRollsResponse, ListStaffSalesData, ListStaffSalesError, ListStaffSalesResponse, ListStockLevelsData, ListStockLevelsError, ListStockLevelsResponse, ListStocktakeCountsData, ListStocktakeCountsError, ListStocktakeCountsResponse, ListStocktakesData, ListStocktakesError, ListStocktakesResponse, ListStockValuesData, ListStockValuesError, ListStockValuesResponse, ListSupplierEntriesData, ListSupplierEntriesError, ListSupplierEntriesResponse, ListSuppliersData, ListSuppliersError, ListSuppliersResponse, ListTaxRatesData, ListTaxRatesError, ListTaxRatesResponse, ListTaxTotalsData, ListTaxTotalsError, ListTaxTotalsResponse, ListTopItemsData, ListTopItemsError, ListTopItemsResponse, ListTransfersData, ListTransfersError, ListTransfersResponse, ListTransitLinesData, ListTransitLinesError, ListTransitLinesResponse, ListUncountedLinesData, ListUncountedLinesError, ListUncountedLinesResponse, ListVariantMovementsData, ListVariantMovementsError, ListVariantMovementsResponse, ListWriteOffsData, ListWriteOffsError, ListWriteOffsResponse, PreviewVoidData, PreviewVoidError, PreviewVoidResponse, VerifyAuditChainData, VerifyAuditChainError, VerifyAuditChainResponse } from '../types.gen';
 
 export type QueryKey<TOptions extends Options> = [
     Pick<TOptions, 'baseURL' | 'body' | 'headers' | 'path' | 'query'> & {
@@ -40,6 +40,116 @@ const createQueryKey = <TOptions extends Options>(id: string, options?: TOptions
     }
     return [params];
 };
+
+export const listAuditEventsQueryKey = (options?: Options<ListAuditEventsData>) => createQueryKey('listAuditEvents', options, false, ['audit']);
+
+/**
+ * List Audit Events
+ */
+export const listAuditEventsOptions = (options?: Options<ListAuditEventsData>) => queryOptions<ListAuditEventsResponse, AxiosError<ListAuditEventsError>, ListAuditEventsResponse, ReturnType<typeof listAuditEventsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listAuditEvents({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listAuditEventsQueryKey(options)
+});
+
+const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'headers' | 'path' | 'query'>>(queryKey: QueryKey<Options>, page: K) => {
+    const params = { ...queryKey[0] };
+    if (page.body) {
+        params.body = {
+            ...queryKey[0].body as any,
+            ...page.body as any
+        };
+    }
+    if (page.headers) {
+        params.headers = {
+            ...queryKey[0].headers,
+            ...page.headers
+        };
+    }
+    if (page.path) {
+        params.path = {
+            ...queryKey[0].path as any,
+            ...page.path as any
+        };
+    }
+    if (page.query) {
+        params.query = {
+            ...queryKey[0].query as any,
+            ...page.query as any
+        };
+    }
+    return params as unknown as typeof page;
+};
+
+export const listAuditEventsInfiniteQueryKey = (options?: Options<ListAuditEventsData>): QueryKey<Options<ListAuditEventsData>> => createQueryKey('listAuditEvents', options, true, ['audit']);
+
+/**
+ * List Audit Events
+ */
+export const listAuditEventsInfiniteOptions = (options?: Options<ListAuditEventsData>) => infiniteQueryOptions<ListAuditEventsResponse, AxiosError<ListAuditEventsError>, InfiniteData<ListAuditEventsResponse>, QueryKey<Options<ListAuditEventsData>>, string | null | Pick<QueryKey<Options<ListAuditEventsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListAuditEventsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listAuditEvents({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listAuditEventsInfiniteQueryKey(options)
+});
+
+export const getAuditEventQueryKey = (options: Options<GetAuditEventData>) => createQueryKey('getAuditEvent', options, false, ['audit']);
+
+/**
+ * Get Audit Event
+ */
+export const getAuditEventOptions = (options: Options<GetAuditEventData>) => queryOptions<GetAuditEventResponse, AxiosError<GetAuditEventError>, GetAuditEventResponse, ReturnType<typeof getAuditEventQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getAuditEvent({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getAuditEventQueryKey(options)
+});
+
+export const verifyAuditChainQueryKey = (options?: Options<VerifyAuditChainData>) => createQueryKey('verifyAuditChain', options, false, ['audit']);
+
+/**
+ * Verify Audit Chain
+ */
+export const verifyAuditChainOptions = (options?: Options<VerifyAuditChainData>) => queryOptions<VerifyAuditChainResponse, AxiosError<VerifyAuditChainError>, VerifyAuditChainResponse, ReturnType<typeof verifyAuditChainQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await verifyAuditChain({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: verifyAuditChainQueryKey(options)
+});
 
 export const listBranchesQueryKey = (options?: Options<ListBranchesData>) => createQueryKey('listBranches', options, false, ['business']);
 
@@ -112,35 +222,6 @@ export const listProductsOptions = (options?: Options<ListProductsData>) => quer
     },
     queryKey: listProductsQueryKey(options)
 });
-
-const createInfiniteParams = <K extends Pick<QueryKey<Options>[0], 'body' | 'headers' | 'path' | 'query'>>(queryKey: QueryKey<Options>, page: K) => {
-    const params = { ...queryKey[0] };
-    if (page.body) {
-        params.body = {
-            ...queryKey[0].body as any,
-            ...page.body as any
-        };
-    }
-    if (page.headers) {
-        params.headers = {
-            ...queryKey[0].headers,
-            ...page.headers
-        };
-    }
-    if (page.path) {
-        params.path = {
-            ...queryKey[0].path as any,
-            ...page.path as any
-        };
-    }
-    if (page.query) {
-        params.query = {
-            ...queryKey[0].query as any,
-            ...page.query as any
-        };
-    }
-    return params as unknown as typeof page;
-};
 
 export const listProductsInfiniteQueryKey = (options?: Options<ListProductsData>): QueryKey<Options<ListProductsData>> => createQueryKey('listProducts', options, true, ['catalogue']);
 
@@ -428,6 +509,29 @@ export const listAgingRowsInfiniteOptions = (options?: Options<ListAgingRowsData
         return data;
     },
     queryKey: listAgingRowsInfiniteQueryKey(options)
+});
+
+export const getDashboardQueryKey = (options?: Options<GetDashboardData>) => createQueryKey('getDashboard', options, false, [
+    'slips',
+    'stock',
+    'shifts',
+    'transfers'
+]);
+
+/**
+ * Get Dashboard
+ */
+export const getDashboardOptions = (options?: Options<GetDashboardData>) => queryOptions<GetDashboardResponse, AxiosError<GetDashboardError>, GetDashboardResponse, ReturnType<typeof getDashboardQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getDashboard({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getDashboardQueryKey(options)
 });
 
 export const listExpensesQueryKey = (options?: Options<ListExpensesData>) => createQueryKey('listExpenses', options, false, ['expenses']);
@@ -806,6 +910,321 @@ export const getPurchaseOrderOptions = (options: Options<GetPurchaseOrderData>) 
         return data;
     },
     queryKey: getPurchaseOrderQueryKey(options)
+});
+
+export const getSummaryReportQueryKey = (options: Options<GetSummaryReportData>) => createQueryKey('getSummaryReport', options, false, ['reports']);
+
+/**
+ * Get Summary Report
+ */
+export const getSummaryReportOptions = (options: Options<GetSummaryReportData>) => queryOptions<GetSummaryReportResponse, AxiosError<GetSummaryReportError>, GetSummaryReportResponse, ReturnType<typeof getSummaryReportQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await getSummaryReport({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: getSummaryReportQueryKey(options)
+});
+
+export const listMethodSalesQueryKey = (options: Options<ListMethodSalesData>) => createQueryKey('listMethodSales', options, false, ['reports']);
+
+/**
+ * List Method Sales
+ */
+export const listMethodSalesOptions = (options: Options<ListMethodSalesData>) => queryOptions<ListMethodSalesResponse, AxiosError<ListMethodSalesError>, ListMethodSalesResponse, ReturnType<typeof listMethodSalesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listMethodSales({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listMethodSalesQueryKey(options)
+});
+
+export const listDailySalesQueryKey = (options: Options<ListDailySalesData>) => createQueryKey('listDailySales', options, false, ['reports']);
+
+/**
+ * List Daily Sales
+ */
+export const listDailySalesOptions = (options: Options<ListDailySalesData>) => queryOptions<ListDailySalesResponse, AxiosError<ListDailySalesError>, ListDailySalesResponse, ReturnType<typeof listDailySalesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listDailySales({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listDailySalesQueryKey(options)
+});
+
+export const listTopItemsQueryKey = (options: Options<ListTopItemsData>) => createQueryKey('listTopItems', options, false, ['reports']);
+
+/**
+ * List Top Items
+ */
+export const listTopItemsOptions = (options: Options<ListTopItemsData>) => queryOptions<ListTopItemsResponse, AxiosError<ListTopItemsError>, ListTopItemsResponse, ReturnType<typeof listTopItemsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTopItems({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTopItemsQueryKey(options)
+});
+
+export const listStaffSalesQueryKey = (options: Options<ListStaffSalesData>) => createQueryKey('listStaffSales', options, false, ['reports']);
+
+/**
+ * List Staff Sales
+ */
+export const listStaffSalesOptions = (options: Options<ListStaffSalesData>) => queryOptions<ListStaffSalesResponse, AxiosError<ListStaffSalesError>, ListStaffSalesResponse, ReturnType<typeof listStaffSalesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listStaffSales({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStaffSalesQueryKey(options)
+});
+
+export const listBranchSalesQueryKey = (options: Options<ListBranchSalesData>) => createQueryKey('listBranchSales', options, false, ['reports']);
+
+/**
+ * List Branch Sales
+ */
+export const listBranchSalesOptions = (options: Options<ListBranchSalesData>) => queryOptions<ListBranchSalesResponse, AxiosError<ListBranchSalesError>, ListBranchSalesResponse, ReturnType<typeof listBranchSalesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listBranchSales({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listBranchSalesQueryKey(options)
+});
+
+export const listTaxTotalsQueryKey = (options: Options<ListTaxTotalsData>) => createQueryKey('listTaxTotals', options, false, ['reports']);
+
+/**
+ * List Tax Totals
+ */
+export const listTaxTotalsOptions = (options: Options<ListTaxTotalsData>) => queryOptions<ListTaxTotalsResponse, AxiosError<ListTaxTotalsError>, ListTaxTotalsResponse, ReturnType<typeof listTaxTotalsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listTaxTotals({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listTaxTotalsQueryKey(options)
+});
+
+export const listRegisterRowsQueryKey = (options: Options<ListRegisterRowsData>) => createQueryKey('listRegisterRows', options, false, ['reports']);
+
+/**
+ * List Register Rows
+ */
+export const listRegisterRowsOptions = (options: Options<ListRegisterRowsData>) => queryOptions<ListRegisterRowsResponse, AxiosError<ListRegisterRowsError>, ListRegisterRowsResponse, ReturnType<typeof listRegisterRowsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listRegisterRows({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRegisterRowsQueryKey(options)
+});
+
+export const listRegisterRowsInfiniteQueryKey = (options: Options<ListRegisterRowsData>): QueryKey<Options<ListRegisterRowsData>> => createQueryKey('listRegisterRows', options, true, ['reports']);
+
+/**
+ * List Register Rows
+ */
+export const listRegisterRowsInfiniteOptions = (options: Options<ListRegisterRowsData>) => infiniteQueryOptions<ListRegisterRowsResponse, AxiosError<ListRegisterRowsError>, InfiniteData<ListRegisterRowsResponse>, QueryKey<Options<ListRegisterRowsData>>, string | null | Pick<QueryKey<Options<ListRegisterRowsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListRegisterRowsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listRegisterRows({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listRegisterRowsInfiniteQueryKey(options)
+});
+
+export const listWriteOffsQueryKey = (options: Options<ListWriteOffsData>) => createQueryKey('listWriteOffs', options, false, ['reports']);
+
+/**
+ * List Write Offs
+ */
+export const listWriteOffsOptions = (options: Options<ListWriteOffsData>) => queryOptions<ListWriteOffsResponse, AxiosError<ListWriteOffsError>, ListWriteOffsResponse, ReturnType<typeof listWriteOffsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listWriteOffs({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listWriteOffsQueryKey(options)
+});
+
+export const listStockValuesQueryKey = (options?: Options<ListStockValuesData>) => createQueryKey('listStockValues', options, false, ['reports']);
+
+/**
+ * List Stock Values
+ */
+export const listStockValuesOptions = (options?: Options<ListStockValuesData>) => queryOptions<ListStockValuesResponse, AxiosError<ListStockValuesError>, ListStockValuesResponse, ReturnType<typeof listStockValuesQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listStockValues({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listStockValuesQueryKey(options)
+});
+
+export const listSlowRollsQueryKey = (options?: Options<ListSlowRollsData>) => createQueryKey('listSlowRolls', options, false, ['reports']);
+
+/**
+ * List Slow Rolls
+ */
+export const listSlowRollsOptions = (options?: Options<ListSlowRollsData>) => queryOptions<ListSlowRollsResponse, AxiosError<ListSlowRollsError>, ListSlowRollsResponse, ReturnType<typeof listSlowRollsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listSlowRolls({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSlowRollsQueryKey(options)
+});
+
+export const listSlowRollsInfiniteQueryKey = (options?: Options<ListSlowRollsData>): QueryKey<Options<ListSlowRollsData>> => createQueryKey('listSlowRolls', options, true, ['reports']);
+
+/**
+ * List Slow Rolls
+ */
+export const listSlowRollsInfiniteOptions = (options?: Options<ListSlowRollsData>) => infiniteQueryOptions<ListSlowRollsResponse, AxiosError<ListSlowRollsError>, InfiniteData<ListSlowRollsResponse>, QueryKey<Options<ListSlowRollsData>>, string | null | Pick<QueryKey<Options<ListSlowRollsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListSlowRollsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listSlowRolls({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listSlowRollsInfiniteQueryKey(options)
+});
+
+export const listExceptionTotalsQueryKey = (options: Options<ListExceptionTotalsData>) => createQueryKey('listExceptionTotals', options, false, ['reports']);
+
+/**
+ * List Exception Totals
+ */
+export const listExceptionTotalsOptions = (options: Options<ListExceptionTotalsData>) => queryOptions<ListExceptionTotalsResponse, AxiosError<ListExceptionTotalsError>, ListExceptionTotalsResponse, ReturnType<typeof listExceptionTotalsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listExceptionTotals({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listExceptionTotalsQueryKey(options)
+});
+
+export const listExceptionsQueryKey = (options: Options<ListExceptionsData>) => createQueryKey('listExceptions', options, false, ['reports']);
+
+/**
+ * List Exceptions
+ */
+export const listExceptionsOptions = (options: Options<ListExceptionsData>) => queryOptions<ListExceptionsResponse, AxiosError<ListExceptionsError>, ListExceptionsResponse, ReturnType<typeof listExceptionsQueryKey>>({
+    queryFn: async ({ queryKey, signal }) => {
+        const { data } = await listExceptions({
+            ...options,
+            ...queryKey[0],
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listExceptionsQueryKey(options)
+});
+
+export const listExceptionsInfiniteQueryKey = (options: Options<ListExceptionsData>): QueryKey<Options<ListExceptionsData>> => createQueryKey('listExceptions', options, true, ['reports']);
+
+/**
+ * List Exceptions
+ */
+export const listExceptionsInfiniteOptions = (options: Options<ListExceptionsData>) => infiniteQueryOptions<ListExceptionsResponse, AxiosError<ListExceptionsError>, InfiniteData<ListExceptionsResponse>, QueryKey<Options<ListExceptionsData>>, string | Pick<QueryKey<Options<ListExceptionsData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
+// @ts-ignore
+{
+    queryFn: async ({ pageParam, queryKey, signal }) => {
+        // @ts-ignore
+        const page: Pick<QueryKey<Options<ListExceptionsData>>[0], 'body' | 'headers' | 'path' | 'query'> = typeof pageParam === 'object' ? pageParam : {
+            query: {
+                cursor: pageParam
+            }
+        };
+        const params = createInfiniteParams(queryKey, page);
+        const { data } = await listExceptions({
+            ...options,
+            ...params,
+            signal,
+            throwOnError: true
+        });
+        return data;
+    },
+    queryKey: listExceptionsInfiniteQueryKey(options)
 });
 
 export const previewVoidQueryKey = (options: Options<PreviewVoidData>) => createQueryKey('previewVoid', options, false, ['slips', 'customers']);

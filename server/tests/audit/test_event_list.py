@@ -1,0 +1,21 @@
+def list_actions(client, **params):
+    return [event["action"] for event in client.get("/audit/events", **params)["items"]]
+
+
+def test_events_are_listed_newest_first(owner_client, open_shift):
+    assert list_actions(owner_client) == ["shift.opened", "branch.created", "business.created"]
+
+
+def test_events_filter_by_actor(owner_client, open_shift):
+    assert list_actions(owner_client, actor=open_shift["cashierUid"]) == ["shift.opened"]
+
+
+def test_events_filter_by_entities(owner_client, open_shift):
+    assert list_actions(owner_client, entity=["shift", "branch"]) == [
+        "shift.opened",
+        "branch.created",
+    ]
+
+
+def test_events_filter_by_date(owner_client):
+    assert list_actions(owner_client, endDate="2020-01-01") == []
