@@ -35,10 +35,11 @@ def record_count(
     recorded_qty = stock.get_available_qty(target)
     require_expected_qty(recorded_qty, body.expected_qty)
 
-    key = {"stocktake_id": stocktake.id, "variant_id": body.variant_id, "roll_id": body.roll_id}
     count = StocktakeCount(
         business_id=context.business_id,
-        **key,
+        stocktake_id=stocktake.id,
+        variant_id=body.variant_id,
+        roll_id=body.roll_id,
         qty=body.qty,
         expected_qty=recorded_qty,
         expected_at=context.now,
@@ -46,7 +47,10 @@ def record_count(
         counted_by=context.actor.id,
         counted_at=context.now,
     )
-    if previous := context.session.exec(select(StocktakeCount).filter_by(**key)).first():
+    statement = select(StocktakeCount).filter_by(
+        stocktake_id=stocktake.id, variant_id=body.variant_id, roll_id=body.roll_id
+    )
+    if previous := context.session.exec(statement).first():
         update_totals(context, stocktake, previous, sign=-1)
         context.session.delete(previous)
         context.session.flush()

@@ -1,11 +1,15 @@
 """Finds the rolls and stock levels that hold stock and have no count in a stocktake."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import Subquery
+from sqlalchemy import select as select_columns
 from sqlmodel import Uuid, cast, col, func, null, select, union_all
 
 from app.catalogue.items import Item
 from app.catalogue.models import Product, Variant
 from app.core.context import Context
+from app.core.grouping import group_by
 from app.core.pagination import Page, PageQuery, fetch_page
 from app.stock.availability import load_rolls
 from app.stock.models import Roll, RollStatus, StockLevel
@@ -22,8 +26,8 @@ def select_uncounted_lines(stocktake: Stocktake) -> Subquery:
     level_count = counts.where(
         StocktakeCount.variant_id == StockLevel.variant_id, col(StocktakeCount.roll_id).is_(None)
     )
-    rolls = select(
-        Roll.variant_id, col(Roll.id).label("roll_id"), col(Roll.remaining_meters).label("qty")
+    rolls = select_columns(
+        col(Roll.variant_id), col(Roll.id).label("roll_id"), col(Roll.remaining_meters).label("qty")
     ).where(
         Roll.branch_id == stocktake.branch_id,
         Roll.status == RollStatus.ACTIVE,
@@ -45,8 +49,7 @@ def list_uncounted_lines(
 ) -> Page[StockLineRead]:
     """List the lines by product name. A page holds all the lines of `query.limit` products."""
     lines = select_uncounted_lines(stocktake)
-    is_line_of_variant = lines.c.variant_id == Variant.id
-    product_ids = select(Variant.product_id).join(lines, is_line_of_variant)
+    product_ids = select(Variant.product_id).join(lines, lines.c.variant_id == Variant.id)
     products, next_cursor = fetch_page(
         context.session,
         select(Product).where(col(Product.id).in_(product_ids)),
@@ -54,22 +57,35 @@ def list_uncounted_lines(
         order_by=[Product.name, Product.id],
     )
     rows = context.session.exec(
-        select(Variant, Product, lines.c.roll_id, lines.c.qty)
-        .join_from(Variant, Product)
-        .join(lines, is_line_of_variant)
+        select(Variant, Product)
+        .join(Product)
         .where(col(Product.id).in_([product.id for product in products]))
-        .order_by(col(Product.name), col(Product.id), col(Variant.sequence), lines.c.qty)
+        .order_by(col(Product.name), col(Product.id), col(Variant.sequence))
+    )
+    items = [Item(variant, product) for variant, product in rows]
+    return Page(items=read_item_lines(context, lines, items), next_cursor=next_cursor)
+
+
+def read_item_lines(
+    context: Context, lines: Subquery, items: Sequence[Item]
+) -> list[StockLineRead]:
+    # PostgreSQL pushes a list of ids down into `lines`, whereas a join would compute all of them.
+    rows = context.session.exec(
+        select(lines.c.variant_id, lines.c.roll_id, lines.c.qty)
+        .where(lines.c.variant_id.in_([item.variant.id for item in items]))
+        .order_by(lines.c.qty)
     ).all()
-    rolls = load_rolls(context, (roll_id for _, _, roll_id, _ in rows))
-    items = [
+    rolls = load_rolls(context, (roll_id for _, roll_id, _ in rows))
+    rows_by_variant = group_by(rows, lambda row: row[0])
+    return [
         StockLineRead(
-            id=roll_id or variant.id,
-            variant_id=variant.id,
+            id=roll_id or variant_id,
+            variant_id=variant_id,
             roll_id=roll_id,
             qty=qty,
-            item=Item(variant, product).to_summary(),
+            item=item.to_summary(),
             roll=RollSummary.model_validate(rolls[roll_id]) if roll_id else None,
         )
-        for variant, product, roll_id, qty in rows
+        for item in items
+        for variant_id, roll_id, qty in rows_by_variant[item.variant.id]
     ]
-    return Page(items=items, next_cursor=next_cursor)
