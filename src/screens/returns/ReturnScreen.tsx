@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { FormField } from '../../components/FormField';
+import { QueryScreen } from '../../components/QueryScreen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import { chooseRefundMethod } from '../../domain/reversals';
 import { useCreateReturn, useReturnPreview } from '../../hooks/reversals';
+import { useSlip } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { SlipRead } from '../../services/generated';
@@ -16,16 +18,15 @@ import { RefundBreakdown } from './components/RefundBreakdown';
 import { RefundFields } from './components/RefundFields';
 import { ReturnLinePicker } from './components/ReturnLinePicker';
 import { ReversalForm } from './components/ReversalForm';
-import { ReversibleSlipGate } from './components/ReversibleSlipGate';
 import { buildReturnContent, returnSchema } from './returnForm';
 import { useStartExchange } from './useStartExchange';
 
 export function ReturnScreen({ route }: StaticScreenProps<{ slipId: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ReversibleSlipGate slipId={route.params.slipId} title={t('returns.return')}>
+    <QueryScreen title={t('returns.return')} query={useSlip(route.params.slipId)}>
       {slip => <ReturnView slip={slip} />}
-    </ReversibleSlipGate>
+    </QueryScreen>
   );
 }
 
@@ -49,7 +50,7 @@ function ReturnView({ slip }: { slip: SlipRead }): ReactNode {
       kind="return"
       slip={slip}
       branchId={branch.id}
-      total={preview.data?.total}
+      preview={preview}
       form={form}
       buildBody={({ cardRef, reason }) => ({ ...content, cardRef, reason, branchId: branch.id })}
       mutation={useCreateReturn(slip.id)}

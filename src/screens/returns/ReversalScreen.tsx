@@ -18,6 +18,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { ReversalRead } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { ReceiptActions } from '../shared/ReceiptActions';
+import { RefundRows } from './components/RefundBreakdown';
 import { buildReversalReceipt } from './reversalReceipt';
 
 type Props = StaticScreenProps<{
@@ -95,6 +96,9 @@ function RefundConfirmation({ reversal }: { reversal: ReversalRead }): ReactNode
           {formatMoney(cash ?? reversal.total)}
         </AppText>
       </Stack>
+      {reversal.refunds.some(({ method }) => method !== 'cash') && (
+        <RefundRows refunds={reversal.refunds} />
+      )}
     </>
   );
 }

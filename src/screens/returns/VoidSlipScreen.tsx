@@ -9,19 +9,20 @@ import { RowGroup } from '../../components/Card';
 import { type FabricState, FabricStateChips } from '../../components/FabricStateChips';
 import { FormField } from '../../components/FormField';
 import { ListRow } from '../../components/ListRow';
+import { QueryScreen } from '../../components/QueryScreen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Swatch } from '../../components/Swatch';
 import { useFormatters } from '../../context/MemberContext';
 import { getItemName } from '../../domain/items';
 import { computeReturnableQty } from '../../domain/reversals';
 import { useVoidPreview, useVoidSlip } from '../../hooks/reversals';
+import { useSlip } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { SlipRead } from '../../services/generated';
 import { makeRequired, noteSchema } from '../../utils/validation';
 import { RefundBreakdown } from './components/RefundBreakdown';
 import { ReversalForm } from './components/ReversalForm';
-import { ReversibleSlipGate } from './components/ReversibleSlipGate';
 
 const schema = object({
   reason: makeRequired(noteSchema),
@@ -31,9 +32,9 @@ const schema = object({
 export function VoidSlipScreen({ route }: StaticScreenProps<{ slipId: string }>): ReactNode {
   const { t } = useTranslation();
   return (
-    <ReversibleSlipGate slipId={route.params.slipId} title={t('returns.voidSlip')}>
+    <QueryScreen title={t('returns.voidSlip')} query={useSlip(route.params.slipId)}>
       {slip => <VoidView slip={slip} />}
-    </ReversibleSlipGate>
+    </QueryScreen>
   );
 }
 
@@ -50,7 +51,7 @@ function VoidView({ slip }: { slip: SlipRead }): ReactNode {
       kind="void"
       slip={slip}
       branchId={slip.branchId}
-      total={preview.data?.total}
+      preview={preview}
       form={form}
       buildBody={({ reason, fabricState }) => ({
         reason,
@@ -68,18 +69,22 @@ function VoidView({ slip }: { slip: SlipRead }): ReactNode {
       )}
       <SectionTitle title={t('returns.refund')} />
       <RefundBreakdown preview={preview} />
-      <SectionTitle title={t('returns.items')} />
-      <RowGroup>
-        {lines.map(line => (
-          <ListRow
-            key={line.id}
-            leading={<Swatch item={line} />}
-            title={getItemName(line)}
-            subtitle={line.rollNo ? t('common.roll', { rollNo: line.rollNo }) : undefined}
-            value={formatQty(computeReturnableQty(line), line.unit)}
-          />
-        ))}
-      </RowGroup>
+      {lines.length > 0 && (
+        <>
+          <SectionTitle title={t('returns.items')} />
+          <RowGroup>
+            {lines.map(line => (
+              <ListRow
+                key={line.id}
+                leading={<Swatch item={line} />}
+                title={getItemName(line)}
+                subtitle={line.rollNo ? t('common.roll', { rollNo: line.rollNo }) : undefined}
+                value={formatQty(computeReturnableQty(line), line.unit)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )}
     </ReversalForm>
   );
 }

@@ -9,23 +9,32 @@ import { QueryFallback, type QueryState } from '../../../components/QueryScreen'
 import { Skeleton } from '../../../components/Skeleton';
 import { useFormatters } from '../../../context/MemberContext';
 import { isRefusal } from '../../../services/apiErrors';
-import type { ReversalPreview } from '../../../services/generated';
+import type { RefundRead, ReversalPreview } from '../../../services/generated';
 
 interface RefundBreakdownProps {
   preview: QueryState<ReversalPreview>;
   isExchange?: boolean;
 }
 
-/** How much of the refund goes out by each method. */
-export function RefundBreakdown({ preview, isExchange = false }: RefundBreakdownProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
+/** How much of a previewed refund goes out by each method. */
+export function RefundBreakdown({ preview, isExchange }: RefundBreakdownProps): ReactNode {
   if (isRefusal(preview.error)) return <ErrorBanner error={preview.error} />;
   if (!preview.data) return <QueryFallback query={preview} skeleton={<Skeleton rowCount={1} />} />;
-  if (preview.data.refunds.length === 0) return null;
+  return <RefundRows refunds={preview.data.refunds} isExchange={isExchange} />;
+}
+
+interface RefundRowsProps {
+  refunds: RefundRead[];
+  isExchange?: boolean;
+}
+
+export function RefundRows({ refunds, isExchange = false }: RefundRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  if (refunds.length === 0) return null;
   return (
     <RowGroup>
-      {preview.data.refunds.map(({ method, amount }) => (
+      {refunds.map(({ method, amount }) => (
         <ListRow
           key={method}
           icon={PAYMENT_ICONS[method]}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/DiscardGuard';
+import type { QueryState } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { TotalLine } from '../../../components/TotalLine';
@@ -12,7 +13,12 @@ import { useFormatters } from '../../../context/MemberContext';
 import type { ApiMutation } from '../../../hooks/useApiMutation';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { hasErrorCode, isRefusal } from '../../../services/apiErrors';
-import type { ReversalKind, ReversalRead, SlipRead } from '../../../services/generated';
+import type {
+  ReversalKind,
+  ReversalPreview,
+  ReversalRead,
+  SlipRead,
+} from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { ApprovalSheet } from '../../shared/ApprovalSheet';
 import { OpenShiftSheet } from '../../shared/OpenShiftSheet';
@@ -22,8 +28,7 @@ interface ReversalFormProps<Values extends FieldValues, Body> {
   slip: SlipRead;
   /** The branch whose drawer pays and whose manager approves. */
   branchId: string;
-  /** From the preview. The form cannot be submitted without it. */
-  total: string | undefined;
+  preview: QueryState<ReversalPreview>;
   form: UseFormReturn<Values>;
   buildBody: (values: Values) => Body;
   mutation: ApiMutation<Body, ReversalRead>;
@@ -36,7 +41,7 @@ interface ReversalFormProps<Values extends FieldValues, Body> {
 export function ReversalForm<Values extends FieldValues, Body>(
   props: ReversalFormProps<Values, Body>,
 ): ReactNode {
-  const { kind, slip, branchId, total, form, buildBody, mutation, submitLabel, children } = props;
+  const { kind, slip, branchId, preview, form, buildBody, mutation, submitLabel, children } = props;
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { isDirty } = useFormState({ control: form.control });
@@ -58,7 +63,9 @@ export function ReversalForm<Values extends FieldValues, Body>(
   }, [mutation.data]);
 
   const isVoid = kind === 'void';
+  // A lost response may hide a stored reversal, which the preview then refuses to repeat.
   const isRetry = Boolean(submission.error) && !isRefusal(submission.error);
+  const total = isRefusal(preview.error) && !isRetry ? undefined : preview.data?.total;
   const amount = formatMoney(total ?? 0);
   const closePrompt = (): void => setBlocked(null);
   return (
@@ -72,7 +79,7 @@ export function ReversalForm<Values extends FieldValues, Body>(
           <Button
             variant={isVoid ? 'danger' : 'primary'}
             label={isRetry ? t('common.retry') : submitLabel}
-            isDisabled={total === undefined && !isRetry}
+            isDisabled={total === undefined}
             isLoading={submission.isRunning || mutation.isSuccess}
             onPress={submission.run}
           />
