@@ -22,6 +22,7 @@ class LineShare:
     tax: Decimal
     discount: Decimal
     cost: Decimal
+    unit_cost: Decimal
 
 
 def compute_line_share(line: SlipLine, qty: Decimal) -> LineShare:
@@ -30,13 +31,15 @@ def compute_line_share(line: SlipLine, qty: Decimal) -> LineShare:
         reversed_before = round_amount(amount * line.returned_qty / line.qty)
         return round_amount(amount * (line.returned_qty + qty) / line.qty) - reversed_before
 
+    unit_cost = line.unit_cost + line.unit_cost_correction
     return LineShare(
         line=line,
         qty=qty,
         total=compute_part(line.total_with_tax),
         tax=compute_part(line.tax),
         discount=compute_part(line.discount),
-        cost=compute_part(round_amount(line.qty * line.unit_cost)),
+        cost=compute_part(round_amount(line.qty * unit_cost)),
+        unit_cost=unit_cost,
     )
 
 

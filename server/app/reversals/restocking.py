@@ -63,7 +63,7 @@ def restock_goods(
 
     def build_change(share: LineShare, *, sign: int, roll_id: UUID | None = None) -> StockChange:
         item = plan.items[share.line.variant_id]
-        return StockChange(item, sign * share.qty, roll_id, unit_cost=share.line.unit_cost)
+        return StockChange(item, sign * share.qty, roll_id, unit_cost=share.unit_cost)
 
     restocked = [
         build_change(share, sign=1, roll_id=share.line.roll_id)
@@ -82,7 +82,7 @@ def restock_goods(
         NewRoll(
             item=plan.items[cut.line.variant_id],
             meters=cut.qty,
-            unit_cost=cut.line.unit_cost,
+            unit_cost=cut.unit_cost,
             dye_lot=cut.line.dye_lot,
             parent_roll_id=cut.line.roll_id,
         )
