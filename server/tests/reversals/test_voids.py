@@ -9,6 +9,7 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.reversals import create_return, get_remnant, request_void, void_slip
 from tests.support.sales import build_cut_line, build_piece_line, create_slip
 from tests.support.stock import get_roll
+from tests.support.transfers import build_roll_transfer_line
 
 
 def test_void_responds_with_slip_status_and_reversed_total(manager_client, cut_slip):
@@ -49,7 +50,7 @@ def test_void_writes_off_damaged_fabric_only(manager_client, sell_lines, roll, p
 def test_void_creates_remnant_if_roll_was_transferred(
     owner_client, branch_id, other_branch_id, roll, cut_slip, actions
 ):
-    lines = [{"variantId": roll["variantId"], "rollId": roll["id"]}]
+    lines = [build_roll_transfer_line(roll)]
     body = {"fromBranch": branch_id, "toBranch": other_branch_id, "lines": lines}
     transfer = owner_client.post("/transfers", body)
     for action in actions:
