@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 from sqlalchemy import Subquery
-from sqlalchemy import select as select_columns
 from sqlmodel import Uuid, cast, col, func, null, select, union_all
 
 from app.catalogue.items import Item
@@ -26,17 +25,14 @@ def select_uncounted_lines(stocktake: Stocktake) -> Subquery:
     level_count = counts.where(
         StocktakeCount.variant_id == StockLevel.variant_id, col(StocktakeCount.roll_id).is_(None)
     )
-    rolls = select_columns(
-        col(Roll.variant_id), col(Roll.id).label("roll_id"), col(Roll.remaining_meters).label("qty")
-    ).where(
-        Roll.branch_id == stocktake.branch_id,
-        Roll.status == RollStatus.ACTIVE,
-        ~roll_count.exists(),
-    )
-    levels = select(StockLevel.variant_id, cast(null(), Uuid), col(StockLevel.qty)).where(
-        StockLevel.branch_id == stocktake.branch_id, StockLevel.qty > 0, ~level_count.exists()
-    )
-    return union_all(rolls, levels).subquery()
+    return union_all(
+        select(StockLevel.variant_id, cast(null(), Uuid).label("roll_id"), col(StockLevel.qty))
+        .where(StockLevel.branch_id == stocktake.branch_id, StockLevel.qty > 0)
+        .where(~level_count.exists()),
+        select(Roll.variant_id, Roll.id, col(Roll.remaining_meters))
+        .where(Roll.branch_id == stocktake.branch_id, Roll.status == RollStatus.ACTIVE)
+        .where(~roll_count.exists()),
+    ).subquery()
 
 
 def count_uncounted_lines(context: Context, stocktake: Stocktake) -> int:

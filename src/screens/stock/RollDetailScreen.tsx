@@ -14,9 +14,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { RollRead } from '../../services/generated';
 import { ActionRow } from './components/ActionRow';
-import { AdjustmentSheet, RemeasureSheet } from './components/AdjustmentSheet';
+import { AdjustmentSheet } from './components/AdjustmentSheet';
 import { EndPieceNotice } from './components/EndPieceNotice';
 import { MovementRow } from './components/MovementRow';
+import { RemeasureSheet } from './components/RemeasureSheet';
 import { RollCard } from './components/RollCard';
 
 export function RollDetailScreen({ route }: StaticScreenProps<{ rollId: string }>): ReactNode {

@@ -46,6 +46,7 @@ export function StockScreen({
   async function openCode(code: string): Promise<void> {
     const lookup = await lookUpCode(code);
     if (lookup.match) openMatch(lookup.match);
+    else if (lookup.roll) navigation.navigate('RollDetail', { rollId: lookup.roll.id });
     else showToast({ tone: 'danger', message: lookup.message });
   }
 

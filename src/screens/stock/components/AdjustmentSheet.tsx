@@ -1,52 +1,24 @@
-import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { object } from 'yup';
 
 import { RowGroup } from '../../../components/Card';
-import { FormField } from '../../../components/FormField';
-import { FormSheet } from '../../../components/FormSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { useFormatters } from '../../../context/MemberContext';
-import { useShowToast } from '../../../context/ToastContext';
 import { getItemName } from '../../../domain/items';
-import type { StockQuantity, StockTarget } from '../../../domain/stockTargets';
-import { useAdjustStock, useExpectedQty } from '../../../hooks/stock';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import type { StockAdjustmentCreate } from '../../../services/generated';
-import { joinParts } from '../../../utils/formatters';
-import { formatNumberInput } from '../../../utils/numberInput';
-import {
-  makePositive,
-  makeRequired,
-  metersSchema,
-  noteSchema,
-  piecesSchema,
-} from '../../../utils/validation';
-import { QtySheet, useDescribeDifference } from '../../shared/QtySheet';
+import { useRollReceipt } from '../../../hooks/goodsReceipts';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { AdjustmentSheetProps } from '../adjustments';
 import { MOVEMENT_ICONS } from '../movementIcons';
+import { RemeasureSheet } from './RemeasureSheet';
+import { WriteOffSheet } from './WriteOffSheet';
 
 const REASONS = ['remeasure', 'damage', 'sample', 'end_piece'] as const;
 
 type Reason = (typeof REASONS)[number];
 
-interface AdjustmentSheetProps {
-  branchId: string;
-  stock: StockQuantity;
-  onClose: () => void;
-}
-
-export function buildAdjustmentTarget(
-  branchId: string,
-  { item, roll }: StockTarget,
-): Pick<StockAdjustmentCreate, 'branchId' | 'variantId' | 'rollId'> {
-  return { branchId, variantId: item.variantId, rollId: roll?.id };
-}
-
 /** Asks for the reason of an adjustment, and then for its quantity. */
 export function AdjustmentSheet(props: AdjustmentSheetProps): ReactNode {
-  const { item } = props.stock;
+  const { item, roll } = props.stock;
   const { t } = useTranslation();
   const [reason, setReason] = useState<Reason | null>(null);
   if (reason === 'remeasure') return <RemeasureSheet {...props} />;
@@ -67,96 +39,28 @@ export function AdjustmentSheet(props: AdjustmentSheetProps): ReactNode {
           );
         })}
       </RowGroup>
+      {roll && <ShortMeasureLink rollId={roll.id} onClose={props.onClose} />}
     </Sheet>
   );
 }
 
-export function RemeasureSheet({ branchId, stock, onClose }: AdjustmentSheetProps): ReactNode {
-  const { unit } = stock.item;
+/** A supplier's short measure corrects the goods receipt and its payable, and is no write-off. */
+function ShortMeasureLink({ rollId, onClose }: { rollId: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { formatQty } = useFormatters();
-  const showToast = useShowToast();
-  const describeDifference = useDescribeDifference(unit);
-  const adjustment = useAdjustStock();
-  const expectedQty = useExpectedQty(stock.qty, adjustment.error);
-
-  async function saveQty(qty: Big): Promise<void> {
-    if (qty.eq(expectedQty)) return showToast({ message: t('stock.difference.none') });
-    await adjustment.mutateAsync({
-      ...buildAdjustmentTarget(branchId, stock),
-      reason: 'remeasure',
-      qtyChange: qty.minus(expectedQty).toFixed(),
-      expectedQty,
-    });
-    showToast({ message: t('stock.corrected', { qty: formatQty(qty, unit) }) });
-  }
-
+  const navigation = useAppNavigation();
+  const receipt = useRollReceipt(rollId);
+  if (!receipt) return null;
   return (
-    <QtySheet
-      allowsZero
-      target={stock}
-      subtitle={t('stock.recordedQty', { qty: formatQty(expectedQty, unit) })}
-      describeQty={qty => describeDifference(qty.minus(expectedQty))}
-      submitLabel={t(`stock.saveMeasurement.${unit}`)}
-      onSubmit={saveQty}
-      onClose={onClose}
-    />
-  );
-}
-
-function WriteOffSheet(
-  props: AdjustmentSheetProps & { reason: Exclude<Reason, 'remeasure'> },
-): ReactNode {
-  const { branchId, stock, reason, onClose } = props;
-  const { t } = useTranslation();
-  const { formatQty } = useFormatters();
-  const showToast = useShowToast();
-  const adjustment = useAdjustStock();
-  const { unit } = stock.item;
-  const isFabric = unit === 'meter';
-  const availableText = formatQty(stock.qty, unit);
-  const qtySchema = makePositive(makeRequired(isFabric ? metersSchema : piecesSchema));
-  const form = useValidatedForm(object({ qty: qtySchema, note: noteSchema }), {
-    qty: reason === 'end_piece' ? formatNumberInput(stock.qty) : '',
-    note: '',
-  });
-
-  async function writeOffQty({ qty, note }: { qty: string; note: string }): Promise<boolean> {
-    if (new Big(qty).gt(stock.qty)) {
-      form.setError('qty', { message: t('sales.onlyLeft', { qty: availableText }) });
-      return false;
-    }
-    const target = buildAdjustmentTarget(branchId, stock);
-    await adjustment.mutateAsync({ ...target, reason, qtyChange: `-${qty}`, note });
-    showToast({ message: t('stock.writtenOff', { qty: formatQty(qty, unit) }) });
-    return true;
-  }
-
-  return (
-    <FormSheet
-      isDestructive
-      title={t(`stock.reasons.${reason}.title`)}
-      subtitle={joinParts(getItemName(stock.item), t('sales.qtyLeft', { qty: availableText }))}
-      form={form}
-      submitLabel={t('stock.writeOff')}
-      onSubmit={writeOffQty}
-      onClose={onClose}
-    >
-      <FormField
-        form={form}
-        name="qty"
-        next="note"
-        kind={isFabric ? 'decimal' : 'integer'}
-        autoFocus
-        label={t(isFabric ? 'stock.length' : 'stock.pieceCount')}
-        suffix={isFabric ? t('common.meterSymbol') : undefined}
+    <RowGroup>
+      <ListRow
+        {...MOVEMENT_ICONS.receipt_correction}
+        title={t('stock.reasons.shortMeasure.title')}
+        subtitle={t('stock.reasons.shortMeasure.hint')}
+        onPress={() => {
+          onClose();
+          navigation.navigate('CorrectReceipt', { receiptId: receipt.id, rollId });
+        }}
       />
-      <FormField
-        form={form}
-        name="note"
-        label={t('common.note')}
-        placeholder={t('common.optional')}
-      />
-    </FormSheet>
+    </RowGroup>
   );
 }

@@ -9,7 +9,7 @@ import { useShowToast } from '../../../context/ToastContext';
 import { useAdjustStock } from '../../../hooks/stock';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { RollRead } from '../../../services/generated';
-import { buildAdjustmentTarget } from './AdjustmentSheet';
+import { buildAdjustmentTarget } from '../adjustments';
 
 /** Offers to write off, in one tap, a remainder that is too short to sell. */
 export function EndPieceNotice({ roll }: { roll: RollRead }): ReactNode {

@@ -80,7 +80,9 @@ function useOpenDocument({
       );
     case 'receipt':
     case 'receipt_correction':
-      return undefined;
+      return restrictTo('manage_purchasing', () =>
+        navigation.navigate('GoodsReceipt', { receiptId: documentId }),
+      );
     default:
       return restrictTo('handle_payments', () =>
         navigation.navigate('SlipDetail', { slipId: documentId }),
