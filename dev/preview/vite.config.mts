@@ -18,6 +18,8 @@ function transformWorklets(): Plugin {
       const result = await transformAsync(code, {
         filename,
         configFile: false,
+        // The dev server's dependency scan passes the app's files before they are compiled.
+        parserOpts: { plugins: isAppFile ? ['typescript', 'jsx'] : [] },
         plugins: ['react-native-worklets/plugin'],
       });
       return { code: result?.code ?? code, map: null };

@@ -31,20 +31,24 @@ export interface LabelOptions {
   symbology: Symbology;
 }
 
-// The common A4 sheet of 3 × 8 labels, each 63.5 × 33.9 mm.
+// The common A4 sheet of 3 × 8 labels, each 63.5 × 33.9 mm. Positions are fractions of the 210 mm
+// page, so they hold even if a PDF converter scales CSS millimetres.
 const SHEET_CSS = `
   @page { size: A4; margin: 0; }
-  section { display: grid; grid-template-columns: repeat(3, 63.5mm); grid-auto-rows: 33.9mm;
-    column-gap: 2.5mm; padding: 12.9mm 7.2mm 0; }
+  section { display: grid; grid-template-columns: repeat(3, calc(100% * 63.5 / 210));
+    justify-content: center; column-gap: calc(100% * 2.5 / 210);
+    padding-top: calc(100% * 12.9 / 210); }
   section + section { page-break-before: always; }
-  article { display: flex; flex-direction: column; justify-content: center; padding: 1mm 3mm;
-    overflow: hidden; font-size: 8pt; line-height: 1.3; text-align: center; color: #000; }
+  article { display: flex; flex-direction: column; justify-content: center; padding: 0 3mm;
+    aspect-ratio: 63.5 / 33.9; overflow: hidden; font-size: 8pt; line-height: 1.25;
+    text-align: center; color: #000; }
   p, .row div { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
   bdi { white-space: nowrap; }
   svg { flex-shrink: 0; margin: 0 auto; }
   .code128 { width: 100%; height: 11mm; margin: 1mm 0; }
-  .qr { width: 18mm; height: 18mm; }
-  .heading { font-size: 9.5pt; font-weight: bold; }
+  .qr { width: 15mm; height: 15mm; }
+  .heading { max-height: 2.5em; font-size: 9pt; font-weight: bold; }
+  .heading bdi { white-space: normal; }
   .title { font-size: 12pt; font-weight: bold; }
   .row { display: flex; justify-content: space-between; gap: 2mm; font-weight: bold; }
   .value { flex-shrink: 0; }`;

@@ -39,6 +39,9 @@ export type OptionalBlocks = (ReceiptBlock | false)[];
 
 export const DIVIDER: ReceiptBlock = { kind: 'divider' };
 
+const ARABIC_SCRIPT = /[\u0621-\u06D3]/;
+const DIGIT_GROUPS = /\+?\d+([ -]\d+)+/g;
+
 export function createReceiptLocale(business: BusinessRead, language: Language): ReceiptLocale {
   const format = createFormatters(business, language);
   return {
@@ -65,14 +68,29 @@ export function buildReceipt(
     logoUrl !== null && { kind: 'logo', url: logoUrl },
     { kind: 'title', text: business.name },
     { kind: 'text', text: branch.name },
-    receiptHeader !== '' && { kind: 'text', text: receiptHeader },
-    taxNumber !== '' && { kind: 'text', text: locale.t('printing.taxNumberLine', { taxNumber }) },
+    ...buildTextLines(receiptHeader, language),
+    ...buildTextLines(taxNumber && locale.t('printing.taxNumberLine', { taxNumber }), language),
     DIVIDER,
     ...buildBody(locale),
     receiptFooter !== '' && DIVIDER,
-    receiptFooter !== '' && { kind: 'text', text: receiptFooter },
+    ...buildTextLines(receiptFooter, language),
   ];
   return { language, blocks: blocks.filter(block => block !== false) };
+}
+
+/**
+ * Returns a block for each line, so that each line has its own writing direction. Digit groups are
+ * isolated, since right-to-left text would show the phone number 0300 1234567 as 1234567 0300.
+ */
+function buildTextLines(text: string, language: Language): ReceiptBlock[] {
+  const lines = text.split(/\r?\n/).filter(line => line.trim() !== '');
+  return lines.map(line => {
+    const isRightToLeft = i18n.dir(language) === 'rtl' || ARABIC_SCRIPT.test(line);
+    return {
+      kind: 'text',
+      text: isRightToLeft ? line.replace(DIGIT_GROUPS, '\u2066$&\u2069') : line,
+    };
+  });
 }
 
 export function markAsReprint({ language, blocks }: Receipt): Receipt {

@@ -5,6 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { useDependencies } from '../../context/DependenciesContext';
 import { useMember } from '../../context/MemberContext';
 import { PrintContext, type PrintReceipts } from '../../context/PrintContext';
+import type { Receipt } from '../../domain/receipt';
 import { useLogo } from '../../hooks/logos';
 import { PrinterNotPairedError } from '../../services/printing/errors';
 import { encodeReceipt } from '../../services/printing/escPos';
@@ -27,11 +28,14 @@ export function PrintHost({ children }: { children: ReactNode }): ReactNode {
     async receipts => {
       const { printer, paperWidth } = await loadPrinterSettings(secureStorage);
       if (!printer) throw new PrinterNotPairedError('The printer settings hold no printer');
-      const parts = [];
-      for (const receipt of receipts) {
+      // The copies of a label are one object, which is encoded once.
+      const bytesByReceipt = new Map<Receipt, Uint8Array>();
+      for (const receipt of new Set(receipts)) {
         const logo = await loadReceiptLogo(queryClient, receipt);
-        parts.push(await encodeReceipt(receipt, { paperWidth, logo, rasterizeReceipt }));
+        const bytes = await encodeReceipt(receipt, { paperWidth, logo, rasterizeReceipt });
+        bytesByReceipt.set(receipt, bytes);
       }
+      const parts = receipts.flatMap(receipt => bytesByReceipt.get(receipt) ?? []);
       await queue.sendJob(printer, Buffer.concat(parts));
     },
     [secureStorage, queryClient, queue, rasterizeReceipt],

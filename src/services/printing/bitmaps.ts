@@ -14,13 +14,15 @@ const BYTES_PER_PIXEL = 4;
 const MAX_MODULE_DOTS = { code128: 3, qr: 5 };
 const CODE128_HEIGHT_DOTS = 72;
 
-export function decodePng(base64Png: string): Bitmap {
+/** Crops to `maxWidth`, since a phone can round a capture's width up by a pixel. */
+export function decodePng(base64Png: string, maxWidth: number): Bitmap {
   const image = UPNG.decode(Uint8Array.from(Buffer.from(base64Png, 'base64')).buffer);
   const [frame = new ArrayBuffer(0)] = UPNG.toRGBA8(image);
-  const bitmap = createWhiteBitmap(image.width, image.height);
-  const rowLength = image.width * BYTES_PER_PIXEL;
+  const width = Math.min(image.width, maxWidth);
+  const bitmap = createWhiteBitmap(width, image.height);
   for (let y = 0; y < image.height; y++) {
-    setRow(bitmap, y, new Uint8ClampedArray(frame, y * rowLength, rowLength));
+    const offset = y * image.width * BYTES_PER_PIXEL;
+    setRow(bitmap, y, new Uint8ClampedArray(frame, offset, width * BYTES_PER_PIXEL));
   }
   return bitmap;
 }

@@ -53,12 +53,12 @@ export async function encodeReceipt(
   for (const section of splitIntoSections(blocks)) {
     if (!Array.isArray(section)) {
       if (section.kind !== 'logo') addBitmap(encoder, drawBarcode(section, dotCount));
-      else if (logo) addBitmap(encoder, decodePng(logo.base64Png), 'atkinson');
+      else if (logo) addBitmap(encoder, decodePng(logo.base64Png, dotCount), 'atkinson');
     } else if (isAscii) {
       section.forEach(block => addTextBlock(encoder, block));
     } else {
       const base64Png = await rasterizeReceipt({ language, blocks: section }, dotCount);
-      addBitmap(encoder, decodePng(base64Png));
+      addBitmap(encoder, decodePng(base64Png, dotCount));
     }
   }
   return encoder.cut('partial').encode();
