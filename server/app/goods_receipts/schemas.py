@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -38,6 +38,7 @@ class GoodsReceiptContent(RequestModel):
 
 
 class GoodsReceiptCreate(GoodsReceiptContent):
+    id: UUID = Field(default_factory=uuid4, description="An id that is in use is refused.")
     branch_id: UUID
     po_id: UUID | None = None
 

@@ -4,7 +4,7 @@ from app.audit.service import record_event
 from app.branches.access import get_active_branch
 from app.catalogue.items import load_items
 from app.core.context import Context
-from app.core.errors import InvalidInputError
+from app.core.errors import DuplicateRecordError, InvalidInputError
 from app.counters.service import allocate_number
 from app.goods_receipts.average_costs import update_cost_prices
 from app.goods_receipts.models import GoodsReceipt, GoodsReceiptAction
@@ -21,11 +21,14 @@ from app.suppliers.models import Supplier
 
 def receive_goods(context: Context, *, body: GoodsReceiptCreate) -> GoodsReceipt:
     branch = get_active_branch(context, body.branch_id)
+    if context.find_record(GoodsReceipt, body.id):
+        raise DuplicateRecordError(f"GoodsReceipt with id={body.id} already exists")
     supplier = context.get_record(Supplier, body.supplier_id)
     if body.po_id:
         require_matching_order(context, body.po_id, body)
     items = load_items(context, (line.variant_id for line in body.lines))
     receipt = GoodsReceipt(
+        id=body.id,
         business_id=context.business_id,
         number=allocate_number(context, series="goods_receipt"),
         supplier_id=supplier.id,

@@ -64,6 +64,15 @@ def test_concurrent_repeats_of_receipt_apply_once(owner_client, supplier, fabric
     assert get_payable(owner_client, supplier) == "30000.00"
 
 
+def test_edited_receipt_with_saved_id_is_refused(owner_client, supplier, fabric):
+    receipt = receive_goods(owner_client, supplier, [build_purchase_line(fabric, "50")])
+    lines = [build_purchase_line(fabric, "48")]
+
+    response = request_receipt(owner_client, supplier, lines, id=receipt["id"])
+
+    assert get_error(response) == (409, "duplicate_record")
+
+
 @pytest.mark.parametrize(
     ("qty", "cost", "expected_code"),
     [

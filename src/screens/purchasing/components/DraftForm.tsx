@@ -15,7 +15,6 @@ import { type DraftOptions, useDraftSheet } from '../useDraftSheet';
 import type { DraftState } from '../usePurchaseDraft';
 import { DraftItems } from './DraftItems';
 import { DraftSheets } from './DraftSheets';
-import { useQtySummary } from './GroupCard';
 import { SupplierField } from './SupplierField';
 
 interface DraftFormProps extends DraftOptions {
@@ -53,11 +52,7 @@ export function DraftForm(props: DraftFormProps): ReactNode {
         <Banner tone="danger" title={t(`purchasing.${lineError}`, { max: MAX_LINE_COUNT })} />
       )}
       <ErrorBanner error={submission.error} />
-      <TotalLine
-        label={t('common.total')}
-        caption={useQtySummary(groups)}
-        value={formatMoney(sumCost(groups))}
-      />
+      <TotalLine label={t('common.total')} value={formatMoney(sumCost(groups))} />
       <Button label={submitLabel} isLoading={submission.isRunning} onPress={submission.run} />
     </>
   );

@@ -6,7 +6,7 @@ import { Row } from '../../../components/Layout';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { DraftGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
-import { GroupCard } from './GroupCard';
+import { GroupCard, useQtySummary } from './GroupCard';
 
 interface DraftItemsProps {
   groups: DraftGroup[];
@@ -17,7 +17,7 @@ export function DraftItems({ groups, sheet }: DraftItemsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <SectionTitle title={t('purchasing.items')} />
+      <SectionTitle title={useQtySummary(groups) || t('purchasing.items')} />
       {groups.map(group => (
         <GroupCard
           key={group.key}

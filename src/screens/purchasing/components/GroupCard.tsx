@@ -54,30 +54,36 @@ interface GroupCardProps {
 export function GroupCard({ group, onPress, onEntryPress }: GroupCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatQty, formatShortAmount } = useFormatters();
-  const qtySummary = useQtySummary([group]);
-  const { item, cost, entries, hasRolls, outstandingQty } = group;
+  const { item, cost, dyeLot, entries, hasRolls, outstandingQty } = group;
   const isEmpty = entries.length === 0;
 
   function getSubtitle(): string {
     if (isEmpty) return t('purchasing.tapToEnterRolls');
-    return cost === '' ? qtySummary : `${qtySummary} × ${formatShortAmount(cost)}`;
+    const qty = formatQty(sumQty([group]), item.unit);
+    const rollDetails = joinParts(
+      hasRolls && t('common.rollCount', { count: countLines([group]) }),
+      dyeLot && t('common.dyeLot', { dyeLot }),
+    );
+    return [cost ? `${qty} × ${formatShortAmount(cost)}` : qty, rollDetails]
+      .filter(Boolean)
+      .join('\n');
   }
 
   function getBadge(): BadgeProps | null {
     if (isCostMissing(group)) return { tone: 'danger', label: t('purchasing.addCost') };
     if (!outstandingQty || sumQty([group]).eq(outstandingQty)) return null;
     const qty = formatQty(outstandingQty, item.unit);
-    return { tone: 'warning', label: t('purchasing.outstandingQty', { qty }) };
+    return {
+      tone: 'warning',
+      label: t(isEmpty ? 'purchasing.qtyDue' : 'purchasing.ofQtyDue', { qty }),
+    };
   }
 
   return (
     <RowGroup>
       <ListRow
         leading={<Swatch item={item} />}
-        title={joinParts(
-          getItemName(item),
-          group.dyeLot && t('common.dyeLot', { dyeLot: group.dyeLot }),
-        )}
+        title={getItemName(item)}
         subtitle={getSubtitle()}
         value={isEmpty ? undefined : formatShortAmount(sumCost([group]))}
         badge={getBadge()}

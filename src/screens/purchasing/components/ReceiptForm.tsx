@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useShowToast } from '../../../context/ToastContext';
 import { useReceiveGoods } from '../../../hooks/goodsReceipts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { hasErrorCode } from '../../../services/apiErrors';
 import { MAX_NAME_LENGTH } from '../../../utils/validation';
 import { buildReceiptLines, type PurchaseDraft } from '../purchaseDraft';
 import { useCostConfirmation } from '../useCostConfirmation';
@@ -31,17 +32,24 @@ export function ReceiptForm({
   const state = usePurchaseDraft(getReceiptEntryName(poId ?? branchId), initialDraft);
 
   async function saveReceipt(supplierId: string, acceptUnusualCosts: boolean): Promise<void> {
-    const receipt = await receiveGoods.mutateAsync({
-      branchId,
-      poId,
-      supplierId,
-      acceptUnusualCosts,
-      reference: state.draft.text,
-      lines: buildReceiptLines(state.draft.groups),
-    });
+    try {
+      await receiveGoods.mutateAsync({
+        id: state.id,
+        branchId,
+        poId,
+        supplierId,
+        acceptUnusualCosts,
+        reference: state.draft.text,
+        lines: buildReceiptLines(state.draft.groups),
+      });
+      showToast({ message: t('purchasing.received') });
+    } catch (error) {
+      // An earlier attempt went through, and its response was lost.
+      if (!hasErrorCode(error, 'duplicate_record')) throw error;
+      showToast({ tone: 'danger', message: t('purchasing.alreadyReceived') });
+    }
     state.clearStoredCopy();
-    showToast({ message: t('purchasing.received') });
-    navigation.replace('GoodsReceipt', { receiptId: receipt.id });
+    navigation.replace('GoodsReceipt', { receiptId: state.id });
   }
 
   return (
