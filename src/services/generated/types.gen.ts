@@ -1411,6 +1411,12 @@ export type GoodsReceiptCreate = {
      */
     acceptUnusualCosts?: boolean;
     /**
+     * Id
+     *
+     * An id that is in use is refused.
+     */
+    id?: string;
+    /**
      * Branchid
      */
     branchId: string;

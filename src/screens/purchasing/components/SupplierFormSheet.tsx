@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ContactFields } from '../../../components/ContactFields';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { useFormatters, useMember } from '../../../context/MemberContext';
@@ -58,33 +59,16 @@ export function SupplierFormSheet(props: SupplierFormSheetProps): ReactNode {
         onSaved?.(saved);
       }}
     >
-      <FormField
-        form={form}
-        name="name"
-        kind="name"
-        next="phone"
-        autoFocus={!supplier}
-        label={t('common.name')}
-      />
-      <FormField
-        form={form}
-        name="phone"
-        kind="phone"
-        next="note"
-        label={t('common.phone')}
-        placeholder={t('common.optional')}
-      />
-      <FormField
-        form={form}
-        name="note"
-        label={t('common.note')}
-        placeholder={t('suppliers.notePlaceholder')}
-      />
-      {!supplier && hasPermission('manage_credit') && (
-        <FormProvider {...form}>
-          <OpeningPayableFields />
-        </FormProvider>
-      )}
+      <FormProvider {...form}>
+        <ContactFields autoFocus={!supplier} next="note" />
+        <FormField
+          form={form}
+          name="note"
+          label={t('common.note')}
+          placeholder={t('suppliers.notePlaceholder')}
+        />
+        {!supplier && hasPermission('manage_credit') && <OpeningPayableFields />}
+      </FormProvider>
     </FormSheet>
   );
 }
