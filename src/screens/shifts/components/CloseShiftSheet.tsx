@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../components/AppText';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DiscardSheet } from '../../../components/ConfirmSheet';
+import { Stack } from '../../../components/Layout';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
 import { Sheet } from '../../../components/Sheet';
@@ -77,7 +79,7 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
     >
       {step === 'count' ? (
         <>
-          <NumberDisplay text={counted.text} message={formatMoney(counted.value)} />
+          <AmountDisplay text={counted.text} message={formatMoney(counted.value)} />
           <NumberPad onKeyPress={counted.pressKey} />
         </>
       ) : (
@@ -109,7 +111,7 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
   ];
   return (
     <>
-      <NumberDisplay
+      <AmountDisplay
         text={retained.text}
         isInvalid={removedCash.lt(0)}
         message={
@@ -130,5 +132,26 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
       </ChipRow>
       <NumberPad onKeyPress={retained.pressKey} />
     </>
+  );
+}
+
+interface AmountDisplayProps {
+  text: string;
+  message: string;
+  isInvalid?: boolean;
+}
+
+/** The message gets a line of its own, since two long amounts do not fit side by side. */
+function AmountDisplay({ text, message, isInvalid = false }: AmountDisplayProps): ReactNode {
+  return (
+    <Stack gap="none">
+      <NumberDisplay text={text} />
+      <AppText
+        role={isInvalid ? 'alert' : undefined}
+        color={isInvalid ? 'danger' : 'textSecondary'}
+      >
+        {message}
+      </AppText>
+    </Stack>
   );
 }
