@@ -85,6 +85,8 @@ def apply_repayment(
 
 def add_payment(context: Context, entry: LedgerEntry, shift: Shift, *, amount: Decimal) -> None:
     """Record `amount` by the method of `entry`. A closed shift never changes, so it gets none."""
+    if entry.method is None:
+        raise ValueError(f"entry_id={entry.id} of type={entry.type} has no payment method")
     payment = Payment(
         business_id=context.business_id,
         kind=PaymentKind.REPAYMENT,

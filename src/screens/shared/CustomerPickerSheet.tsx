@@ -1,15 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { RowGroup } from '../../components/Card';
-import { EmptyState, NoMatchesState } from '../../components/EmptyState';
-import { QueryFallback } from '../../components/QueryScreen';
-import { SearchField } from '../../components/SearchField';
-import { Sheet } from '../../components/Sheet';
+import { PagedPickerSheet } from '../../components/PagedPickerSheet';
 import type { SlipCustomer } from '../../domain/slipDraft';
 import { useCustomers } from '../../hooks/customers';
-import { isPagedListEmpty, listPagedItems } from '../../hooks/paging';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { CustomerFormSheet } from './CustomerFormSheet';
 import { CustomerRow } from './CustomerRow';
@@ -30,56 +24,22 @@ export function CustomerPickerSheet({ onPick, onClose }: CustomerPickerSheetProp
     onPick({ id, name });
   }
 
-  function renderResults(): ReactNode {
-    if (isPagedListEmpty(query)) {
-      return search ? (
-        <NoMatchesState />
-      ) : (
-        <EmptyState icon="people-outline" title={t('customers.empty')} />
-      );
-    }
-    const customers = listPagedItems(query);
-    if (customers.length === 0 || (query.isPlaceholderData && query.isPaused)) {
-      return <QueryFallback query={query} />;
-    }
-    return (
-      <RowGroup>
-        {customers.map(customer => (
-          <CustomerRow
-            key={customer.id}
-            customer={customer}
-            onPress={() => pickCustomer(customer)}
-          />
-        ))}
-        {query.hasNextPage && (
-          <Button
-            variant="text"
-            label={t('common.showMore')}
-            isLoading={query.isFetchingNextPage}
-            onPress={() => void query.fetchNextPage()}
-          />
-        )}
-      </RowGroup>
-    );
-  }
-
   return (
-    <Sheet
+    <PagedPickerSheet
       title={t('customers.chooseCustomer')}
-      toolbar={
-        <SearchField placeholder={t('customers.search')} value={search} onChangeText={setSearch} />
-      }
-      footer={
-        <Button
-          variant="secondary"
-          icon="person-add-outline"
-          label={t('customers.newCustomer')}
-          onPress={() => setIsAdding(true)}
-        />
-      }
+      searchField={{ placeholder: t('customers.search'), value: search, onChangeText: setSearch }}
+      query={query}
+      renderItem={customer => (
+        <CustomerRow customer={customer} onPress={() => pickCustomer(customer)} />
+      )}
+      empty={{ icon: 'people-outline', title: t('customers.empty') }}
+      addAction={{
+        icon: 'person-add-outline',
+        label: t('customers.newCustomer'),
+        onPress: () => setIsAdding(true),
+      }}
       onClose={onClose}
     >
-      {renderResults()}
       {isAdding && (
         <CustomerFormSheet
           search={search}
@@ -87,6 +47,6 @@ export function CustomerPickerSheet({ onPick, onClose }: CustomerPickerSheetProp
           onClose={() => setIsAdding(false)}
         />
       )}
-    </Sheet>
+    </PagedPickerSheet>
   );
 }
