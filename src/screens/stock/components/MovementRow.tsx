@@ -28,7 +28,7 @@ export function MovementRow({ movement, unit, showsRoll = false }: MovementRowPr
   const { formatDateTime, formatQty, formatQtyChange } = useFormatters();
   const openDocument = useOpenDocument(movement);
   // A transferred roll keeps its length, and all of it leaves or enters the branch.
-  const isWholeRoll = new Big(qtyChange).eq(0);
+  const isWholeRoll = kind.startsWith('transfer_') && new Big(qtyChange).eq(0);
   const wholeRollChange = new Big(qtyAfter).times(kind === 'transfer_out' ? -1 : 1);
   return (
     <ListRow
