@@ -77,11 +77,7 @@ test.describe('with a cut on the slip', () => {
   });
 
   test('swiping the line reveals Remove', async ({ phone }) => {
-    const { y } = await phone.getText('3,500.00').boundingBox();
-    await phone.page.mouse.move(340, y);
-    await phone.page.mouse.down();
-    await phone.page.mouse.move(120, y, { steps: 10 });
-    await phone.page.mouse.up();
+    await phone.swipeLeft(phone.getText('3,500.00'));
 
     await phone.tapButton('Remove');
 

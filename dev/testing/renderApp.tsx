@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../App';
@@ -54,13 +55,20 @@ export async function restartApp(app) {
 }
 
 /** Lets pending requests and storage writes finish. */
-export function flushEffects() {
-  return act(async () => {
+export async function flushEffects() {
+  await act(async () => {
     for (let tick = 0; tick < 10; tick++) await new Promise(resolve => setTimeout(resolve, 1));
   });
 }
 
+/** A sheet appears after a short delay, during which a control beneath it could be found. */
+async function waitForSheets() {
+  while (screen.UNSAFE_queryAllByType(Modal).some(modal => !modal.props.visible))
+    await flushEffects();
+}
+
 export async function findControl(role, name) {
+  await waitForSheets();
   return (await screen.findAllByRole(role, { name: buildLabelPattern(name) })).at(-1);
 }
 
@@ -73,6 +81,7 @@ export const tapButton = name => tapControl('button', name);
 export const tapChoice = name => tapControl('radio', name);
 
 export async function fillField(label, text) {
+  await waitForSheets();
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);
   await flushEffects();
 }

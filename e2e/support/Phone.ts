@@ -58,6 +58,17 @@ export class Phone {
     for (const digit of digits) await this.getButton(digit).click();
   }
 
+  async swipeLeft(locator) {
+    const { x, y } = await locator.boundingBox();
+    const session = await this.page.context().newCDPSession(this.page);
+    const sendTouch = (type, touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await sendTouch('touchStart', [{ x, y }]);
+    for (let offset = 20; offset <= 200; offset += 20)
+      await sendTouch('touchMove', [{ x: x - offset, y }]);
+    await sendTouch('touchEnd', []);
+  }
+
   /** Types `code` and Enter, as a handheld scanner does. */
   async scanCode(code) {
     await expect(this.getField('Handheld scanner')).toBeFocused();

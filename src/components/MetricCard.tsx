@@ -8,6 +8,8 @@ import { type IconName, IconTile } from './Icon';
 import { Stack } from './Layout';
 import { Touchable } from './Touchable';
 
+const MAX_LARGE_LENGTH = 10;
+
 interface MetricCardProps {
   value: string;
   /** Above the value, in capitals. */
@@ -37,7 +39,7 @@ export function MetricCard({
             {label}
           </AppText>
         ) : null}
-        <AppText preset="metric" shrinksToFit>
+        <AppText preset={value.length > MAX_LARGE_LENGTH ? 'section' : 'metric'} shrinksToFit>
           {value}
         </AppText>
         {caption ? (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AppText } from './AppText';
@@ -23,7 +24,7 @@ export function NumberDisplay({
 }: NumberDisplayProps): ReactNode {
   const isSmall = useIsShortScreen() || text.length > MAX_LARGE_LENGTH;
   return (
-    <Row aria-live="polite">
+    <Row wraps aria-live="polite" style={styles.row}>
       <Row gap="xs" align="baseline">
         <AppText
           preset={isSmall ? 'amount' : 'display'}
@@ -35,7 +36,7 @@ export function NumberDisplay({
           {unit}
         </AppText>
       </Row>
-      <Stack fills>
+      <Stack style={styles.message}>
         <AppText
           role={isInvalid ? 'alert' : undefined}
           preset={isInvalid ? 'control' : 'body'}
@@ -48,3 +49,9 @@ export function NumberDisplay({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  // Beside a long number, the message moves to a line of its own.
+  message: { flexGrow: 1, flexBasis: 150 },
+});

@@ -72,6 +72,6 @@ export function SwipeRow({ actions, children }: SwipeRowProps): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   action: { width: 76, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   content: { backgroundColor: colors.surface },
-  // The end of a swipe must not count as a tap on the row.
+  // A tap on a swiped row closes it, and does not press its content.
   swiped: { pointerEvents: 'box-only' },
 }));

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Toast, ToastContext } from '../context/ToastContext';
 import { useEntrance } from '../hooks/useEntrance';
-import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
+import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius } from '../theme';
 import { Banner } from './Banner';
 
 const VISIBLE_DURATION_MS = 3000;
+// The toast stays clear of the screen's title and back button.
+const HEADER_HEIGHT = 68;
 const ACTION_DURATION_MS = 5000;
 
 /** Draws the toasts of `useShowToast` above `children`. */
@@ -46,7 +48,9 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
   }
 
   return (
-    <View style={[styles.frame, !action && styles.untouchable, { top: insets.top + spacing.sm }]}>
+    <View
+      style={[styles.frame, !action && styles.untouchable, { top: insets.top + HEADER_HEIGHT }]}
+    >
       <Animated.View style={[styles.toast, entranceStyle]}>
         <Banner
           title={message}

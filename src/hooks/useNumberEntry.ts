@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { applyNumberKey, BACKSPACE_KEY, type NumberPadLimits } from '../domain/numberPad';
 
 export const AMOUNT_LIMITS: NumberPadLimits = { integerDigits: 9, decimalPlaces: 2 };
+export const QTY_LIMITS: NumberPadLimits = { integerDigits: 6, decimalPlaces: 2 };
 
 export interface NumberEntry {
   /** As typed, such as "3.". */

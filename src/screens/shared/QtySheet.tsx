@@ -14,12 +14,10 @@ import { useFormatters } from '../../context/MemberContext';
 import { getItemName } from '../../domain/items';
 import type { StockTarget } from '../../domain/stockTargets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useNumberEntry } from '../../hooks/useNumberEntry';
+import { QTY_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
 import type { Unit } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { formatNumberInput } from '../../utils/numberInput';
-
-const QTY_LIMITS = { integerDigits: 6, decimalPlaces: 2 };
 
 interface QtySheetProps {
   target: StockTarget;

@@ -26,7 +26,7 @@ export function BranchOverview({ dashboard, onShowBranch }: BranchOverviewProps)
             icon="storefront-outline"
             tone={isOpen ? 'success' : 'neutral'}
             title={name}
-            subtitle={t(isOpen ? 'home.shiftOpen' : 'home.noShift')}
+            subtitle={t(isOpen ? 'shifts.shiftOpen' : 'shifts.noShift')}
             value={formatShortMoney(sales?.grossSales ?? 0)}
             valueCaption={t('sales.slipCount', { count: sales?.slipCount ?? 0 })}
             onPress={() => onShowBranch(id)}

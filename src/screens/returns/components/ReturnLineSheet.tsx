@@ -13,10 +13,8 @@ import { FieldFrame } from '../../../components/TextField';
 import { useFormatters } from '../../../context/MemberContext';
 import { getItemName } from '../../../domain/items';
 import { computeReturnableQty } from '../../../domain/reversals';
-import { useNumberEntry } from '../../../hooks/useNumberEntry';
+import { QTY_LIMITS, useNumberEntry } from '../../../hooks/useNumberEntry';
 import type { ReturnLine, SlipLineRead } from '../../../services/generated';
-
-const QTY_LIMITS = { integerDigits: 6, decimalPlaces: 2 };
 
 interface ReturnLineSheetProps {
   line: SlipLineRead;

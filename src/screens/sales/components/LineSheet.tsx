@@ -17,7 +17,7 @@ import { computeTotalQty, getItemName } from '../../../domain/items';
 import { type LineDiscount, priceLine } from '../../../domain/pricing';
 import { type DraftLine, upsertLine } from '../../../domain/slipDraft';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
-import { useNumberEntry } from '../../../hooks/useNumberEntry';
+import { QTY_LIMITS, useNumberEntry } from '../../../hooks/useNumberEntry';
 import { useSheet } from '../../../hooks/useSheet';
 import { ZERO } from '../../../utils/decimal';
 import { joinParts } from '../../../utils/formatters';
@@ -27,8 +27,6 @@ import { useRemoveLine } from '../useRemoveLine';
 import { DiscountSheet } from './DiscountSheet';
 import { OutOfStockNotice } from './OutOfStockNotice';
 import { QtyEntry } from './QtyEntry';
-
-const QTY_LIMITS = { integerDigits: 6, decimalPlaces: 2 };
 
 /** What to put on the slip or, with `line`, the line to edit. */
 export interface LineTarget extends CodeMatch {

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { CardList } from '../../../components/CardList';
 import { NoMatchesState } from '../../../components/EmptyState';
 import { type Catalogue, type CodeMatch, searchCatalogue } from '../../../domain/catalogue';
+import { sortItems } from '../../../domain/itemOrder';
 import type { CatalogueItem } from '../../../services/generated';
 import { ItemRow } from '../../shared/ItemRow';
 
@@ -16,7 +17,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ catalogue, search, onPick }: SearchResultsProps): ReactNode {
   const items = useMemo(
-    () => searchCatalogue(catalogue, search, MAX_RESULT_COUNT),
+    () => sortItems(searchCatalogue(catalogue, search, MAX_RESULT_COUNT)),
     [catalogue, search],
   );
 

@@ -12,7 +12,7 @@ import type { CatalogueItem } from '../../../services/generated';
 import { ItemRow } from '../../shared/ItemRow';
 import { NoProductsState } from '../../shared/NoProductsState';
 import { StockLineRow } from '../../shared/StockLineRow';
-import { createItemSorter } from '../itemOrder';
+import { createItemSorter } from '../../../domain/itemOrder';
 
 interface StockListProps {
   branchId: string;

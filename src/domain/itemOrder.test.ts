@@ -1,4 +1,4 @@
-import { buildItem } from '../../../dev/api/records';
+import { buildItem } from '../../dev/api/records';
 import { createItemSorter } from './itemOrder';
 
 const buildItems = (field, values) => values.map(value => buildItem({ [field]: value }));

@@ -1,4 +1,4 @@
-import type { CatalogueItem } from '../../services/generated';
+import type { CatalogueItem } from '../services/generated';
 
 const LETTER_SIZES = ['xxs', 'xs', 's', 'm', 'l', 'xl', 'xxl', 'xxxl'];
 const NUMBER_WIDTH = 8;
@@ -38,4 +38,8 @@ export function createItemSorter(): (items: CatalogueItem[]) => CatalogueItem[] 
     previousItems = items;
     return order.map(index => items[index]).filter(item => item !== undefined);
   };
+}
+
+export function sortItems(items: CatalogueItem[]): CatalogueItem[] {
+  return createItemSorter()(items);
 }
