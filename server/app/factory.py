@@ -7,15 +7,15 @@ from weakref import WeakValueDictionary
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from app.core.body_limit import BodyLimitMiddleware
 from app.core.database import create_database_engine
 from app.core.error_handlers import ERROR_RESPONSES, register_error_handlers
+from app.core.logs import RequestLogMiddleware
 from app.core.settings import Settings
 from app.gateways.interfaces import Gateways
 from app.idempotency.errors import register_replay_handler
 from app.live.hub import ChangeHub
 from app.routers import ROUTERS
-
-MAX_JSON_BYTES = 1024 * 1024
 
 
 @asynccontextmanager
@@ -29,7 +29,6 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app = FastAPI(
         title="Thaan API",
         lifespan=manage_resources,
-        max_body_size=MAX_JSON_BYTES,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=lambda route: route.name,
         docs_url=None,
@@ -41,6 +40,8 @@ def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
     app.state.change_hub = ChangeHub(settings.database_url)
     app.state.write_semaphores = WeakValueDictionary()
     app.add_middleware(GZipMiddleware, minimum_size=8192, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     register_replay_handler(app)
     for router in ROUTERS:

@@ -1,5 +1,6 @@
 """Turns exceptions into `{code, message}` responses and describes those in OpenAPI."""
 
+import logging
 from typing import Any
 from uuid import UUID
 
@@ -12,6 +13,8 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
 from sqlalchemy.exc import DBAPIError, OperationalError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import Scope
 
 from app.core.errors import (
     ApiError,
@@ -20,8 +23,10 @@ from app.core.errors import (
     InvalidInputError,
     NotFoundError,
     ServiceUnavailableError,
+    UnexpectedError,
     list_error_codes,
 )
+from app.core.logs import REQUEST_ID_HEADER, current_request_id
 from app.core.schemas import ApiModel
 
 
@@ -38,13 +43,19 @@ ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
     "4XX": {"model": ErrorResponse, "description": "The request was refused; nothing was stored."},
     503: {"model": ErrorResponse, "description": "The database is unreachable; retry."},
 }
-ERROR_CODES_BY_STATUS = {404: NotFoundError.code, 413: BodyTooLargeError.code}
+
+logger = logging.getLogger(__name__)
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
     details = {to_camel(key): to_jsonable_python(value) for key, value in error.details.items()}
     body = {"code": error.code, "message": error.message, **details}
     return JSONResponse(body, status_code=error.status_code)
+
+
+def build_body_limit_response(scope: Scope) -> JSONResponse:
+    message = f"the request body exceeds max_bytes={scope[MAX_BODY_SIZE_SCOPE_KEY]}"
+    return build_error_response(BodyTooLargeError(message))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -63,8 +74,10 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(InvalidInputError(message, field=field))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODES_BY_STATUS.get(error.status_code, InvalidInputError.code)
+    async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == 413:
+            return build_body_limit_response(request.scope)
+        code = NotFoundError.code if error.status_code == 404 else InvalidInputError.code
         body = {"code": code, "message": error.detail}
         return JSONResponse(body, status_code=error.status_code, headers=error.headers)
 
@@ -76,5 +89,14 @@ def register_error_handlers(app: FastAPI) -> None:
         if isinstance(error.orig, NumericValueOutOfRange):
             return build_error_response(InvalidInputError("a computed amount is out of range"))
         if isinstance(error, OperationalError):
+            logger.error("the database is unreachable: %s", error.orig)
             return build_error_response(ServiceUnavailableError("the database is unreachable"))
         raise error
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # This runs outside every middleware. The exception is then raised again and logged.
+        request_id = current_request_id.get()
+        response = build_error_response(UnexpectedError(f"see request_id={request_id} in the log"))
+        response.headers[REQUEST_ID_HEADER] = request_id
+        return response

@@ -52,6 +52,11 @@ class InvalidInputError(ApiError):
     code = "invalid_input"
 
 
+class UnexpectedError(ApiError):
+    status_code = 500
+    code = "unexpected"
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

@@ -4,15 +4,13 @@ from fastapi import APIRouter, Response, UploadFile
 
 from app.auth.dependencies import ReadContext, WriteContext, begin_write, require_permission
 from app.branches.schemas import BranchRead
+from app.core.body_limit import MULTIPART_OVERHEAD_BYTES
 from app.core.changes import Topic
 from app.core.permissions import Permission
 from app.logos import service
 from app.logos.images import MAX_UPLOAD_BYTES, normalize_logo
 from app.logos.models import Logo
 
-# The framework's own 413 is plain text, so its limit leaves room for a camera photo to reach
-# `normalize_logo`, which refuses it with an error code.
-MAX_BODY_BYTES = 5 * MAX_UPLOAD_BYTES
 PNG_MEDIA_TYPE = "image/png"
 
 router = APIRouter(tags=[Topic.BUSINESS])
@@ -20,7 +18,7 @@ router = APIRouter(tags=[Topic.BUSINESS])
 
 @router.put(
     "/branches/{id}/logo",
-    max_body_size=MAX_BODY_BYTES,
+    max_body_size=MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
     dependencies=[require_permission(Permission.MANAGE_BUSINESS)],
 )
 def upload_logo(context: ReadContext, id: UUID, file: UploadFile) -> BranchRead:

@@ -1,6 +1,7 @@
 """Sends mail through a Celery process, the Redis at REDIS_URL and a loopback SMTP server."""
 
 import os
+import secrets
 import socket
 import subprocess
 import sys
@@ -62,8 +63,8 @@ def worker_process(app, smtp_server, redis_key_prefix, tmp_path, pytestconfig):
     environment = {
         **os.environ,
         "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "AUDIT_HMAC_KEY": settings.audit_hmac_key.get_secret_value(),
+        "JWT_SECRET": secrets.token_hex(),
+        "AUDIT_HMAC_KEY": secrets.token_hex(),
         "REDIS_KEY_PREFIX": redis_key_prefix,
         "SMTP_HOST": smtp_server.hostname,
         "SMTP_PORT": str(smtp_server.port),
