@@ -6,6 +6,7 @@ from contextlib import nullcontext
 
 from dev.databases import create_database, create_temporary_database, migrate_database
 from dev.demo.seed import seed_demo_shop
+from dev.execute_sql import write_database_name
 from dev.server import run_dev_server
 from dev.settings import DATABASE_URL, build_dev_settings
 
@@ -20,6 +21,8 @@ database = create_temporary_database() if arguments.temporary else nullcontext(D
 with database as database_url:
     create_database(database_url)
     migrate_database(database_url)
+    if arguments.temporary:
+        write_database_name(database_url)
     if not arguments.empty:
         seed_demo_shop(build_dev_settings(database_url))
     run_dev_server(

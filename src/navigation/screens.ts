@@ -1,3 +1,4 @@
+import { AuditLogScreen } from '../screens/audit/AuditLogScreen';
 import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen';
@@ -35,6 +36,17 @@ import { ReceiveGoodsScreen } from '../screens/purchasing/ReceiveGoodsScreen';
 import { ReceiveOrderScreen } from '../screens/purchasing/ReceiveOrderScreen';
 import { SupplierDetailScreen } from '../screens/purchasing/SupplierDetailScreen';
 import { SupplierEntryScreen } from '../screens/purchasing/SupplierEntryScreen';
+import { ExceptionsScreen } from '../screens/reports/ExceptionsScreen';
+import { ExpenseReportScreen } from '../screens/reports/ExpenseReportScreen';
+import { PaymentReportScreen } from '../screens/reports/PaymentReportScreen';
+import { ProfitReportScreen } from '../screens/reports/ProfitReportScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { SlowRollsScreen } from '../screens/reports/SlowRollsScreen';
+import { StaffReportScreen } from '../screens/reports/StaffReportScreen';
+import { StockValueScreen } from '../screens/reports/StockValueScreen';
+import { TaxReportScreen } from '../screens/reports/TaxReportScreen';
+import { TopItemsScreen } from '../screens/reports/TopItemsScreen';
+import { WriteOffsScreen } from '../screens/reports/WriteOffsScreen';
 import { ReturnScreen } from '../screens/returns/ReturnScreen';
 import { ReversalScreen } from '../screens/returns/ReversalScreen';
 import { VoidSlipScreen } from '../screens/returns/VoidSlipScreen';
@@ -72,6 +84,7 @@ export const signedInScreens = {
   Account: AccountScreen,
   AgingReport: AgingReportScreen,
   Appearance: AppearanceScreen,
+  AuditLog: AuditLogScreen,
   Branches: BranchesScreen,
   BusinessSettings: BusinessSettingsScreen,
   CashMovement: CashMovementScreen,
@@ -85,6 +98,8 @@ export const signedInScreens = {
   EditOrder: EditOrderScreen,
   EditProduct: EditProductScreen,
   EditTransfer: EditTransferScreen,
+  Exceptions: ExceptionsScreen,
+  ExpenseReport: ExpenseReportScreen,
   Expenses: ExpensesScreen,
   GoodsReceipt: GoodsReceiptScreen,
   InviteCode: InviteCodeScreen,
@@ -97,8 +112,10 @@ export const signedInScreens = {
   Notifications: NotificationsScreen,
   Paid: PaidScreen,
   Payment: PaymentScreen,
+  PaymentReport: PaymentReportScreen,
   PrinterSettings: PrinterSettingsScreen,
   Privacy: PrivacyScreen,
+  ProfitReport: ProfitReportScreen,
   PurchaseOrder: PurchaseOrderScreen,
   Purchases: PurchasesScreen,
   Queue: QueueScreen,
@@ -109,6 +126,7 @@ export const signedInScreens = {
   Reconciliation: ReconciliationScreen,
   Repayment: RepaymentScreen,
   RepaymentReceipt: RepaymentReceiptScreen,
+  Reports: ReportsScreen,
   Return: ReturnScreen,
   Reversal: ReversalScreen,
   RollDetail: RollDetailScreen,
@@ -119,17 +137,23 @@ export const signedInScreens = {
   SlipDetail: SlipDetailScreen,
   SlipSent: SlipSentScreen,
   Slips: SlipsScreen,
+  SlowRolls: SlowRollsScreen,
   Staff: StaffScreen,
+  StaffReport: StaffReportScreen,
   Stock: StockScreen,
   StockItem: StockItemScreen,
+  StockValue: StockValueScreen,
   StocktakeDetail: StocktakeDetailScreen,
   Stocktakes: StocktakesScreen,
   SupplierDetail: SupplierDetailScreen,
   SupplierEntry: SupplierEntryScreen,
   TaxRates: TaxRatesScreen,
+  TaxReport: TaxReportScreen,
+  TopItems: TopItemsScreen,
   TransferDetail: TransferDetailScreen,
   Transfers: TransfersScreen,
   VoidSlip: VoidSlipScreen,
+  WriteOffs: WriteOffsScreen,
 };
 
 export const signedOutScreens = {

@@ -68,6 +68,11 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
     if body.tax_rate_id:
         context.get_record(TaxRate, body.tax_rate_id)
     if changes := apply_changes(product, body.get_changes(exclude={"variants"})):
+        if id_change := changes.pop("taxRateId", None):
+            changes["taxRate"] = {
+                key: context.get_record(TaxRate, id).name if id else None
+                for key, id in id_change.items()
+            }
         record_event(
             context, CatalogueAction.PRODUCT_UPDATED, product.id, name=product.name, changes=changes
         )

@@ -146,9 +146,11 @@ EXCEPTION_SOURCES = {
         Correction,
         true(),
         {
+            "record_id": Correction.original_id,
             "at": Correction.at,
             "member_id": Correction.created_by,
             "amount": Correction.old_amount,
+            "new_amount": Correction.new_amount,
             "subject": Correction.subject,
             "detail": Correction.kind,
             "note": Correction.reason,

@@ -37,6 +37,7 @@ COLUMN_TYPES: dict[str, Any] = {
     "member_id": Uuid,
     "approver_id": Uuid,
     "amount": AMOUNT,
+    "new_amount": AMOUNT,
     "slip_number": Integer,
     "subject": String,
     "detail": String,
@@ -53,7 +54,7 @@ def select_exceptions(
         source = EXCEPTION_SOURCES[kind]
         return select(
             literal(kind.value).label("kind"),
-            source.model.id.label("record_id"),
+            source.columns.get("record_id", source.model.id).label("record_id"),
             source.model.branch_id,
             *(
                 cast(source.columns.get(name), type_).label(name)
@@ -84,6 +85,10 @@ def list_exceptions(context: Context, *, query: ExceptionsQuery) -> Page[Excepti
         .offset(offset)
         .limit(query.limit + 1)
     )
+    if query.cause:
+        statement = statement.where(
+            columns.kind == ExceptionKind.WRITE_OFF.value, columns.detail == query.cause.value
+        )
     rows = context.session.connection().execute(statement).mappings().all()
     names = load_member_names(
         context, (row[key] for row in rows for key in ("member_id", "approver_id"))

@@ -10,7 +10,6 @@ from app.core.pagination import PageQuery
 from app.core.schemas import ApiModel, DecimalString, Percent
 from app.payments.models import PaymentMethod
 from app.sales.models import SoldLineKind
-from app.stock.models import MovementKind
 from app.stock.schemas import RollRead
 
 MAX_DAY_COUNT = 3660
@@ -110,9 +109,20 @@ class TaxRateSales(ApiModel):
     tax: DecimalString
 
 
+class WriteOffCause(StrEnum):
+    """The values of MovementKind that write stock off."""
+
+    DAMAGE = "damage"
+    SAMPLE = "sample"
+    REMEASURE = "remeasure"
+    END_PIECE = "end_piece"
+    TRANSFER_SHORTAGE = "transfer_shortage"
+    STOCKTAKE = "stocktake"
+
+
 class WriteOffTotal(ApiModel):
     branch_id: UUID
-    cause: MovementKind
+    cause: WriteOffCause
     # Negative where a re-measurement or stocktake found more than it lost.
     cost: DecimalString
 
@@ -163,6 +173,7 @@ class ExceptionKind(StrEnum):
 
 class ExceptionsQuery(ReportQuery):
     kind: ExceptionKind | None = None
+    cause: WriteOffCause | None = Field(default=None, description="Only write-offs of this cause.")
     cursor: str = Field(default="0", pattern=r"^[0-9]{1,9}$")
     limit: int = Field(default=50, ge=1, le=1000)
 
@@ -181,12 +192,15 @@ class ExceptionRow(ApiModel):
     member_name: str
     approver_name: str | None
     amount: DecimalString
-    # By kind: the reversal, slip, stock movement, shift, cash movement, ledger entry or correction.
+    # Of a correction's replacement.
+    new_amount: DecimalString | None
+    # By kind: the reversal, slip, stock movement, shift, cash movement or ledger entry.
+    # For a correction, the entry that it corrected.
     record_id: UUID
     slip_number: int | None
     # The customer, supplier or item.
     subject: str | None
-    # A MovementKind, CashMovementKind, PaymentMethod or CorrectionKind.
+    # By kind: a WriteOffCause, CashMovementKind, PaymentMethod or CorrectionKind.
     detail: str | None
     # The reason or reference that was entered.
     note: str | None

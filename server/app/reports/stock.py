@@ -15,22 +15,14 @@ from app.reports.schemas import (
     SlowRoll,
     SlowRollsQuery,
     StockValue,
+    WriteOffCause,
     WriteOffTotal,
 )
 from app.stock.models import MovementKind, Roll, RollStatus, StockLevel, StockMovement
 from app.stock.queries import read_rolls
 from app.transfers.models import Transfer, TransferLine, TransferStatus
 
-IS_WRITE_OFF = col(StockMovement.kind).in_(
-    [
-        MovementKind.DAMAGE,
-        MovementKind.SAMPLE,
-        MovementKind.REMEASURE,
-        MovementKind.END_PIECE,
-        MovementKind.TRANSFER_SHORTAGE,
-        MovementKind.STOCKTAKE,
-    ]
-)
+IS_WRITE_OFF = col(StockMovement.kind).in_([MovementKind(cause) for cause in WriteOffCause])
 WRITE_OFF_COST = func.round(-col(StockMovement.qty_change) * col(StockMovement.unit_cost), 2)
 
 
@@ -43,7 +35,7 @@ def list_write_offs(context: Context, *, query: ReportQuery) -> list[WriteOffTot
         .order_by(total_cost.desc())
     )
     return [
-        WriteOffTotal(branch_id=branch_id, cause=cause, cost=cost)
+        WriteOffTotal(branch_id=branch_id, cause=WriteOffCause(cause), cost=cost)
         for branch_id, cause, cost in context.session.exec(statement)
     ]
 

@@ -17,6 +17,7 @@ from app.core.permissions import Permission
 from app.core.search import match_words
 from app.customers.models import Customer
 from app.members.names import load_member_names
+from app.payments.models import Payment
 from app.payments.schemas import PaymentRead
 from app.sales.models import Slip, SlipLine, SlipStatus, SoldLine
 from app.sales.records import SlipRecord, load_slip_record, load_slip_records
@@ -58,6 +59,12 @@ def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
         statement = statement.where(Slip.business_date <= query.end_date)
     if query.product_id:
         statement = statement.where(match_product(query.product_id))
+    if query.method:
+        payments = select(Payment.id).filter_by(slip_id=Slip.id, method=query.method)
+        statement = statement.where(payments.exists())
+    if query.tax_percent is not None:
+        lines = select(SlipLine.id).filter_by(slip_id=Slip.id, tax_percent=query.tax_percent)
+        statement = statement.where(lines.exists())
     if query.search:
         statement = statement.where(match_search(query.search))
     slips, next_cursor = fetch_page(

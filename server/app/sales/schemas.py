@@ -19,6 +19,7 @@ from app.core.schemas import (
     ShortText,
 )
 from app.members.schemas import Approval
+from app.payments.models import PaymentMethod
 from app.payments.schemas import PaymentRead, Tender
 from app.sales.models import SlipStatus
 
@@ -84,6 +85,8 @@ class SlipQuery(PageQuery):
     customer_id: UUID | None = None
     created_by: UUID | None = None
     product_id: UUID | None = None
+    method: PaymentMethod | None = None
+    tax_percent: Percent | None = None
     start_date: date | None = None
     end_date: date | None = None
     search: ShortText = Field(default="", description="A slip number, customer name or phone.")

@@ -159,6 +159,34 @@ def test_exceptions_list_card_repayment_and_its_correction(
     ]
 
 
+def test_correction_row_points_to_original_entry(owner_client, cashier_client, branch_id, roll):
+    repayment = take_card_repayment(cashier_client, branch_id)
+
+    owner_client.post(f"/repayments/{repayment['id']}/correct", {"reason": "Never paid"})
+
+    [row] = get_report(owner_client, "exceptions", kind="correction")["items"]
+    assert (row["recordId"], row["newAmount"]) == (repayment["id"], None)
+
+
+@pytest.mark.parametrize(("cause", "expected_count"), [("damage", 1), ("sample", 0)])
+def test_exceptions_filter_write_offs_by_cause(owner_client, roll, cause, expected_count):
+    write_off_meters(owner_client, roll, "1")
+
+    assert len(get_report(owner_client, "exceptions", cause=cause)["items"]) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "other_value"), [("method", "cash", "card"), ("taxPercent", "0.00", "17")]
+)
+def test_slips_behind_report_row_are_filtered(cashier_client, roll, field, value, other_value):
+    slip = sell_meter(cashier_client, roll)
+
+    assert [row["id"] for row in cashier_client.get("/slips", **{field: value})["items"]] == [
+        slip["id"]
+    ]
+    assert cashier_client.get("/slips", **{field: other_value})["items"] == []
+
+
 def test_exceptions_list_float_that_differs_from_cash_left(
     owner_client, cashier_client, branch_id, roll, open_shift
 ):

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BreakdownCard } from '../../components/BreakdownCard';
 import { Button, type ButtonProps } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { PeriodChips } from '../../components/PeriodChips';
@@ -13,10 +14,10 @@ import { useExpenses, useExpenseSummary } from '../../hooks/expenses';
 import { isPagedListEmpty } from '../../hooks/paging';
 import type { ExpenseCategory, ExpenseRead } from '../../services/generated';
 import { buildDateRange, type DateRange } from '../../utils/dates';
+import { listExpenseParts } from '../shared/expenseParts';
 import { useBranchFilter } from '../shared/useBranchFilter';
 import { ExpenseRow } from './components/ExpenseRow';
 import { ExpenseSheet } from './components/ExpenseSheet';
-import { ExpenseSummaryCard } from './components/ExpenseSummaryCard';
 
 const DEFAULT_RANGE_DAYS = 30;
 
@@ -47,7 +48,12 @@ export function ExpensesScreen({ route: { params } }: Props): ReactNode {
   const header = (
     <>
       {summary.isLoading && <Skeleton cardHeights={[180]} rowCount={0} />}
-      {summary.data && <ExpenseSummaryCard summary={summary.data} onSelect={setCategory} />}
+      {summary.data && (
+        <BreakdownCard
+          totalLabel={t('expenses.spent')}
+          parts={listExpenseParts(summary.data, t, setCategory)}
+        />
+      )}
       <SectionTitle
         title={t(category ? `expenses.categories.${category}` : 'common.history')}
         action={category && { label: t('expenses.showAll'), onPress: () => setCategory(undefined) }}

@@ -7,6 +7,8 @@ export const TILES = [
   { route: 'Transfers', icon: 'swap-horizontal-outline', permission: 'manage_stock' },
   { route: 'Purchases', icon: 'cube-outline', permission: 'manage_purchasing' },
   { route: 'Expenses', icon: 'wallet-outline', permission: 'manage_expenses' },
+  { route: 'Reports', icon: 'stats-chart-outline', permission: 'view_reports' },
   { route: 'Labels', icon: 'pricetags-outline', permission: 'build_slips' },
   { route: 'Stocktakes', icon: 'clipboard-outline', permission: 'manage_stock' },
+  { route: 'AuditLog', icon: 'shield-checkmark-outline', permission: 'view_audit_log' },
 ] as const;

@@ -24,12 +24,12 @@ type StockFilter = (typeof FILTERS)[number];
 
 export function StockScreen({
   route,
-}: StaticScreenProps<{ filter: StockFilter } | undefined>): ReactNode {
+}: StaticScreenProps<{ filter: StockFilter; branchId?: string } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member, branch, hasSeveralBranches, getBranch } = useMember();
   const showToast = useShowToast();
-  const [branchId, setBranchId] = useState(branch.id);
+  const [branchId, setBranchId] = useState(route.params?.branchId ?? branch.id);
   const catalogue = useCatalogue(branchId).data;
   const lookUpCode = useCodeLookup(branchId);
   const sheet = useSheet<'branch' | 'camera'>();

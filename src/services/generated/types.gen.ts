@@ -1168,6 +1168,10 @@ export type ExceptionRow = {
      */
     amount: string;
     /**
+     * Newamount
+     */
+    newAmount: string | null;
+    /**
      * Recordid
      */
     recordId: string;
@@ -5653,6 +5657,13 @@ export type VoidRead = {
 };
 
 /**
+ * WriteOffCause
+ *
+ * The values of MovementKind that write stock off.
+ */
+export type WriteOffCause = 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'transfer_shortage' | 'stocktake';
+
+/**
  * WriteOffTotal
  */
 export type WriteOffTotal = {
@@ -5660,7 +5671,7 @@ export type WriteOffTotal = {
      * Branchid
      */
     branchId: string;
-    cause: MovementKind;
+    cause: WriteOffCause;
     /**
      * Cost
      */
@@ -8859,6 +8870,12 @@ export type ListExceptionsData = {
          */
         kind?: ExceptionKind | null;
         /**
+         * Cause
+         *
+         * Only write-offs of this cause.
+         */
+        cause?: WriteOffCause | null;
+        /**
          * Cursor
          */
         cursor?: string;
@@ -9140,6 +9157,14 @@ export type ListSlipsData = {
          * Productid
          */
         productId?: string | null;
+        /**
+         * Method
+         */
+        method?: PaymentMethod | null;
+        /**
+         * Taxpercent
+         */
+        taxPercent?: string | null;
         /**
          * Startdate
          */

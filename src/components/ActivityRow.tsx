@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
+import { type IconName, IconTile } from './Icon';
+import { Row, Stack } from './Layout';
+import { Touchable } from './Touchable';
+
+interface ActivityRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  value?: string;
+  /** What was done. Empty lines are left out. */
+  lines: (string | undefined)[];
+  /** When, where and by whom. */
+  caption: string;
+  badge?: BadgeProps | false;
+  onPress: () => void;
+}
+
+/** A row about something that a person did. Unlike `ListRow`, it never truncates its text. */
+export function ActivityRow(props: ActivityRowProps): ReactNode {
+  const { icon, tone, title, value, lines, caption, badge, onPress } = props;
+  const label = [badge && badge.label, title, value, ...lines, caption].filter(Boolean).join(', ');
+  return (
+    <Touchable label={label} onPress={() => onPress()}>
+      <Row align="flex-start" style={styles.row}>
+        <IconTile name={icon} tone={tone} size={40} />
+        <Stack fills style={styles.lines}>
+          {badge && (
+            <Row>
+              <Badge {...badge} />
+            </Row>
+          )}
+          <Row align="flex-start">
+            <AppText preset="rowTitle" style={styles.title}>
+              {title}
+            </AppText>
+            {value ? <AppText preset="rowTitle">{value}</AppText> : null}
+          </Row>
+          {lines.filter(Boolean).map((line, index) => (
+            <AppText key={index} preset="caption">
+              {line}
+            </AppText>
+          ))}
+          <AppText preset="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  lines: { gap: 2 },
+  title: { flex: 1 },
+});
