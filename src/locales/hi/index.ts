@@ -1,4 +1,5 @@
 import approval from './approval.json';
+import audit from './audit.json';
 import auth from './auth.json';
 import business from './business.json';
 import catalogue from './catalogue.json';
@@ -13,6 +14,7 @@ import notifications from './notifications.json';
 import printing from './printing.json';
 import privacy from './privacy.json';
 import purchasing from './purchasing.json';
+import reports from './reports.json';
 import returns from './returns.json';
 import sales from './sales.json';
 import scanner from './scanner.json';
@@ -38,6 +40,7 @@ import stockErrors from './errors/stock.json';
 
 export const hi = {
   approval,
+  audit,
   auth,
   business,
   catalogue,
@@ -52,6 +55,7 @@ export const hi = {
   printing,
   privacy,
   purchasing,
+  reports,
   returns,
   sales,
   scanner,
