@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
+import { i18n } from '../locales/i18n';
+import type { Language } from '../services/generated';
 import { buildTextStyle, type ColorName, type TextPreset } from '../theme';
+import { markRightToLeft } from '../utils/bidi';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
@@ -14,6 +17,8 @@ export interface AppTextProps extends TextProps {
   align?: keyof typeof TEXT_ALIGNMENTS;
   /** Keeps the text on one line by shrinking it. For amounts, which must never be cut off. */
   shrinksToFit?: boolean;
+  /** For text that is not in the app's language, such as a receipt's. */
+  language?: Language;
 }
 
 export function AppText({
@@ -21,21 +26,26 @@ export function AppText({
   color = 'textPrimary',
   align = 'start',
   shrinksToFit = false,
+  language,
   style,
+  children,
   ...props
 }: AppTextProps): ReactNode {
-  const { colors, language } = useAppTheme();
+  const theme = useAppTheme();
+  const direction = language ? i18n.dir(language) : theme.direction;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       adjustsFontSizeToFit={shrinksToFit}
       numberOfLines={shrinksToFit ? 1 : undefined}
       style={[
-        buildTextStyle(preset, language),
-        { color: colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 },
+        buildTextStyle(preset, language ?? theme.language),
+        { color: theme.colors[color], textAlign: TEXT_ALIGNMENTS[align], flexShrink: 1 },
         style,
       ]}
       {...props}
-    />
+    >
+      {direction === 'rtl' && typeof children === 'string' ? markRightToLeft(children) : children}
+    </Text>
   );
 }

@@ -5,7 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import { type Barcode, buildModuleGrid, buildSvgPath } from '../domain/barcodes';
 import { buildLogoUri, type LogoImage, type Receipt, type ReceiptBlock } from '../domain/receipt';
 import { i18n } from '../locales/i18n';
-import { buildTextStyle, spacing, type TextPreset } from '../theme';
+import { spacing, type TextPreset } from '../theme';
 import { AppText, type AppTextProps } from './AppText';
 import { Row, Stack } from './Layout';
 
@@ -33,10 +33,12 @@ export function ReceiptBlocks({ receipt, logo, allowFontScaling }: ReceiptBlocks
   ): ReactNode {
     return (
       <AppText
+        preset={preset}
         align={align}
+        language={receipt.language}
         allowFontScaling={allowFontScaling}
         // An English receipt can name items in Urdu, whose joins letter spacing would break.
-        style={[buildTextStyle(preset, receipt.language), { color, letterSpacing: 0 }]}
+        style={{ color, letterSpacing: 0 }}
       >
         {text}
       </AppText>

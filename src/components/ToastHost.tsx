@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppTheme } from '../context/AppThemeContext';
 import { type Toast, ToastContext } from '../context/ToastContext';
 import { useEntrance } from '../hooks/useEntrance';
 import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius } from '../theme';
@@ -35,6 +36,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const { message, tone = 'success', action } = toast;
+  const { direction } = useAppTheme();
   const insets = useSafeAreaInsets();
   const progress = useEntrance();
   const entranceStyle = useAnimatedStyle(() => ({
@@ -49,7 +51,11 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 
   return (
     <View
-      style={[styles.frame, !action && styles.untouchable, { top: insets.top + HEADER_HEIGHT }]}
+      style={[
+        styles.frame,
+        !action && styles.untouchable,
+        { top: insets.top + HEADER_HEIGHT, direction },
+      ]}
     >
       <Animated.View style={[styles.toast, entranceStyle]}>
         <Banner

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '../locales/i18n';
 import type { BranchRead, BusinessRead, Language } from '../services/generated';
+import { hasRightToLeftText, isolateDigitGroups } from '../utils/bidi';
 import { createFormatters, type Formatters } from '../utils/formatters';
 import type { Barcode } from './barcodes';
 
@@ -38,9 +39,6 @@ export interface ReceiptLocale {
 export type OptionalBlocks = (ReceiptBlock | false)[];
 
 export const DIVIDER: ReceiptBlock = { kind: 'divider' };
-
-const ARABIC_SCRIPT = /[\u0621-\u06D3]/;
-const DIGIT_GROUPS = /\+?\d+([ -]\d+)+/g;
 
 export function createReceiptLocale(business: BusinessRead, language: Language): ReceiptLocale {
   const format = createFormatters(business, language);
@@ -78,17 +76,14 @@ export function buildReceipt(
   return { language, blocks: blocks.filter(block => block !== false) };
 }
 
-/**
- * Returns a block for each line, so that each line has its own writing direction. Digit groups are
- * isolated, since right-to-left text would show the phone number 0300 1234567 as 1234567 0300.
- */
+/** Returns a block for each line, so that each line has its own writing direction. */
 function buildTextLines(text: string, language: Language): ReceiptBlock[] {
   const lines = text.split(/\r?\n/).filter(line => line.trim() !== '');
   return lines.map(line => {
-    const isRightToLeft = i18n.dir(language) === 'rtl' || ARABIC_SCRIPT.test(line);
+    const isRightToLeft = i18n.dir(language) === 'rtl' || hasRightToLeftText(line);
     return {
       kind: 'text',
-      text: isRightToLeft ? line.replace(DIGIT_GROUPS, '\u2066$&\u2069') : line,
+      text: isRightToLeft ? isolateDigitGroups(line) : line,
     };
   });
 }

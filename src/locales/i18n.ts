@@ -1,10 +1,12 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { createInstance, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolatePlaceholders } from '../utils/bidi';
 import { en } from './en';
+import { ur } from './ur';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,10 +14,20 @@ declare module 'i18next' {
   }
 }
 
+function isolateMessages(messages: ResourceKey): ResourceKey {
+  if (typeof messages === 'string') return isolatePlaceholders(messages);
+  return Object.fromEntries(
+    Object.entries<ResourceKey>(messages).map(([key, value]) => [key, isolateMessages(value)]),
+  );
+}
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: {
+    en: { translation: en },
+    ur: { translation: isolateMessages(ur) },
+  },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -1,4 +1,5 @@
 import type { BusinessRead, Language } from '../services/generated';
+import { hasRightToLeftText, isolateText } from './bidi';
 import { createDateFormatters, type DateFormatters } from './dateFormat';
 import { createNumberFormatters, type NumberFormatters } from './numberFormat';
 
@@ -16,5 +17,8 @@ export function createFormatters(
 
 /** Joins the parts of a caption with middle dots, leaving out the empty ones. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.flatMap(part => part || []);
+  // Without isolation, digits and Latin words move across the dots into an Urdu part.
+  const needsIsolation = texts.length > 1 && texts.some(hasRightToLeftText);
+  return (needsIsolation ? texts.map(isolateText) : texts).join(' · ');
 }

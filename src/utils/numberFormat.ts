@@ -2,6 +2,7 @@ import Big, { type BigSource } from 'big.js';
 
 import { i18n } from '../locales/i18n';
 import type { Language, Unit } from '../services/generated';
+import { isolateLeftToRight } from './bidi';
 import { getCurrency } from './currencies';
 import { sumDecimals } from './decimal';
 
@@ -40,8 +41,6 @@ interface DigitOptions {
 }
 
 const UNITS: Unit[] = ['meter', 'piece'];
-const LEFT_TO_RIGHT_ISOLATE = '\u2066';
-const POP_ISOLATE = '\u2069';
 
 export function createNumberFormatters(currencyCode: string, language: Language): NumberFormatters {
   const t = i18n.getFixedT(language);
@@ -60,7 +59,7 @@ export function createNumberFormatters(currencyCode: string, language: Language)
     const digits = (hasCents ? centsFormat : plainFormat).format(Math.abs(number));
     const text = `${number < 0 ? '−' : plusSign}${prefix}${digits}${suffix}`;
     // Right-to-left text would otherwise move the sign and the currency behind the digits.
-    return isRightToLeft ? LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE : text;
+    return isRightToLeft ? isolateLeftToRight(text) : text;
   }
 
   function formatShort(value: BigSource, options?: DigitOptions): string {
