@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { isolatePlaceholders } from '../utils/bidi';
 import { en } from './en';
+import { hi } from './hi';
 import { ur } from './ur';
 
 declare module 'i18next' {
@@ -27,6 +28,7 @@ void i18n.use(initReactI18next).init({
   resources: {
     en: { translation: en },
     ur: { translation: isolateMessages(ur) },
+    hi: { translation: hi },
   },
   lng: 'en',
   fallbackLng: 'en',

@@ -1,4 +1,4 @@
-import { createFormatters } from './formatters';
+import { createFormatters, joinParts } from './formatters';
 
 const pakistan = createFormatters({ currency: 'PKR', timeZone: 'Asia/Karachi' }, 'en');
 const india = createFormatters({ currency: 'INR', timeZone: 'Asia/Kolkata' }, 'en');
@@ -32,4 +32,12 @@ test('getBusinessDate uses the time zone of the business', () => {
 
 test('formatTime shows noon as 12', () => {
   expect(pakistan.formatTime('2026-03-19T07:05:00Z')).toMatch(/^12:05\spm$/);
+});
+
+test('joinParts adds no direction controls to Latin parts', () => {
+  expect(joinParts('Raw silk', null, '', 'Maroon')).toBe('Raw silk · Maroon');
+});
+
+test('joinParts isolates every part when one is in Urdu', () => {
+  expect(joinParts('نور', '3 items')).toBe('\u2068نور\u2069 · \u20683 items\u2069');
 });
