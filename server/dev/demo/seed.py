@@ -1,17 +1,19 @@
 """Seeds the demo shop through the services that the API uses."""
 
-from datetime import timedelta
-from decimal import Decimal
-
 from app.core.database import create_database_engine, open_session
-from app.core.permissions import Role
 from app.core.settings import Settings
 from app.members.service import find_member_by_email
-from app.shifts.schemas import ShiftCreate
-from app.shifts.service import open_shift
-from dev.demo.catalogue import create_catalogue, create_opening_stock
-from dev.demo.sales import create_random_slip, settle_random_slip
-from dev.demo.shop import DemoShop, create_demo_shop, load_accounts
+from dev.demo.business import create_demo_shop, load_accounts
+from dev.demo.catalogue import create_catalogue
+from dev.demo.customers import create_customers
+from dev.demo.expenses import schedule_expenses
+from dev.demo.purchasing import create_suppliers, schedule_purchases
+from dev.demo.shifts import schedule_cash_movements
+from dev.demo.shop import DemoShop
+from dev.demo.stock import create_opening_stock, schedule_stock_changes
+from dev.demo.trading_days import schedule_trading_days
+from dev.demo.transfers import schedule_transfers
+from dev.demo.unusual_sales import schedule_unusual_sales
 
 
 def seed_demo_shop(settings: Settings) -> None:
@@ -19,26 +21,23 @@ def seed_demo_shop(settings: Settings) -> None:
     engine = create_database_engine(settings.database_url)
     with open_session(engine) as session:
         if find_member_by_email(session, load_accounts()[0].email) is None:
-            simulate_trading(create_demo_shop(session, settings))
+            simulate_history(create_demo_shop(session, settings))
             session.commit()
     engine.dispose()
 
 
-def simulate_trading(shop: DemoShop) -> None:
-    now = shop.owner_context.now
-    branch_id = shop.branches[0].id
-    cashier, salesperson = shop.members[Role.CASHIER], shop.members[Role.SALESPERSON]
-    setup_context = shop.build_context(shop.members[Role.OWNER], now - timedelta(days=12))
-    items = create_catalogue(setup_context)
-    create_opening_stock(setup_context, branch_id=branch_id, items=items, random=shop.random)
-    open_shift(
-        shop.build_context(cashier, now - timedelta(hours=5)),
-        body=ShiftCreate(branch_id=branch_id, opening_float=Decimal(5000)),
-    )
-    for minutes_ago in range(279, 0, -12):
-        at = now - timedelta(minutes=minutes_ago)
-        slip = create_random_slip(
-            shop.build_context(salesperson, at), branch_id=branch_id, random=shop.random
-        )
-        if minutes_ago > 15:
-            settle_random_slip(shop.build_context(cashier, at), slip=slip, random=shop.random)
+def simulate_history(shop: DemoShop) -> None:
+    create_catalogue(shop)
+    create_suppliers(shop)
+    create_customers(shop)
+    for branch in shop.branches:
+        create_opening_stock(shop, branch)
+
+    schedule_trading_days(shop)
+    schedule_unusual_sales(shop)
+    schedule_cash_movements(shop)
+    schedule_expenses(shop)
+    schedule_purchases(shop)
+    schedule_transfers(shop)
+    schedule_stock_changes(shop)
+    shop.timeline.run_actions()

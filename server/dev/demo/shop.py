@@ -1,75 +1,65 @@
-"""The demo business, its staff, and the means to act as one of them at a past time."""
+"""The state that the demo's actions share."""
 
-import json
 from dataclasses import dataclass, field, replace
-from datetime import datetime
-from pathlib import Path
+from datetime import UTC
+from decimal import Decimal
 from random import Random
+from uuid import UUID
 
-from sqlmodel import Session
-
-from app.auth.schemas import SignupRequest
-from app.auth.service import begin_member_write, sign_up
 from app.branches.models import Branch
-from app.branches.service import list_branches
-from app.core.context import Context
-from app.core.permissions import Role
-from app.core.schemas import ApiModel
-from app.core.security import hash_secret
-from app.core.settings import Settings
-from app.members.models import Member
-
-ACCOUNTS_PATH = Path(__file__).parents[3] / "dev" / "accounts.json"
+from app.catalogue.items import Item
+from app.core.context import Actor, Context
+from app.customers.models import Customer
+from app.suppliers.models import Supplier
+from dev.demo.timeline import Timeline
 
 
-class Account(ApiModel):
-    role: Role
-    display_name: str
-    email: str
-    password: str
-    pin: str | None = None
+@dataclass(frozen=True)
+class DemoBranch:
+    # Holding the record keeps it in the identity map, which saves most services a query.
+    record: Branch
+    # Scales the branch's sales, stock and expenses. The main branch has 1.
+    scale: float
+    # The branch's manager, or the owner if it has none.
+    supervisor: Actor
+    cashier: Actor
+    salespeople: list[Actor]
+
+    @property
+    def id(self) -> UUID:
+        return self.record.id
+
+
+@dataclass(frozen=True)
+class DemoItem(Item):
+    supplier_name: str
+    # The relative chance of being in a random sale. An item with 0 is never reordered.
+    sales_weight: int
 
 
 @dataclass
 class DemoShop:
-    owner_context: Context
-    branches: list[Branch]
-    members: dict[Role, Member]
+    signup_context: Context
+    timeline: Timeline
+    branches: list[DemoBranch] = field(default_factory=list)
+    items: list[DemoItem] = field(default_factory=list)
+    suppliers: dict[str, Supplier] = field(default_factory=dict)
+    regular_customers: list[Customer] = field(default_factory=list)
+    # By branch id: the cash that its last shift left in the drawer.
+    retained_cash: dict[UUID, Decimal] = field(default_factory=dict)
     random: Random = field(default_factory=lambda: Random(1))
 
-    def build_context(self, member: Member, at: datetime) -> Context:
-        return replace(self.owner_context, actor=member.to_actor(), now=at)
+    @property
+    def owner(self) -> Actor:
+        return self.signup_context.actor
 
+    def build_context(self, actor: Actor, *, approver: Actor | None = None) -> Context:
+        """Act as `actor` at the timeline's current time, with the PIN of `approver`."""
+        now = self.timeline.now.astimezone(UTC)
+        return replace(self.signup_context, actor=actor, approver=approver, now=now)
 
-def load_accounts() -> list[Account]:
-    return [Account.model_validate(entry) for entry in json.loads(ACCOUNTS_PATH.read_text())]
+    def list_product_items(self, product_name: str) -> list[DemoItem]:
+        return [item for item in self.items if item.product.name == product_name]
 
-
-def create_demo_shop(session: Session, settings: Settings) -> DemoShop:
-    owner_account, *staff_accounts = load_accounts()
-    signup = SignupRequest(
-        email=owner_account.email,
-        password=owner_account.password,
-        display_name=owner_account.display_name,
-        business_name="Noor Fabrics",
-        branch_name="Liberty Market",
-        currency="PKR",
-        time_zone="Asia/Karachi",
-    )
-    owner = sign_up(session, settings, body=signup)
-    context = begin_member_write(session, settings, member=owner)
-    shop = DemoShop(context, list(list_branches(context)), {Role.OWNER: owner})
-    for account in staff_accounts:
-        shop.members[account.role] = Member(
-            business_id=owner.business_id,
-            email=account.email,
-            display_name=account.display_name,
-            role=account.role,
-            branch_ids=owner.branch_ids,
-            password_hash=hash_secret(settings, account.password),
-        )
-    for account in load_accounts():
-        if account.pin:
-            shop.members[account.role].pin_hash = hash_secret(settings, account.pin)
-    session.add_all(shop.members.values())
-    return shop
+    def generate_reference(self, prefix: str) -> str:
+        return f"{prefix}-{self.random.randint(10_000, 99_999)}"
