@@ -12,6 +12,7 @@ from app.dashboard.router import router as dashboard_router
 from app.expenses.router import router as expenses_router
 from app.goods_receipts.router import router as goods_receipts_router
 from app.health.router import router as health_router
+from app.imports.router import router as imports_router
 from app.invites.router import router as invites_router
 from app.live.router import router as live_router
 from app.logos.router import router as logos_router
@@ -41,6 +42,7 @@ ROUTERS = [
     expenses_router,
     goods_receipts_router,
     health_router,
+    imports_router,
     invites_router,
     live_router,
     logos_router,

@@ -80,9 +80,7 @@ class AccountPlan:
         columns = [getattr(ledger.model, name) for name in ("name", "id", *ledger.defaults)]
         # In the order of the export, whose namesakes thus match their own records.
         self.accounts = load_drafts(context, select(*columns).order_by("name", "id"))
-        self.ids_with_entries = set(
-            context.session.exec(ledger.select_ids_with_entries)
-        )
+        self.ids_with_entries = set(context.session.exec(ledger.select_ids_with_entries))
         self.matcher = RecordMatcher(
             (
                 (build_account_key(account.values["name"], account.values["phone"]), account)

@@ -81,7 +81,7 @@ def parse_date(text: str) -> dict[DateOrder, date]:
 
 
 def build_date(parts: list[str], order: DateOrder) -> date:
-    """Raise ValueError unless `parts` are a date. A month name or leading year overrides `order`."""
+    """Raise ValueError for invalid `parts`. A month name or leading year overrides `order`."""
     first, second, third = parts
     if first.isdecimal() and len(first) == 4:
         year, month, day = first, second, third

@@ -103,7 +103,9 @@ def inherit_product_fields(row: ProductRow, first_row: ProductRow) -> None:
     row.tax = row.tax or first_row.tax
 
 
-def read_product_row(source: Row, tax_columns: dict[int, Tax], option_names: OptionNames) -> ProductRow:
+def read_product_row(
+    source: Row, tax_columns: dict[int, Tax], option_names: OptionNames
+) -> ProductRow:
     options = read_options(source, option_names)
     return ProductRow(
         source=source,

@@ -29,6 +29,12 @@ export function CatalogueScreen({ route }: Props): ReactNode {
     icon: 'add',
     onPress: () => navigation.navigate('NewProduct'),
   };
+  const importAction = {
+    label: t('imports.importSpreadsheet'),
+    icon: 'document-text-outline',
+    variant: 'secondary',
+    onPress: () => navigation.navigate('Import', { kind: 'products' }),
+  } satisfies ButtonProps;
 
   return (
     <Screen
@@ -71,7 +77,7 @@ export function CatalogueScreen({ route }: Props): ReactNode {
             : {
                 title: t('catalogue.emptyTitle'),
                 message: t('catalogue.emptyMessage'),
-                actions: [addAction],
+                actions: [addAction, importAction],
               }
         }
       />
@@ -80,6 +86,7 @@ export function CatalogueScreen({ route }: Props): ReactNode {
           title={t('catalogue.title')}
           onClose={() => setIsMenuOpen(false)}
           items={[
+            { icon: importAction.icon, title: importAction.label, onPress: importAction.onPress },
             {
               icon: 'calculator-outline',
               title: t('catalogue.taxRates'),

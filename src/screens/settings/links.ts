@@ -5,6 +5,7 @@ export const SETTINGS_LINKS = {
     { route: 'Staff', icon: 'people-outline', permission: 'manage_business' },
     { route: 'TaxRates', icon: 'calculator-outline', permission: 'manage_catalogue' },
     { route: 'ReceiptSettings', icon: 'receipt-outline', permission: 'manage_business' },
+    { route: 'Import', icon: 'document-text-outline', permission: 'manage_catalogue' },
   ],
   phone: [
     { route: 'PrinterSettings', icon: 'print-outline', permission: 'use_account' },
