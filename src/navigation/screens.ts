@@ -21,6 +21,7 @@ import { RepaymentReceiptScreen } from '../screens/customers/RepaymentReceiptScr
 import { RepaymentScreen } from '../screens/customers/RepaymentScreen';
 import { ExpensesScreen } from '../screens/expenses/ExpensesScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { ImportScreen } from '../screens/imports/ImportScreen';
 import { LabelsScreen } from '../screens/labels/LabelsScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { PrinterSettingsScreen } from '../screens/printing/PrinterSettingsScreen';
@@ -102,6 +103,7 @@ export const signedInScreens = {
   ExpenseReport: ExpenseReportScreen,
   Expenses: ExpensesScreen,
   GoodsReceipt: GoodsReceiptScreen,
+  Import: ImportScreen,
   InviteCode: InviteCodeScreen,
   InviteStaff: InviteStaffScreen,
   Labels: LabelsScreen,

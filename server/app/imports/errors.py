@@ -1,11 +1,6 @@
 from app.core.errors import ApiError
 
 
-class FileTooLargeError(ApiError):
-    status_code = 413
-    code = "file_too_large"
-
-
 class WorkbookTooLargeError(ApiError):
     status_code = 413
     code = "workbook_too_large"

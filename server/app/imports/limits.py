@@ -3,12 +3,8 @@
 from typing import BinaryIO
 from zipfile import ZipFile
 
-from app.imports.errors import (
-    FileTooLargeError,
-    TooManyColumnsError,
-    TooManyRowsError,
-    WorkbookTooLargeError,
-)
+from app.core.errors import BodyTooLargeError
+from app.imports.errors import TooManyColumnsError, TooManyRowsError, WorkbookTooLargeError
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
 MAX_ROW_COUNT = 50_000
@@ -24,7 +20,7 @@ MAX_EXPANSION_RATIO = 100
 def read_upload(file: BinaryIO) -> bytes:
     content = file.read(MAX_FILE_BYTES + 1)
     if len(content) > MAX_FILE_BYTES:
-        raise FileTooLargeError(f"file exceeds the limit of 10 MB (max_bytes={MAX_FILE_BYTES})")
+        raise BodyTooLargeError(f"file exceeds the limit of 10 MB (max_bytes={MAX_FILE_BYTES})")
     return content
 
 

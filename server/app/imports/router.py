@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, Response, UploadFile
 
 from app.auth.dependencies import ReadContext, require_permission
+from app.core.body_limit import MULTIPART_OVERHEAD_BYTES
 from app.core.permissions import Permission
 from app.imports import service
 from app.imports.account_ledgers import CUSTOMER_LEDGER, SUPPLIER_LEDGER
@@ -20,9 +21,7 @@ from app.imports.schemas import (
 )
 from app.imports.writers import write_csv, write_workbook
 
-# The framework's own 413 is plain text, so its limit leaves room for an oversized file to reach
-# `read_upload`, which refuses it with an error code.
-MAX_BODY_BYTES = 5 * MAX_FILE_BYTES
+MAX_BODY_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 MEDIA_TYPES = {
     FileFormat.CSV: "text/csv",
     FileFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",

@@ -23,7 +23,7 @@ def build_long_workbook():
 @pytest.mark.parametrize(
     ("build_content", "expected_error", "expected_text"),
     [
-        (lambda: b"x" * (MAX_FILE_BYTES + 1), (413, "file_too_large"), "10 MB"),
+        (lambda: b"x" * (MAX_FILE_BYTES + 1), (413, "body_too_large"), "10 MB"),
         (lambda: "Name\n" + "A\n" * (MAX_ROW_COUNT + 1), (422, "too_many_rows"), "50,000 rows"),
         (build_long_workbook, (422, "too_many_rows"), "50,000 rows"),
         (lambda: "Name" + ",x" * 500, (422, "too_many_columns"), "500 columns"),

@@ -12,6 +12,7 @@ export const KIND_ICONS = {
   purchasing: 'cube-outline',
   expenses: 'wallet-outline',
   corrections: 'create-outline',
+  imports: 'document-text-outline',
   staff: 'people-outline',
   settings: 'settings-outline',
 } satisfies Record<string, IconName>;
@@ -29,6 +30,7 @@ const KINDS_BY_ENTITY: Record<EntityOf<AuditEventRead['action']>, EventKind> = {
   customer: 'customers',
   expense: 'expenses',
   goods_receipt: 'purchasing',
+  import: 'imports',
   invite: 'staff',
   member: 'staff',
   product: 'catalogue',

@@ -30,6 +30,7 @@ export const FIELD_FORMATS = {
   rollNo: formatText,
   kind: createEnumFormat(t => ({
     ...t('shifts.movements.kinds', { returnObjects: true }),
+    ...t('imports.kinds', { returnObjects: true }),
     ...t('reports.correctionKinds', { returnObjects: true }),
   })),
   category: createEnumFormat(t => t('expenses.categories', { returnObjects: true })),
@@ -67,6 +68,9 @@ export const FIELD_FORMATS = {
   countedCount: formatNumber,
   uncountedCount: formatNumber,
   differenceCount: formatNumber,
+  createdCount: formatNumber,
+  updatedCount: formatNumber,
+  invalidRowCount: formatNumber,
   differenceValue: formatMoney,
   fabricWasCut: formatBoolean,
   damaged: formatBoolean,

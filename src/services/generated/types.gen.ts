@@ -24,6 +24,82 @@ export type AcceptInviteRequest = {
 };
 
 /**
+ * AccountImportReport
+ */
+export type AccountImportReport = {
+    /**
+     * Createdcount
+     */
+    createdCount: number;
+    /**
+     * Updatedcount
+     */
+    updatedCount: number;
+    /**
+     * Unchangedcount
+     */
+    unchangedCount: number;
+    /**
+     * Invalidrowcount
+     */
+    invalidRowCount: number;
+    /**
+     * Created
+     */
+    created: Array<RowChange>;
+    /**
+     * Updated
+     */
+    updated: Array<RowChange>;
+    /**
+     * Errorcount
+     */
+    errorCount: number;
+    /**
+     * Warningcount
+     */
+    warningCount: number;
+    /**
+     * Errors
+     */
+    errors: Array<ImportProblem>;
+    /**
+     * Warnings
+     */
+    warnings: Array<ImportProblem>;
+    /**
+     * Columns
+     */
+    columns: Array<FileColumn>;
+    /**
+     * Mapping
+     */
+    mapping: Array<FieldMatch>;
+    /**
+     * Ambiguousdate
+     *
+     * A value that only `dateOrder` settles.
+     */
+    ambiguousDate: string | null;
+    /**
+     * Ambiguousnumber
+     *
+     * One that only `decimalSeparator` settles.
+     */
+    ambiguousNumber: string | null;
+    /**
+     * Accountcount
+     */
+    accountCount: number;
+    /**
+     * Openingtotal
+     *
+     * The sum of the new opening balances.
+     */
+    openingTotal: string;
+};
+
+/**
  * AdjustmentReason
  *
  * The movement kinds that a member can enter directly.
@@ -176,7 +252,7 @@ export type AuditEventRead = {
     /**
      * Action
      */
-    action: 'branch.created' | 'branch.logo_removed' | 'branch.logo_uploaded' | 'branch.updated' | 'branch_price.set' | 'business.created' | 'business.updated' | 'cash_movement.created' | 'correction.created' | 'customer.created' | 'customer.credit_limit_overridden' | 'customer.opening_balance_set' | 'customer.repayment_taken' | 'customer.updated' | 'expense.created' | 'expense.deleted' | 'expense.updated' | 'goods_receipt.created' | 'invite.created' | 'invite.revoked' | 'member.joined' | 'member.password_changed' | 'member.password_reset' | 'member.pin_set' | 'member.updated' | 'product.created' | 'product.updated' | 'purchase_order.cancelled' | 'purchase_order.closed' | 'purchase_order.created' | 'purchase_order.sent' | 'purchase_order.updated' | 'roll.created' | 'shift.approved' | 'shift.closed' | 'shift.opened' | 'slip.cancelled' | 'slip.created' | 'slip.discount_approved' | 'slip.returned' | 'slip.settled' | 'slip.updated' | 'slip.voided' | 'stock.adjusted' | 'stocktake.cancelled' | 'stocktake.posted' | 'stocktake.started' | 'supplier.created' | 'supplier.opening_payable_set' | 'supplier.paid' | 'supplier.updated' | 'tax_rate.created' | 'tax_rate.updated' | 'transfer.cancelled' | 'transfer.created' | 'transfer.received' | 'transfer.sent' | 'transfer.updated' | 'variant.created' | 'variant.updated';
+    action: 'branch.created' | 'branch.logo_removed' | 'branch.logo_uploaded' | 'branch.updated' | 'branch_price.set' | 'business.created' | 'business.updated' | 'cash_movement.created' | 'correction.created' | 'customer.created' | 'customer.credit_limit_overridden' | 'customer.opening_balance_set' | 'customer.repayment_taken' | 'customer.updated' | 'expense.created' | 'expense.deleted' | 'expense.updated' | 'goods_receipt.created' | 'import.completed' | 'invite.created' | 'invite.revoked' | 'member.joined' | 'member.password_changed' | 'member.password_reset' | 'member.pin_set' | 'member.updated' | 'product.created' | 'product.updated' | 'purchase_order.cancelled' | 'purchase_order.closed' | 'purchase_order.created' | 'purchase_order.sent' | 'purchase_order.updated' | 'roll.created' | 'shift.approved' | 'shift.closed' | 'shift.opened' | 'slip.cancelled' | 'slip.created' | 'slip.discount_approved' | 'slip.returned' | 'slip.settled' | 'slip.updated' | 'slip.voided' | 'stock.adjusted' | 'stocktake.cancelled' | 'stocktake.posted' | 'stocktake.started' | 'supplier.created' | 'supplier.opening_payable_set' | 'supplier.paid' | 'supplier.updated' | 'tax_rate.created' | 'tax_rate.updated' | 'transfer.cancelled' | 'transfer.created' | 'transfer.received' | 'transfer.sent' | 'transfer.updated' | 'variant.created' | 'variant.updated';
     /**
      * Entity
      */
@@ -207,6 +283,46 @@ export type AuditEventRead = {
  * BalanceFilter
  */
 export type BalanceFilter = 'owing' | 'overdue';
+
+/**
+ * Body_import_customers
+ */
+export type BodyImportCustomers = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
+ * Body_import_products
+ */
+export type BodyImportProducts = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
+ * Body_import_rolls
+ */
+export type BodyImportRolls = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
+
+/**
+ * Body_import_suppliers
+ */
+export type BodyImportSuppliers = {
+    /**
+     * File
+     */
+    file: Blob | File;
+};
 
 /**
  * Body_upload_logo
@@ -1054,6 +1170,11 @@ export type DashboardRead = {
 };
 
 /**
+ * DateOrder
+ */
+export type DateOrder = 'day_first' | 'month_first';
+
+/**
  * DaySales
  */
 export type DaySales = {
@@ -1078,6 +1199,11 @@ export type DaySales = {
      */
     pieces: string;
 };
+
+/**
+ * DecimalSeparator
+ */
+export type DecimalSeparator = 'point' | 'comma';
 
 /**
  * DeviceRead
@@ -1117,7 +1243,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_cut' | 'invalid_image' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'too_many_pixels' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unexpected' | 'unusual_cost' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'empty_file' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_csv' | 'invalid_cut' | 'invalid_image' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'too_many_columns' | 'too_many_pixels' | 'too_many_rows' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unexpected' | 'unreadable_file' | 'unusual_cost' | 'workbook_too_large' | 'wrong_password';
     /**
      * Message
      */
@@ -1346,6 +1472,38 @@ export type ExpenseUpdate = {
      */
     paidFromDrawer?: boolean | null;
 };
+
+/**
+ * FieldMatch
+ */
+export type FieldMatch = {
+    field: ImportField;
+    /**
+     * Columnindex
+     */
+    columnIndex: number | null;
+};
+
+/**
+ * FileColumn
+ */
+export type FileColumn = {
+    /**
+     * Header
+     */
+    header: string;
+    /**
+     * Sample
+     *
+     * The column's first value.
+     */
+    sample: string;
+};
+
+/**
+ * FileFormat
+ */
+export type FileFormat = 'csv' | 'xlsx';
 
 /**
  * ForgotPasswordRequest
@@ -1633,6 +1791,48 @@ export type HealthRead = {
      * Status
      */
     status: 'ok';
+};
+
+/**
+ * ImportField
+ *
+ * What a column of a file can hold.
+ */
+export type ImportField = 'name' | 'handle' | 'fabric_type' | 'brand' | 'unit' | 'color' | 'size' | 'variation' | 'option1_name' | 'option1_value' | 'option2_name' | 'option2_value' | 'option3_name' | 'option3_value' | 'barcode' | 'price' | 'branch_price' | 'cost' | 'stock' | 'low_stock' | 'tax_name' | 'tax_rate' | 'tax_inclusive' | 'archived' | 'product_barcode' | 'roll_no' | 'roll_barcode' | 'meters' | 'initial_meters' | 'dye_lot' | 'account_name' | 'last_name' | 'phone' | 'note' | 'credit_limit' | 'balance' | 'payable' | 'balance_date';
+
+/**
+ * ImportKind
+ */
+export type ImportKind = 'products' | 'rolls' | 'customers' | 'suppliers';
+
+/**
+ * ImportProblem
+ */
+export type ImportProblem = {
+    /**
+     * Row
+     *
+     * As a spreadsheet numbers it, from 1.
+     */
+    row: number;
+    /**
+     * Column
+     *
+     * The column's header in the file.
+     */
+    column: string | null;
+    field: ImportField | null;
+    code: ProblemCode;
+    /**
+     * Value
+     */
+    value: string;
+    /**
+     * Firstrow
+     *
+     * The earlier row that this one repeats.
+     */
+    firstRow: number | null;
 };
 
 /**
@@ -2022,6 +2222,24 @@ export type MethodSales = {
  * MovementKind
  */
 export type MovementKind = 'opening' | 'sale' | 'void' | 'return' | 'cancelled_cut' | 'receipt' | 'receipt_correction' | 'transfer_out' | 'transfer_in' | 'transfer_return' | 'transfer_shortage' | 'damage' | 'sample' | 'remeasure' | 'end_piece' | 'stocktake';
+
+/**
+ * NewTaxRate
+ */
+export type NewTaxRate = {
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Percent
+     */
+    percent: string;
+    /**
+     * Inclusive
+     */
+    inclusive: boolean;
+};
 
 /**
  * NonCashTotal
@@ -2775,6 +2993,11 @@ export type PinUpdate = {
 };
 
 /**
+ * ProblemCode
+ */
+export type ProblemCode = 'missing_column' | 'missing_value' | 'extra_cells' | 'formula_error' | 'text_too_long' | 'invalid_number' | 'ambiguous_number' | 'negative_number' | 'number_too_large' | 'invalid_date' | 'ambiguous_date' | 'future_date' | 'invalid_boolean' | 'invalid_tax_rate' | 'scientific_notation' | 'duplicate_barcode' | 'duplicate_row' | 'barcode_taken' | 'roll_number_taken' | 'ambiguous_record' | 'unit_mismatch' | 'fractional_piece' | 'too_many_variants' | 'unknown_product' | 'not_fabric' | 'empty_roll' | 'meters_exceed_initial' | 'negative_stock' | 'rounded' | 'unknown_unit' | 'value_kept' | 'variant_price' | 'conflicting_value' | 'several_columns' | 'several_taxes' | 'total_row' | 'roll_matched_by_length' | 'roll_in_other_branch';
+
+/**
  * ProductCreate
  */
 export type ProductCreate = {
@@ -2807,6 +3030,84 @@ export type ProductCreate = {
      * Variants
      */
     variants: Array<VariantCreate>;
+};
+
+/**
+ * ProductImportReport
+ */
+export type ProductImportReport = {
+    /**
+     * Createdcount
+     */
+    createdCount: number;
+    /**
+     * Updatedcount
+     */
+    updatedCount: number;
+    /**
+     * Unchangedcount
+     */
+    unchangedCount: number;
+    /**
+     * Invalidrowcount
+     */
+    invalidRowCount: number;
+    /**
+     * Created
+     */
+    created: Array<RowChange>;
+    /**
+     * Updated
+     */
+    updated: Array<RowChange>;
+    /**
+     * Errorcount
+     */
+    errorCount: number;
+    /**
+     * Warningcount
+     */
+    warningCount: number;
+    /**
+     * Errors
+     */
+    errors: Array<ImportProblem>;
+    /**
+     * Warnings
+     */
+    warnings: Array<ImportProblem>;
+    /**
+     * Columns
+     */
+    columns: Array<FileColumn>;
+    /**
+     * Mapping
+     */
+    mapping: Array<FieldMatch>;
+    /**
+     * Ambiguousdate
+     *
+     * A value that only `dateOrder` settles.
+     */
+    ambiguousDate: string | null;
+    /**
+     * Ambiguousnumber
+     *
+     * One that only `decimalSeparator` settles.
+     */
+    ambiguousNumber: string | null;
+    /**
+     * Productcount
+     */
+    productCount: number;
+    /**
+     * Variantcount
+     */
+    variantCount: number;
+    /**
+     * Newtaxrates
+     */
+    newTaxRates: Array<NewTaxRate>;
 };
 
 /**
@@ -3655,6 +3956,80 @@ export type RollCreate = {
 };
 
 /**
+ * RollImportReport
+ */
+export type RollImportReport = {
+    /**
+     * Createdcount
+     */
+    createdCount: number;
+    /**
+     * Updatedcount
+     */
+    updatedCount: number;
+    /**
+     * Unchangedcount
+     */
+    unchangedCount: number;
+    /**
+     * Invalidrowcount
+     */
+    invalidRowCount: number;
+    /**
+     * Created
+     */
+    created: Array<RowChange>;
+    /**
+     * Updated
+     */
+    updated: Array<RowChange>;
+    /**
+     * Errorcount
+     */
+    errorCount: number;
+    /**
+     * Warningcount
+     */
+    warningCount: number;
+    /**
+     * Errors
+     */
+    errors: Array<ImportProblem>;
+    /**
+     * Warnings
+     */
+    warnings: Array<ImportProblem>;
+    /**
+     * Columns
+     */
+    columns: Array<FileColumn>;
+    /**
+     * Mapping
+     */
+    mapping: Array<FieldMatch>;
+    /**
+     * Ambiguousdate
+     *
+     * A value that only `dateOrder` settles.
+     */
+    ambiguousDate: string | null;
+    /**
+     * Ambiguousnumber
+     *
+     * One that only `decimalSeparator` settles.
+     */
+    ambiguousNumber: string | null;
+    /**
+     * Rollcount
+     */
+    rollCount: number;
+    /**
+     * Newmeters
+     */
+    newMeters: string;
+};
+
+/**
  * RollRead
  */
 export type RollRead = {
@@ -3735,6 +4110,41 @@ export type RollSummary = {
      * Remainingmeters
      */
     remainingMeters: string;
+};
+
+/**
+ * RowChange
+ */
+export type RowChange = {
+    /**
+     * Row
+     */
+    row: number;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Changedfields
+     *
+     * Empty for a new record.
+     */
+    changedFields: Array<ImportField>;
+    /**
+     * Amount
+     *
+     * The price or opening balance.
+     */
+    amount: string | null;
+    /**
+     * Qty
+     */
+    qty: string | null;
+    unit: Unit | null;
+    /**
+     * Balancedate
+     */
+    balanceDate: string | null;
 };
 
 /**
@@ -7488,6 +7898,300 @@ export type GetHealthResponses = {
 };
 
 export type GetHealthResponse = GetHealthResponses[keyof GetHealthResponses];
+
+export type ImportProductsData = {
+    body: BodyImportProducts;
+    path?: never;
+    query: {
+        /**
+         * Dryrun
+         *
+         * Reports the result and stores nothing.
+         */
+        dryRun?: boolean;
+        /**
+         * Mapping
+         *
+         * `price:3` reads the price from column index 3, and `price:` from none.
+         */
+        mapping?: Array<string>;
+        /**
+         * Dateorder
+         *
+         * For dates like 01/02/2026.
+         */
+        dateOrder?: DateOrder | null;
+        /**
+         * Decimalseparator
+         *
+         * For numbers like 1.250.
+         */
+        decimalSeparator?: DecimalSeparator | null;
+        /**
+         * Branchid
+         *
+         * The branch that receives the stock.
+         */
+        branchId: string;
+    };
+    url: '/imports/products';
+};
+
+export type ImportProductsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ImportProductsError = ImportProductsErrors[keyof ImportProductsErrors];
+
+export type ImportProductsResponses = {
+    /**
+     * Successful Response
+     */
+    200: ProductImportReport;
+};
+
+export type ImportProductsResponse = ImportProductsResponses[keyof ImportProductsResponses];
+
+export type ImportRollsData = {
+    body: BodyImportRolls;
+    path?: never;
+    query: {
+        /**
+         * Dryrun
+         *
+         * Reports the result and stores nothing.
+         */
+        dryRun?: boolean;
+        /**
+         * Mapping
+         *
+         * `price:3` reads the price from column index 3, and `price:` from none.
+         */
+        mapping?: Array<string>;
+        /**
+         * Dateorder
+         *
+         * For dates like 01/02/2026.
+         */
+        dateOrder?: DateOrder | null;
+        /**
+         * Decimalseparator
+         *
+         * For numbers like 1.250.
+         */
+        decimalSeparator?: DecimalSeparator | null;
+        /**
+         * Branchid
+         *
+         * The branch that receives the stock.
+         */
+        branchId: string;
+    };
+    url: '/imports/rolls';
+};
+
+export type ImportRollsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ImportRollsError = ImportRollsErrors[keyof ImportRollsErrors];
+
+export type ImportRollsResponses = {
+    /**
+     * Successful Response
+     */
+    200: RollImportReport;
+};
+
+export type ImportRollsResponse = ImportRollsResponses[keyof ImportRollsResponses];
+
+export type ImportCustomersData = {
+    body: BodyImportCustomers;
+    path?: never;
+    query?: {
+        /**
+         * Dryrun
+         *
+         * Reports the result and stores nothing.
+         */
+        dryRun?: boolean;
+        /**
+         * Mapping
+         *
+         * `price:3` reads the price from column index 3, and `price:` from none.
+         */
+        mapping?: Array<string>;
+        /**
+         * Dateorder
+         *
+         * For dates like 01/02/2026.
+         */
+        dateOrder?: DateOrder | null;
+        /**
+         * Decimalseparator
+         *
+         * For numbers like 1.250.
+         */
+        decimalSeparator?: DecimalSeparator | null;
+    };
+    url: '/imports/customers';
+};
+
+export type ImportCustomersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ImportCustomersError = ImportCustomersErrors[keyof ImportCustomersErrors];
+
+export type ImportCustomersResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountImportReport;
+};
+
+export type ImportCustomersResponse = ImportCustomersResponses[keyof ImportCustomersResponses];
+
+export type ImportSuppliersData = {
+    body: BodyImportSuppliers;
+    path?: never;
+    query?: {
+        /**
+         * Dryrun
+         *
+         * Reports the result and stores nothing.
+         */
+        dryRun?: boolean;
+        /**
+         * Mapping
+         *
+         * `price:3` reads the price from column index 3, and `price:` from none.
+         */
+        mapping?: Array<string>;
+        /**
+         * Dateorder
+         *
+         * For dates like 01/02/2026.
+         */
+        dateOrder?: DateOrder | null;
+        /**
+         * Decimalseparator
+         *
+         * For numbers like 1.250.
+         */
+        decimalSeparator?: DecimalSeparator | null;
+    };
+    url: '/imports/suppliers';
+};
+
+export type ImportSuppliersErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ImportSuppliersError = ImportSuppliersErrors[keyof ImportSuppliersErrors];
+
+export type ImportSuppliersResponses = {
+    /**
+     * Successful Response
+     */
+    200: AccountImportReport;
+};
+
+export type ImportSuppliersResponse = ImportSuppliersResponses[keyof ImportSuppliersResponses];
+
+export type DownloadTemplateData = {
+    body?: never;
+    path: {
+        kind: ImportKind;
+    };
+    query?: {
+        format?: FileFormat;
+    };
+    url: '/imports/{kind}/template';
+};
+
+export type DownloadTemplateErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DownloadTemplateError = DownloadTemplateErrors[keyof DownloadTemplateErrors];
+
+export type DownloadTemplateResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
+
+export type DownloadExportData = {
+    body?: never;
+    path: {
+        kind: ImportKind;
+    };
+    query?: {
+        /**
+         * Branchid
+         */
+        branchId?: string | null;
+        format?: FileFormat;
+    };
+    url: '/imports/{kind}/export';
+};
+
+export type DownloadExportErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type DownloadExportError = DownloadExportErrors[keyof DownloadExportErrors];
+
+export type DownloadExportResponses = {
+    /**
+     * Successful Response
+     */
+    200: unknown;
+};
 
 export type CreateInviteData = {
     body: InviteCreate;

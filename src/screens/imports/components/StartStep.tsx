@@ -47,7 +47,7 @@ export function StartStep({ target, onChangeTarget, onPickFile }: StartStepProps
       subtitle={t('imports.subtitle')}
       footer={
         <>
-          {isTooLarge && <Banner tone="danger" title={t('errors.file_too_large')} />}
+          {isTooLarge && <Banner tone="danger" title={t('imports.fileTooLarge')} />}
           <ErrorBanner error={pickFile.error ?? shareTemplate.error ?? shareExport.error} />
           <Button
             icon="document-text-outline"
