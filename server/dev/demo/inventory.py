@@ -6,7 +6,7 @@ from math import ceil
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, null, union_all
+from sqlalchemy import Executable, bindparam, null, union_all
 from sqlmodel import col, select
 
 from app.catalogue.models import Unit
@@ -14,7 +14,7 @@ from app.stock.models import Roll, RollStatus, StockLevel
 from dev.demo.shop import DemoBranch, DemoItem, DemoShop
 
 ROLL_METERS = 40
-SELECT_STOCK = union_all(
+SELECT_STOCK: Executable = union_all(
     select(
         col(Roll.variant_id), col(Roll.id), col(Roll.remaining_meters).label("qty"), Roll.roll_no
     ).where(Roll.branch_id == bindparam("branch_id"), Roll.status == RollStatus.ACTIVE),
