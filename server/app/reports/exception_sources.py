@@ -149,8 +149,9 @@ EXCEPTION_SOURCES = {
             "record_id": Correction.original_id,
             "at": Correction.at,
             "member_id": Correction.created_by,
-            "amount": Correction.old_amount,
-            "new_amount": Correction.new_amount,
+            # Cash paid out is negative, and would cancel other corrections in the total.
+            "amount": func.abs(Correction.old_amount),
+            "new_amount": func.abs(Correction.new_amount),
             "subject": Correction.subject,
             "detail": Correction.kind,
             "note": Correction.reason,

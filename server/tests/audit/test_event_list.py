@@ -19,3 +19,13 @@ def test_events_filter_by_entities(owner_client, open_shift):
 
 def test_events_filter_by_date(owner_client):
     assert list_actions(owner_client, endDate="2020-01-01") == []
+
+
+def test_product_update_names_its_tax_rate(owner_client, create_product):
+    rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "18", "inclusive": True})
+    product = create_product(taxRateId=rate["id"])
+
+    owner_client.patch(f"/products/{product['id']}", {"taxRateId": None})
+
+    event = owner_client.get("/audit/events")["items"][0]
+    assert event["payload"]["changes"] == {"taxRate": {"old": "GST", "new": None}}

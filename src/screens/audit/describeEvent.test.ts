@@ -50,6 +50,14 @@ test('a stock adjustment uses its unit and names its reason', () => {
   });
 });
 
+test('a correction to another customer names both', () => {
+  const payload = { kind: 'repayment', oldSubject: 'Ayesha', newSubject: 'Amna' };
+
+  expect(describeAction('correction.created', payload).changes).toEqual([
+    'Name: from Ayesha to Amna',
+  ]);
+});
+
 test('details leave out ids and empty fields', () => {
   const { details } = describeAction('slip.voided', {
     approverId: '0b9f6a52-6c0e-4a55-9f0e-6f2f1c1d7a11',

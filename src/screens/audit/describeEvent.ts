@@ -41,9 +41,16 @@ export function describeEvent(
       replace: { ...formatFields(fieldNames), actor: event.actorName },
       missingInterpolationHandler: () => unreadableText,
     }),
-    changes: describeChanges(readObject(payload.changes), context),
+    changes: describeChanges(readChanges(payload), context),
     details: formatFields(fieldNames.filter(name => !isEmpty(payload[name]))),
   };
+}
+
+/** A correction that moves an entry to another customer or supplier counts as a change of name. */
+function readChanges(payload: Record<string, unknown>): Record<string, unknown> {
+  const { changes, oldSubject, newSubject } = payload;
+  const hasNewSubject = Boolean(newSubject) && newSubject !== oldSubject;
+  return hasNewSubject ? { name: { old: oldSubject, new: newSubject } } : readObject(changes);
 }
 
 function describeChanges(changes: Record<string, unknown>, context: FormatContext): string[] {

@@ -76,10 +76,10 @@ function SlowRollRow({ roll, showsBranch }: { roll: SlowRoll; showsBranch: boole
       title={getItemName(roll.item)}
       subtitle={joinParts(
         t('common.roll', { rollNo: roll.rollNo }),
-        showsBranch && getBranch(roll.branchId).name,
         roll.lastSaleDate
           ? t('reports.lastSold', { date: formatDate(roll.lastSaleDate) })
           : t('reports.neverSold'),
+        showsBranch && getBranch(roll.branchId).name,
       )}
       value={formatMeters(roll.remainingMeters)}
       valueCaption={formatShortMoney(computeRollCost(roll))}

@@ -1,14 +1,13 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BreakdownCard, type BreakdownPart } from '../../components/BreakdownCard';
-import { Row } from '../../components/Layout';
-import { MetricCard } from '../../components/MetricCard';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useFormatters, useMember } from '../../context/MemberContext';
+import { SectionTitle } from '../../components/SectionTitle';
+import { useMember } from '../../context/MemberContext';
 import { useWriteOffs } from '../../hooks/reports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { WriteOffTotal } from '../../services/generated';
+import type { WriteOffCause, WriteOffTotal } from '../../services/generated';
 import { sumDecimals } from '../../utils/decimal';
 import { BreakdownFallback, EmptyPeriodState } from './components/BreakdownContent';
 import { ReportFrame } from './components/ReportFrame';
@@ -19,18 +18,24 @@ export function WriteOffsScreen({ route }: ReportScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { getBranch } = useMember();
-  const { formatShortMoney } = useFormatters();
   const scope = useReportScope(route.params);
   const writeOffs = useWriteOffs(scope.query);
   const totals = writeOffs.data ?? [];
   const branchIds = [...new Set(totals.map(total => total.branchId))];
-  const totalLabel = t('reports.figures.writeOffCost');
 
-  const buildPart = ({ branchId, cause, cost }: WriteOffTotal): BreakdownPart => ({
+  const listBranchTotals = (branchId: string): WriteOffTotal[] =>
+    totals.filter(total => total.branchId === branchId);
+  const openWriteOffs = (branchId: string, cause?: WriteOffCause): void =>
+    navigation.push('Exceptions', { ...scope.range, branchId, kind: 'write_off', cause });
+  const buildBranchPart = (branchId: string): BreakdownPart => ({
+    label: getBranch(branchId).name,
+    amount: sumDecimals(listBranchTotals(branchId).map(total => total.cost)).toString(),
+    onPress: () => openWriteOffs(branchId),
+  });
+  const buildCausePart = ({ branchId, cause, cost }: WriteOffTotal): BreakdownPart => ({
     label: t(`reports.causes.${cause}`),
     amount: cost,
-    onPress: () =>
-      navigation.push('Exceptions', { ...scope.range, branchId, kind: 'write_off', cause }),
+    onPress: () => openWriteOffs(branchId, cause),
   });
 
   return (
@@ -48,23 +53,23 @@ export function WriteOffsScreen({ route }: ReportScreenProps): ReactNode {
             title={t('reports.empty.writeOffs')}
           />
         )}
-        {scope.coversSeveralBranches && totals.length > 0 && (
-          <Row>
-            <MetricCard
-              icon="trash-outline"
-              tone="warning"
-              label={totalLabel}
-              value={formatShortMoney(sumDecimals(totals.map(total => total.cost)))}
-            />
-          </Row>
-        )}
-        {branchIds.map(branchId => (
+        {totals.length > 0 && (
           <BreakdownCard
-            key={branchId}
-            totalLabel={scope.coversSeveralBranches ? getBranch(branchId).name : totalLabel}
-            parts={totals.filter(total => total.branchId === branchId).map(buildPart)}
+            totalLabel={t('reports.figures.writeOffCost')}
+            parts={
+              scope.coversSeveralBranches
+                ? branchIds.map(buildBranchPart)
+                : totals.map(buildCausePart)
+            }
           />
-        ))}
+        )}
+        {scope.coversSeveralBranches &&
+          branchIds.map(branchId => (
+            <Fragment key={branchId}>
+              <SectionTitle title={getBranch(branchId).name} />
+              <BreakdownCard parts={listBranchTotals(branchId).map(buildCausePart)} />
+            </Fragment>
+          ))}
       </ScrollContent>
     </ReportFrame>
   );

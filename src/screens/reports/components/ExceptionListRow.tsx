@@ -35,12 +35,14 @@ export function ExceptionListRow({ row, showsBranch }: ExceptionListRowProps): R
           kind === 'correction' && correctionResult,
           row.note,
         ),
+        joinParts(
+          t('common.byName', { name: row.memberName }),
+          approverName && t('reports.approvedBy', { name: approverName }),
+        ),
       ]}
       caption={joinParts(
         formatDateTime(row.at),
         showsBranch && branchId && getBranch(branchId).name,
-        t('common.byName', { name: row.memberName }),
-        approverName && t('reports.approvedBy', { name: approverName }),
       )}
       onPress={() => openExceptionRecord(navigation, row)}
     />

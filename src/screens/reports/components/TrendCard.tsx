@@ -60,6 +60,8 @@ export function TrendCard({
   const formatValue = ({ value }: TrendPoint): string => VALUE_FORMATS[measure](value, formatters);
   const describePoint = (point: TrendPoint): string =>
     joinParts(formatters.formatDateRange(point.range), formatValue(point));
+  // A range of dates does not fit in the tooltip. The legend shows it.
+  const formatTooltip = daysPerPoint > 1 ? formatValue : describePoint;
   const currentPoint = getLegendPoint(current);
   const legendPoints = [currentPoint, getLegendPoint(previous)];
 
@@ -89,7 +91,7 @@ export function TrendCard({
           points={current.points}
           previousPoints={previous.points}
           selectedIndex={selectedIndex}
-          tooltip={selectedIndex === null ? undefined : describePoint(currentPoint)}
+          tooltip={selectedIndex === null ? undefined : formatTooltip(currentPoint)}
           onSelect={setSelectedIndex}
         />
       )}

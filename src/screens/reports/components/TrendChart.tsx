@@ -130,7 +130,7 @@ const useStyles = createThemedStyles(({ colors, direction }) => ({
   dateAxis: { justifyContent: 'space-between', gap: spacing.xs },
   // With `box-only`, `locationX` is relative to the plot and never to a shape in it.
   plot: { height: PLOT_HEIGHT, pointerEvents: 'box-only' },
-  tooltipTrack: { position: 'absolute', top: -spacing.lg, start: 0, end: 0, pointerEvents: 'none' },
+  tooltipTrack: { position: 'absolute', top: -spacing.md, start: 0, end: 0, pointerEvents: 'none' },
   tooltip: {
     flexShrink: 1,
     paddingHorizontal: spacing.sm,
