@@ -25,7 +25,7 @@ export interface ReportScope {
   setRange: (range: DateRange) => void;
   branchFilter: ReturnType<typeof useBranchFilter>;
   coversSeveralBranches: boolean;
-  /** Opens the scope's slips, narrowed by `selection`. */
+  /** Opens the scope's settled slips, narrowed by `selection`. */
   openSlips: (selection?: SlipSelection) => void;
 }
 
@@ -50,7 +50,7 @@ export function useReportScope(initialQuery?: ReportQuery): ReportScope {
         subtitle: headerProps.subtitle ?? '',
         range,
         ...selection,
-        filter: { branchId, ...selection?.filter },
+        filter: { branchId, status: 'settled', ...selection?.filter },
       }),
   };
 }

@@ -54,6 +54,8 @@ export function TrendCard({
   const dayCount = countDays(current.total.range);
   const daysPerPoint = computeDaysPerPoint(dayCount);
   const change = computePercentChange(current.total.value, previous.total.value);
+  const hasSales = [...current.points, ...previous.points].some(({ value }) => !value.eq(0));
+  const hasChart = hasSales && current.points.length > 1;
 
   const getLegendPoint = ({ points, total }: TrendSeries): TrendPoint =>
     points.find((_, index) => index === selectedIndex) ?? total;
@@ -86,7 +88,8 @@ export function TrendCard({
           {formatValue(current.total)}
         </AppText>
       </Stack>
-      {current.points.length > 1 && (
+      {!hasSales && <AppText color="textSecondary">{t('reports.empty.sales')}</AppText>}
+      {hasChart && (
         <TrendChart
           points={current.points}
           previousPoints={previous.points}
@@ -95,7 +98,7 @@ export function TrendCard({
           onSelect={setSelectedIndex}
         />
       )}
-      {daysPerPoint > 1 && (
+      {hasChart && daysPerPoint > 1 && (
         <AppText preset="caption" color="textSecondary" align="center">
           {t('reports.trend.grouped', { count: daysPerPoint })}
         </AppText>

@@ -1,5 +1,4 @@
 /** The request and the columns of each report's CSV file. */
-import { getItemName } from '../../../domain/items';
 import type { Page } from '../../../hooks/paging';
 import type { ReportQuery } from '../../../hooks/reports';
 import {
@@ -183,7 +182,8 @@ export function buildSlowRollsExport(query: ListSlowRollsData['query']): ReportE
     (cursor?: string) => listSlowRolls({ query: { ...query, cursor, limit: PAGE_SIZE } }),
     {
       ...BRANCH_COLUMN,
-      item: row => getItemName(row.item),
+      // `getItemName` would put direction controls into the cell of an Urdu name.
+      item: ({ item }) => [item.productName, item.color, item.size].filter(Boolean).join(' · '),
       roll: row => row.rollNo,
       meters: row => Number(row.remainingMeters),
       cost: row => computeRollCost(row).toNumber(),
