@@ -6,6 +6,7 @@ from typing import Any
 from celery import Celery, signals
 from celery.schedules import crontab
 
+from app import routers  # noqa: F401 (imports every table that a foreign key names)
 from app.backups.service import create_due_backup
 from app.core.database import create_database_engine
 from app.core.logs import configure_logging, current_request_id

@@ -54,7 +54,8 @@ def build_error_response(error: ApiError) -> JSONResponse:
 
 
 def build_body_limit_response(scope: Scope) -> JSONResponse:
-    message = f"the request body exceeds max_bytes={scope[MAX_BODY_SIZE_SCOPE_KEY]}"
+    max_bytes = scope[MAX_BODY_SIZE_SCOPE_KEY]
+    message = f"body exceeds the limit of {max_bytes // 1024**2} MB (max_bytes={max_bytes})"
     return build_error_response(BodyTooLargeError(message))
 
 

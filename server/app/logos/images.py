@@ -20,7 +20,7 @@ def normalize_logo(upload: BinaryIO) -> bytes:
     """Return `upload` upright, on white, within `MAX_LOGO_SIZE` and without its metadata."""
     content = upload.read(MAX_UPLOAD_BYTES + 1)
     if len(content) > MAX_UPLOAD_BYTES:
-        raise BodyTooLargeError(f"file exceeds max_bytes={MAX_UPLOAD_BYTES}")
+        raise BodyTooLargeError(f"file exceeds the limit of 2 MB (max_bytes={MAX_UPLOAD_BYTES})")
     try:
         thumbnail = decode_thumbnail(content)
     except Image.DecompressionBombError as error:
