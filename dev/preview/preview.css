@@ -32,10 +32,15 @@ textarea {
   --end-side: left;
 }
 
-div[style*='text-align: left'] {
+:not(input, textarea)[style*='text-align: left'] {
   text-align: var(--start-side) !important;
 }
 
-div[style*='text-align: right'] {
+:not(input, textarea)[style*='text-align: right'] {
   text-align: var(--end-side) !important;
+}
+
+/* On a phone, SVG text anchors do not follow the layout direction. */
+svg {
+  direction: ltr;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../context/AppThemeContext';
+import { hasRightToLeftText } from '../utils/bidi';
 import { AppText } from './AppText';
 
 /** A person's or a firm's initials, in place of an icon in a row. */
@@ -10,10 +11,12 @@ export function Avatar({ name }: { name: string }): ReactNode {
     .trim()
     .split(/\s+/, 2)
     .map(word => [...word][0]);
+  // Adjacent Urdu letters would join into a word.
+  const separator = hasRightToLeftText(name) ? ' ' : '';
   return (
     <View aria-hidden style={useStyles().circle}>
       <AppText preset="rowTitle" color="brandText">
-        {initials.join('').toUpperCase()}
+        {initials.join(separator).toUpperCase()}
       </AppText>
     </View>
   );

@@ -9,6 +9,7 @@ import customers from './customers.json';
 import device from './device.json';
 import expenses from './expenses.json';
 import home from './home.json';
+import imports from './imports.json';
 import labels from './labels.json';
 import notifications from './notifications.json';
 import printing from './printing.json';
@@ -30,6 +31,7 @@ import validation from './validation.json';
 import catalogueErrors from './errors/catalogue.json';
 import customersErrors from './errors/customers.json';
 import generalErrors from './errors/general.json';
+import importsErrors from './errors/imports.json';
 import printingErrors from './errors/printing.json';
 import purchasingErrors from './errors/purchasing.json';
 import returnsErrors from './errors/returns.json';
@@ -50,6 +52,7 @@ export const ur = {
   device,
   expenses,
   home,
+  imports,
   labels,
   notifications,
   printing,
@@ -72,6 +75,7 @@ export const ur = {
     ...catalogueErrors,
     ...customersErrors,
     ...generalErrors,
+    ...importsErrors,
     ...printingErrors,
     ...purchasingErrors,
     ...returnsErrors,
