@@ -28,7 +28,9 @@ def clean_line(text: str) -> str:
 
 def build_key(text: str | None) -> str:
     """Return the form in which two spellings of one name are equal."""
-    return " ".join(clean_line(format_cell(text)).casefold().split()) if text else ""
+    if not text:
+        return ""
+    return " ".join(unicodedata.normalize("NFKC", format_cell(text)).casefold().split())
 
 
 def add_text_marker(text: str) -> str:

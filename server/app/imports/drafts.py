@@ -14,7 +14,7 @@ from app.imports.cells import build_key
 
 @dataclass(eq=False)
 class Draft:
-    """One record's column values. A plain mapping is 50 times cheaper to build than a model."""
+    """One record's column values. A plain mapping is far cheaper to build than a model."""
 
     values: dict[str, Any]
     is_new: bool = False

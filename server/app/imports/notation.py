@@ -49,6 +49,8 @@ MIN_YEAR = 1970
 
 
 def parse_number(text: str) -> dict[DecimalSeparator, Decimal]:
+    if text.isdecimal():
+        return dict.fromkeys(NUMBER_PATTERNS, Decimal(text))
     text = unicodedata.normalize("NFKC", text).casefold().translate(NUMBER_PUNCTUATION)
     text = CURRENCY_OR_UNIT.sub("", text).strip().removeprefix("+")
     sign = ""

@@ -23,7 +23,8 @@ class ItemMatcher:
 
     def __init__(self, context: Context, rows: list[ProductRow]) -> None:
         self.catalogue = StoredCatalogue(context)
-        self.used_barcodes = find_used_barcodes(context, [row.barcode for row in rows])
+        barcodes = [row.barcode for row in rows if row.barcode]
+        self.used_barcodes = find_used_barcodes(context, barcodes)
         self.stored_products = RecordMatcher(
             (
                 (build_draft_key(product, "name", "brand", "fabric_type"), product)

@@ -19,9 +19,9 @@ from app.imports.taxes import Tax, find_tax_columns, read_tax
 
 # Y and N answer Loyverse's "Sold by weight", its only way to sell a fraction.
 UNITS = {
-    **dict.fromkeys(["m", "mtr", "meter", "metre", "y"], Unit.METER),
+    **dict.fromkeys(["m", "mtr", "meter", "metre", "میٹر", "मीटर", "y"], Unit.METER),
     **dict.fromkeys(["pc", "piece", "no", "number", "each", "ea", "unit", "n"], Unit.PIECE),
-    **dict.fromkeys(["item", "set", "suit", "pair", "pack", "box"], Unit.PIECE),
+    **dict.fromkeys(["item", "set", "suit", "pair", "pack", "box", "عدد", "पीस"], Unit.PIECE),
 }
 # Any other option, such as a style, becomes part of the size.
 FIELDS_BY_OPTION_NAME = {
@@ -132,9 +132,9 @@ def read_options(source: Row, option_names: OptionNames) -> dict[Field, str]:
     handle = source.get_raw_text(Field.HANDLE)
     options: dict[Field, str] = {}
     for name_field, value_field in OPTION_FIELDS:
-        name = source.read_line(name_field).casefold()
         value = source.read_line(value_field)
         if value and value.casefold() != DEFAULT_OPTION_VALUE:
+            name = source.read_line(name_field).casefold()
             name = option_names.setdefault((handle, name_field), name) if handle else name
             field = FIELDS_BY_OPTION_NAME.get(name, Field.SIZE)
             options[field] = f"{options[field]} / {value}" if field in options else value
@@ -147,7 +147,7 @@ def read_options(source: Row, option_names: OptionNames) -> dict[Field, str]:
 
 
 def read_unit(source: Row) -> Unit | None:
-    text = source.read_line(Field.UNIT).casefold()
+    text = build_key(source.read_line(Field.UNIT))
     if not text:
         return None
     unit = UNITS.get(text.split()[0].removesuffix(".").removesuffix("s"))

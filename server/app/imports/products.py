@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlmodel import col
 
 from app.branches.service import list_branches
-from app.catalogue.barcodes import assign_barcodes, normalize_barcode
+from app.catalogue.barcodes import assign_barcodes, list_barcode_forms
 from app.catalogue.models import BranchPrice, Product, TaxRate, Variant
 from app.catalogue.revisions import mark_variants_changed
 from app.catalogue.schemas import TaxRateCreate
@@ -207,8 +207,8 @@ class ProductPlan:
 
 def update_variant(row: ProductRow, variant: Draft) -> list[Field]:
     changed_fields = []
-    is_same_code = normalize_barcode(row.barcode) == normalize_barcode(variant.values["barcode"])
-    if not is_same_code and variant.set_unless_blank("barcode", row.barcode):
+    is_new_code = row.barcode and variant.values["barcode"] not in list_barcode_forms(row.barcode)
+    if is_new_code and variant.set_value("barcode", row.barcode):
         changed_fields.append(Field.BARCODE)
     if variant.set_unless_blank("low_stock_threshold", row.low_stock):
         changed_fields.append(Field.LOW_STOCK)

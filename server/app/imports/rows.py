@@ -95,7 +95,7 @@ class Row:
 
     def read_number(self, field: Field, *, is_signed: bool = False) -> Decimal | None:
         """Read an amount or a quantity, rounded to 2 places."""
-        number = self.read_exact_number(field)
+        number = self.read_exact_number(field) if field in self.table.mapping else None
         if number is None:
             return None
         if abs(number) > (MAX_QUANTITY if field in QUANTITY_FIELDS else MAX_AMOUNT):

@@ -63,6 +63,8 @@ def build_cell(worksheet: Any, field: Field, value: object) -> object:
         return BOOLEAN_TEXTS[value]
     if not isinstance(value, str):
         return value
+    if not value and field not in CODE_FIELDS:
+        return None
     # XML cannot hold a control character, such as a GS1 barcode's separator, so XLSX escapes it.
     text = ILLEGAL_CHARACTERS_RE.sub(lambda match: f"_x{ord(match[0]):04X}_", value)
     cell = WriteOnlyCell(worksheet, text)

@@ -160,6 +160,25 @@ def test_barcode_of_another_product_or_a_roll_is_an_error(
     assert [error["code"] for error in report["errors"]] == ["barcode_taken", "barcode_taken"]
 
 
+def test_unit_is_read_in_any_spelling(import_products):
+    units = ["Mtrs.", "ｍｅｔｅｒ", "میٹر", "PCS", "kg"]
+    rows = [f"Item {index},1,{unit}" for index, unit in enumerate(units)]
+
+    report = import_products("\n".join(["Name,Price,Unit", *rows]))
+
+    assert [row["unit"] for row in report["created"]] == ["meter"] * 3 + ["piece"] * 2
+    assert summarize_problems(report["warnings"]) == [(6, "Unit", "unknown_unit")]
+
+
+def test_thousands_of_rows_are_counted_and_the_first_listed(owner_client, import_products):
+    rows = [f"Item-{index},100,{index % 10}" for index in range(2000)]
+
+    report = import_products("\n".join(["Name,Price,Stock", *rows]))
+
+    assert (report["createdCount"], len(report["created"])) == (2000, 200)
+    assert len(owner_client.get("/products", search="Item-1999")["items"]) == 1
+
+
 def test_unit_of_a_stored_product_cannot_change(create_product, import_products):
     create_product()
 
