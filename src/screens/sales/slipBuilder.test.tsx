@@ -4,6 +4,7 @@ import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { buildItem, buildPage, buildRoll } from '../../../dev/api/records';
 import {
   fillField,
+  findControl,
   renderApp,
   scanCode,
   tapButton,
@@ -41,6 +42,7 @@ test('cuts from two dye lots show a shade warning', async () => {
 test('five camera callbacks for one code make one line', async () => {
   await tapButton('New slip');
   await tapButton('Scan');
+  await findControl('button', 'Turn the torch on');
 
   await act(async () => Array.from({ length: 5 }, () => devices.camera.codes.emit(kurta.barcode)));
   await tapButton(/^Add ·/);
