@@ -45,6 +45,18 @@ test('acceptance check 3: a cut longer than the roll is blocked', async ({ phone
   await expect(phone.getButton('Add cut')).toBeDisabled();
 });
 
+test('the cut sheet writes off an end piece in one tap', async ({ phone, shop }) => {
+  const roll = await shop.createRoll('3.55');
+  await shop.openShift();
+  await shop.settleSlip(await shop.createCutSlip(roll, '3.5'));
+  await phone.signIn(shop.owner);
+
+  await phone.scanCode(roll.barcode);
+  await phone.tapButton(/^Write off/);
+
+  await expect.poll(() => shop.api.get(`/rolls/${roll.id}`)).toMatchObject({ status: 'depleted' });
+});
+
 test.describe('with a cut on the slip', () => {
   let roll;
 

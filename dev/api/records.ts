@@ -154,6 +154,7 @@ export function buildSlip(fields: Partial<SlipRead> = {}): SlipRead {
     id: generateUuid(),
     branchId: BRANCH_ID,
     number: 1,
+    revision: 1,
     status: 'pending',
     customerId: null,
     customerName: null,

@@ -1,7 +1,7 @@
 import { v4 as generateUuid } from 'uuid';
 
 import { priceSlip } from '../../src/domain/pricing';
-import type { SlipContent, SlipRead, SlipSettlement } from '../../src/services/generated';
+import type { SlipUpdate, SlipRead, SlipSettlement } from '../../src/services/generated';
 import { sumDecimals } from '../../src/utils/decimal';
 import type { InMemoryApi } from './InMemoryApi';
 import { Refusal } from './InMemoryRouter';
@@ -14,7 +14,7 @@ export function registerSlipRoutes(api: InMemoryApi): void {
     ),
   );
   api.handle('GET /slips/{id}', ({ id }) => getSlip(api, id));
-  api.handle('PUT /slips/{id}', ({ id, body }) => saveSlip(api, id, body as SlipContent));
+  api.handle('PUT /slips/{id}', ({ id, body }) => saveSlip(api, id, body as SlipUpdate));
   api.handle('POST /slips/{id}/settle', ({ id, body }) =>
     settleSlip(api, getSlip(api, id), body as SlipSettlement),
   );
@@ -27,7 +27,7 @@ function getSlip(api: InMemoryApi, id: string): SlipRead {
 }
 
 /** Prices `content` without tax. */
-function saveSlip(api: InMemoryApi, id: string, content: SlipContent): SlipRead {
+function saveSlip(api: InMemoryApi, id: string, content: SlipUpdate): SlipRead {
   const stored = api.slips.get(id);
   if (stored && stored.status !== 'pending') throw new Refusal(409, 'slip_not_pending');
   const lines = content.lines.map(line => {
@@ -38,6 +38,7 @@ function saveSlip(api: InMemoryApi, id: string, content: SlipContent): SlipRead 
   const slip = buildSlip({
     id,
     number: stored?.number ?? api.slips.size + 1,
+    revision: (stored?.revision ?? 0) + 1,
     customerId: content.customerId ?? null,
     subtotal: priced.subtotal.toFixed(2),
     discountTotal: priced.discountTotal.toFixed(2),

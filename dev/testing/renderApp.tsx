@@ -92,7 +92,8 @@ export async function typeDigits(digits) {
 
 /** Enters `code` as a handheld scanner does. */
 export async function scanCode(code) {
-  const input = await screen.findByLabelText('Handheld scanner');
+  await waitForSheets();
+  const input = (await screen.findAllByLabelText('Handheld scanner')).at(-1);
   fireEvent(input, 'submitEditing', { nativeEvent: { text: code } });
   await flushEffects();
 }

@@ -1,6 +1,7 @@
 /** One branch's catalogue as the phone holds it, indexed for search and scanning. */
 import type { CatalogueItem, CatalogueRoll } from '../services/generated';
 import { convertToLatinDigits } from '../utils/numberInput';
+import { splitSearchWords } from '../utils/splitSearchWords';
 
 export interface Catalogue {
   revision: number;
@@ -73,7 +74,7 @@ export function searchCatalogue(
   search: string,
   limit = Infinity,
 ): CatalogueItem[] {
-  const words = convertToLatinDigits(search).toLowerCase().split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(search);
   const { items, searchTexts } = catalogue;
   const matches = [];
   for (let index = 0; index < items.length && matches.length < limit; index++) {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { SlipContent, SlipLineRead, SlipRead } from '../services/generated';
+import type { SlipLineRead, SlipRead, SlipUpdate } from '../services/generated';
 import type { LineDiscount, SlipDiscount } from './pricing';
 
 export interface DraftLine extends LineDiscount {
@@ -22,6 +22,8 @@ export interface SlipDraft {
   branchId: string;
   /** Set once the server has stored the slip; the draft then edits that pending slip. */
   number: number | null;
+  /** The stored slip's revision that this draft replaces. */
+  revision?: number;
   customer: SlipCustomer | null;
   lines: DraftLine[];
   slipDiscount: SlipDiscount;
@@ -50,6 +52,7 @@ export function convertSlipToDraft(slip: SlipRead): SlipDraft {
   return {
     ...createDraft(slip.id, slip.branchId),
     number: slip.number,
+    revision: slip.revision,
     customer: getSlipCustomer(slip),
     lines: slip.lines.map(convertToDraftLine),
     slipDiscount: { discount, discountPercent, targetTotal },
@@ -63,8 +66,9 @@ function convertToDraftLine(line: SlipLineRead): DraftLine {
   return { id, variantId, rollId, rollNo, qty, discount, discountPercent };
 }
 
-export function buildSlipContent(draft: SlipDraft): SlipContent {
+export function buildSlipContent(draft: SlipDraft): SlipUpdate {
   return {
+    expectedRevision: draft.revision,
     branchId: draft.branchId,
     customerId: draft.customer?.id,
     lines: draft.lines.map(({ id, variantId, rollId, qty, discount, discountPercent }) => ({

@@ -35,6 +35,12 @@ export function useSlip(id: string): UseQueryResult<SlipRead> {
   return useQuery(getSlipOptions({ path: { id } }));
 }
 
+/** Returns the slip that `draft` edits, if the server has stored it. */
+export function useStoredSlip(draft: SlipDraft | null): SlipRead | undefined {
+  const id = draft?.number ? draft.id : '';
+  return useQuery({ ...getSlipOptions({ path: { id } }), enabled: id !== '' }).data;
+}
+
 export function useQuickPicks(): UseQueryResult<QuickPicksRead> {
   return useQuery(getQuickPicksOptions({ query: { branchId: useMember().branch.id } }));
 }

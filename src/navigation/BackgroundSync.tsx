@@ -1,4 +1,5 @@
 import { useCatalogue } from '../hooks/catalogue';
+import { useCustomerDirectorySync } from '../hooks/customerDirectory';
 import { useOutboxReplay } from '../hooks/outbox';
 import { usePendingSlips } from '../hooks/slips';
 import { useTaxRates } from '../hooks/taxRates';
@@ -8,6 +9,7 @@ import { useLiveUpdates } from '../hooks/useLiveUpdates';
 export function BackgroundSync(): null {
   useCatalogue();
   useTaxRates();
+  useCustomerDirectorySync();
   usePendingSlips();
   useOutboxReplay();
   useLiveUpdates();

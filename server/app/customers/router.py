@@ -7,17 +7,19 @@ from app.auth.dependencies import ReadContext, WriteContext, require_permission
 from app.core.changes import Topic
 from app.core.pagination import Page
 from app.core.permissions import Permission
-from app.customers import aging, queries, service
+from app.customers import aging, directory, queries, service
 from app.customers.schemas import (
     AgingQuery,
     AgingRead,
     AgingReportQuery,
     AgingRowRead,
     CustomerAccountRead,
+    CustomerContact,
     CustomerCreate,
     CustomerQuery,
     CustomerRead,
     CustomerUpdate,
+    DirectoryChecksumRead,
 )
 from app.idempotency.dependencies import IdempotentWriteDep
 
@@ -56,6 +58,16 @@ def get_customer_aging(
     context: ReadContext, id: UUID, query: Annotated[AgingQuery, Query()]
 ) -> AgingRead:
     return aging.compute_aging(context, basis=query.basis, customer_id=id)
+
+
+@router.get("/customer-directory", dependencies=CAN_BUILD_SLIPS)
+def list_customer_contacts(context: ReadContext) -> Page[CustomerContact]:
+    return Page(items=directory.list_contacts(context), next_cursor=None)
+
+
+@router.get("/customer-directory/checksum", dependencies=CAN_BUILD_SLIPS)
+def get_directory_checksum(context: ReadContext) -> DirectoryChecksumRead:
+    return DirectoryChecksumRead(checksum=directory.compute_checksum(context))
 
 
 @router.get("/aging/totals", dependencies=CAN_SEE_LEDGERS)

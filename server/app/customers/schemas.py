@@ -104,10 +104,17 @@ class CustomerStatementQuery(ApiModel):
     end_date: date
 
 
-class CustomerRead(ApiModel):
+class CustomerContact(ApiModel):
     id: UUID
     name: str
     phone: str
+
+
+class DirectoryChecksumRead(ApiModel):
+    checksum: str
+
+
+class CustomerRead(CustomerContact):
     credit_limit: LedgerAmount = None
     balance: LedgerAmount = None
     overdue_amount: LedgerAmount = None

@@ -70,3 +70,4 @@ class CurrentMemberRead(MemberRead):
 class ApproverRead(ApiModel):
     id: UUID
     display_name: str
+    role: Role

@@ -18,6 +18,11 @@ class SlipNotPendingError(ApiError):
     code = "slip_not_pending"
 
 
+class SlipEditedError(ApiError):
+    status_code = 409
+    code = "slip_edited"
+
+
 class DiscountCapExceededError(ApiError):
     status_code = 409
     code = "discount_cap_exceeded"

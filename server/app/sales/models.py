@@ -62,6 +62,8 @@ class Slip(BusinessRecord, table=True):
     number: int
     status: SlipStatus = Field(default=SlipStatus.PENDING, sa_type=build_enum_type(SlipStatus))
     customer_id: UUID | None = None
+    # Rises with each edit, so that one phone cannot overwrite another's edit unseen.
+    revision: int = 1
 
     # The whole-slip discount as it was entered; at most one is set.
     discount: Decimal | None = Field(default=None, sa_type=AMOUNT)

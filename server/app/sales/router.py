@@ -13,11 +13,11 @@ from app.sales import cancellation, queries, service, settlement
 from app.sales.schemas import (
     QuickPicksRead,
     SlipCancellation,
-    SlipContent,
     SlipCreate,
     SlipQuery,
     SlipRead,
     SlipSettlement,
+    SlipUpdate,
 )
 
 router = APIRouter()
@@ -43,7 +43,7 @@ def get_slip(context: ReadContext, id: UUID) -> SlipRead:
 
 
 @router.put("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
-def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipContent) -> SlipRead:
+def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipUpdate) -> SlipRead:
     record = service.save_slip(write.context, slip_id=id, content=body)
     return write.store_response(queries.read_slip(write.context, record))
 

@@ -66,6 +66,10 @@ class SlipCreate(SlipContent):
     id: UUID = Field(default_factory=uuid4)
 
 
+class SlipUpdate(SlipContent):
+    expected_revision: int | None = Field(default=None, description="The revision being edited.")
+
+
 class SlipSettlement(RequestModel):
     expected_total: Amount
     payments: list[Tender] = Field(max_length=MAX_TENDER_COUNT)
@@ -123,6 +127,7 @@ class SlipRead(ApiModel):
     id: UUID
     branch_id: UUID
     number: int
+    revision: int
     status: SlipStatus
     customer_id: UUID | None
     customer_name: str | None

@@ -14,11 +14,11 @@ from app.core.errors import DuplicateRecordError, InvalidInputError
 from app.core.permissions import Permission
 from app.counters.service import allocate_number
 from app.customers.models import Customer
-from app.sales.errors import SlipNotPendingError
+from app.sales.errors import SlipEditedError, SlipNotPendingError
 from app.sales.lines import build_slip_lines
 from app.sales.models import Slip, SlipAction, SlipLine, SlipStatus
 from app.sales.records import SlipRecord, load_slip_record
-from app.sales.schemas import SlipContent, SlipCreate, SlipLineCreate
+from app.sales.schemas import SlipContent, SlipCreate, SlipLineCreate, SlipUpdate
 
 
 def create_slip(context: Context, *, body: SlipCreate) -> SlipRecord:
@@ -33,15 +33,20 @@ def create_slip(context: Context, *, body: SlipCreate) -> SlipRecord:
     return record
 
 
-def save_slip(context: Context, *, slip_id: UUID, content: SlipContent) -> SlipRecord:
+def save_slip(context: Context, *, slip_id: UUID, content: SlipUpdate) -> SlipRecord:
     """Store a slip, or replace the content of a pending one at today's prices."""
     if context.find_record(Slip, slip_id) is None:
         return insert_slip(context, slip_id=slip_id, content=content)
     slip = get_pending_slip(context, slip_id)
     if content.branch_id != slip.branch_id:
         raise InvalidInputError(f"slip_id={slip.id} cannot change its branch", field="branchId")
+    if content.expected_revision not in (None, slip.revision):
+        raise SlipEditedError(
+            f"expected_revision={content.expected_revision} differs from revision={slip.revision}"
+        )
     branch = get_active_branch(context, slip.branch_id)
     old_total = slip.total
+    slip.revision += 1
     context.session.exec(delete(SlipLine).where(col(SlipLine.slip_id) == slip.id))
     record = store_content(context, slip=slip, branch=branch, content=content)
     record_event(

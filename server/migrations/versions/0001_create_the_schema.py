@@ -1123,6 +1123,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("discount", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("discount_percent", sa.Numeric(precision=6, scale=3), nullable=True),
         sa.Column("target_total", sa.Numeric(precision=16, scale=2), nullable=True),

@@ -207,3 +207,14 @@ def test_quick_picks_start_with_most_sold_variant(
     picks = cashier_client.get("/quick-picks", branchId=branch_id)
 
     assert picks["variantIds"] == [frequent_roll["variantId"], rare_roll["variantId"]]
+
+
+def test_edit_of_outdated_revision_is_refused(owner_client, create_piece_variant):
+    body = build_slip(owner_client, [build_piece_line(create_piece_variant())])
+    slip = owner_client.post("/slips", body)
+    edit = {**body, "expectedRevision": slip["revision"]}
+    owner_client.put(f"/slips/{slip['id']}", {**edit, "discount": "100"})
+
+    response = owner_client.request("PUT", f"/slips/{slip['id']}", edit)
+
+    assert get_error(response) == (409, "slip_edited")

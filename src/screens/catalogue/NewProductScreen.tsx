@@ -5,6 +5,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useCreateProduct } from '../../hooks/products';
+import { useTaxRates } from '../../hooks/taxRates';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { ProductFields } from './components/ProductFields';
 import { BLANK_PRODUCT, buildProductBody, productSchema } from './productForm';
@@ -14,7 +15,12 @@ export function NewProductScreen(): ReactNode {
   const { branch } = useMember();
   const showToast = useShowToast();
   const createProduct = useCreateProduct();
-  const form = useValidatedForm(productSchema, BLANK_PRODUCT);
+  const taxRates = useTaxRates().data ?? [];
+  const soleTaxRate = taxRates.length === 1 ? taxRates[0] : undefined;
+  const form = useValidatedForm(productSchema, {
+    ...BLANK_PRODUCT,
+    taxRateId: soleTaxRate?.id ?? BLANK_PRODUCT.taxRateId,
+  });
   return (
     <FormScreen
       title={t('catalogue.newProduct')}

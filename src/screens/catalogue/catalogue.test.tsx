@@ -103,3 +103,14 @@ test('switching a new product to pieces leaves one stock field', async () => {
 
   expect(screen.getAllByLabelText('Pieces in stock')).toHaveLength(1);
 });
+
+test("a new product starts with the shop's only tax rate", async () => {
+  const api = new InMemoryApi();
+  const taxRate = { id: 'gst', name: 'GST', percent: '18.000', inclusive: true };
+  api.handle('GET /tax-rates', () => buildPage([taxRate]));
+  await openCatalogue(api);
+
+  await tapButton('Add product');
+
+  expect(screen.getByRole('button', { name: /^Tax, GST/ })).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Row, Stack } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -24,6 +25,7 @@ import { getApiError, hasErrorCode, isRefusal } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { joinParts } from '../../utils/formatters';
+import { ClosedSlipView } from './components/ClosedSlipView';
 import { ExchangeBanner } from './components/ExchangeBanner';
 import { LedgerCustomerRow } from './components/LedgerCustomerRow';
 import { PaymentBalanceLine } from './components/PaymentBalanceLine';
@@ -64,6 +66,13 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
     subtitle: joinParts(t('sales.slipNumber', { number: slip.number }), customer?.name),
   };
 
+  if (settlement.isClosedElsewhere) {
+    return (
+      <ClosedSlipView slip={slip}>
+        <Banner title={t('errors.slip_not_pending')} message={t('sales.nothingTakenHere')} />
+      </ClosedSlipView>
+    );
+  }
   if (hasErrorCode(settlement.error, 'stock_changed')) {
     return (
       <Screen

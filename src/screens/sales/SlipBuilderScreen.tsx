@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
 
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
@@ -25,11 +26,13 @@ import { joinParts } from '../../utils/formatters';
 import { DraftContent } from './components/DraftContent';
 import { DraftFooter } from './components/DraftFooter';
 import { type DraftSheetName, DraftSheets } from './components/DraftSheets';
+import { EditConflictFooter } from './components/EditConflictFooter';
 import { LineSheet, type LineTarget } from './components/LineSheet';
 import { QuickPicks } from './components/QuickPicks';
 import { SearchResults } from './components/SearchResults';
 import { useDraftPricing } from './useDraftPricing';
 import { useDraftSubmission } from './useDraftSubmission';
+import { useSlipConflict } from './useSlipConflict';
 
 /** `code` is a barcode that was scanned on the way here. */
 export function SlipBuilderScreen({
@@ -58,9 +61,10 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   const priceDraft = useDraftPricing(catalogue);
   const priced = useMemo(() => priceDraft(draft), [priceDraft, draft]);
   const submission = useDraftSubmission(priced);
+  const conflictingSlip = useSlipConflict();
   const sheet = useSheet<DraftSheetName>();
   const [isScanning, setIsScanning] = useState(false);
-  const [lineTarget, setLineTarget] = useState<LineTarget | null>(null);
+  const [openedLine, setOpenedLine] = useState<{ lineId: string; target: LineTarget } | null>(null);
   const [search, setSearch] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   const lineCount = priced.rows.length;
@@ -68,7 +72,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   function openLine(target: LineTarget): void {
     Keyboard.dismiss();
     setSearch('');
-    setLineTarget(target);
+    setOpenedLine({ lineId: target.line?.id ?? generateUuid(), target });
   }
 
   async function openCode(code: string): Promise<void> {
@@ -91,6 +95,13 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   useEffect(() => {
     if (initialCode) void openInitialCode(initialCode);
   }, [initialCode]);
+
+  function renderFooter(): ReactNode {
+    if (conflictingSlip && !submission.runningDestination) {
+      return <EditConflictFooter slip={conflictingSlip} />;
+    }
+    return lineCount > 0 && <DraftFooter priced={priced} submission={submission} />;
+  }
 
   const toolbar = (
     <Row gap="sm">
@@ -127,7 +138,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         },
       ]}
       toolbar={toolbar}
-      footer={lineCount > 0 && !search && <DraftFooter priced={priced} submission={submission} />}
+      footer={!search && renderFooter()}
     >
       {search.trim() ? (
         <SearchResults catalogue={catalogue} search={search} onPick={openLine} />
@@ -144,14 +155,20 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         </ScrollContent>
       )}
       <ScannerInput
-        isActive={!isSearchFocused && !isScanning && !lineTarget && !sheet.name}
+        isActive={!isSearchFocused && !isScanning && !openedLine && !sheet.name}
         onCode={code => void openCode(code)}
       />
       {isScanning && (
         <ScannerModal onCode={code => void openCode(code)} onClose={() => setIsScanning(false)} />
       )}
-      {lineTarget && (
-        <LineSheet catalogue={catalogue} target={lineTarget} onClose={() => setLineTarget(null)} />
+      {openedLine && (
+        <LineSheet
+          key={openedLine.lineId}
+          {...openedLine}
+          catalogue={catalogue}
+          onCode={code => void openCode(code)}
+          onClose={() => setOpenedLine(null)}
+        />
       )}
       <DraftSheets sheet={sheet} priced={priced} priceDraft={priceDraft} />
     </Screen>

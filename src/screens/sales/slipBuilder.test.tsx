@@ -51,6 +51,16 @@ test('five camera callbacks for one code make one line', async () => {
   expect(devices.hapticSignals).toEqual(['success']);
 });
 
+test('price tags scanned one after another are counted without a tap', async () => {
+  await scanCode(kurta.barcode);
+  await scanCode(kurta.barcode);
+
+  await addCut(longRoll, '3');
+  await tapButton('Send to cashier');
+
+  expect([...api.slips.values()]).toMatchObject([{ lines: [{ qty: '2' }, { qty: '3' }] }]);
+});
+
 test('a code can be typed when the camera is denied', async () => {
   devices.camera.isPermitted = false;
   await tapButton('Scan');

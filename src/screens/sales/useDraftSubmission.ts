@@ -10,7 +10,6 @@ import { useSaveDraft } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeError, hasErrorCode } from '../../services/apiErrors';
 
 type Destination = 'cashier' | 'payment';
 
@@ -46,8 +45,8 @@ export function useDraftSubmission(priced: PricedDraft): DraftSubmission {
 
   async function openPayment(draft: SlipDraft): Promise<void> {
     if (!isOnline) return showToast({ tone: 'danger', message: t('sales.paymentNeedsConnection') });
-    const { number } = await saveDraft.mutateAsync(draft);
-    drafts.update(() => ({ number }));
+    const { number, revision } = await saveDraft.mutateAsync(draft);
+    drafts.update(() => ({ number, revision }));
     navigation.navigate('Payment', { slipId: draft.id, exchangeCredit: draft.exchangeCredit });
   }
 
@@ -56,14 +55,7 @@ export function useDraftSubmission(priced: PricedDraft): DraftSubmission {
     setAttempt({ draft: drafts.draft, destination });
     // What is sent is what is shown: a line whose item the catalogue lacks has no row.
     const draft = { ...drafts.draft, lines: priced.rows.map(row => row.line) };
-    try {
-      await (destination === 'cashier' ? sendToCashier(draft) : openPayment(draft));
-    } catch (error) {
-      if (!hasErrorCode(error, 'slip_not_pending')) throw error;
-      drafts.remove(draft.id);
-      showToast({ tone: 'danger', message: describeError(error) });
-      navigation.replace('SlipDetail', { slipId: draft.id });
-    }
+    await (destination === 'cashier' ? sendToCashier(draft) : openPayment(draft));
   });
 
   return {

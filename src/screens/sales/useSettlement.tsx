@@ -20,6 +20,8 @@ export interface Settlement {
   settle: (body: SlipSettlement) => void;
   isRunning: boolean;
   error: unknown;
+  /** Whether another phone has paid or cancelled the slip. */
+  isClosedElsewhere: boolean;
   /** The sheet that asks for a shift or a manager PIN, while one is needed. Render it. */
   prompt: ReactNode;
 }
@@ -89,6 +91,7 @@ export function useSettlement(slip: SlipRead): Settlement {
     settle: action.run,
     isRunning: action.isRunning,
     error: action.error,
+    isClosedElsewhere: slip.status !== 'pending' && !isPaidHere && !action.isRunning,
     prompt: renderPrompt(),
   };
 }

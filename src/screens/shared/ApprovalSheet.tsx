@@ -11,10 +11,11 @@ import { NumberPad } from '../../components/NumberPad';
 import { QueryFallback } from '../../components/QueryScreen';
 import { Sheet } from '../../components/Sheet';
 import { createThemedStyles } from '../../context/AppThemeContext';
+import { useMember } from '../../context/MemberContext';
 import { BACKSPACE_KEY } from '../../domain/numberPad';
 import { useApprovers } from '../../hooks/approvers';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import type { Approval } from '../../services/generated';
+import type { Approval, ApproverRead } from '../../services/generated';
 import { spacing } from '../../theme';
 
 const MIN_PIN_LENGTH = 4;
@@ -24,6 +25,8 @@ interface ApprovalSheetProps {
   branchId: string;
   /** What the manager is asked to approve. */
   reason: string;
+  /** Leaves out the managers who may not approve this action. */
+  canApprove?: (approver: ApproverRead) => boolean;
   /** Sends the request with `approval`. The sheet closes if it succeeds, and shows its error if not. */
   onApprove: (approval: Approval) => Promise<unknown>;
   onClose: () => void;
@@ -33,15 +36,17 @@ interface ApprovalSheetProps {
 export function ApprovalSheet({
   branchId,
   reason,
+  canApprove = () => true,
   onApprove,
   onClose,
 }: ApprovalSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const approvers = useApprovers(branchId);
-  const [selectedId, setSelectedId] = useState<string>();
+  const query = useApprovers(branchId);
+  const approvers = query.data?.filter(canApprove) ?? [];
+  const [selectedId, setSelectedId] = useState(useMember().member.id);
   const [pin, setPin] = useState('');
-  const memberId = selectedId ?? approvers.data?.[0]?.id;
+  const memberId = (approvers.find(({ id }) => id === selectedId) ?? approvers[0])?.id;
   const approval = useAsyncAction(async (approverId: string) => {
     setPin('');
     await onApprove({ memberId: approverId, pin });
@@ -55,17 +60,17 @@ export function ApprovalSheet({
   }
 
   const sheetProps = { title: t('approval.title'), subtitle: reason, onClose };
-  if (!approvers.data || !memberId) {
+  if (!memberId) {
     return (
       <Sheet {...sheetProps}>
-        {approvers.data ? (
+        {query.data ? (
           <EmptyState
             icon="key-outline"
-            title={t('approval.noPin')}
+            title={t(query.data.length > 0 ? 'approval.noOtherPin' : 'approval.noPin')}
             message={t('approval.noPinHint')}
           />
         ) : (
-          <QueryFallback query={approvers} />
+          <QueryFallback query={query} />
         )}
       </Sheet>
     );
@@ -84,7 +89,7 @@ export function ApprovalSheet({
       }
     >
       <ChipGroup
-        options={approvers.data.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        options={approvers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         value={memberId}
         onChange={setSelectedId}
       />

@@ -112,3 +112,12 @@ test('a manager who counted the drawer is asked for a PIN', async () => {
 
   expect(await findControl('button', 'Approve with manager PIN')).toBeOnTheScreen();
 });
+
+test('the PIN sheet leaves out the manager who counted the drawer', async () => {
+  api.handle('GET /approvers', () => buildPage([api.member]));
+  await showShift({ ...SHORT_SHIFT, closedBy: api.member.id });
+
+  await tapButton('Approve with manager PIN');
+
+  expect(await screen.findByText('No other manager has a PIN yet')).toBeOnTheScreen();
+});

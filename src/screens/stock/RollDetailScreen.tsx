@@ -13,9 +13,9 @@ import { useCanManageStock, useRoll, useRollMovements } from '../../hooks/stock'
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { RollRead } from '../../services/generated';
+import { EndPieceNotice } from '../shared/EndPieceNotice';
 import { ActionRow } from './components/ActionRow';
 import { AdjustmentSheet } from './components/AdjustmentSheet';
-import { EndPieceNotice } from './components/EndPieceNotice';
 import { MovementRow } from './components/MovementRow';
 import { RemeasureSheet } from './components/RemeasureSheet';
 import { RollCard } from './components/RollCard';
@@ -42,8 +42,7 @@ function RollView({ roll }: { roll: RollRead }): ReactNode {
 
   function renderFooter(): ReactNode {
     if (!isActive) return null;
-    if (computeLongestCut(roll.remainingMeters).eq(0))
-      return canAdjust && <EndPieceNotice roll={roll} />;
+    if (computeLongestCut(roll.remainingMeters).eq(0)) return <EndPieceNotice roll={roll} />;
     const sellCut = (): void => navigation.navigate('SlipBuilder', { code: barcode });
     return (
       branchId === branch.id && (

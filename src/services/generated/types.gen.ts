@@ -227,6 +227,7 @@ export type ApproverRead = {
      * Displayname
      */
     displayName: string;
+    role: Role;
 };
 
 /**
@@ -1034,6 +1035,24 @@ export type CustomerAccountRead = {
 };
 
 /**
+ * CustomerContact
+ */
+export type CustomerContact = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Name
+     */
+    name: string;
+    /**
+     * Phone
+     */
+    phone: string;
+};
+
+/**
  * CustomerCreate
  */
 export type CustomerCreate = {
@@ -1230,6 +1249,16 @@ export type DeviceToken = {
 };
 
 /**
+ * DirectoryChecksumRead
+ */
+export type DirectoryChecksumRead = {
+    /**
+     * Checksum
+     */
+    checksum: string;
+};
+
+/**
  * Disposition
  *
  * What became of a reversed line's goods.
@@ -1243,7 +1272,7 @@ export type ErrorResponse = {
     /**
      * Code
      */
-    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'empty_file' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_csv' | 'invalid_cut' | 'invalid_image' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'too_many_columns' | 'too_many_pixels' | 'too_many_rows' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unexpected' | 'unreadable_file' | 'unusual_cost' | 'workbook_too_large' | 'wrong_password';
+    code: 'already_corrected' | 'amount_too_large' | 'approval_required' | 'barcode_taken' | 'body_too_large' | 'branch_has_open_shift' | 'branch_inactive' | 'cash_movement_not_correctable' | 'count_outdated' | 'credit_limit_exceeded' | 'customer_required' | 'discount_cap_exceeded' | 'discount_too_large' | 'duplicate_record' | 'email_taken' | 'empty_file' | 'fractional_piece' | 'idempotency_key_reused' | 'insufficient_stock' | 'invalid_credentials' | 'invalid_csv' | 'invalid_cut' | 'invalid_image' | 'invalid_input' | 'invalid_invite' | 'invalid_pin' | 'invalid_reset_code' | 'last_branch' | 'last_owner' | 'no_open_shift' | 'not_allowed' | 'not_authenticated' | 'not_fabric' | 'not_found' | 'opening_balance_exists' | 'opening_payable_exists' | 'order_status_changed' | 'own_shift_approval' | 'payment_mismatch' | 'product_archived' | 'qty_changed' | 'received_roll_in_transit' | 'received_stock_used' | 'return_exceeds_sale' | 'roll_number_taken' | 'service_unavailable' | 'shift_already_open' | 'shift_closed' | 'shift_not_awaiting_approval' | 'slip_edited' | 'slip_fully_returned' | 'slip_not_pending' | 'slip_not_settled' | 'stock_changed' | 'stocktake_already_open' | 'stocktake_closed' | 'too_many_attempts' | 'too_many_columns' | 'too_many_pixels' | 'too_many_rows' | 'total_changed' | 'transfer_closed' | 'transfer_not_draft' | 'transfer_not_sent' | 'unexpected' | 'unreadable_file' | 'unusual_cost' | 'workbook_too_large' | 'wrong_password';
     /**
      * Message
      */
@@ -2437,6 +2466,20 @@ export type PageBranchRead = {
      * Items
      */
     items: Array<BranchRead>;
+    /**
+     * Nextcursor
+     */
+    nextCursor: string | null;
+};
+
+/**
+ * Page[CustomerContact]
+ */
+export type PageCustomerContact = {
+    /**
+     * Items
+     */
+    items: Array<CustomerContact>;
     /**
      * Nextcursor
      */
@@ -4434,38 +4477,6 @@ export type SlipCancellation = {
 };
 
 /**
- * SlipContent
- */
-export type SlipContent = {
-    /**
-     * Branchid
-     */
-    branchId: string;
-    /**
-     * Customerid
-     */
-    customerId?: string | null;
-    /**
-     * Lines
-     */
-    lines: Array<SlipLineCreate>;
-    /**
-     * Discount
-     */
-    discount?: string | null;
-    /**
-     * Discountpercent
-     */
-    discountPercent?: string | null;
-    /**
-     * Targettotal
-     *
-     * Discounts the slip to this.
-     */
-    targetTotal?: string | null;
-};
-
-/**
  * SlipCreate
  */
 export type SlipCreate = {
@@ -4642,6 +4653,10 @@ export type SlipRead = {
      * Number
      */
     number: number;
+    /**
+     * Revision
+     */
+    revision: number;
     status: SlipStatus;
     /**
      * Customerid
@@ -4764,6 +4779,44 @@ export type SlipSettlement = {
  * A draft lives on the phone, so a stored slip starts as pending.
  */
 export type SlipStatus = 'pending' | 'settled' | 'voided' | 'cancelled';
+
+/**
+ * SlipUpdate
+ */
+export type SlipUpdate = {
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Customerid
+     */
+    customerId?: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<SlipLineCreate>;
+    /**
+     * Discount
+     */
+    discount?: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent?: string | null;
+    /**
+     * Targettotal
+     *
+     * Discounts the slip to this.
+     */
+    targetTotal?: string | null;
+    /**
+     * Expectedrevision
+     *
+     * The revision being edited.
+     */
+    expectedRevision?: number | null;
+};
 
 /**
  * SlipVoid
@@ -7317,6 +7370,64 @@ export type GetCustomerAgingResponses = {
 };
 
 export type GetCustomerAgingResponse = GetCustomerAgingResponses[keyof GetCustomerAgingResponses];
+
+export type ListCustomerContactsData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/customer-directory';
+};
+
+export type ListCustomerContactsErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type ListCustomerContactsError = ListCustomerContactsErrors[keyof ListCustomerContactsErrors];
+
+export type ListCustomerContactsResponses = {
+    /**
+     * Successful Response
+     */
+    200: PageCustomerContact;
+};
+
+export type ListCustomerContactsResponse = ListCustomerContactsResponses[keyof ListCustomerContactsResponses];
+
+export type GetDirectoryChecksumData = {
+    body?: never;
+    path?: never;
+    query?: never;
+    url: '/customer-directory/checksum';
+};
+
+export type GetDirectoryChecksumErrors = {
+    /**
+     * The database is unreachable; retry.
+     */
+    503: ErrorResponse;
+    /**
+     * The request was refused; nothing was stored.
+     */
+    '4XX': ErrorResponse;
+};
+
+export type GetDirectoryChecksumError = GetDirectoryChecksumErrors[keyof GetDirectoryChecksumErrors];
+
+export type GetDirectoryChecksumResponses = {
+    /**
+     * Successful Response
+     */
+    200: DirectoryChecksumRead;
+};
+
+export type GetDirectoryChecksumResponse = GetDirectoryChecksumResponses[keyof GetDirectoryChecksumResponses];
 
 export type GetAgingTotalsData = {
     body?: never;
@@ -9983,7 +10094,7 @@ export type GetSlipResponses = {
 export type GetSlipResponse = GetSlipResponses[keyof GetSlipResponses];
 
 export type SaveSlipData = {
-    body: SlipContent;
+    body: SlipUpdate;
     headers?: {
         /**
          * Idempotency-Key

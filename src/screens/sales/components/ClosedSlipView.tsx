@@ -20,8 +20,14 @@ import { ReversalList } from '../../shared/ReversalList';
 import { SlipHeaderCard } from './SlipHeaderCard';
 import { SlipSummary } from './SlipSummary';
 
+interface ClosedSlipViewProps {
+  slip: SlipRead;
+  /** Shown above the slip. */
+  children?: ReactNode;
+}
+
 /** The screen of a slip that is paid, voided or cancelled. */
-export function ClosedSlipView({ slip }: { slip: SlipRead }): ReactNode {
+export function ClosedSlipView({ slip, children }: ClosedSlipViewProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { business, ownBranches, hasPermission, getBranch } = useMember();
@@ -61,6 +67,7 @@ export function ClosedSlipView({ slip }: { slip: SlipRead }): ReactNode {
       subtitle={getBranch(slip.branchId).name}
     >
       <ScrollContent isRefreshable>
+        {children}
         <SlipHeaderCard slip={slip} />
         <SlipSummary slip={slip} />
         {slip.payments.length > 0 && (

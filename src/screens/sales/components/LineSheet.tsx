@@ -1,18 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as generateUuid } from 'uuid';
 
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
+import { ScannerInput } from '../../../components/ScannerInput';
 import { SelectSheet } from '../../../components/SelectField';
 import { Sheet } from '../../../components/Sheet';
 import { Swatch } from '../../../components/Swatch';
-import { useFormatters } from '../../../context/MemberContext';
-import { type Catalogue, type CodeMatch, findItem } from '../../../domain/catalogue';
-import { findQtyError, pickSmallestSufficient } from '../../../domain/cuts';
-import { listStockSources, type StockSource } from '../../../domain/draftPricing';
+import { useDependencies } from '../../../context/DependenciesContext';
+import { useFormatters, useMember } from '../../../context/MemberContext';
+import { type Catalogue, type CodeMatch, findByCode, findItem } from '../../../domain/catalogue';
+import { computeLongestCut, findQtyError, pickSmallestSufficient } from '../../../domain/cuts';
+import { listStockSources } from '../../../domain/draftPricing';
 import { computeTotalQty, getItemName } from '../../../domain/items';
 import { type LineDiscount, priceLine } from '../../../domain/pricing';
 import { type DraftLine, upsertLine } from '../../../domain/slipDraft';
@@ -22,8 +23,10 @@ import { useSheet } from '../../../hooks/useSheet';
 import { ZERO } from '../../../utils/decimal';
 import { joinParts } from '../../../utils/formatters';
 import { formatNumberInput } from '../../../utils/numberInput';
+import { EndPieceNotice } from '../../shared/EndPieceNotice';
 import { useDiscountLabel } from '../useDiscountLabel';
 import { useRemoveLine } from '../useRemoveLine';
+import { useSourceLabels } from '../useSourceLabels';
 import { DiscountSheet } from './DiscountSheet';
 import { OutOfStockNotice } from './OutOfStockNotice';
 import { QtyEntry } from './QtyEntry';
@@ -36,15 +39,22 @@ export interface LineTarget extends CodeMatch {
 interface LineSheetProps {
   catalogue: Catalogue;
   target: LineTarget;
+  lineId: string;
+  /** Called with the code of the next item, when it is scanned while the sheet is open. */
+  onCode: (code: string) => void;
   onClose: () => void;
 }
 
 /** Asks for a cut's meters and roll, or for a number of pieces. */
-export function LineSheet({ catalogue, target, onClose }: LineSheetProps): ReactNode {
+export function LineSheet(props: LineSheetProps): ReactNode {
+  const { catalogue, target, lineId, onCode, onClose } = props;
   const { line } = target;
   const item = findItem(catalogue, target.item.variantId) ?? target.item;
   const { t } = useTranslation();
-  const { formatMoney, formatQty } = useFormatters();
+  const { formatMoney } = useFormatters();
+  const { branch } = useMember();
+  const { haptics } = useDependencies();
+  const { describeSource, describeAvailable } = useSourceLabels(item.unit);
   const drafts = useSlipDrafts();
   const removeLine = useRemoveLine();
   const sheet = useSheet<'rolls' | 'discount'>();
@@ -60,7 +70,7 @@ export function LineSheet({ catalogue, target, onClose }: LineSheetProps): React
   // Undefined follows the typed length, and null is the stock that is not on a roll.
   const [chosenRollId, setChosenRollId] = useState(line ? line.rollId : target.roll?.id);
 
-  const otherLines = drafts.draft?.lines.filter(({ id }) => id !== line?.id) ?? [];
+  const otherLines = drafts.draft?.lines.filter(({ id }) => id !== lineId) ?? [];
   const sources = listStockSources(item, otherLines);
   const source = sources.find(({ roll }) => (roll?.id ?? null) === chosenRollId) ??
     pickSmallestSufficient(sources, entry.value) ?? { roll: null, available: ZERO };
@@ -69,22 +79,9 @@ export function LineSheet({ catalogue, target, onClose }: LineSheetProps): React
   const isValid = !findQtyError(entry.value, item.unit, source.available) && lineTotal.gte(0);
   const isOutOfStock = computeTotalQty(item).eq(0);
 
-  function describeSource({ roll }: StockSource): string {
-    if (!roll) return item.unit === 'meter' ? t('sales.notOnRoll') : '';
-    const { rollNo, dyeLot, isRemnant } = roll;
-    return joinParts(
-      t('common.roll', { rollNo }),
-      dyeLot && t('common.dyeLot', { dyeLot }),
-      isRemnant && t('common.remnant'),
-    );
-  }
-
-  const describeAvailable = ({ available }: StockSource): string =>
-    t('sales.qtyLeft', { qty: formatQty(available, item.unit) });
-
   function saveLine(): void {
     const saved = {
-      id: line?.id ?? generateUuid(),
+      id: lineId,
       variantId: item.variantId,
       rollId: source.roll?.id ?? null,
       rollNo: source.roll?.rollNo ?? null,
@@ -93,6 +90,36 @@ export function LineSheet({ catalogue, target, onClose }: LineSheetProps): React
     };
     drafts.update(({ lines }) => ({ lines: upsertLine(lines, saved) }));
     onClose();
+  }
+
+  /** The same price tag counts one more piece. Any other code accepts this line first. */
+  function handleCode(code: string): void {
+    if (item.unit === 'piece' && findByCode(catalogue, code)?.item === item) {
+      haptics.signalSuccess();
+      return entry.suggest(entry.value.plus(1).toFixed());
+    }
+    if (isValid) saveLine();
+    else if (entry.value.eq(0) || source.available.eq(0)) onClose();
+    else return haptics.signalFailure();
+    onCode(code);
+  }
+
+  const header = { title: getItemName(item), leading: <Swatch item={item} size={48} /> };
+  const scannerInput = <ScannerInput isActive={!sheet.name} onCode={handleCode} />;
+  if (!line && source.roll && computeLongestCut(source.roll.remainingMeters).eq(0)) {
+    return (
+      <Sheet
+        {...header}
+        subtitle={joinParts(describeSource(source), describeAvailable(source))}
+        onClose={onClose}
+      >
+        <EndPieceNotice
+          roll={{ ...source.roll, branchId: branch.id, variantId: item.variantId }}
+          onWrittenOff={onClose}
+        />
+        {scannerInput}
+      </Sheet>
+    );
   }
 
   const footer = (
@@ -126,13 +153,12 @@ export function LineSheet({ catalogue, target, onClose }: LineSheetProps): React
 
   return (
     <Sheet
-      title={getItemName(item)}
+      {...header}
       subtitle={
         isOutOfStock
           ? undefined
           : joinParts(describeSource(source), describeAvailable(source), discountLabel)
       }
-      leading={<Swatch item={item} size={48} />}
       trailing={
         sources.length > 1 && (
           <Chip
@@ -150,6 +176,7 @@ export function LineSheet({ catalogue, target, onClose }: LineSheetProps): React
       ) : (
         <QtyEntry item={item} source={source} entry={entry} isOverDiscounted={lineTotal.lt(0)} />
       )}
+      {scannerInput}
       {sheet.name === 'rolls' && (
         <SelectSheet
           title={t('sales.whichRoll')}

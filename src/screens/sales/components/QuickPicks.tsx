@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { ChipRow } from '../../../components/Chip';
-import { Stack } from '../../../components/Layout';
+import { Row, Stack } from '../../../components/Layout';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Swatch } from '../../../components/Swatch';
 import { Touchable } from '../../../components/Touchable';
@@ -48,7 +48,17 @@ export function QuickPicks({ catalogue, onPick }: QuickPicksProps): ReactNode {
             onPress={() => onPick(item)}
             style={styles.pick}
           >
-            <Swatch item={item} size={36} />
+            <Row gap="sm">
+              <Swatch item={item} size={36} />
+              <AppText
+                preset="caption"
+                color="textSecondary"
+                numberOfLines={2}
+                style={styles.color}
+              >
+                {item.color}
+              </AppText>
+            </Row>
             <Stack gap="none">
               <AppText preset="control" numberOfLines={1}>
                 {joinParts(item.productName, item.size)}
@@ -65,6 +75,7 @@ export function QuickPicks({ catalogue, onPick }: QuickPicksProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  color: { flexShrink: 1 },
   pick: {
     minWidth: 88,
     maxWidth: 140,

@@ -7,8 +7,13 @@ import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useApproveShift } from '../../../hooks/shifts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import type { Approval, ShiftRead } from '../../../services/generated';
+import type { Approval, ApproverRead, ShiftRead } from '../../../services/generated';
 import { ApprovalSheet } from '../../shared/ApprovalSheet';
+
+/** Only an owner may approve a shift that they worked or counted. */
+function canApproveShift({ id, role }: ApproverRead, shift: ShiftRead): boolean {
+  return role === 'owner' || (id !== shift.cashierUid && id !== shift.closedBy);
+}
 
 /** Approves as the signed-in member if they may, and otherwise asks for a manager's PIN. */
 export function ApproveShiftAction({ shift }: { shift: ShiftRead }): ReactNode {
@@ -19,8 +24,7 @@ export function ApproveShiftAction({ shift }: { shift: ShiftRead }): ReactNode {
   const approveShift = useApproveShift(shift.id);
   const [isAskingPin, setIsAskingPin] = useState(false);
   const ownApproval = useAsyncAction(() => sendApproval());
-  const isOwnShift = member.id === shift.cashierUid || member.id === shift.closedBy;
-  const canApprove = member.role === 'owner' || (hasPermission('approve') && !isOwnShift);
+  const canApprove = hasPermission('approve') && canApproveShift(member, shift);
 
   async function sendApproval(approval?: Approval): Promise<void> {
     await approveShift.mutateAsync({ approval });
@@ -40,6 +44,7 @@ export function ApproveShiftAction({ shift }: { shift: ShiftRead }): ReactNode {
         <ApprovalSheet
           branchId={shift.branchId}
           reason={t('shifts.approvalReason', { amount: formatMoney(shift.cashDifference ?? 0) })}
+          canApprove={approver => canApproveShift(approver, shift)}
           onApprove={sendApproval}
           onClose={() => setIsAskingPin(false)}
         />

@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../../context/ToastContext';
+import { useSlipDrafts } from '../../hooks/slipDrafts';
+import { useStoredSlip } from '../../hooks/slips';
+import type { SlipRead } from '../../services/generated';
+
+/**
+ * Returns the open draft's slip if another phone has edited it since. If it was paid or cancelled,
+ * the draft is dropped, and the lines that were added to it start a new one.
+ */
+export function useSlipConflict(): SlipRead | null {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  const isFocused = useIsFocused();
+  const drafts = useSlipDrafts();
+  const { draft } = drafts;
+  const slip = useStoredSlip(draft);
+
+  const dropDraft = useEffectEvent(({ number, lines: storedLines }: SlipRead) => {
+    if (!draft) return;
+    const lines = draft.lines.filter(line => !storedLines.some(({ id }) => id === line.id));
+    drafts.remove(draft.id);
+    if (lines.length > 0) drafts.start({ lines, customer: draft.customer });
+    showToast({
+      tone: 'danger',
+      message: t(lines.length > 0 ? 'sales.closedLinesMoved' : 'sales.alreadyClosed', { number }),
+    });
+  });
+  useEffect(() => {
+    if (isFocused && slip && slip.status !== 'pending') dropDraft(slip);
+  }, [isFocused, slip]);
+
+  return slip && draft?.revision && slip.revision > draft.revision ? slip : null;
+}
