@@ -1,6 +1,6 @@
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Any
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
@@ -9,12 +9,15 @@ from app.audit.models import list_audit_actions
 from app.core.pagination import PageQuery
 from app.core.schemas import ApiModel, Name
 
+# The start of `date.min` and the end of `date.max` overflow when converted to UTC.
+FilterDate = Annotated[date, Field(gt=date.min, lt=date.max)]
+
 
 class AuditQuery(PageQuery):
     actor: UUID | None = None
     entity: list[Name] = Field(default=[], max_length=50)
-    start_date: date | None = None
-    end_date: date | None = None
+    start_date: FilterDate | None = None
+    end_date: FilterDate | None = None
 
 
 class AuditEventRead(ApiModel):

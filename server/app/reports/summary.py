@@ -17,16 +17,13 @@ from app.sales.models import SoldLine
 
 
 def read_summary(context: Context, *, query: ReportQuery) -> SummaryRead:
-    columns = [
-        SoldLine.net_amount,
-        SoldLine.tax,
-        SoldLine.discount,
-        SoldLine.cost,
-        SoldLine.slip_count,
-    ]
-    statement = select_columns(*map(build_sum, columns)).where(
-        match_period(context, SoldLine, query)
-    )
+    statement = select_columns(
+        build_sum(SoldLine.net_amount),
+        build_sum(SoldLine.tax),
+        build_sum(SoldLine.discount),
+        build_sum(SoldLine.cost),
+        build_sum(SoldLine.slip_count),
+    ).where(match_period(context, SoldLine, query))
     revenue, tax, discount, cost, slip_count = context.session.connection().execute(statement).one()
     expenses = summarize_expenses(context, query=ExpenseSummaryQuery.model_validate(query))
     gross_profit = revenue - cost

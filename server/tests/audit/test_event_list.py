@@ -1,3 +1,6 @@
+import pytest
+
+
 def list_actions(client, **params):
     return [event["action"] for event in client.get("/audit/events", **params)["items"]]
 
@@ -29,3 +32,8 @@ def test_product_update_names_its_tax_rate(owner_client, create_product):
 
     event = owner_client.get("/audit/events")["items"][0]
     assert event["payload"]["changes"] == {"taxRate": {"old": "GST", "new": None}}
+
+
+@pytest.mark.parametrize("query", ["startDate=0001-01-01", "endDate=9999-12-31"])
+def test_events_reject_date_that_overflows_in_utc(owner_client, query):
+    assert owner_client.request("GET", f"/audit/events?{query}").status_code == 422
