@@ -8,6 +8,7 @@ from decimal import Decimal
 # Only a workbook has typed cells. An empty cell is "".
 Cell = str | Decimal | date
 
+BOOLEAN_TEXTS = {True: "Yes", False: "No"}
 INVISIBLE_CHARACTERS = re.compile(r"[\x00\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 SPACE_LIKE_CHARACTERS = re.compile(r"[\x01-\x1f\x7f\xa0\u202f]+")
 # A leading apostrophe marks a CSV cell as text. Shopify also writes one before a barcode.

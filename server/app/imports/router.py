@@ -19,14 +19,13 @@ from app.imports.schemas import (
     ProductImportReport,
     RollImportReport,
 )
-from app.imports.writers import write_csv, write_workbook
+from app.imports.writers import write_file
 
 MAX_BODY_BYTES = MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES
 MEDIA_TYPES = {
     FileFormat.CSV: "text/csv",
     FileFormat.XLSX: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 }
-WRITERS = {FileFormat.CSV: write_csv, FileFormat.XLSX: write_workbook}
 FILE_RESPONSES: dict[int | str, dict[str, Any]] = {
     200: {"content": {media_type: {} for media_type in MEDIA_TYPES.values()}}
 }
@@ -92,7 +91,7 @@ def download_export(
 
 def build_file_response(kind: ImportKind, rows: ExportRows, file_format: FileFormat) -> Response:
     return Response(
-        WRITERS[file_format](kind, rows),
+        write_file(kind, rows, file_format),
         media_type=MEDIA_TYPES[file_format],
         headers={"Content-Disposition": f'attachment; filename="{kind}.{file_format}"'},
     )

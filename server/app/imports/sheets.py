@@ -3,18 +3,13 @@
 import csv
 import re
 from collections.abc import Callable, Iterable, Iterator, Sequence
-from contextlib import closing
 from dataclasses import dataclass
-from datetime import datetime
-from decimal import Decimal
 from io import BytesIO, StringIO
 from itertools import islice
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
-from openpyxl.utils.escape import unescape
 
 from app.core.errors import ApiError
 from app.imports.cells import Cell, remove_text_marker
@@ -36,7 +31,6 @@ ENCODINGS = ["utf_8", "utf_16", "cp1252", "cp1256"]
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_LENGTH = 65_536
 ALPHANUMERIC = re.compile(r"[^\W_]")
-ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
 
 # A product's HTML description can exceed the default limit of 128 KB.
 csv.field_size_limit(MAX_FILE_BYTES)
@@ -106,40 +100,16 @@ def iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:
 
 
 def read_workbook(content: bytes, score_header: HeaderScorer) -> Sheet:
+    from app.imports.workbooks import iterate_worksheet_rows, open_worksheets
+
     with ZipFile(BytesIO(content)) as archive:
         check_workbook_size(archive, file_bytes=len(content))
-    workbook = load_workbook(BytesIO(content), read_only=True, data_only=True, keep_links=False)
-    with closing(workbook):
+    with open_worksheets(content) as worksheets:
         worksheet = max(
-            (sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"),
+            worksheets,
             key=lambda sheet: score_rows(iterate_worksheet_rows(sheet), score_header),
         )
         return Sheet(list(iterate_filled_rows(iterate_worksheet_rows(worksheet))), None)
-
-
-def iterate_worksheet_rows(worksheet: Any) -> Iterator[list[Cell]]:
-    # Some programs declare a range that is smaller or far larger than their data.
-    worksheet.reset_dimensions()
-    for cells in worksheet.iter_rows():
-        yield [convert_workbook_cell(cell) for cell in cells]
-
-
-def convert_workbook_cell(cell: Any) -> Cell:
-    value = cell.value
-    if value is None:
-        return ""
-    if isinstance(value, datetime):
-        return value.date()
-    if cell.data_type != "n":
-        return unescape(str(value))
-    # Spreadsheets show 15 significant digits; the rest is floating-point noise.
-    number = Decimal(f"{value:.15g}")
-    number_format = cell.number_format
-    if number_format.endswith("%"):
-        return f"{number.scaleb(2):f}%"
-    if isinstance(value, int) and ZERO_PADDED_FORMAT.fullmatch(number_format):
-        return str(value).zfill(len(number_format))
-    return number
 
 
 def iterate_filled_rows(rows: Iterable[Sequence[Cell]]) -> Iterator[SheetRow]:
