@@ -58,6 +58,14 @@ test('a correction to another customer names both', () => {
   ]);
 });
 
+test('a shift approved by PIN is credited to the approver', () => {
+  const payload = { cashierName: 'Sana', approverName: 'Imran' };
+
+  expect(describeAction('shift.approved', payload).sentence).toBe(
+    'Imran approved the shift of Sana',
+  );
+});
+
 test('details leave out ids and empty fields', () => {
   const { details } = describeAction('slip.voided', {
     approverId: '0b9f6a52-6c0e-4a55-9f0e-6f2f1c1d7a11',

@@ -33,16 +33,19 @@ export function describeEvent(
   const fieldNames = FIELD_NAMES.filter(name => name in payload);
   const formatFields = (names: FieldName[]): FieldTexts =>
     Object.fromEntries(names.map(name => [name, formatField(name, payload[name], context)]));
+  const details = formatFields(fieldNames.filter(name => !isEmpty(payload[name])));
+  // A shift that is approved by PIN is recorded under the cashier whose phone it was typed on.
+  const approverName = event.action === 'shift.approved' ? details.approverName : undefined;
   const unreadableText = t('audit.values.unreadable');
   const isKnown = KNOWN_ACTIONS.has(event.action);
   return {
     // An action without a sentence in `audit.actions` is a type error here.
     sentence: t(isKnown ? `audit.actions.${event.action}` : 'audit.unknownAction', {
-      replace: { ...formatFields(fieldNames), actor: event.actorName },
+      replace: { ...formatFields(fieldNames), actor: approverName ?? event.actorName },
       missingInterpolationHandler: () => unreadableText,
     }),
     changes: describeChanges(readChanges(payload), context),
-    details: formatFields(fieldNames.filter(name => !isEmpty(payload[name]))),
+    details,
   };
 }
 
