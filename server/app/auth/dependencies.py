@@ -12,7 +12,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from app.audit.service import lock_business
 from app.auth.sign_ins import load_context
 from app.core.context import Context
-from app.core.dependencies import SessionDep, SettingsDep
+from app.core.dependencies import SessionDep
 from app.core.errors import NotAuthenticatedError
 from app.core.permissions import Permission
 from app.core.security import AccessClaims, decode_access_token
@@ -22,34 +22,34 @@ MAX_WRITERS_PER_BUSINESS = 2
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_claims(settings: SettingsDep, credentials: Credentials) -> AccessClaims:
+async def get_claims(request: Request, credentials: Credentials) -> AccessClaims:
     if credentials is None:
         raise NotAuthenticatedError("the Authorization header holds no bearer token")
-    return decode_access_token(settings, credentials.credentials)
+    return decode_access_token(request.app.state.settings, credentials.credentials)
 
 
 ClaimsDep = Annotated[AccessClaims, Depends(get_claims)]
 
 
-async def limit_writers(request: Request, claims: ClaimsDep) -> AsyncIterator[None]:
+async def limit_writers(request: Request, claims: ClaimsDep) -> AsyncIterator[AccessClaims]:
     """Queue a business's writes before they take a connection, so they cannot hold the pool."""
     if request.method == "GET":
-        yield
+        yield claims
         return
     semaphore = request.app.state.write_semaphores.setdefault(
         claims.business_id, asyncio.Semaphore(MAX_WRITERS_PER_BUSINESS)
     )
     async with semaphore:
-        yield
+        yield claims
 
 
+# FastAPI walks a dependency's whole tree at each use, even if cached, so this one is kept small.
 def get_context(
-    _limit: Annotated[None, Depends(limit_writers, scope="function")],
-    claims: ClaimsDep,
+    request: Request,
+    claims: Annotated[AccessClaims, Depends(limit_writers, scope="function")],
     session: SessionDep,
-    settings: SettingsDep,
 ) -> Context:
-    return load_context(session, settings, claims)
+    return load_context(session, request.app.state.settings, claims)
 
 
 ReadContext = Annotated[Context, Depends(get_context)]

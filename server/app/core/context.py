@@ -3,11 +3,13 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import Session
+from sqlmodel import Session, bindparam, select
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.core.changes import ChangeEvent, Topic, queue_change
 from app.core.errors import ApprovalRequiredError, NotAllowedError, NotFoundError
@@ -16,6 +18,12 @@ from app.core.permissions import PERMISSIONS_BY_ROLE, Permission, Role
 from app.core.settings import Settings
 
 RecordT = TypeVar("RecordT", bound=BusinessRecord)
+
+
+@cache
+def build_select_by_id(model: Any) -> SelectOfScalar[Any]:
+    """Build the statement once for each `model`. `Session.get` builds its own on every call."""
+    return select(model).filter_by(id=bindparam("id"), business_id=bindparam("business_id"))
 
 
 @dataclass(frozen=True)
@@ -57,7 +65,12 @@ class Context:
         return self.now.astimezone(self.time_zone).date()
 
     def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
-        return self.session.get(model, (record_id, self.business_id))
+        key = (record_id, self.business_id)
+        if self.session.identity_key(model, key) in self.session.identity_map:
+            return self.session.get(model, key)
+        statement: SelectOfScalar[RecordT] = build_select_by_id(model)
+        parameters = {"id": record_id, "business_id": self.business_id}
+        return self.session.exec(statement, params=parameters).first()
 
     def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         record = self.find_record(model, record_id)

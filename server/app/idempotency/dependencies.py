@@ -7,15 +7,19 @@ from typing import Annotated, Any, TypeVar
 
 from fastapi import Depends, Header, Request, Response
 from pydantic import ValidationError
+from sqlmodel import bindparam, select
 
 from app.auth.approvals import verify_approval
 from app.auth.dependencies import ClaimsDep, ReadContext, begin_write
+from app.core.batching import flush_as_batch
 from app.core.context import Context
 from app.core.errors import InvalidInputError
 from app.core.schemas import WITHOUT_NUL, ApiModel
 from app.idempotency.errors import IdempotencyKeyReusedError, RepeatedRequestError
 from app.idempotency.models import IdempotencyRecord
 from app.members.schemas import Approval
+
+SELECT_RECORD = select(IdempotencyRecord).where(IdempotencyRecord.key == bindparam("key"))
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 IdempotencyKey = Annotated[
@@ -37,6 +41,7 @@ class IdempotentWrite:
     request: WriteRequest
 
     def store_response(self, response: ResponseT) -> ResponseT:
+        """Commit the write with its `response`, which releases the business lock at once."""
         if self.request.key:
             record = IdempotencyRecord(
                 key=self.request.key,
@@ -47,6 +52,8 @@ class IdempotentWrite:
                 created_at=self.context.now,
             )
             self.context.session.add(record)
+        flush_as_batch(self.context.session)
+        self.context.session.commit()
         return response
 
 
@@ -88,7 +95,7 @@ def begin_idempotent_write(
         context = replace(context, approver=verify_approval(context, request.approval))
     context = begin_write(context)
     if request.key and (
-        record := context.session.get(IdempotencyRecord, (request.key, context.business_id))
+        record := context.session.exec(SELECT_RECORD, params={"key": request.key}).first()
     ):
         if record.request_hash != request.request_hash:
             raise IdempotencyKeyReusedError(f"key={request.key} was used for another request")

@@ -5,13 +5,12 @@ from dataclasses import asdict
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import any_, bindparam, select
+from sqlmodel import any_, bindparam, col, select
 
 from app.branches.models import Branch
 from app.catalogue.errors import ProductArchivedError
 from app.catalogue.items import Item, load_items
 from app.catalogue.models import BranchPrice, TaxRate, Unit
-from app.catalogue.tax_rates import list_tax_rates
 from app.core.context import Context
 from app.core.models import UUID_LIST
 from app.core.money import MAX_AMOUNT, ZERO, sum_amounts
@@ -22,10 +21,11 @@ from app.sales.pricing import PricedSlip, PricingLine, SlipDiscount, price_slip
 from app.sales.schemas import SlipContent, SlipLineCreate
 from app.stock.availability import StockChange, require_stock
 
-SELECT_BRANCH_PRICES = select(BranchPrice).where(
+SELECT_BRANCH_PRICES = select(BranchPrice.variant_id, col(BranchPrice.price)).where(
     BranchPrice.branch_id == bindparam("branch_id"),
     BranchPrice.variant_id == any_(bindparam("variant_ids", type_=UUID_LIST)),
 )
+SELECT_TAX_RATES = select(TaxRate).where(TaxRate.id == any_(bindparam("ids", type_=UUID_LIST)))
 
 
 class PriceList:
@@ -33,11 +33,9 @@ class PriceList:
 
     def __init__(self, context: Context, branch: Branch, variant_ids: Iterable[UUID]) -> None:
         parameters = {"branch_id": branch.id, "variant_ids": list(variant_ids)}
-        overrides = context.session.exec(SELECT_BRANCH_PRICES, params=parameters)
-        self.prices = {override.variant_id: override.price for override in overrides}
-        self.tax_rates = {
-            rate.id: rate for rate in list_tax_rates(context) if rate.id in branch.tax_rate_ids
-        }
+        self.prices = dict(context.session.exec(SELECT_BRANCH_PRICES, params=parameters).all())
+        tax_rates = context.session.exec(SELECT_TAX_RATES, params={"ids": branch.tax_rate_ids})
+        self.tax_rates = {rate.id: rate for rate in tax_rates}
 
     def get_price(self, item: Item) -> Decimal:
         return self.prices.get(item.variant.id, item.product.base_price)

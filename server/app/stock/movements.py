@@ -6,6 +6,7 @@ from typing import Protocol
 from uuid import UUID
 
 from app.catalogue.revisions import mark_variants_changed
+from app.core.batching import flush_as_batch
 from app.core.changes import Topic
 from app.core.context import Context
 from app.notifications.alerts import raise_low_stock_alerts
@@ -63,6 +64,7 @@ def apply_stock_changes(
         )
         movements.append(movement)
     context.session.add_all(movements)
+    flush_as_batch(context.session)
 
     check_low_stock(context, branch_id=branch_id, kind=kind, changes=changes)
     mark_variants_changed(context, variant_ids)
