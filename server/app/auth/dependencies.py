@@ -12,6 +12,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from app.audit.service import lock_business
 from app.auth.sign_ins import load_context
 from app.core.context import Context
+from app.core.database import force_custom_plans
 from app.core.dependencies import SessionDep
 from app.core.errors import NotAuthenticatedError
 from app.core.permissions import Permission
@@ -49,7 +50,10 @@ def get_context(
     claims: Annotated[AccessClaims, Depends(limit_writers, scope="function")],
     session: SessionDep,
 ) -> Context:
-    return load_context(session, request.app.state.settings, claims)
+    context = load_context(session, request.app.state.settings, claims)
+    if request.method == "GET":
+        force_custom_plans(session)
+    return context
 
 
 ReadContext = Annotated[Context, Depends(get_context)]

@@ -3,13 +3,11 @@
 from typing import Any
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, or_, true
+from sqlmodel import String, and_, func, true
 
 
 def match_words(search: str, *columns: Any) -> ColumnElement[bool]:
     """Match the rows in which each word of `search` occurs in one of `columns`."""
-    word_conditions = [
-        or_(*(col(column).icontains(word, autoescape=True) for column in columns))
-        for word in search.split()
-    ]
-    return and_(true(), *word_conditions)
+    # A word holds no space, so it cannot match across two columns.
+    joined_text = func.concat_ws(" ", *columns, type_=String)
+    return and_(true(), *(joined_text.icontains(word, autoescape=True) for word in search.split()))

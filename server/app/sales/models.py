@@ -42,7 +42,10 @@ class Slip(BusinessRecord, table=True):
         UniqueConstraint("number", "branch_id"),
         Index(None, "business_id", "sequence"),
         Index(None, "branch_id", "status", "sequence"),
+        Index(None, "status", "business_id", "sequence"),
+        Index(None, "business_id", "business_date", "sequence"),
         Index(None, "customer_id", "sequence"),
+        Index(None, "created_by", "sequence"),
         # For the exceptions report.
         Index("ix_slip_discounted", "business_date", postgresql_where=text("discount_total > 0")),
         Index(
@@ -99,6 +102,7 @@ class SlipLine(BusinessRecord, table=True):
     __tablename__ = "slip_line"
     __table_args__ = (
         Index(None, "slip_id", "position"),
+        Index(None, "variant_id"),
         build_foreign_key("slip_id", "slip"),
         build_foreign_key("variant_id", "variant"),
         build_foreign_key("roll_id", "roll"),

@@ -67,11 +67,13 @@ def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
         statement = statement.where(lines.exists())
     if query.search:
         statement = statement.where(match_search(query.search))
+    # The index that finds a past period then also orders it.
+    date_order = [Slip.business_date] if query.start_date or query.end_date else []
     slips, next_cursor = fetch_page(
         context.session,
         statement,
         page=query,
-        order_by=[Slip.sequence],
+        order_by=[*date_order, Slip.sequence],
         descending=not query.oldest_first,
     )
     items = read_slips(context, load_slip_records(context, slips))

@@ -57,7 +57,7 @@ class StockLevel(BusinessRecord, table=True):
     __table_args__ = (
         UniqueConstraint("variant_id", "branch_id"),
         Index(None, "branch_id", "id"),
-        Index("ix_stock_level_is_low", "branch_id", postgresql_where=text("is_low")),
+        Index("ix_stock_level_is_low", "branch_id", "business_id", postgresql_where=text("is_low")),
         CheckConstraint("qty >= 0", name="qty"),
         build_foreign_key("variant_id", "variant"),
         build_foreign_key("branch_id", "branch"),
@@ -76,6 +76,7 @@ class Roll(BusinessRecord, table=True):
         UniqueConstraint("barcode", "business_id"),
         Index(None, "variant_id", "branch_id"),
         Index(None, "branch_id", "sequence"),
+        Index(None, "sequence", "business_id"),
         CheckConstraint("remaining_meters >= 0", name="remaining_meters"),
         build_foreign_key("variant_id", "variant"),
         build_foreign_key("branch_id", "branch"),
@@ -102,6 +103,10 @@ class StockMovement(BusinessRecord, table=True):
     __table_args__ = (
         Index(None, "roll_id", "sequence"),
         Index(None, "variant_id", "branch_id", "sequence"),
+        # For the reports of write-offs.
+        Index(
+            "ix_stock_movement_not_sale", "business_date", postgresql_where=text("kind <> 'sale'")
+        ),
         build_foreign_key("variant_id", "variant"),
         build_foreign_key("branch_id", "branch"),
         build_foreign_key("roll_id", "roll"),

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sqlalchemy import Subquery
-from sqlmodel import Uuid, cast, col, func, null, select, union_all
+from sqlmodel import Uuid, any_, cast, col, func, null, select, union_all
 
 from app.catalogue.items import Item
 from app.catalogue.models import Product, Variant
@@ -48,14 +48,17 @@ def list_uncounted_lines(
     product_ids = select(Variant.product_id).join(lines, lines.c.variant_id == Variant.id)
     products, next_cursor = fetch_page(
         context.session,
-        select(Product).where(col(Product.id).in_(product_ids)),
+        # An array is computed once. With IN, the planner expects early matches and rescans.
+        select(Product).where(
+            Product.id == any_(func.array(product_ids.distinct().scalar_subquery()))
+        ),
         page=query,
         order_by=[Product.name, Product.id],
     )
     rows = context.session.exec(
         select(Variant, Product)
         .join(Product)
-        .where(col(Product.id).in_([product.id for product in products]))
+        .where(col(Variant.product_id).in_([product.id for product in products]))
         .order_by(col(Product.name), col(Product.id), col(Variant.sequence))
     )
     items = [Item(variant, product) for variant, product in rows]

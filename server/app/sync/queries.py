@@ -1,98 +1,109 @@
-"""The catalogue as phones download it: all of it once, then only what changed."""
+"""The catalogue as phones download it: all of it once, then only what changed.
 
-from collections.abc import Sequence
-from uuid import UUID
+PostgreSQL builds the JSON of `CatalogueChanges`, since a model for each item doubles the time.
+"""
 
-from sqlalchemy import Executable, select
-from sqlmodel import and_, any_, bindparam, col, func, not_
+from itertools import chain
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import BigInteger, Boolean, ColumnElement, Numeric, Text, Uuid, cast, select
+from sqlmodel import and_, bindparam, col, func, not_
 
 from app.branches.models import Branch
 from app.businesses.models import Business
 from app.catalogue.models import BranchPrice, Product, Variant
 from app.core.context import Context
-from app.core.models import UUID_LIST
+from app.core.money import ZERO
 from app.stock.low_stock import IS_ON_SALE, THRESHOLD
 from app.stock.models import Roll, RollStatus, StockLevel
-from app.sync.schemas import CatalogueChanges, CatalogueChangesQuery, CatalogueItem, CatalogueRoll
+from app.sync.schemas import CatalogueChangesQuery
 
 PAGE_SIZE = 1000
 
-SELECT_CHANGED_ITEMS: Executable = (
-    select(
-        col(Variant.revision),
-        col(Variant.id).label("variant_id"),
-        col(Variant.product_id),
-        col(Variant.size),
-        col(Variant.color),
-        col(Variant.swatch_color),
-        col(Variant.barcode),
-        col(Product.name).label("product_name"),
-        col(Product.unit),
-        col(Product.fabric_type),
-        col(Product.brand),
-        col(Product.tax_rate_id),
-        not_(IS_ON_SALE).label("archived"),
-        THRESHOLD.label("low_stock_threshold"),
-        func.coalesce(BranchPrice.price, Product.base_price).label("price"),
-        func.coalesce(StockLevel.qty, 0).label("qty"),
-        func.coalesce(StockLevel.is_low, False).label("is_low"),
+
+def build_json_object(**columns: Any) -> ColumnElement[Any]:
+    """Follow the API's conventions: camelCase keys, and decimals as strings."""
+    pairs = (
+        (to_camel(name), cast(column, Text) if isinstance(column.type, Numeric) else column)
+        for name, column in columns.items()
     )
+    return func.json_build_object(*chain.from_iterable(pairs))
+
+
+def build_json_array(element: ColumnElement[Any], *, order_by: Any) -> ColumnElement[Any]:
+    elements = func.json_agg(element).aggregate_order_by(order_by)
+    return func.coalesce(elements, func.json_build_array())
+
+
+BRANCH_ID = bindparam("branch_id", type_=Uuid)
+SINCE_REVISION = bindparam("since_revision", type_=BigInteger)
+
+ROLL_JSON = build_json_object(
+    id=Roll.id,
+    roll_no=Roll.roll_no,
+    barcode=Roll.barcode,
+    initial_meters=Roll.initial_meters,
+    remaining_meters=Roll.remaining_meters,
+    dye_lot=Roll.dye_lot,
+    is_remnant=col(Roll.parent_roll_id).is_not(None),
+)
+SELECT_ACTIVE_ROLLS = select(build_json_array(ROLL_JSON, order_by=Roll.sequence)).where(
+    col(Roll.variant_id) == Variant.id,
+    col(Roll.branch_id) == BRANCH_ID,
+    col(Roll.status) == RollStatus.ACTIVE,
+)
+ITEM_JSON = build_json_object(
+    variant_id=Variant.id,
+    product_id=Variant.product_id,
+    size=Variant.size,
+    color=Variant.color,
+    swatch_color=Variant.swatch_color,
+    barcode=Variant.barcode,
+    product_name=Product.name,
+    unit=Product.unit,
+    fabric_type=Product.fabric_type,
+    brand=Product.brand,
+    tax_rate_id=Product.tax_rate_id,
+    archived=not_(IS_ON_SALE),
+    low_stock_threshold=THRESHOLD,
+    price=func.coalesce(BranchPrice.price, Product.base_price),
+    qty=func.coalesce(StockLevel.qty, ZERO),
+    is_low=func.coalesce(StockLevel.is_low, False),
+    rolls=SELECT_ACTIVE_ROLLS.scalar_subquery(),
+)
+CHANGED_ITEMS = (
+    select(col(Variant.revision), ITEM_JSON.label("item"))
     .join_from(Variant, Product)
     .join_from(Variant, Business)
     .outerjoin(
-        BranchPrice,
-        and_(BranchPrice.variant_id == Variant.id, BranchPrice.branch_id == bindparam("branch_id")),
+        BranchPrice, and_(BranchPrice.variant_id == Variant.id, BranchPrice.branch_id == BRANCH_ID)
     )
     .outerjoin(
-        StockLevel,
-        and_(StockLevel.variant_id == Variant.id, StockLevel.branch_id == bindparam("branch_id")),
+        StockLevel, and_(StockLevel.variant_id == Variant.id, StockLevel.branch_id == BRANCH_ID)
     )
-    .where(col(Variant.revision) > bindparam("since_revision"))
+    .where(col(Variant.revision) > SINCE_REVISION)
     .order_by(col(Variant.revision))
     .limit(PAGE_SIZE)
+    .subquery()
 )
-SELECT_ACTIVE_ROLLS = (
-    select(
-        col(Roll.id),
-        col(Roll.variant_id),
-        col(Roll.roll_no),
-        col(Roll.barcode),
-        col(Roll.initial_meters),
-        col(Roll.remaining_meters),
-        col(Roll.dye_lot),
-        col(Roll.parent_roll_id).is_not(None).label("is_remnant"),
-    )
-    .where(
-        col(Roll.variant_id) == any_(bindparam("variant_ids", type_=UUID_LIST)),
-        col(Roll.branch_id) == bindparam("branch_id"),
-        col(Roll.status) == RollStatus.ACTIVE,
-    )
-    .order_by(col(Roll.sequence))
+CHANGES_JSON = build_json_object(
+    items=build_json_array(CHANGED_ITEMS.c.item, order_by=CHANGED_ITEMS.c.revision),
+    revision=func.coalesce(func.max(CHANGED_ITEMS.c.revision), SINCE_REVISION),
+    has_more=func.count() == PAGE_SIZE,
+    is_reset=bindparam("is_reset", type_=Boolean),
 )
+SELECT_CHANGES_JSON = select(cast(CHANGES_JSON, Text))
 SELECT_LATEST_REVISION = select(func.coalesce(func.max(Variant.revision), 0))
 
 
-def list_catalogue_changes(context: Context, *, query: CatalogueChangesQuery) -> CatalogueChanges:
+def read_changes_json(context: Context, *, query: CatalogueChangesQuery) -> str:
     branch = context.get_record(Branch, query.branch_id)
     connection = context.session.connection()
     is_reset = query.since_revision > connection.execute(SELECT_LATEST_REVISION).scalar_one()
-    since_revision = 0 if is_reset else query.since_revision
-    parameters = {"branch_id": branch.id, "since_revision": since_revision}
-    rows = connection.execute(SELECT_CHANGED_ITEMS, parameters).mappings().all()
-    rolls = load_active_rolls(context, branch.id, [row["variant_id"] for row in rows])
-    return CatalogueChanges(
-        items=[CatalogueItem(**row, rolls=rolls.get(row["variant_id"], [])) for row in rows],
-        revision=rows[-1]["revision"] if rows else since_revision,
-        has_more=len(rows) == PAGE_SIZE,
-        is_reset=is_reset,
-    )
-
-
-def load_active_rolls(
-    context: Context, branch_id: UUID, variant_ids: Sequence[UUID]
-) -> dict[UUID, list[CatalogueRoll]]:
-    parameters = {"branch_id": branch_id, "variant_ids": variant_ids}
-    rolls: dict[UUID, list[CatalogueRoll]] = {}
-    for row in context.session.connection().execute(SELECT_ACTIVE_ROLLS, parameters).mappings():
-        rolls.setdefault(row["variant_id"], []).append(CatalogueRoll(**row))
-    return rolls
+    parameters = {
+        "branch_id": branch.id,
+        "since_revision": 0 if is_reset else query.since_revision,
+        "is_reset": is_reset,
+    }
+    return connection.execute(SELECT_CHANGES_JSON, parameters).scalar_one()

@@ -37,7 +37,9 @@ def test_batch_stores_text_and_decimals_unchanged(session, business_id):
 
 def test_batch_numbers_new_rows_in_the_order_they_were_added(session, business_id):
     names = [f"Branch {number}" for number in range(30)]
-    session.add_all(Branch(business_id=UUID(business_id), name=name, tax_rate_ids=[]) for name in names)
+    session.add_all(
+        Branch(business_id=UUID(business_id), name=name, tax_rate_ids=[]) for name in names
+    )
 
     flush_as_batch(session)
 

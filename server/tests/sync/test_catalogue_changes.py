@@ -1,4 +1,5 @@
 from app.sync.queries import PAGE_SIZE
+from app.sync.schemas import CatalogueChanges
 from tests.support.sales import build_cut_line, create_slip, settle_slip
 
 
@@ -65,3 +66,15 @@ def test_business_threshold_applies_to_variant_without_one(
     owner_client.patch("/business", {"lowStockThreshold": "10"})
 
     assert get_changes(owner_client, branch_id)["items"][0]["isLow"] is True
+
+
+def test_response_is_exactly_the_json_of_its_schema(
+    owner_client, branch_id, create_roll, create_product
+):
+    create_roll()
+    create_product(name="Never stocked")
+
+    changes = owner_client.get("/catalogue/changes", branchId=branch_id)
+
+    assert [len(item["rolls"]) for item in changes["items"]] == [1, 0]
+    assert changes == CatalogueChanges.model_validate(changes).model_dump(mode="json")
