@@ -29,7 +29,9 @@ def get_active_branch(context: Context, branch_id: UUID) -> Branch:
 def filter_by_branch(context: Context, column: Any, branch_id: UUID | None) -> ColumnElement[bool]:
     """Limit `column` to `branch_id` or, without one, to all branches of the actor."""
     if branch_id:
-        return col(column) == get_branch(context, branch_id).id
+        # The session drops a record that nothing references, and the next filter would reload it.
+        context.session.info["filtered_branch"] = get_branch(context, branch_id)
+        return col(column) == branch_id
     if context.actor.role is Role.OWNER:
         return true()
     return col(column).in_(context.actor.branch_ids)

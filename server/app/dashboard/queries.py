@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlmodel import col, func, select, true
 
 from app.branches.access import filter_by_branch
 from app.branches.models import Branch
@@ -30,7 +30,7 @@ def read_dashboard(context: Context, *, branch_id: UUID | None) -> DashboardRead
             context,
             filter_by_branch(context, StockLevel.branch_id, branch_id),
             col(StockLevel.branch_id).in_(select(Branch.id).where(col(Branch.active))),
-            col(StockLevel.is_low).expression,
+            col(StockLevel.is_low) == true(),
         ),
         open_shift_branch_ids=list_open_shift_branch_ids(context, branch_id) if sees_sales else [],
         shift_approval_count=count_shifts_to_approve(context),

@@ -60,7 +60,7 @@ class IdempotentWrite:
 def parse_json_object(body: bytes) -> dict[str, Any]:
     try:
         return dict(json.loads(body or "{}") or {})
-    except (TypeError, ValueError) as error:
+    except (RecursionError, TypeError, ValueError) as error:
         raise InvalidInputError("body: expected a JSON object", field="body") from error
 
 

@@ -1193,6 +1193,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_slip_business_id_business_date_sequence"),
+        "slip",
+        ["business_id", "business_date", "sequence"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_slip_business_id_sequence"), "slip", ["business_id", "sequence"], unique=False
     )
     op.create_index(
@@ -1203,6 +1209,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("cancelled_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_slip_created_by_sequence"), "slip", ["created_by", "sequence"], unique=False
+    )
+    op.create_index(
         op.f("ix_slip_customer_id_sequence"), "slip", ["customer_id", "sequence"], unique=False
     )
     op.create_index(
@@ -1211,6 +1220,12 @@ def upgrade() -> None:
         ["business_date"],
         unique=False,
         postgresql_where=sa.text("discount_total > 0"),
+    )
+    op.create_index(
+        op.f("ix_slip_status_business_id_sequence"),
+        "slip",
+        ["status", "business_id", "sequence"],
+        unique=False,
     )
     op.create_table(
         "variant",
@@ -1645,6 +1660,9 @@ def upgrade() -> None:
         op.f("ix_roll_branch_id_sequence"), "roll", ["branch_id", "sequence"], unique=False
     )
     op.create_index(
+        op.f("ix_roll_sequence_business_id"), "roll", ["sequence", "business_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_roll_variant_id_branch_id"), "roll", ["variant_id", "branch_id"], unique=False
     )
     op.create_table(
@@ -1752,7 +1770,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_stock_level_is_low",
         "stock_level",
-        ["branch_id"],
+        ["branch_id", "business_id"],
         unique=False,
         postgresql_where=sa.text("is_low"),
     )
@@ -2077,6 +2095,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_slip_line_slip_id_position"), "slip_line", ["slip_id", "position"], unique=False
     )
+    op.create_index(op.f("ix_slip_line_variant_id"), "slip_line", ["variant_id"], unique=False)
     op.create_table(
         "stock_movement",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -2151,6 +2170,13 @@ def upgrade() -> None:
     op.execute("ALTER TABLE stock_movement ENABLE ROW LEVEL SECURITY")
     op.execute(
         "CREATE POLICY business_isolation ON stock_movement USING (business_id = nullif(current_setting('app.business_id', true), '')::uuid)"
+    )
+    op.create_index(
+        "ix_stock_movement_not_sale",
+        "stock_movement",
+        ["business_date"],
+        unique=False,
+        postgresql_where=sa.text("kind <> 'sale'"),
     )
     op.create_index(
         op.f("ix_stock_movement_roll_id_sequence"),
@@ -2352,7 +2378,13 @@ def downgrade() -> None:
         op.f("ix_stock_movement_variant_id_branch_id_sequence"), table_name="stock_movement"
     )
     op.drop_index(op.f("ix_stock_movement_roll_id_sequence"), table_name="stock_movement")
+    op.drop_index(
+        "ix_stock_movement_not_sale",
+        table_name="stock_movement",
+        postgresql_where=sa.text("kind <> 'sale'"),
+    )
     op.drop_table("stock_movement")
+    op.drop_index(op.f("ix_slip_line_variant_id"), table_name="slip_line")
     op.drop_index(op.f("ix_slip_line_slip_id_position"), table_name="slip_line")
     op.drop_table("slip_line")
     op.drop_index(op.f("ix_payment_slip_id"), table_name="payment")
@@ -2376,6 +2408,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sold_line_business_id_business_date"), table_name="sold_line")
     op.drop_table("sold_line")
     op.drop_index(op.f("ix_roll_variant_id_branch_id"), table_name="roll")
+    op.drop_index(op.f("ix_roll_sequence_business_id"), table_name="roll")
     op.drop_index(op.f("ix_roll_branch_id_sequence"), table_name="roll")
     op.drop_table("roll")
     op.drop_index(op.f("ix_reversal_slip_id"), table_name="reversal")
@@ -2400,14 +2433,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_variant_product_id"), table_name="variant")
     op.drop_index(op.f("ix_variant_business_id_revision"), table_name="variant")
     op.drop_table("variant")
+    op.drop_index(op.f("ix_slip_status_business_id_sequence"), table_name="slip")
     op.drop_index(
         "ix_slip_discounted", table_name="slip", postgresql_where=sa.text("discount_total > 0")
     )
     op.drop_index(op.f("ix_slip_customer_id_sequence"), table_name="slip")
+    op.drop_index(op.f("ix_slip_created_by_sequence"), table_name="slip")
     op.drop_index(
         "ix_slip_cancelled", table_name="slip", postgresql_where=sa.text("cancelled_at IS NOT NULL")
     )
     op.drop_index(op.f("ix_slip_business_id_sequence"), table_name="slip")
+    op.drop_index(op.f("ix_slip_business_id_business_date_sequence"), table_name="slip")
     op.drop_index(op.f("ix_slip_branch_id_status_sequence"), table_name="slip")
     op.drop_index(
         "ix_slip_approved", table_name="slip", postgresql_where=sa.text("approved_by IS NOT NULL")
