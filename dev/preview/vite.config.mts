@@ -27,6 +27,18 @@ function transformWorklets(): Plugin {
   };
 }
 
+/** Gives `AppText` a `Text` that shrinks to fit, as a phone's does. */
+function resolveFittingText(): Plugin {
+  return {
+    name: 'fitting-text',
+    enforce: 'pre',
+    resolveId: (source, importer) =>
+      source === 'react-native-web' && importer?.endsWith('/AppText.tsx')
+        ? `${import.meta.dirname}/FittingText.tsx`
+        : null,
+  };
+}
+
 export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') };
   const server = {
@@ -46,7 +58,7 @@ export default defineConfig(({ mode }) => {
     cacheDir: 'build/cache',
     clearScreen: false,
     define,
-    plugins: [react(), transformWorklets()],
+    plugins: [react(), transformWorklets(), resolveFittingText()],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       rolldownOptions: {
