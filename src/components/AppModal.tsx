@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../context/AppThemeContext';
@@ -36,11 +37,13 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <SafeAreaProvider>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
-          {children}
-        </KeyboardAvoidingView>
-      </SafeAreaProvider>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
+            {children}
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

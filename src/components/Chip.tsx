@@ -11,9 +11,13 @@ const HIT_SLOP = 4;
 
 interface ChipProps {
   label: string;
+  /** What a screen reader says, where `label` does not name the action. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** Makes the chip a choice. Leave it out for a chip that is a shortcut. */
   isSelected?: boolean;
+  /** Several such choices can be selected at once. */
+  isCheckbox?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   hidesLabel?: boolean;
@@ -22,8 +26,10 @@ interface ChipProps {
 
 export function Chip({
   label,
+  accessibilityLabel = label,
   onPress,
   isSelected,
+  isCheckbox = false,
   icon,
   trailingIcon,
   hidesLabel = false,
@@ -31,10 +37,11 @@ export function Chip({
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'textPrimary';
+  const choiceRole = isCheckbox ? 'checkbox' : 'radio';
   return (
     <Touchable
-      label={label}
-      role={isSelected === undefined ? 'button' : 'radio'}
+      label={accessibilityLabel}
+      role={isSelected === undefined ? 'button' : choiceRole}
       aria-checked={isSelected}
       hitSlop={HIT_SLOP}
       onPress={() => onPress()}
@@ -107,7 +114,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   selected: { backgroundColor: colors.brand },
-  fills: { flexGrow: 1 },
+  fills: { flexGrow: 1, paddingHorizontal: 10 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -HIT_SLOP },
   row: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: HIT_SLOP },
 }));

@@ -84,7 +84,12 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       title={t(isOnline ? 'states.loadFailed' : 'states.needsConnection')}
       message={isOnline ? describeError(error) : t('states.needsConnectionHint')}
       actions={[
-        { label: t('common.retry'), icon: 'refresh', variant: 'secondary', onPress: onRetry },
+        !hasErrorCode(error, 'not_found') && {
+          label: t('common.retry'),
+          icon: 'refresh',
+          variant: 'secondary',
+          onPress: onRetry,
+        },
       ]}
     />
   );

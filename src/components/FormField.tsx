@@ -21,7 +21,7 @@ const KEYBOARDS = {
   pin: { inputMode: 'numeric', secureTextEntry: true, maxLength: 6 },
 } satisfies Record<string, TextInputProps>;
 
-interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+export interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   form: UseFormReturn<Values>;
   name: Path<Values>;
   kind?: keyof typeof KEYBOARDS;

@@ -31,31 +31,33 @@ export function ListRow(props: ListRowProps): ReactNode {
   const content = (
     <Row style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <Stack fills style={styles.lines}>
-        <AppText preset="rowTitle" numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText preset="caption" color="textSecondary" numberOfLines={3}>
-            {subtitle}
+      <Row fills wraps style={styles.columns}>
+        <Stack style={[styles.lines, styles.label]}>
+          <AppText preset="rowTitle" numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
-      </Stack>
-      {value || badge ? (
-        <Stack align="flex-end" style={[styles.lines, styles.values]}>
-          {value ? (
-            <AppText preset="rowTitle" color={valueColor} shrinksToFit>
-              {value}
+          {subtitle ? (
+            <AppText preset="caption" color="textSecondary" numberOfLines={3}>
+              {subtitle}
             </AppText>
           ) : null}
-          {valueCaption ? (
-            <AppText preset="caption" color="textSecondary" numberOfLines={1}>
-              {valueCaption}
-            </AppText>
-          ) : null}
-          {badge && <Badge {...badge} />}
         </Stack>
-      ) : null}
+        {value || badge ? (
+          <Stack align="flex-end" style={[styles.lines, styles.figure]}>
+            {value ? (
+              <AppText preset="rowTitle" color={valueColor} shrinksToFit>
+                {value}
+              </AppText>
+            ) : null}
+            {valueCaption ? (
+              <AppText preset="caption" color="textSecondary" shrinksToFit>
+                {valueCaption}
+              </AppText>
+            ) : null}
+            {badge && <Badge {...badge} />}
+          </Stack>
+        ) : null}
+      </Row>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
@@ -79,7 +81,7 @@ interface ValueRowProps {
 /** A line of a statement: a label and its figure. */
 export function ValueRow({ label, value, valueColor, isTotal = false }: ValueRowProps): ReactNode {
   return (
-    <Row accessible justify="space-between" style={styles.valueRow}>
+    <Row accessible wraps style={[styles.columns, styles.valueRow]}>
       <AppText preset={isTotal ? 'section' : 'body'} style={styles.label}>
         {label}
       </AppText>
@@ -98,8 +100,9 @@ export function ValueRow({ label, value, valueColor, isTotal = false }: ValueRow
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lines: { gap: 2 },
-  values: { maxWidth: '45%' },
+  columns: { justifyContent: 'flex-end', columnGap: spacing.sm, rowGap: 2 },
   valueRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  label: { flex: 1 },
-  figure: { maxWidth: '62%' },
+  // A figure that would leave the label less than its basis moves to a line of its own.
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  figure: { maxWidth: '100%' },
 });

@@ -24,6 +24,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactNode 
           .map((item, index) => (
             <ListRow
               key={index}
+              trailing={null}
               {...item}
               onPress={() => {
                 onClose();

@@ -8,8 +8,6 @@ import { type IconName, IconTile } from './Icon';
 import { Stack } from './Layout';
 import { Touchable } from './Touchable';
 
-const MAX_LARGE_LENGTH = 10;
-
 interface MetricCardProps {
   value: string;
   /** Above the value, in capitals. */
@@ -32,14 +30,14 @@ export function MetricCard({
 }: MetricCardProps): ReactNode {
   const card = (
     <Card align="center" style={[styles.card, icon && styles.withIcon]}>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && <IconTile name={icon} tone={tone} size={40} />}
       <Stack gap="none" fills>
         {label ? (
           <AppText preset="label" color="textSecondary">
             {label}
           </AppText>
         ) : null}
-        <AppText preset={value.length > MAX_LARGE_LENGTH ? 'section' : 'metric'} shrinksToFit>
+        <AppText preset="metric" shrinksToFit>
           {value}
         </AppText>
         {caption ? (
@@ -64,6 +62,6 @@ export function MetricCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexGrow: 1, paddingVertical: spacing.md },
-  withIcon: { paddingHorizontal: spacing.md, gap: 10 },
+  withIcon: { paddingStart: spacing.md, paddingEnd: spacing.sm, gap: 10 },
   touchable: { flex: 1 },
 });

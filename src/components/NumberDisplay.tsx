@@ -5,7 +5,7 @@ import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AppText } from './AppText';
 import { Row, Stack } from './Layout';
 
-const MAX_LARGE_LENGTH = 6;
+const MAX_LARGE_LENGTH = 10;
 
 interface NumberDisplayProps {
   text: string;
@@ -25,10 +25,11 @@ export function NumberDisplay({
   const isSmall = useIsShortScreen() || text.length > MAX_LARGE_LENGTH;
   return (
     <Row wraps aria-live="polite" style={styles.row}>
-      <Row gap="xs" align="baseline">
+      <Row gap="xs" align="baseline" style={styles.number}>
         <AppText
           preset={isSmall ? 'amount' : 'display'}
           color={text ? 'textPrimary' : 'textSecondary'}
+          shrinksToFit
         >
           {text || '0'}
         </AppText>
@@ -52,6 +53,7 @@ export function NumberDisplay({
 
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
+  number: { flexShrink: 1 },
   // Beside a long number, the message moves to a line of its own.
   message: { flexGrow: 1, flexBasis: 150 },
 });

@@ -17,13 +17,20 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['.', '0', BACKSPACE_KEY],
 ];
+const MAX_PAD_HEIGHT = 340;
 
 interface NumberPadProps {
   onKeyPress: (key: string) => void;
   hasDecimalPoint?: boolean;
+  /** The keys grow into the free height of a tall screen. */
+  fills?: boolean;
 }
 
-export function NumberPad({ onKeyPress, hasDecimalPoint = true }: NumberPadProps): ReactNode {
+export function NumberPad({
+  onKeyPress,
+  hasDecimalPoint = true,
+  fills = false,
+}: NumberPadProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isShort = useIsShortScreen();
@@ -45,9 +52,9 @@ export function NumberPad({ onKeyPress, hasDecimalPoint = true }: NumberPadProps
   }
 
   return (
-    <Stack gap={isShort ? 'xs' : 'sm'}>
+    <Stack gap={isShort ? 'xs' : 'sm'} style={fills && styles.fills}>
       {KEY_ROWS.map(keys => (
-        <Row key={keys[0]} gap={isShort ? 'xs' : 'sm'} style={styles.row}>
+        <Row key={keys[0]} gap={isShort ? 'xs' : 'sm'} align="stretch" style={styles.row}>
           {keys.map(renderKey)}
         </Row>
       ))}
@@ -56,16 +63,17 @@ export function NumberPad({ onKeyPress, hasDecimalPoint = true }: NumberPadProps
 }
 
 const useStyles = createThemedStyles(({ colors, direction }) => ({
+  fills: { flexGrow: 1, maxHeight: MAX_PAD_HEIGHT },
   // Digits run left to right in every language.
-  row: { flexDirection: direction === 'rtl' ? 'row-reverse' : 'row' },
+  row: { flexDirection: direction === 'rtl' ? 'row-reverse' : 'row', flexGrow: 1 },
   blank: { flex: 1 },
   key: {
     flex: 1,
-    height: 50,
+    minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.field,
     backgroundColor: colors.surfaceRaised,
   },
-  shortKey: { height: 44 },
+  shortKey: { minHeight: 44 },
 }));

@@ -6,7 +6,7 @@ import { useAppTheme } from '../context/AppThemeContext';
 import { CHART_FONT, radius } from '../theme';
 
 const TAPE_HEIGHT = 30;
-const LABEL_WIDTH = 48;
+const LABEL_WIDTH = 56;
 const LABEL_HEIGHT = 20;
 const LABEL_BASELINE = 17;
 const MAX_LABEL_COUNT = 6;

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../context/AppThemeContext';
-import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
+import { FLOATING_SHADOWS, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
 import { Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -20,11 +20,12 @@ export interface ScreenProps extends ScreenHeaderProps {
 /** The frame of every screen. Without a `title` it has no header. */
 export function Screen({ toolbar, footer, children, ...header }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const hasHeader = header.title !== undefined;
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <Stack style={styles.top}>
-          {header.title !== undefined && <ScreenHeader {...header} />}
+        <Stack style={[styles.top, !hasHeader && styles.withoutHeader]}>
+          {hasHeader && <ScreenHeader {...header} />}
           <OfflineBanner />
           {toolbar}
         </Stack>
@@ -35,10 +36,11 @@ export function Screen({ toolbar, footer, children, ...header }: ScreenProps): R
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   top: { paddingHorizontal: GUTTER, paddingVertical: spacing.md },
+  withoutHeader: { paddingTop: spacing.xl },
   content: { flex: 1 },
   // The content scrolls behind the bar's rounded corners.
   underFooter: { marginBottom: -spacing.xl },
@@ -51,6 +53,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.divider,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
+    boxShadow: FLOATING_SHADOWS[scheme],
   },
 }));

@@ -9,6 +9,8 @@ import { IconButton, type IconButtonProps } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
 
+const MAX_LARGE_LENGTH = 24;
+
 export interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -21,7 +23,7 @@ export interface ScreenHeaderProps {
 }
 
 export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
-  const { title, subtitle, onSubtitlePress, leading, actions = [] } = props;
+  const { title = '', subtitle, onSubtitlePress, leading, actions = [] } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const subtitleText = subtitle ? (
@@ -39,7 +41,11 @@ export function ScreenHeader(props: ScreenHeaderProps): ReactNode {
         />
       )}
       <Stack gap="none" fills>
-        <AppText role="heading" preset="title" numberOfLines={1}>
+        <AppText
+          role="heading"
+          preset={title.length > MAX_LARGE_LENGTH ? 'section' : 'title'}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle && onSubtitlePress ? (

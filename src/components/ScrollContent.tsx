@@ -32,6 +32,8 @@ export function ScrollContent({ isRefreshable = false, children }: ScrollContent
   const refreshControl = useRefreshControl();
   return (
     <ScrollView
+      // Content without a control must still scroll from a keyboard.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}
       contentContainerStyle={[contentStyles.padded, contentStyles.spaced]}

@@ -20,6 +20,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       autoCorrect={false}
       autoCapitalize="none"
       returnKeyType="search"
+      numberOfLines={1}
       maxLength={200}
       trailing={
         props.value !== '' && (

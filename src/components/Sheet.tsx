@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../context/AppThemeContext';
 import { useEntrance } from '../hooks/useEntrance';
@@ -14,6 +16,9 @@ import { Row, Stack } from './Layout';
 
 const EXIT_DURATION_MS = 140;
 const SLIDE_DISTANCE = 280;
+const DRAG_START_DISTANCE = 8;
+const DISMISS_DISTANCE = 96;
+const DISMISS_VELOCITY = 800;
 
 export interface SheetProps {
   title: string;
@@ -32,24 +37,38 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet that is open while it is mounted. */
+/** A bottom sheet that is open while it is mounted. Dragging its header down dismisses it. */
 export function Sheet(props: SheetProps): ReactNode {
   const { title, subtitle, leading, trailing, toolbar, footer, canDismiss, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useEntrance();
+  const dragOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
     opacity: Math.min(progress.get() * 2, 1),
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE + dragOffset.get() }],
   }));
 
   function dismissSheet(): void {
-    if (canDismiss?.() === false) return;
+    if (canDismiss?.() === false) {
+      dragOffset.set(withTiming(0));
+      return;
+    }
     progress.set(withTiming(0, { duration: EXIT_DURATION_MS }));
     setTimeout(onClose, EXIT_DURATION_MS);
   }
+
+  const dragGesture = usePanGesture({
+    activeOffsetY: DRAG_START_DISTANCE,
+    onUpdate: ({ translationY }) => dragOffset.set(Math.max(translationY, 0)),
+    onDeactivate: ({ translationY, velocityY, canceled }) => {
+      const exceedsThreshold = translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY;
+      if (exceedsThreshold && !canceled) scheduleOnRN(dismissSheet);
+      else dragOffset.set(withTiming(0));
+    },
+  });
 
   return (
     <AppModal label={title} onRequestClose={dismissSheet}>
@@ -62,28 +81,33 @@ export function Sheet(props: SheetProps): ReactNode {
           style={[
             styles.panel,
             Boolean(toolbar) && styles.fullHeight,
-            { paddingBottom: insets.bottom + spacing.md },
+            { paddingBottom: insets.bottom + spacing.lg },
             panelStyle,
           ]}
         >
-          <Row style={styles.inset}>
-            {leading}
-            <Stack gap="none" fills>
-              <AppText role="heading" preset={leading ? 'section' : 'title'} numberOfLines={2}>
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText preset="caption" color="textSecondary">
-                  {subtitle}
-                </AppText>
-              ) : null}
-            </Stack>
-            {trailing || (
-              <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
-            )}
-          </Row>
+          <GestureDetector gesture={dragGesture}>
+            <View style={styles.inset}>
+              <View style={styles.handle} />
+              <Row>
+                {leading}
+                <Stack gap="none" fills>
+                  <AppText role="heading" preset={leading ? 'section' : 'title'} numberOfLines={2}>
+                    {title}
+                  </AppText>
+                  {subtitle ? (
+                    <AppText preset="caption" color="textSecondary">
+                      {subtitle}
+                    </AppText>
+                  ) : null}
+                </Stack>
+                {trailing || (
+                  <IconButton icon="close" label={t('common.close')} onPress={dismissSheet} />
+                )}
+              </Row>
+            </View>
+          </GestureDetector>
           {toolbar && <View style={styles.inset}>{toolbar}</View>}
-          <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <Stack style={styles.inset}>{props.children}</Stack>
           </ScrollView>
           {footer && (
@@ -105,10 +129,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     gap: spacing.md,
-    paddingTop: spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: 2,
+    backgroundColor: colors.fieldBorder,
+    opacity: 0.5,
   },
   fullHeight: { flexGrow: 1 },
   inset: { paddingHorizontal: GUTTER },

@@ -39,6 +39,8 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): Re
 
 export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   icon?: IconName;
+  /** A currency before the text. */
+  prefix?: string;
   /** A unit after the text, such as m or %. */
   suffix?: string;
   /** A plain `IconButton` at the field's end. */
@@ -47,7 +49,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
 }
 
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hidesLabel, hint, error, fills, icon, suffix, trailing, ...inputProps } = props;
+  const { label, hidesLabel, hint, error, fills, icon, prefix, suffix, trailing, ...inputProps } =
+    props;
   const { colors, scheme } = useAppTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -62,6 +65,7 @@ export function TextField(props: TextFieldProps): ReactNode {
         ]}
       >
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
+        {prefix ? <AppText color="textSecondary">{prefix}</AppText> : null}
         <TextInput
           aria-label={label}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -146,7 +150,7 @@ const useStyles = createThemedStyles(({ colors, language, direction }) => ({
     alignSelf: 'stretch',
     padding: 0,
     fontFamily: buildTextStyle('body', language).fontFamily,
-    fontSize: 16,
+    fontSize: buildTextStyle('body', language).fontSize,
     color: colors.textPrimary,
     // Unlike Text, TextInput does not mirror its alignment.
     textAlign: direction === 'rtl' ? 'right' : 'left',

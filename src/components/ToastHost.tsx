@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../context/AppThemeContext';
 import { type Toast, ToastContext } from '../context/ToastContext';
 import { useEntrance } from '../hooks/useEntrance';
-import { FLOATING_SHADOW, GUTTER, MAX_CONTENT_WIDTH, radius } from '../theme';
+import { FLOATING_SHADOWS, GUTTER, MAX_CONTENT_WIDTH, radius } from '../theme';
 import { Banner } from './Banner';
 
 const VISIBLE_DURATION_MS = 3000;
@@ -36,7 +36,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const { message, tone = 'success', action } = toast;
-  const { direction } = useAppTheme();
+  const { direction, scheme } = useAppTheme();
   const insets = useSafeAreaInsets();
   const progress = useEntrance();
   const entranceStyle = useAnimatedStyle(() => ({
@@ -57,7 +57,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         { top: insets.top + HEADER_HEIGHT, direction },
       ]}
     >
-      <Animated.View style={[styles.toast, entranceStyle]}>
+      <Animated.View style={[styles.toast, { boxShadow: FLOATING_SHADOWS[scheme] }, entranceStyle]}>
         <Banner
           title={message}
           tone={tone}
@@ -82,6 +82,5 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     borderRadius: radius.button,
-    boxShadow: FLOATING_SHADOW,
   },
 });

@@ -35,5 +35,5 @@ export function TotalLine({ label, caption, value, valueColor }: TotalLineProps)
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 2 },
-  value: { maxWidth: '74%' },
+  value: { maxWidth: '66%' },
 });

@@ -8,4 +8,7 @@ export const CONTROL_HEIGHT = 52;
 export const MIN_TOUCH_SIZE = 48;
 /** Keeps lines readable on a tablet. */
 export const MAX_CONTENT_WIDTH = 640;
-export const FLOATING_SHADOW = '0 6px 24px rgba(15, 23, 42, 0.14)';
+export const FLOATING_SHADOWS = {
+  light: '0 6px 24px rgba(15, 23, 42, 0.14)',
+  dark: '0 0 28px 4px rgba(2, 6, 23, 0.75)',
+};

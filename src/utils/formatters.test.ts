@@ -19,6 +19,15 @@ test.each([
 });
 
 test.each([
+  ['', '₹0'],
+  ['125000', '₹1,25,000'],
+  ['1500.', '₹1,500.'],
+  ['1500.0', '₹1,500.0'],
+])('formatTypedMoney shows "%s" as %s', (text, expected) => {
+  expect(india.formatTypedMoney(text)).toBe(expected);
+});
+
+test.each([
   ['46.50', 'meter', '46.5 m'],
   ['1.00', 'piece', '1 piece'],
   ['2.00', 'piece', '2 pieces'],

@@ -17,6 +17,8 @@ export interface NumberFormatters {
   formatMoney: (value: BigSource) => string;
   /** Rs 14,625 or Rs 14,625.50 */
   formatShortMoney: (value: BigSource) => string;
+  /** Rs 14,625.5: the text of a number pad, with its decimals as typed. */
+  formatTypedMoney: (text: string) => string;
   /** +5,000 or −10,000 */
   formatAmountChange: (value: BigSource) => string;
   /** 17.5% */
@@ -78,6 +80,11 @@ export function createNumberFormatters(currencyCode: string, language: Language)
     formatShortAmount: value => formatShort(value),
     formatMoney: value => formatDigits(value, { hasCents: true, prefix: currency.prefix }),
     formatShortMoney: value => formatShort(value, { prefix: currency.prefix }),
+    formatTypedMoney: text =>
+      formatDigits(text.split('.')[0] || 0, {
+        prefix: currency.prefix,
+        suffix: text.replace(/^\d*/, ''),
+      }),
     formatAmountChange: value => formatShort(value, { plusSign: '+' }),
     formatPercent: value => formatDigits(value, { suffix: '%' }),
     formatPercentChange: value => formatDigits(value, { suffix: '%', plusSign: '+' }),

@@ -8,6 +8,7 @@ import { type InferType, object, string } from 'yup';
 import { Banner } from '../../components/Banner';
 import type { CorrectionEffect } from '../../components/Corrections';
 import { FormField } from '../../components/FormField';
+import { MoneyField } from '../../components/MoneyField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { PickerField } from '../../components/TextField';
 import { useFormatters } from '../../context/MemberContext';
@@ -125,13 +126,7 @@ function ReplacementFields({ form }: { form: RepaymentForm }): ReactNode {
         text={customer.value.name}
         onPress={() => setIsPicking(true)}
       />
-      <FormField
-        form={form}
-        name="amount"
-        kind="decimal"
-        next="reason"
-        label={t('common.amount')}
-      />
+      <MoneyField form={form} name="amount" next="reason" label={t('common.amount')} />
       <MethodChips value={method.value} onChange={method.onChange} />
       {method.value !== 'cash' && (
         <FormField

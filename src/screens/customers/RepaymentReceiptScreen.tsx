@@ -2,14 +2,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReceiptView } from '../../components/ReceiptView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SuccessMark } from '../../components/SuccessMark';
+import { SuccessSummary } from '../../components/SuccessSummary';
 import { useFormatters } from '../../context/MemberContext';
 import { useLedgerEntry } from '../../hooks/ledger';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -46,15 +44,7 @@ function RepaymentReceiptView({ entry }: { entry: LedgerEntryDetailRead }): Reac
       }
     >
       <ScrollContent>
-        <SuccessMark />
-        <Stack gap="none" align="center">
-          <AppText role="heading" preset="label" color="textSecondary">
-            {t('customers.paymentReceived')}
-          </AppText>
-          <AppText preset="amount" shrinksToFit>
-            {formatMoney(entry.amount)}
-          </AppText>
-        </Stack>
+        <SuccessSummary label={t('customers.paymentReceived')} amount={formatMoney(entry.amount)} />
         <ReceiptView receipt={receipt} />
       </ScrollContent>
     </Screen>

@@ -39,7 +39,7 @@ export function RepaymentScreen({ route }: StaticScreenProps<{ customerId: strin
 function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNode {
   const { t } = useTranslation();
   const { branch } = useMember();
-  const { formatNumber, formatShortMoney } = useFormatters();
+  const { formatShortMoney, formatTypedMoney } = useFormatters();
   const isOnline = useIsOnline();
   const isShort = useIsShortScreen();
   const owedText = isPositive(customer.balance) ? formatNumberInput(customer.balance) : '';
@@ -81,7 +81,7 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
         {!isShort && <AccountCard customer={customer} />}
         <Stack justify="center" style={styles.display}>
           <NumberDisplay
-            text={amount.text.replace(/^\d+/, digits => formatNumber(digits))}
+            text={formatTypedMoney(amount.text)}
             message={amount.value.gt(0) && !repayment.isRetry ? describeNewBalance() : undefined}
           />
         </Stack>
@@ -100,7 +100,7 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
             onChangeText={setReference}
           />
         )}
-        <NumberPad onKeyPress={amount.pressKey} />
+        <NumberPad fills onKeyPress={amount.pressKey} />
       </ScrollContent>
       {repayment.prompt}
     </Screen>

@@ -50,6 +50,7 @@ export function NotificationsScreen(): ReactNode {
             title={notification.itemName}
             subtitle={`${buildNotificationText(notification, language).body}\n${formatDateTime(notification.at)}`}
             badge={!notification.readAt && { label: t('notifications.new') }}
+            trailing={null}
             onPress={() => openAlert(notification)}
           />
         )}

@@ -2,15 +2,13 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Stack } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReceiptView } from '../../components/ReceiptView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SuccessMark } from '../../components/SuccessMark';
+import { SuccessSummary } from '../../components/SuccessSummary';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { findCashRefund, listRemnantIds } from '../../domain/reversals';
 import { useReversal } from '../../hooks/reversals';
@@ -87,15 +85,10 @@ function RefundConfirmation({ reversal }: { reversal: ReversalRead }): ReactNode
   const cash = findCashRefund(reversal);
   return (
     <>
-      <SuccessMark />
-      <Stack gap="none" align="center">
-        <AppText role="heading" preset="label" color="textSecondary">
-          {t(cash ? 'returns.giveCash' : 'returns.refunded')}
-        </AppText>
-        <AppText preset="amount" shrinksToFit>
-          {formatMoney(cash ?? reversal.total)}
-        </AppText>
-      </Stack>
+      <SuccessSummary
+        label={t(cash ? 'returns.giveCash' : 'returns.refunded')}
+        amount={formatMoney(cash ?? reversal.total)}
+      />
       {reversal.refunds.some(({ method }) => method !== 'cash') && (
         <RefundRows refunds={reversal.refunds} />
       )}

@@ -2,15 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReceiptView } from '../../components/ReceiptView';
 import { ScannerInput } from '../../components/ScannerInput';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SuccessMark } from '../../components/SuccessMark';
+import { SuccessSummary } from '../../components/SuccessSummary';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { buildSlipReceipt } from '../../domain/slipReceipt';
 import { useSlip } from '../../hooks/slips';
@@ -67,15 +66,10 @@ function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean 
       }
     >
       <ScrollContent>
-        <SuccessMark />
-        <Stack gap="none" align="center">
-          <AppText role="heading" preset="label" color="textSecondary">
-            {t(hasChange ? 'sales.paidGiveChange' : 'sales.paid')}
-          </AppText>
-          <AppText preset="amount" shrinksToFit>
-            {formatMoney(hasChange ? slip.changeDue : slip.total)}
-          </AppText>
-        </Stack>
+        <SuccessSummary
+          label={t(hasChange ? 'sales.paidGiveChange' : 'sales.paid')}
+          amount={formatMoney(hasChange ? slip.changeDue : slip.total)}
+        />
         <ReceiptView receipt={receipt} />
       </ScrollContent>
       <ScannerInput

@@ -10,6 +10,7 @@ import { selectOwnOutbox, useAppSelector } from '../../features/store';
 import { listPagedItems } from '../../hooks/paging';
 import { usePendingSlips } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import type { SlipRead } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { OutboxCard } from './components/OutboxCard';
@@ -22,6 +23,7 @@ export function QueueScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch } = useMember();
+  const isOnline = useIsOnline();
   const slips = usePendingSlips();
   const outbox = useAppSelector(selectOwnOutbox);
   const count = listPagedItems(slips).length;
@@ -55,12 +57,21 @@ export function QueueScreen(): ReactNode {
           outbox.map(entry => <OutboxCard key={entry.idempotencyKey} entry={entry} />)
         }
         renderItem={slip => <PendingSlipCard slip={slip} now={now} />}
-        empty={{
-          icon: 'checkmark-done-outline',
-          tone: 'success',
-          title: t('sales.queueEmpty'),
-          message: t('sales.queueEmptyHint'),
-        }}
+        empty={
+          isOnline
+            ? {
+                icon: 'checkmark-done-outline',
+                tone: 'success',
+                title: t('sales.queueEmpty'),
+                message: t('sales.queueEmptyHint'),
+              }
+            : {
+                icon: 'cloud-offline-outline',
+                tone: 'neutral',
+                title: t('sales.queueOffline'),
+                message: t('sales.queueOfflineHint'),
+              }
+        }
       />
     </Screen>
   );

@@ -12,6 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import { useSignOut } from '../../hooks/auth';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { joinParts } from '../../utils/formatters';
 import { SETTINGS_LINKS } from './links';
 
 const GROUPS = ['shop', 'phone', 'account'] as const;
@@ -32,9 +33,8 @@ export function SettingsScreen(): ReactNode {
         <RowGroup>
           <ListRow
             leading={<Avatar name={member.displayName} />}
-            title={member.displayName}
+            title={joinParts(member.displayName, t(`common.roles.${member.role}`))}
             subtitle={member.email}
-            badge={{ label: t(`common.roles.${member.role}`) }}
           />
         </RowGroup>
         {groups.map(({ name, links }) => (

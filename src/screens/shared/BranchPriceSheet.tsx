@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormField } from '../../components/FormField';
 import { FormSheet } from '../../components/FormSheet';
+import { MoneyField } from '../../components/MoneyField';
 import { QueryFallback } from '../../components/QueryScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { Swatch } from '../../components/Swatch';
@@ -57,10 +57,9 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
       onClose={onClose}
     >
       {product ? (
-        <FormField
+        <MoneyField
           form={form}
           name="price"
-          kind="decimal"
           label={t(`catalogue.price.${product.unit}`)}
           placeholder={formatNumberInput(product.basePrice)}
           hint={t('catalogue.branchPriceHint', { price: formatShortMoney(product.basePrice) })}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../components/FormField';
 import { FormSheet } from '../../components/FormSheet';
+import { MoneyField } from '../../components/MoneyField';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useCreateCustomer, useUpdateCustomer } from '../../hooks/customers';
@@ -89,10 +90,9 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
         placeholder={t('common.optional')}
       />
       {canManageCredit && (
-        <FormField
+        <MoneyField
           form={form}
           name="creditLimit"
-          kind="decimal"
           next={customer ? undefined : 'amount'}
           placeholder="0"
           label={t('customers.creditLimit')}

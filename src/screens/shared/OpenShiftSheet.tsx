@@ -2,8 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormField } from '../../components/FormField';
 import { FormSheet } from '../../components/FormSheet';
+import { MoneyField } from '../../components/MoneyField';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useCurrentShift, useOpenShift } from '../../hooks/shifts';
@@ -45,10 +45,9 @@ export function OpenShiftSheet({ branchId, onOpened, onClose }: OpenShiftSheetPr
         onOpened?.();
       }}
     >
-      <FormField
+      <MoneyField
         form={form}
         name="openingFloat"
-        kind="decimal"
         autoFocus
         label={t('shifts.openingFloat')}
         hint={

@@ -6,7 +6,7 @@ import { boolean, type InferType, object, string } from 'yup';
 
 import { ChipGroup } from '../../components/Chip';
 import { DateField } from '../../components/DateField';
-import { FormField } from '../../components/FormField';
+import { MoneyField } from '../../components/MoneyField';
 import { useFormatters } from '../../context/MemberContext';
 import type { OpeningBalanceCreate } from '../../services/generated';
 import { amountSchema } from '../../utils/validation';
@@ -41,10 +41,9 @@ export function OpeningBalanceFields({ hint, owedLabel }: OpeningBalanceFieldsPr
   const businessDate = useController({ control, name: 'businessDate' }).field;
   return (
     <>
-      <FormField
+      <MoneyField
         form={form}
         name="amount"
-        kind="decimal"
         placeholder="0"
         label={t('customers.openingBalance')}
         hint={hint ?? t('customers.openingBalanceHint')}

@@ -7,7 +7,7 @@ import { AppText } from '../../components/AppText';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Stack } from '../../components/Layout';
+import { Row, Stack } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SuccessMark } from '../../components/SuccessMark';
@@ -39,12 +39,15 @@ export function InviteCodeScreen({ route }: Props): ReactNode {
       footer={
         <>
           <ErrorBanner error={share.error} />
-          <Button icon="share-outline" label={t('staff.shareCode')} onPress={share.run} />
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
+          <Row gap="sm">
+            <Button
+              fills
+              variant="secondary"
+              label={t('common.done')}
+              onPress={() => navigation.goBack()}
+            />
+            <Button fills icon="share-outline" label={t('staff.shareCode')} onPress={share.run} />
+          </Row>
         </>
       }
     >

@@ -71,7 +71,7 @@ export function ColorSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps)
               <AppText
                 preset="badge"
                 color={isSelected ? 'brandText' : 'textSecondary'}
-                numberOfLines={1}
+                shrinksToFit
               >
                 {label}
               </AppText>
@@ -108,6 +108,7 @@ export function SizeSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps):
           <Chip
             key={size}
             fills
+            isCheckbox
             label={size}
             isSelected={values.includes(size)}
             onPress={() => (values.includes(size) ? onRemove(size) : onAdd({ size }))}

@@ -7,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
 import { Row } from '../../../components/Layout';
+import { MoneyField } from '../../../components/MoneyField';
 import { SelectField } from '../../../components/SelectField';
 import { useFormatters } from '../../../context/MemberContext';
 import { priceLine } from '../../../domain/pricing';
@@ -62,19 +63,17 @@ export function ProductFields({ form, product }: ProductFormProps): ReactNode {
         placeholder={t(`catalogue.nameExample.${unit.value}`)}
       />
       <Row align="flex-start">
-        <FormField
+        <MoneyField
           form={form}
           name="basePrice"
           next="costPrice"
-          kind="decimal"
           fills
           label={t(`catalogue.price.${unit.value}`)}
         />
-        <FormField
+        <MoneyField
           form={form}
           name="costPrice"
           next="fabricType"
-          kind="decimal"
           fills
           label={t(`catalogue.cost.${unit.value}`)}
         />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
@@ -45,19 +46,23 @@ export function VariantEditor({ form, product }: ProductFormProps): ReactNode {
             <Chip
               key={axis + value}
               label={value}
+              accessibilityLabel={t('catalogue.removeValue', { value })}
               trailingIcon="close"
               onPress={() => removeValue(axis, value)}
             />
           )),
         )}
-        {AXES.map(axis => (
-          <Chip
-            key={axis}
-            icon="add"
-            label={t(`catalogue.add.${axis}`)}
-            onPress={() => sheet.open(axis)}
-          />
-        ))}
+        <Row gap="sm" wraps style={styles.addButtons}>
+          {AXES.map(axis => (
+            <Chip
+              key={axis}
+              fills
+              icon="add"
+              label={t(`catalogue.add.${axis}`)}
+              onPress={() => sheet.open(axis)}
+            />
+          ))}
+        </Row>
       </Row>
       {fields.map((field, index) => (
         <VariantCard key={field.id} form={form} product={product} index={index} />
@@ -73,3 +78,5 @@ export function VariantEditor({ form, product }: ProductFormProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ addButtons: { width: '100%' } });

@@ -9,8 +9,6 @@ import { Row, Stack } from '../../../components/Layout';
 import { useFormatters } from '../../../context/MemberContext';
 import { isPositive } from '../../../utils/decimal';
 
-const MAX_LARGE_LENGTH = 13;
-
 interface BalanceCardProps {
   label: string;
   amount: BigSource;
@@ -37,7 +35,7 @@ export function BalanceCard(props: BalanceCardProps): ReactNode {
             />
           )}
         </Row>
-        <AppText preset={amountText.length > MAX_LARGE_LENGTH ? 'total' : 'amount'} shrinksToFit>
+        <AppText preset="amount" shrinksToFit>
           {amountText}
         </AppText>
       </Stack>

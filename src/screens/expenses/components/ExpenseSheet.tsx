@@ -11,6 +11,7 @@ import { DateField } from '../../../components/DateField';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { Row } from '../../../components/Layout';
+import { MoneyField } from '../../../components/MoneyField';
 import { SelectField } from '../../../components/SelectField';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { FieldFrame } from '../../../components/TextField';
@@ -92,10 +93,9 @@ export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps):
           onChange={branchField.onChange}
         />
       )}
-      <FormField
+      <MoneyField
         form={form}
         name="amount"
-        kind="decimal"
         next="note"
         autoFocus={!expense}
         label={t('common.amount')}

@@ -78,7 +78,7 @@ export function Dashboard({
         />
         <MetricCard
           icon="alert-circle-outline"
-          tone="warning"
+          tone={dashboard?.lowStockCount ? 'warning' : 'neutral'}
           value={dashboard ? formatNumber(dashboard.lowStockCount) : '–'}
           caption={t('home.lowOnStock')}
           onPress={() => navigation.navigate('Stock', { filter: 'low' })}

@@ -11,6 +11,13 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { spacing } from '../../../theme';
 import { TILES } from '../tiles';
 
+/** Returns 3 or 4, whichever leaves the fewer empty cells in the last row. */
+function computeColumnCount(tileCount: number): number {
+  const countCells = (columnCount: number): number =>
+    Math.ceil(tileCount / columnCount) * columnCount;
+  return countCells(3) < countCells(4) ? 3 : 4;
+}
+
 export function TileGrid(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -19,6 +26,7 @@ export function TileGrid(): ReactNode {
     ({ route, permission }) =>
       hasPermission(permission) && (route !== 'Transfers' || hasSeveralBranches),
   );
+  const width = `${Math.floor(100 / computeColumnCount(tiles.length))}%` as const;
   return (
     <Card gap="none" wraps style={styles.grid}>
       {tiles.map(({ route, icon }) => (
@@ -26,10 +34,10 @@ export function TileGrid(): ReactNode {
           key={route}
           label={t(`home.tiles.${route}`)}
           onPress={() => navigation.navigate(route)}
-          style={styles.tile}
+          style={[styles.tile, { width }]}
         >
           <IconTile name={icon} />
-          <AppText preset="badge" align="center">
+          <AppText preset="badge" align="center" shrinksToFit>
             {t(`home.tiles.${route}`)}
           </AppText>
         </Touchable>
@@ -40,5 +48,5 @@ export function TileGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', padding: spacing.sm },
-  tile: { width: '25%', alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
+  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
 });

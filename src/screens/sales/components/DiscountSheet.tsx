@@ -35,7 +35,7 @@ export function DiscountSheet({
   onClose,
 }: DiscountSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatPercent } = useFormatters();
+  const { formatMoney, formatPercent, formatTypedMoney } = useFormatters();
   const { discountCapPercent } = useMember().business;
   const savedKind = kinds.find(candidate => value[candidate]);
   const [kind, setKind] = useState(savedKind ?? 'discountPercent');
@@ -94,7 +94,7 @@ export function DiscountSheet({
         }}
       />
       <NumberDisplay
-        text={entry.text}
+        text={isPercent ? entry.text : formatTypedMoney(entry.text)}
         unit={isPercent ? '%' : undefined}
         isInvalid={isTooLarge}
         message={

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/Badge';
+import type { BadgeProps } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -55,29 +55,22 @@ function CreditRow({ customer, amount, onPress }: CreditRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
   const account = useCustomer(customer.id).data;
-  const available = account && new Big(account.creditLimit).minus(account.balance);
+
+  function getBadge(): BadgeProps | null {
+    if (!account) return null;
+    const available = new Big(account.creditLimit).minus(account.balance);
+    const excess = amount.minus(available);
+    return excess.gt(0)
+      ? { tone: 'danger', label: t('customers.overLimit', { amount: formatShortMoney(excess) }) }
+      : {
+          tone: 'success',
+          label: t('customers.available', { amount: formatShortMoney(available) }),
+        };
+  }
+
   return (
     <RowGroup>
-      <ListRow
-        title={customer.name}
-        onPress={onPress}
-        trailing={
-          available &&
-          (amount.gt(available) ? (
-            <Badge
-              tone="danger"
-              label={t('customers.overLimit', {
-                amount: formatShortMoney(amount.minus(available)),
-              })}
-            />
-          ) : (
-            <Badge
-              tone="success"
-              label={t('customers.available', { amount: formatShortMoney(available) })}
-            />
-          ))
-        }
-      />
+      <ListRow title={customer.name} badge={getBadge()} trailing={null} onPress={onPress} />
     </RowGroup>
   );
 }

@@ -16,10 +16,10 @@ export function SlipHeaderCard({ slip }: { slip: SlipRead }): ReactNode {
       <ListRow
         icon="person-outline"
         title={slip.customerName ?? t('sales.walkIn')}
-        subtitle={joinParts(
+        subtitle={[
           formatDateTime(slip.createdAt),
           t('common.byName', { name: slip.createdByName }),
-        )}
+        ].join('\n')}
         badge={{ tone: SLIP_STATUS_TONES[slip.status], label: t(`sales.statuses.${slip.status}`) }}
       />
       {slip.cancelledAt && (

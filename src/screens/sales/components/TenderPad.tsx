@@ -37,6 +37,7 @@ export function TenderPad(props: TenderPadProps): ReactNode {
   const { total, entry, onChange, ledgerDetail } = props;
   const { t } = useTranslation();
   const { formatShortAmount } = useFormatters();
+  const styles = useStyles();
   const method = entry.activeMethod;
   const typedAmount = entry.typedAmounts[method];
 
@@ -77,14 +78,15 @@ export function TenderPad(props: TenderPadProps): ReactNode {
 
   return (
     <>
-      <Row gap="sm" wraps>
+      <Row gap="sm" align="stretch" wraps style={styles.tiles}>
         {PAYMENT_METHODS.map(option => (
           <MethodTile key={option} method={option} {...props} />
         ))}
       </Row>
-      <Stack gap="sm" justify="flex-end" style={useStyles().keys}>
+      <Stack gap="sm" justify="flex-end" style={styles.keys}>
         {renderDetail()}
         <NumberPad
+          fills
           onKeyPress={key => setTypedAmount(applyNumberKey(typedAmount ?? '', key, AMOUNT_LIMITS))}
         />
       </Stack>
@@ -119,12 +121,12 @@ function MethodTile({
         <AppText
           preset={amountText ? 'caption' : 'control'}
           color={amountText ? 'textSecondary' : 'textPrimary'}
-          numberOfLines={1}
+          shrinksToFit
         >
           {name}
         </AppText>
         {amountText && (
-          <AppText preset={isShort || amountText.length > 8 ? 'control' : 'title'} shrinksToFit>
+          <AppText preset={isShort ? 'control' : 'title'} shrinksToFit>
             {amountText}
           </AppText>
         )}
@@ -134,6 +136,7 @@ function MethodTile({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  tiles: { flexGrow: 1, maxHeight: 200, alignContent: 'stretch' },
   tile: {
     flexBasis: '45%',
     flexGrow: 1,
@@ -149,5 +152,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   shortTile: { minHeight: 48 },
   activeTile: { borderColor: colors.brand, boxShadow: `inset 0 0 0 1px ${colors.brand}` },
-  keys: { flexGrow: 1 },
+  keys: { flexGrow: 2 },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
+import { MoneyField } from '../../../components/MoneyField';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useCreateCashMovement } from '../../../hooks/shifts';
@@ -54,14 +55,7 @@ export function CashMovementSheet({ shift, isPayout, onClose }: CashMovementShee
       {isPayout && (
         <MovementKindChips kinds={PAYOUT_KINDS} value={kind.value} onChange={kind.onChange} />
       )}
-      <FormField
-        form={form}
-        name="amount"
-        kind="decimal"
-        next="reason"
-        autoFocus
-        label={t('common.amount')}
-      />
+      <MoneyField form={form} name="amount" next="reason" autoFocus label={t('common.amount')} />
       <FormField
         form={form}
         name="reason"

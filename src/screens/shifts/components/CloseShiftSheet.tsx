@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DiscardSheet } from '../../../components/ConfirmSheet';
-import { Stack } from '../../../components/Layout';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
 import { Sheet } from '../../../components/Sheet';
@@ -25,7 +23,7 @@ interface CloseShiftSheetProps {
 /** Asks for the count, then for what stays in the drawer. It never shows the expected cash. */
 export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatTypedMoney } = useFormatters();
   const closeShift = useCloseShift(shift.id);
   const counted = useNumberEntry('', AMOUNT_LIMITS);
   const retained = useNumberEntry('', AMOUNT_LIMITS);
@@ -79,7 +77,7 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
     >
       {step === 'count' ? (
         <>
-          <AmountDisplay text={counted.text} message={formatMoney(counted.value)} />
+          <NumberDisplay text={formatTypedMoney(counted.text)} />
           <NumberPad onKeyPress={counted.pressKey} />
         </>
       ) : (
@@ -102,7 +100,7 @@ interface RetainedCashEntryProps {
 
 function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntryProps): ReactNode {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
+  const { formatShortMoney, formatTypedMoney } = useFormatters();
   const removedCash = counted.value.minus(retained.value);
   const shortcuts = [
     { label: t('shifts.closing.retainFloat'), amount: openingFloat },
@@ -111,8 +109,8 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
   ];
   return (
     <>
-      <AmountDisplay
-        text={retained.text}
+      <NumberDisplay
+        text={formatTypedMoney(retained.text)}
         isInvalid={removedCash.lt(0)}
         message={
           removedCash.lt(0)
@@ -132,26 +130,5 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
       </ChipRow>
       <NumberPad onKeyPress={retained.pressKey} />
     </>
-  );
-}
-
-interface AmountDisplayProps {
-  text: string;
-  message: string;
-  isInvalid?: boolean;
-}
-
-/** The message gets a line of its own, since two long amounts do not fit side by side. */
-function AmountDisplay({ text, message, isInvalid = false }: AmountDisplayProps): ReactNode {
-  return (
-    <Stack gap="none">
-      <NumberDisplay text={text} />
-      <AppText
-        role={isInvalid ? 'alert' : undefined}
-        color={isInvalid ? 'danger' : 'textSecondary'}
-      >
-        {message}
-      </AppText>
-    </Stack>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '../../../components/Corrections';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
+import { MoneyField } from '../../../components/MoneyField';
 import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useCorrectCashMovement, useShift } from '../../../hooks/shifts';
@@ -68,13 +69,7 @@ export function CorrectCashMovementSheet({
       {!isRemoveOnly && (
         <>
           <MovementKindChips kinds={MANUAL_KINDS} value={kind.value} onChange={kind.onChange} />
-          <FormField
-            form={form}
-            name="amount"
-            kind="decimal"
-            next="reason"
-            label={t('common.amount')}
-          />
+          <MoneyField form={form} name="amount" next="reason" label={t('common.amount')} />
           <FormField form={form} name="reason" next="correctionReason" label={t('common.reason')} />
         </>
       )}
