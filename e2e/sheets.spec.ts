@@ -1,0 +1,31 @@
+import { expect, test } from './support/fixtures';
+
+async function dragDown(locator) {
+  const { mouse } = locator.page();
+  await locator.hover();
+  const { x, y, width } = await locator.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2, y + 180, { steps: 6 });
+  await mouse.up();
+}
+
+test.beforeEach(async ({ phone, shop }) => {
+  await phone.signIn(shop.owner);
+  await phone.tapButton('Open a shift');
+});
+
+test('dragging a sheet down dismisses it', async ({ phone }) => {
+  await dragDown(phone.getText('Open your shift'));
+
+  await expect(phone.getText('Open your shift')).toBeHidden();
+});
+
+test('dragging an edited sheet down asks before discarding', async ({ phone }) => {
+  await phone.fillField('Opening float', '500');
+
+  await dragDown(phone.getText('Open your shift'));
+  await phone.tapButton('Keep editing');
+
+  await expect(phone.getField('Opening float')).toHaveValue('500');
+  await expect(phone.getButton('Open shift')).toBeInViewport({ ratio: 1 });
+});
