@@ -105,6 +105,20 @@ test.describe('with a cut on the slip', () => {
     await expect(phone.getText('Paid')).toBeVisible();
   });
 
+  test("cancelling at the till offers the remnant's label", async ({ phone }) => {
+    await phone.tapButton('Settle now');
+    await expect(phone.getButton('Confirm payment')).toBeVisible();
+    await phone.tapButton('Back');
+
+    await phone.tapButton('More');
+    await phone.tapButton('Cancel slip');
+    await phone.tapChoice('Cut');
+    await phone.tapButton('Cancel slip');
+    await phone.tapButton('Print label');
+
+    await expect(phone.getText('Roll R-0002 · 3.5 m')).toBeVisible();
+  });
+
   test('stock sold meanwhile marks the line', async ({ phone, shop }) => {
     await shop.openShift();
     await phone.tapButton('Settle now');

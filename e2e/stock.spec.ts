@@ -109,6 +109,20 @@ test.describe('with a 50 m roll on sale', () => {
     expect(await listBranchQuantities(shop, uncounted.id)).toEqual(['10.00']);
   });
 
+  test('scanning the next roll accepts the length of the open one', async ({ phone, shop }) => {
+    const nextRoll = await shop.createRoll('20');
+    await phone.tapButton('Stocktake');
+    await phone.tapButton('Start a stocktake');
+    await expect(phone.getText('0 of 2 counted')).toBeVisible();
+    await phone.scanCode(roll.barcode);
+    await expect(phone.getButton('Save length')).toBeVisible();
+
+    await phone.scanCode(nextRoll.barcode);
+
+    await expect(phone.getText(`Roll ${nextRoll.rollNo} · 20 m on record`)).toBeVisible();
+    await expect(phone.getText('1 of 2 counted')).toBeVisible();
+  });
+
   test('re-measuring asks again after a sale, then stores the length', async ({ phone, shop }) => {
     await phone.tapButton('Stock');
     await phone.scanCode(roll.barcode);

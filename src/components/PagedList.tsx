@@ -13,7 +13,8 @@ interface PagedListProps<Item> extends Pick<
   'renderItem' | 'layout' | 'header'
 > {
   query: PagedQuery<Item>;
-  empty: EmptyStateProps;
+  /** Null when the header already lists something. */
+  empty: EmptyStateProps | null;
   /** With a search or filter, an empty list reads "No matches". */
   isFiltered?: boolean;
 }
@@ -37,7 +38,7 @@ export function PagedList<Item extends { id: string }>({
   function renderEmpty(): ReactNode {
     if (!query.data || query.isPlaceholderData || isUnavailable)
       return <QueryFallback query={query} />;
-    return isFiltered ? <NoMatchesState /> : <EmptyState {...empty} />;
+    return isFiltered ? <NoMatchesState /> : empty && <EmptyState {...empty} />;
   }
 
   return (

@@ -3,6 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useMember } from '../context/MemberContext';
 import { buildSlipContent, type SlipDraft } from '../domain/slipDraft';
 import {
+  type CancelledSlipRead,
   cancelSlip,
   type ListSlipsData,
   type QuickPicksRead,
@@ -62,6 +63,6 @@ export function useSettleSlip(id: string): ApiMutation<SlipSettlement, SlipRead>
   return useApiMutation(body => settleSlip({ path: { id }, body }), useCacheSlip());
 }
 
-export function useCancelSlip(id: string): ApiMutation<SlipCancellation, SlipRead> {
+export function useCancelSlip(id: string): ApiMutation<SlipCancellation, CancelledSlipRead> {
   return useApiMutation(body => cancelSlip({ path: { id }, body }), useCacheSlip());
 }

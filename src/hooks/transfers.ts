@@ -22,7 +22,7 @@ import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
 export function useTransfers(
-  branchId: string,
+  branchId: string | undefined,
   status?: TransferStatus,
 ): PagedQuery<TransferSummary> {
   return usePagedQuery(listTransfersInfiniteOptions({ query: { branchId, status } }));

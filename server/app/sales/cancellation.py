@@ -14,17 +14,21 @@ from app.sales.records import SlipRecord, load_slip_record
 from app.sales.schemas import SlipCancellation
 from app.sales.service import get_pending_slip
 from app.stock.availability import StockChange
-from app.stock.models import MovementKind
+from app.stock.models import MovementKind, Roll
 from app.stock.movements import apply_stock_changes
 from app.stock.rolls import NewRoll, create_rolls
 
 
-def cancel_slip(context: Context, *, slip_id: UUID, body: SlipCancellation) -> SlipRecord:
+def cancel_slip(
+    context: Context, *, slip_id: UUID, body: SlipCancellation
+) -> tuple[SlipRecord, list[Roll]]:
+    """Return the cancelled slip, and the remnants made of its cuts."""
     slip = get_pending_slip(context, slip_id)
     record = load_slip_record(context, slip)
+    remnants: list[Roll] = []
     if body.fabric_was_cut:
         cuts = [line for line in record.lines if line.unit is Unit.METER]
-        remove_cuts_from_stock(context, slip=slip, cuts=cuts, damaged=body.damaged)
+        remnants = remove_cuts_from_stock(context, slip=slip, cuts=cuts, damaged=body.damaged)
     slip.status = SlipStatus.CANCELLED
     slip.cancelled_by = context.actor.id
     slip.cancelled_at = context.now
@@ -42,12 +46,12 @@ def cancel_slip(context: Context, *, slip_id: UUID, body: SlipCancellation) -> S
         damaged=body.fabric_was_cut and body.damaged,
     )
     context.publish_change(Topic.SLIPS, slip.branch_id)
-    return record
+    return record, remnants
 
 
 def remove_cuts_from_stock(
     context: Context, *, slip: Slip, cuts: Sequence[SlipLine], damaged: bool
-) -> None:
+) -> list[Roll]:
     """Take `cuts` off their rolls. Unless they are `damaged`, each becomes a remnant roll."""
     items = load_items(context, (cut.variant_id for cut in cuts))
     kind = MovementKind.DAMAGE if damaged else MovementKind.CANCELLED_CUT
@@ -58,7 +62,7 @@ def remove_cuts_from_stock(
         context, branch_id=slip.branch_id, kind=kind, changes=changes, document=slip
     )
     if damaged:
-        return
+        return []
     remnants = [
         NewRoll(
             item=items[cut.variant_id],
@@ -69,4 +73,6 @@ def remove_cuts_from_stock(
         )
         for cut, movement in zip(cuts, movements, strict=True)
     ]
-    create_rolls(context, branch_id=slip.branch_id, kind=kind, new_rolls=remnants, document=slip)
+    return create_rolls(
+        context, branch_id=slip.branch_id, kind=kind, new_rolls=remnants, document=slip
+    )

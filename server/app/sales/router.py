@@ -11,6 +11,7 @@ from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
 from app.sales import cancellation, queries, service, settlement
 from app.sales.schemas import (
+    CancelledSlipRead,
     QuickPicksRead,
     SlipCancellation,
     SlipCreate,
@@ -49,9 +50,11 @@ def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipUpdate) -> SlipRead
 
 
 @router.post("/slips/{id}/cancel", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
-def cancel_slip(write: IdempotentWriteDep, id: UUID, body: SlipCancellation) -> SlipRead:
-    record = cancellation.cancel_slip(write.context, slip_id=id, body=body)
-    return write.store_response(queries.read_slip(write.context, record))
+def cancel_slip(write: IdempotentWriteDep, id: UUID, body: SlipCancellation) -> CancelledSlipRead:
+    record, remnants = cancellation.cancel_slip(write.context, slip_id=id, body=body)
+    slip = queries.read_slip(write.context, record)
+    remnant_ids = [remnant.id for remnant in remnants]
+    return write.store_response(CancelledSlipRead(**dict(slip), remnant_ids=remnant_ids))
 
 
 @router.post("/slips/{id}/settle", tags=[Topic.SLIPS], dependencies=CAN_SETTLE)

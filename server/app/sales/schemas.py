@@ -154,5 +154,9 @@ class SlipRead(ApiModel):
     cancel_reason: str | None
 
 
+class CancelledSlipRead(SlipRead):
+    remnant_ids: list[UUID]
+
+
 class QuickPicksRead(ApiModel):
     variant_ids: list[UUID]

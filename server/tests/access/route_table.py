@@ -92,6 +92,8 @@ ALL_ROLES_CASES = build_cases(
         "GET /rolls/$roll": None,
         "GET /rolls/$roll/movements": None,
         "GET /customers?search=Ayesha": None,
+        "GET /customer-directory": None,
+        "GET /customer-directory/checksum": None,
         "POST /customers": {"name": "Sana", "phone": "0300 1234567"},
         "GET /stock-in-transit?branchId=$branch": None,
     },

@@ -167,6 +167,15 @@ def test_cancel_cut_slip_moves_cut_to_remnant(cashier_client, create_roll):
     ]
 
 
+def test_cancel_cut_slip_returns_remnant_id(cashier_client, create_roll):
+    slip = create_slip(cashier_client, [build_cut_line(create_roll(), "3.5")])
+
+    cancelled = cashier_client.post(f"/slips/{slip['id']}/cancel", {"fabricWasCut": True})
+
+    [remnant_id] = cancelled["remnantIds"]
+    assert cashier_client.get(f"/rolls/{remnant_id}")["remainingMeters"] == "3.50"
+
+
 def test_cancel_slip_writes_off_damaged_cut(cashier_client, create_roll):
     slip = create_slip(cashier_client, [build_cut_line(create_roll(initial_meters="50"), "3.5")])
 

@@ -19,6 +19,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
 import { Dashboard } from './components/Dashboard';
+import { LowStockSheet } from './components/LowStockSheet';
 import { OwnSlips } from './components/OwnSlips';
 import { ShiftCard } from './components/ShiftCard';
 import { TileGrid } from './components/TileGrid';
@@ -28,7 +29,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const { business, branch, ownBranches, hasPermission } = useMember();
-  const sheet = useSheet<'scanner' | 'openShift' | 'branch'>();
+  const sheet = useSheet<'scanner' | 'openShift' | 'branch' | 'lowStock'>();
   const [showsAllBranches, setShowsAllBranches] = useState(false);
   const hasDraft = Boolean(useSlipDrafts().draft?.lines.length);
   const hasUnreadAlerts = useNewestUnreadId() !== undefined;
@@ -45,6 +46,11 @@ export function HomeScreen(): ReactNode {
   function showBranch(branchId: string | null): void {
     setShowsAllBranches(branchId === null);
     if (branchId) dispatch(selectBranch(branchId));
+  }
+
+  function showLowStock(): void {
+    if (showsAllBranches) sheet.open('lowStock');
+    else navigation.navigate('Stock', { filter: 'low' });
   }
 
   return (
@@ -89,6 +95,7 @@ export function HomeScreen(): ReactNode {
         <Dashboard
           showsAllBranches={showsAllBranches}
           onShowBranch={showBranch}
+          onShowLowStock={showLowStock}
           onOpenShift={() => sheet.open('openShift')}
         />
         {hasPermission('handle_payments') && !showsAllBranches && (
@@ -100,6 +107,7 @@ export function HomeScreen(): ReactNode {
       <ScannerInput isActive={sheet.name === null} onCode={openCode} />
       {sheet.name === 'scanner' && <ScannerModal onCode={openCode} onClose={sheet.close} />}
       {sheet.name === 'openShift' && <OpenShiftSheet branchId={branch.id} onClose={sheet.close} />}
+      {sheet.name === 'lowStock' && <LowStockSheet onClose={sheet.close} />}
       {sheet.name === 'branch' && (
         <SelectSheet
           title={t('common.branch')}

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useAppTheme } from '../../context/AppThemeContext';
-import { useFormatters } from '../../context/MemberContext';
+import { useFormatters, useMember } from '../../context/MemberContext';
 import { buildNotificationText } from '../../domain/notificationText';
 import {
   useMarkNotificationsRead,
@@ -20,6 +20,7 @@ export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useAppTheme();
   const { formatDateTime } = useFormatters();
+  const isOwner = useMember().member.role === 'owner';
   const openAlert = useOpenAlert();
   const markRead = useMarkNotificationsRead();
   const hasUnread = useNewestUnreadId() !== undefined;
@@ -57,7 +58,7 @@ export function NotificationsScreen(): ReactNode {
         empty={{
           icon: 'notifications-outline',
           title: t('notifications.empty'),
-          message: t('notifications.emptyHint'),
+          message: t(isOwner ? 'notifications.ownerEmptyHint' : 'notifications.emptyHint'),
         }}
       />
     </Screen>

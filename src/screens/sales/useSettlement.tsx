@@ -2,7 +2,7 @@ import { CommonActions } from '@react-navigation/native';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMember } from '../../context/MemberContext';
+import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useSlipDrafts } from '../../hooks/slipDrafts';
 import { useSettleSlip } from '../../hooks/slips';
@@ -31,6 +31,7 @@ export function useSettlement(slip: SlipRead): Settlement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { member } = useMember();
+  const { formatMoney } = useFormatters();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const drafts = useSlipDrafts();
@@ -77,10 +78,19 @@ export function useSettlement(slip: SlipRead): Settlement {
         />
       );
     }
+    // The server names only the first limit that is exceeded, but one PIN lifts both.
+    const charge = blocked.body.payments.find(({ method }) => method === 'ledger');
+    const reason =
+      charge && hasErrorCode(blocked.error, 'discount_cap_exceeded')
+        ? t('sales.approveDiscountAndCredit', {
+            discount: formatMoney(slip.discountTotal),
+            credit: formatMoney(charge.amount),
+          })
+        : describeError(blocked.error);
     return (
       <ApprovalSheet
         branchId={slip.branchId}
-        reason={describeError(blocked.error)}
+        reason={reason}
         onApprove={approval => mutation.mutateAsync({ ...blocked.body, approval })}
         onClose={closePrompt}
       />

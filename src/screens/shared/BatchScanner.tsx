@@ -18,6 +18,10 @@ interface BatchScannerProps {
   sheet: ReactNode;
 }
 
+export function buildErrorToast(error: unknown): Toast {
+  return { tone: 'danger', message: describeError(error) };
+}
+
 /** Reads one code after another, from a handheld scanner or the camera, and shows each result. */
 export function BatchScanner({
   isCameraOpen,
@@ -31,10 +35,7 @@ export function BatchScanner({
 
   async function readCode(code: string): Promise<void> {
     if (sheet) return;
-    const result = await Promise.resolve(onCode(code)).catch((error: unknown): Toast => ({
-      tone: 'danger',
-      message: describeError(error),
-    }));
+    const result = await Promise.resolve(onCode(code)).catch(buildErrorToast);
     if (isCameraOpen) setCameraResult(result);
     else if (result) showToast(result);
   }

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { NumberDisplay } from '../../components/NumberDisplay';
 import { NumberPad } from '../../components/NumberPad';
+import { ScannerInput } from '../../components/ScannerInput';
 import { Sheet } from '../../components/Sheet';
 import { Swatch } from '../../components/Swatch';
 import { useFormatters } from '../../context/MemberContext';
@@ -32,23 +33,28 @@ interface QtySheetProps {
   /** The sheet closes once this or `onRemove` has finished, and shows its error if it fails. */
   onSubmit: (qty: Big) => unknown;
   onRemove?: () => unknown;
+  /** With it, a handheld scan submits the sheet and then passes its code on. */
+  onNextCode?: (code: string) => void;
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** Asks for the meters or pieces of a roll or an item on a number pad. */
 export function QtySheet(props: QtySheetProps): ReactNode {
-  const { target, maxQty, allowsZero = false, onRemove, onClose } = props;
+  const { target, maxQty, allowsZero = false, onRemove, onNextCode, onClose } = props;
   const { item, roll } = target;
   const { t } = useTranslation();
   const { formatQty } = useFormatters();
   const { text, value, pressKey } = useNumberEntry(formatNumberInput(props.initialQty), QTY_LIMITS);
-  const submission = useAsyncAction(async (action: () => unknown) => {
+  const submission = useAsyncAction(async (action: () => unknown, nextCode?: string) => {
     await action();
     onClose();
+    if (nextCode) onNextCode?.(nextCode);
   });
   const isFabric = item.unit === 'meter';
   const isTooLarge = maxQty !== undefined && value.gt(maxQty);
+  const isValid = text !== '' && !isTooLarge && (allowsZero || value.gt(0));
+  const submitQty = (): unknown => props.onSubmit(value);
 
   function getMessage(): string | undefined {
     if (isTooLarge) return t('validation.tooLarge', { max: formatQty(maxQty, item.unit) });
@@ -69,9 +75,9 @@ export function QtySheet(props: QtySheetProps): ReactNode {
         <Button
           fills
           label={props.submitLabel}
-          isDisabled={!text || isTooLarge || (value.eq(0) && !allowsZero)}
+          isDisabled={!isValid}
           isLoading={submission.isRunning}
-          onPress={() => submission.run(() => props.onSubmit(value))}
+          onPress={() => submission.run(submitQty)}
         />
       </Row>
     </>
@@ -93,6 +99,9 @@ export function QtySheet(props: QtySheetProps): ReactNode {
       />
       {props.children}
       <NumberPad hasDecimalPoint={isFabric} onKeyPress={pressKey} />
+      {onNextCode && (
+        <ScannerInput isActive onCode={code => isValid && submission.run(submitQty, code)} />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,21 +13,26 @@ import { useTransfers } from '../../hooks/transfers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { TransferStatus, TransferSummary } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
+import { useBranchFilter } from '../shared/useBranchFilter';
 import { useStatusBadge } from './useStatusBadge';
 
 const STATUS_FILTERS = [undefined, 'sent', 'draft', 'received'] as const;
 
-export function TransfersScreen(): ReactNode {
+/** With `status`, it starts on all of the member's branches, as Home counts them. */
+export function TransfersScreen({
+  route,
+}: StaticScreenProps<{ status: TransferStatus } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch, hasSeveralBranches } = useMember();
-  const [status, setStatus] = useState<TransferStatus>();
-  const transfers = useTransfers(branch.id, status);
+  const [status, setStatus] = useState(route.params?.status);
+  const { branchId, headerProps, picker } = useBranchFilter(route.params ? undefined : branch.id);
+  const transfers = useTransfers(branchId, status);
   const hasNoTransfers = !status && isPagedListEmpty(transfers);
   const newTransferButton: ButtonProps = {
     icon: 'add',
     label: t('transfers.new'),
-    onPress: () => navigation.navigate('NewTransfer', { fromBranch: branch.id }),
+    onPress: () => navigation.navigate('NewTransfer', { fromBranch: branchId ?? branch.id }),
   };
   const statusOptions = STATUS_FILTERS.map(value => ({
     value,
@@ -35,7 +41,7 @@ export function TransfersScreen(): ReactNode {
   return (
     <Screen
       title={t('transfers.title')}
-      subtitle={branch.name}
+      {...headerProps}
       toolbar={
         !hasNoTransfers && <ChipGroup options={statusOptions} value={status} onChange={setStatus} />
       }
@@ -44,7 +50,7 @@ export function TransfersScreen(): ReactNode {
       <PagedList
         query={transfers}
         isFiltered={status !== undefined}
-        renderItem={transfer => <TransferRow transfer={transfer} />}
+        renderItem={transfer => <TransferRow transfer={transfer} branchId={branchId} />}
         empty={{
           icon: 'swap-horizontal-outline',
           title: t('transfers.emptyTitle'),
@@ -52,24 +58,36 @@ export function TransfersScreen(): ReactNode {
           actions: [hasSeveralBranches && newTransferButton],
         }}
       />
+      {picker}
     </Screen>
   );
 }
 
-function TransferRow({ transfer }: { transfer: TransferSummary }): ReactNode {
+interface TransferRowProps {
+  transfer: TransferSummary;
+  /** The branch whose transfers are listed. Without one, the title names both ends. */
+  branchId: string | undefined;
+}
+
+function TransferRow({ transfer, branchId }: TransferRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch, getBranch } = useMember();
   const { formatDateTime } = useFormatters();
   const badge = useStatusBadge(transfer);
-  const isIncoming = transfer.toBranch === branch.id;
+  const isIncoming = transfer.toBranch === (branchId ?? branch.id);
+  const from = getBranch(transfer.fromBranch).name;
+  const to = getBranch(transfer.toBranch).name;
+  const title = branchId
+    ? t(`transfers.otherBranch.${isIncoming ? 'incoming' : 'outgoing'}`, {
+        branch: isIncoming ? from : to,
+      })
+    : t('transfers.route', { from, to });
   return (
     <ListRow
       icon={isIncoming ? 'arrow-down-outline' : 'arrow-up-outline'}
       tone={badge.tone}
-      title={t(`transfers.otherBranch.${isIncoming ? 'incoming' : 'outgoing'}`, {
-        branch: getBranch(isIncoming ? transfer.fromBranch : transfer.toBranch).name,
-      })}
+      title={title}
       subtitle={joinParts(
         t('transfers.number', { number: transfer.number }),
         formatDateTime(transfer.closedAt ?? transfer.sentAt ?? transfer.createdAt),

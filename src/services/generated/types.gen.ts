@@ -594,6 +594,125 @@ export type BusinessUpdate = {
 };
 
 /**
+ * CancelledSlipRead
+ */
+export type CancelledSlipRead = {
+    /**
+     * Id
+     */
+    id: string;
+    /**
+     * Branchid
+     */
+    branchId: string;
+    /**
+     * Number
+     */
+    number: number;
+    /**
+     * Revision
+     */
+    revision: number;
+    status: SlipStatus;
+    /**
+     * Customerid
+     */
+    customerId: string | null;
+    /**
+     * Customername
+     */
+    customerName: string | null;
+    /**
+     * Customerbalance
+     */
+    customerBalance: string | null;
+    /**
+     * Lines
+     */
+    lines: Array<SlipLineRead>;
+    /**
+     * Discount
+     */
+    discount: string | null;
+    /**
+     * Discountpercent
+     */
+    discountPercent: string | null;
+    /**
+     * Targettotal
+     */
+    targetTotal: string | null;
+    /**
+     * Subtotal
+     */
+    subtotal: string;
+    /**
+     * Discounttotal
+     */
+    discountTotal: string;
+    /**
+     * Taxtotal
+     */
+    taxTotal: string;
+    /**
+     * Total
+     */
+    total: string;
+    /**
+     * Payments
+     */
+    payments: Array<PaymentRead>;
+    /**
+     * Changedue
+     */
+    changeDue: string;
+    /**
+     * Createdby
+     */
+    createdBy: string;
+    /**
+     * Createdbyname
+     */
+    createdByName: string;
+    /**
+     * Createdat
+     */
+    createdAt: string;
+    /**
+     * Settledby
+     */
+    settledBy: string | null;
+    /**
+     * Settledbyname
+     */
+    settledByName: string | null;
+    /**
+     * Settledat
+     */
+    settledAt: string | null;
+    /**
+     * Shiftid
+     */
+    shiftId: string | null;
+    /**
+     * Cancelledbyname
+     */
+    cancelledByName: string | null;
+    /**
+     * Cancelledat
+     */
+    cancelledAt: string | null;
+    /**
+     * Cancelreason
+     */
+    cancelReason: string | null;
+    /**
+     * Remnantids
+     */
+    remnantIds: Array<string>;
+};
+
+/**
  * CashMovementContent
  */
 export type CashMovementContent = {
@@ -10168,7 +10287,7 @@ export type CancelSlipResponses = {
     /**
      * Successful Response
      */
-    200: SlipRead;
+    200: CancelledSlipRead;
 };
 
 export type CancelSlipResponse = CancelSlipResponses[keyof CancelSlipResponses];

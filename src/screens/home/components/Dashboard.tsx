@@ -20,12 +20,14 @@ import { SalesCard } from './SalesCard';
 interface DashboardProps {
   showsAllBranches: boolean;
   onShowBranch: (branchId: string) => void;
+  onShowLowStock: () => void;
   onOpenShift: () => void;
 }
 
 export function Dashboard({
   showsAllBranches,
   onShowBranch,
+  onShowLowStock,
   onOpenShift,
 }: DashboardProps): ReactNode {
   const { t } = useTranslation();
@@ -81,7 +83,7 @@ export function Dashboard({
           tone={dashboard?.lowStockCount ? 'warning' : 'neutral'}
           value={dashboard ? formatNumber(dashboard.lowStockCount) : '–'}
           caption={t('home.lowOnStock')}
-          onPress={() => navigation.navigate('Stock', { filter: 'low' })}
+          onPress={onShowLowStock}
         />
       </Row>
       <WaitingTasks dashboard={dashboard} />
@@ -113,7 +115,7 @@ function WaitingTasks({ dashboard }: { dashboard?: DashboardRead }): ReactNode {
       name: 'transfersToReceive',
       icon: 'swap-horizontal-outline',
       count: dashboard?.incomingTransferCount ?? 0,
-      onPress: () => navigation.navigate('Transfers'),
+      onPress: () => navigation.navigate('Transfers', { status: 'sent' }),
     },
   ] as const;
   const openTasks = tasks.filter(task => task.count > 0);

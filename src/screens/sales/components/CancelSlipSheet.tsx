@@ -6,12 +6,12 @@ import { object, string } from 'yup';
 import { type FabricState, FabricStateChips } from '../../../components/FabricStateChips';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
-import { useShowToast } from '../../../context/ToastContext';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import { useCancelSlip } from '../../../hooks/slips';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { SlipRead } from '../../../services/generated';
 import { noteSchema } from '../../../utils/validation';
+import { useRemnantToast } from '../../shared/useRemnantToast';
 
 const schema = object({ reason: noteSchema, fabricState: string<FabricState>().defined() });
 
@@ -22,7 +22,7 @@ interface CancelSlipSheetProps {
 
 export function CancelSlipSheet({ slip, onClose }: CancelSlipSheetProps): ReactNode {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const showRemnantToast = useRemnantToast();
   const drafts = useSlipDrafts();
   const cancelSlip = useCancelSlip(slip.id);
   const form = useValidatedForm(schema, { reason: '', fabricState: 'uncut' });
@@ -35,13 +35,13 @@ export function CancelSlipSheet({ slip, onClose }: CancelSlipSheetProps): ReactN
       submitLabel={t('sales.cancelSlip')}
       onClose={onClose}
       onSubmit={async ({ reason, fabricState }) => {
-        await cancelSlip.mutateAsync({
+        const { remnantIds } = await cancelSlip.mutateAsync({
           reason,
           fabricWasCut: fabricState !== 'uncut',
           damaged: fabricState === 'damaged',
         });
         drafts.remove(slip.id);
-        showToast({ message: t('sales.slipCancelled') });
+        showRemnantToast(t('sales.slipCancelled'), remnantIds);
       }}
     >
       {slip.lines.some(line => line.unit === 'meter') && (

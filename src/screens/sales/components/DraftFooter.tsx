@@ -7,6 +7,7 @@ import { Row } from '../../../components/Layout';
 import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import type { PricedDraft } from '../../../domain/draftPricing';
+import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import type { DraftSubmission } from '../useDraftSubmission';
 
 interface DraftFooterProps {
@@ -17,7 +18,10 @@ interface DraftFooterProps {
 export function DraftFooter({ priced, submission }: DraftFooterProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const exchangeCredit = useSlipDrafts().draft?.exchangeCredit;
   const canSettle = useMember().hasPermission('handle_payments');
+  // An exchange's refund is known only to this phone, so the slip is settled here.
+  const canSend = !canSettle || !exchangeCredit;
   return (
     <>
       <ErrorBanner error={submission.error} />
@@ -27,13 +31,15 @@ export function DraftFooter({ priced, submission }: DraftFooterProps): ReactNode
         value={formatMoney(priced.total)}
       />
       <Row gap="sm">
-        <Button
-          fills
-          variant={canSettle ? 'secondary' : 'primary'}
-          label={t('sales.sendToCashier')}
-          isLoading={submission.runningDestination === 'cashier'}
-          onPress={() => submission.submit('cashier')}
-        />
+        {canSend && (
+          <Button
+            fills
+            variant={canSettle ? 'secondary' : 'primary'}
+            label={t('sales.sendToCashier')}
+            isLoading={submission.runningDestination === 'cashier'}
+            onPress={() => submission.submit('cashier')}
+          />
+        )}
         {canSettle && (
           <Button
             fills

@@ -10,11 +10,13 @@ import type { PricedDraft } from '../../../domain/draftPricing';
 import { getItemName } from '../../../domain/items';
 import type { SlipDraft } from '../../../domain/slipDraft';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
+import { useStoredSlip } from '../../../hooks/slips';
 import type { SheetState } from '../../../hooks/useSheet';
 import { CustomerPickerSheet } from '../../shared/CustomerPickerSheet';
+import { CancelSlipSheet } from './CancelSlipSheet';
 import { DiscountSheet } from './DiscountSheet';
 
-export type DraftSheetName = 'menu' | 'held' | 'customer' | 'discount' | 'discard';
+export type DraftSheetName = 'menu' | 'held' | 'customer' | 'discount' | 'discard' | 'cancel';
 
 interface DraftSheetsProps {
   sheet: SheetState<DraftSheetName>;
@@ -29,6 +31,7 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
   const showToast = useShowToast();
   const drafts = useSlipDrafts();
   const { draft } = drafts;
+  const storedSlip = useStoredSlip(draft);
 
   function buildHeldItem(held: SlipDraft): MenuItem {
     const { rows, total } = priceDraft(held);
@@ -75,10 +78,16 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
               onPress: () => drafts.update(() => ({ customer: null })),
             },
             {
-              icon: 'trash-outline',
+              icon: draft.number ? 'arrow-undo-outline' : 'trash-outline',
               tone: 'danger',
               title: t(draft.number ? 'sales.discardEdits' : 'sales.discardDraft'),
               onPress: () => sheet.open('discard'),
+            },
+            storedSlip !== undefined && {
+              icon: 'trash-outline',
+              tone: 'danger',
+              title: t('sales.cancelSlip'),
+              onPress: () => sheet.open('cancel'),
             },
           ]}
         />
@@ -101,6 +110,8 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
           onClose={sheet.close}
         />
       );
+    case 'cancel':
+      return storedSlip && <CancelSlipSheet slip={storedSlip} onClose={sheet.close} />;
     case 'discount':
       return (
         <DiscountSheet

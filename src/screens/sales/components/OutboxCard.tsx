@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { AppText } from '../../../components/AppText';
 import { useFormatters } from '../../../context/MemberContext';
+import { useShowToast } from '../../../context/ToastContext';
 import { findItem } from '../../../domain/catalogue';
 import { type OutboxEntry, removeOutboxEntry } from '../../../features/outboxSlice';
 import { useCatalogue } from '../../../hooks/catalogue';
@@ -20,6 +21,7 @@ export function OutboxCard({ entry }: { entry: OutboxEntry }): ReactNode {
   const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const { formatMoney } = useFormatters();
+  const showToast = useShowToast();
   const editSlip = useEditSlip();
   const catalogue = useCatalogue().data;
   const lines = draft.lines.flatMap(({ variantId, qty }) => {
@@ -36,6 +38,7 @@ export function OutboxCard({ entry }: { entry: OutboxEntry }): ReactNode {
     if (result.status === 'repriced') navigation.navigate('SlipDetail', { slipId: draft.id });
     else editSlip(draft);
     dispatch(removeOutboxEntry(entry.idempotencyKey));
+    if (result.status === 'queued') showToast({ tone: 'danger', message: t('sales.sendAgain') });
   }
 
   if (result.status === 'repriced') {

@@ -18,6 +18,7 @@ interface CountSheetProps {
   stocktake: StocktakeRead;
   target: StockTarget;
   recordedQty: string;
+  onNextCode: (code: string) => void;
   onClose: () => void;
 }
 
@@ -26,6 +27,7 @@ export function CountSheet({
   stocktake,
   target,
   recordedQty,
+  onNextCode,
   onClose,
 }: CountSheetProps): ReactNode {
   const { variantId, unit } = target.item;
@@ -70,6 +72,7 @@ export function CountSheet({
         recordCount.mutateAsync({ variantId, rollId, qty: qty.toFixed(), isAddition, expectedQty })
       }
       onRemove={storedCount && (() => removeCount.mutateAsync(storedCount.id))}
+      onNextCode={onNextCode}
       onClose={onClose}
     >
       {pendingQty.gt(0) && (

@@ -8,16 +8,16 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters, useMember } from '../../../context/MemberContext';
-import type { Toast } from '../../../context/ToastContext';
+import { type Toast, useShowToast } from '../../../context/ToastContext';
 import type { Catalogue, CodeMatch } from '../../../domain/catalogue';
 import { getItemName } from '../../../domain/items';
-import { getAvailableQty, type StockTarget } from '../../../domain/stockTargets';
+import { getAvailableQty, getTargetId, type StockTarget } from '../../../domain/stockTargets';
 import { usePostStocktake, useRecordCount } from '../../../hooks/stocktakes';
 import { useCodeLookup } from '../../../hooks/useCodeLookup';
 import { getApiError } from '../../../services/apiErrors';
 import type { CatalogueItem, StocktakeRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { BatchScanner, ScanOrFindButtons } from '../../shared/BatchScanner';
+import { BatchScanner, buildErrorToast, ScanOrFindButtons } from '../../shared/BatchScanner';
 import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
 import { RollPickerSheet } from '../../shared/RollPickerSheet';
 import { CancelSheet, PostSheet } from './ClosingSheets';
@@ -42,6 +42,7 @@ export function CountingView({
   const { t } = useTranslation();
   const { getBranch } = useMember();
   const { formatMoney, formatQty } = useFormatters();
+  const showToast = useShowToast();
   const lookUpCode = useCodeLookup(branchId);
   const recordCount = useRecordCount(id);
   const posting = usePostStocktake(id);
@@ -69,6 +70,11 @@ export function CountingView({
     return { message: joinParts(getItemName(item), formatQty(qty, unit)) };
   }
 
+  async function countNextCode(code: string): Promise<void> {
+    const toast = await countCode(code).catch(buildErrorToast);
+    if (toast) showToast(toast);
+  }
+
   function renderSheet(): ReactNode {
     switch (sheet?.name) {
       case 'items':
@@ -84,9 +90,11 @@ export function CountingView({
       case 'count':
         return (
           <CountSheet
+            key={getTargetId(sheet.target)}
             stocktake={stocktake}
             target={sheet.target}
             recordedQty={getAvailableQty(catalogue, sheet.target)}
+            onNextCode={code => void countNextCode(code)}
             onClose={closeSheet}
           />
         );
