@@ -65,7 +65,9 @@ export function createDateFormatters(zoneName: string, language: Language): Date
 
   function joinDateAndTime(timestamp: string, format: (date: IsoDate) => string): string {
     const date = format(getBusinessDate(timestamp));
-    return t('common.dateAndTime', { date, time: formatTime(timestamp) });
+    // A caption must not wrap between 4:12 and pm.
+    const time = formatTime(timestamp).replace(/\s/g, '\u00A0');
+    return t('common.dateAndTime', { date, time });
   }
 
   return {
