@@ -5,7 +5,7 @@ import { useAppTheme } from '../context/AppThemeContext';
 import { i18n } from '../locales/i18n';
 import type { Language } from '../services/generated';
 import { buildTextStyle, type ColorName, type TextPreset } from '../theme';
-import { markRightToLeft } from '../utils/bidi';
+import { markRightToLeft } from '../locales/bidi';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;

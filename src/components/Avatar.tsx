@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../context/AppThemeContext';
-import { hasRightToLeftText } from '../utils/bidi';
+import { hasRightToLeftText } from '../locales/bidi';
 import { AppText } from './AppText';
 
 /** A person's or a firm's initials, in place of an icon in a row. */

@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 
 import { i18n } from '../locales/i18n';
 import type { BranchRead, BusinessRead, Language } from '../services/generated';
-import { hasRightToLeftText, isolateDigitGroups } from '../utils/bidi';
+import { hasRightToLeftText, isolateDigitGroups } from '../locales/bidi';
 import { createFormatters, type Formatters } from '../utils/formatters';
 import type { Barcode } from './barcodes';
 

@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type ResourceKey } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { isolatePlaceholders } from '../utils/bidi';
+import { isolatePlaceholders } from './bidi';
 import { en } from './en';
 import { hi } from './hi';
 import { ur } from './ur';

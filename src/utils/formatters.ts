@@ -1,5 +1,5 @@
 import type { BusinessRead, Language } from '../services/generated';
-import { hasRightToLeftText, isolateText } from './bidi';
+import { hasRightToLeftText, isolateText } from '../locales/bidi';
 import { createDateFormatters, type DateFormatters } from './dateFormat';
 import { createNumberFormatters, type NumberFormatters } from './numberFormat';
 

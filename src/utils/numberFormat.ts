@@ -2,7 +2,7 @@ import Big, { type BigSource } from 'big.js';
 
 import { i18n } from '../locales/i18n';
 import type { Language, Unit } from '../services/generated';
-import { isolateLeftToRight } from './bidi';
+import { isolateLeftToRight } from '../locales/bidi';
 import { getCurrency } from './currencies';
 import { sumDecimals } from './decimal';
 
