@@ -2,14 +2,18 @@
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
 import { Text as WebText, type TextProps } from 'react-native';
 
-// Element widths are rounded to whole pixels.
-const ROUNDING_MARGIN = 1;
+const MIN_PERCENT = 30;
+const STEP_PERCENT = 2;
+const TOLERANCE_PX = 0.01;
+
+function measureWidth(element: HTMLElement): number {
+  return element.getBoundingClientRect().width;
+}
 
 function fitToParent(span: HTMLElement): void {
-  span.style.fontSize = '';
-  const { clientWidth } = span.parentElement!;
-  if (span.offsetWidth > clientWidth) {
-    span.style.fontSize = `${(clientWidth - ROUNDING_MARGIN) / span.offsetWidth}em`;
+  for (let percent = 100; percent >= MIN_PERCENT; percent -= STEP_PERCENT) {
+    span.style.fontSize = `${percent}%`;
+    if (measureWidth(span) <= measureWidth(span.parentElement!) + TOLERANCE_PX) return;
   }
 }
 
@@ -22,7 +26,11 @@ function FittingSpan({ children }: { children: ReactNode }): ReactNode {
     observer.observe(span.parentElement!);
     return () => observer.disconnect();
   }, [children]);
-  return <span ref={spanRef}>{children}</span>;
+  return (
+    <span ref={spanRef} style={{ fontSize: '100%' }}>
+      {children}
+    </span>
+  );
 }
 
 export function Text({ adjustsFontSizeToFit, children, ...props }: TextProps): ReactNode {

@@ -19,6 +19,10 @@ textarea {
   outline: none;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 /* A phone mirrors text alignment in a right-to-left layout; a browser does not. */
 [dir='ltr'],
 [style*='direction: ltr'] {

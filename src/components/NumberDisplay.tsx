@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { AppText } from './AppText';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 
 const MAX_LARGE_LENGTH = 10;
 
@@ -15,7 +15,7 @@ interface NumberDisplayProps {
   isInvalid?: boolean;
 }
 
-/** The number being typed on a `NumberPad`. */
+/** The number being typed on a `NumberPad`. A message that does not fit beside it goes below. */
 export function NumberDisplay({
   text,
   unit,
@@ -24,7 +24,7 @@ export function NumberDisplay({
 }: NumberDisplayProps): ReactNode {
   const isSmall = useIsShortScreen() || text.length > MAX_LARGE_LENGTH;
   return (
-    <Row wraps aria-live="polite" style={styles.row}>
+    <Row wraps justify="space-between" aria-live="polite" style={styles.row}>
       <Row gap="xs" align="baseline" style={styles.number}>
         <AppText
           preset={isSmall ? 'amount' : 'display'}
@@ -37,16 +37,15 @@ export function NumberDisplay({
           {unit}
         </AppText>
       </Row>
-      <Stack style={styles.message}>
+      {message ? (
         <AppText
           role={isInvalid ? 'alert' : undefined}
           preset={isInvalid ? 'control' : 'body'}
           color={isInvalid ? 'danger' : 'textSecondary'}
-          align="end"
         >
           {message}
         </AppText>
-      </Stack>
+      ) : null}
     </Row>
   );
 }
@@ -54,6 +53,4 @@ export function NumberDisplay({
 const styles = StyleSheet.create({
   row: { rowGap: 0 },
   number: { flexShrink: 1 },
-  // Beside a long number, the message moves to a line of its own.
-  message: { flexGrow: 1, flexBasis: 150 },
 });

@@ -17,8 +17,6 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['.', '0', BACKSPACE_KEY],
 ];
-const MAX_PAD_HEIGHT = 340;
-
 interface NumberPadProps {
   onKeyPress: (key: string) => void;
   hasDecimalPoint?: boolean;
@@ -63,7 +61,7 @@ export function NumberPad({
 }
 
 const useStyles = createThemedStyles(({ colors, direction }) => ({
-  fills: { flexGrow: 1, maxHeight: MAX_PAD_HEIGHT },
+  fills: { flexGrow: 1 },
   // Digits run left to right in every language.
   row: { flexDirection: direction === 'rtl' ? 'row-reverse' : 'row', flexGrow: 1 },
   blank: { flex: 1 },

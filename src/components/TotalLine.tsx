@@ -21,7 +21,7 @@ export function TotalLine({ label, caption, value, valueColor }: TotalLineProps)
           {label}
         </AppText>
         {caption ? (
-          <AppText preset="caption" color="textSecondary" numberOfLines={1}>
+          <AppText preset="caption" color="textSecondary" numberOfLines={2}>
             {caption}
           </AppText>
         ) : null}

@@ -10,5 +10,5 @@ export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const FLOATING_SHADOWS = {
   light: '0 6px 24px rgba(15, 23, 42, 0.14)',
-  dark: '0 0 28px 4px rgba(2, 6, 23, 0.75)',
+  dark: '0 0 24px rgba(2, 6, 23, 0.7)',
 };

@@ -56,6 +56,7 @@ function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean 
             />
             <Button
               fills
+              icon="add"
               label={t('sales.nextSlip')}
               onPress={() =>
                 isFromQueue ? navigation.goBack() : navigation.replace('SlipBuilder')

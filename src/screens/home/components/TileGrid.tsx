@@ -48,5 +48,10 @@ export function TileGrid(): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', padding: spacing.sm },
-  tile: { alignItems: 'center', gap: 6, paddingHorizontal: 2, paddingVertical: spacing.sm },
+  tile: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -83,7 +83,7 @@ export function TenderPad(props: TenderPadProps): ReactNode {
           <MethodTile key={option} method={option} {...props} />
         ))}
       </Row>
-      <Stack gap="sm" justify="flex-end" style={styles.keys}>
+      <Stack gap="sm" style={styles.keys}>
         {renderDetail()}
         <NumberPad
           fills
