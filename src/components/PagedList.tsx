@@ -13,8 +13,7 @@ interface PagedListProps<Item> extends Pick<
   'renderItem' | 'layout' | 'header'
 > {
   query: PagedQuery<Item>;
-  /** Null when the header already lists something. */
-  empty: EmptyStateProps | null;
+  empty: EmptyStateProps;
   /** With a search or filter, an empty list reads "No matches". */
   isFiltered?: boolean;
 }
@@ -38,7 +37,7 @@ export function PagedList<Item extends { id: string }>({
   function renderEmpty(): ReactNode {
     if (!query.data || query.isPlaceholderData || isUnavailable)
       return <QueryFallback query={query} />;
-    return isFiltered ? <NoMatchesState /> : empty && <EmptyState {...empty} />;
+    return isFiltered ? <NoMatchesState /> : <EmptyState {...empty} />;
   }
 
   return (

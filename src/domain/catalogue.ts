@@ -75,11 +75,19 @@ export function searchCatalogue(
   limit = Infinity,
 ): CatalogueItem[] {
   const words = splitSearchWords(search);
-  const { items, searchTexts } = catalogue;
+  return filterItems(catalogue, (_, text) => words.every(word => text.includes(word)), limit);
+}
+
+/** Returns the first `limit` items on sale for which `isMatch` holds. */
+export function filterItems(
+  { items, searchTexts }: Catalogue,
+  isMatch: (item: CatalogueItem, searchText: string) => boolean,
+  limit: number,
+): CatalogueItem[] {
   const matches = [];
   for (let index = 0; index < items.length && matches.length < limit; index++) {
     const item = items[index];
-    if (item && !item.archived && words.every(word => searchTexts[index]?.includes(word))) {
+    if (item && !item.archived && isMatch(item, searchTexts[index] ?? '')) {
       matches.push(item);
     }
   }

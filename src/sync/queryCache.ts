@@ -28,6 +28,8 @@ export function createQueryClient(storage: KeyValueStorage, memberId: string | n
   const persister = experimental_createQueryPersister({
     prefix,
     maxAge: MAX_AGE_MS,
+    // By default, a prefetch would stop at the stored copy.
+    refetchOnRestore: 'always',
     filters: { predicate: query => !isSearch(query) },
     storage: {
       getItem: storage.getItem,

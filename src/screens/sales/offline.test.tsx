@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { buildItem, buildRoll } from '../../../dev/api/records';
+import { buildItem, buildPage, buildRoll } from '../../../dev/api/records';
 import { flushEffects, renderApp, restartApp, tapButton } from '../../../dev/testing/renderApp';
 import { addCut } from '../../../dev/testing/selling';
 
@@ -19,6 +19,14 @@ async function restoreConnection() {
   api.isReachable = true;
   act(() => app.devices.network.emit(true));
   await flushEffects();
+  await flushEffects();
+}
+
+async function restartWithContacts(contacts) {
+  api.handle('GET /customer-directory', () => buildPage(contacts));
+  api.handle('GET /customer-directory/checksum', () => ({ checksum: String(contacts.length) }));
+  api.isReachable = true;
+  await restartApp(app);
   await flushEffects();
 }
 
@@ -63,4 +71,17 @@ test('a slip whose price changed shows both totals', async () => {
   expect(
     screen.getByText('You quoted Rs 2,000.00. The total is now Rs 2,200.00.'),
   ).toBeOnTheScreen();
+});
+
+test('a customer added since the first download can be picked', async () => {
+  await restartWithContacts([]);
+  await restartWithContacts([{ id: 'tailor', name: 'Rafiq Tailors', phone: '' }]);
+  api.isReachable = false;
+  await restartApp(app);
+  await addCut(roll, '3');
+
+  await tapButton('Add customer');
+  await tapButton('Rafiq Tailors');
+
+  expect(screen.getByText('Change customer')).toBeOnTheScreen();
 });

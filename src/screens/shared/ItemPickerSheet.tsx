@@ -6,7 +6,7 @@ import { NoMatchesState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryScreen';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
-import { searchCatalogue } from '../../domain/catalogue';
+import { rankSearchResults } from '../../domain/searchRanking';
 import { useCatalogue } from '../../hooks/catalogue';
 import type { CatalogueItem } from '../../services/generated';
 import { ItemRow } from './ItemRow';
@@ -27,7 +27,7 @@ export function ItemPickerSheet({ branchId, onPick, onClose }: ItemPickerSheetPr
 
   function renderResults(): ReactNode {
     if (!catalogue.data) return <QueryFallback query={catalogue} />;
-    const items = searchCatalogue(catalogue.data, search, MAX_RESULT_COUNT);
+    const items = rankSearchResults(catalogue.data, search, MAX_RESULT_COUNT);
     if (items.length === 0) return <NoMatchesState />;
     return (
       <RowGroup>

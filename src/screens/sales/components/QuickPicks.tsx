@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -9,8 +9,8 @@ import { Swatch } from '../../../components/Swatch';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
-import { type Catalogue, findItem, searchCatalogue } from '../../../domain/catalogue';
-import { getItemName } from '../../../domain/items';
+import { type Catalogue, filterItems, findItem } from '../../../domain/catalogue';
+import { computeTotalQty, getItemName } from '../../../domain/items';
 import { useQuickPicks } from '../../../hooks/slips';
 import type { CatalogueItem } from '../../../services/generated';
 import { radius, spacing } from '../../../theme';
@@ -23,7 +23,7 @@ interface QuickPicksProps {
   onPick: (item: CatalogueItem) => void;
 }
 
-/** The branch's best sellers, filled up from the catalogue while it has few sales. */
+/** The branch's best sellers, filled up from its stock while it has few sales. */
 export function QuickPicks({ catalogue, onPick }: QuickPicksProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortAmount } = useFormatters();
@@ -32,10 +32,11 @@ export function QuickPicks({ catalogue, onPick }: QuickPicksProps): ReactNode {
   const bestSellers = variantIds
     .flatMap(id => findItem(catalogue, id) ?? [])
     .filter(item => !item.archived);
-  const items = [...new Set([...bestSellers, ...searchCatalogue(catalogue, '', PICK_COUNT)])].slice(
-    0,
-    PICK_COUNT,
+  const stockedItems = useMemo(
+    () => filterItems(catalogue, item => computeTotalQty(item).gt(0), PICK_COUNT),
+    [catalogue],
   );
+  const items = [...new Set([...bestSellers, ...stockedItems])].slice(0, PICK_COUNT);
   if (items.length === 0) return null;
   return (
     <>

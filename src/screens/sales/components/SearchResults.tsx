@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 
 import { CardList } from '../../../components/CardList';
 import { NoMatchesState } from '../../../components/EmptyState';
-import { type Catalogue, type CodeMatch, searchCatalogue } from '../../../domain/catalogue';
-import { sortItems } from '../../../domain/itemOrder';
+import type { Catalogue, CodeMatch } from '../../../domain/catalogue';
+import { rankSearchResults } from '../../../domain/searchRanking';
 import type { CatalogueItem } from '../../../services/generated';
 import { ItemRow } from '../../shared/ItemRow';
 
@@ -17,7 +17,7 @@ interface SearchResultsProps {
 
 export function SearchResults({ catalogue, search, onPick }: SearchResultsProps): ReactNode {
   const items = useMemo(
-    () => sortItems(searchCatalogue(catalogue, search, MAX_RESULT_COUNT)),
+    () => rankSearchResults(catalogue, search, MAX_RESULT_COUNT),
     [catalogue, search],
   );
 
