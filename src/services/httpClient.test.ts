@@ -1,23 +1,33 @@
 import { InMemoryApi } from '../../dev/api/InMemoryApi';
-import { API_URL } from '../../dev/api/InMemoryRouter';
+import { API_URL, Refusal } from '../../dev/api/InMemoryRouter';
 import { createFakeStorage } from '../../dev/fakes/storage';
-import { getCurrentMember, openShift } from './generated';
+import { getCurrentMember, logIn, openShift } from './generated';
 import { configureHttpClient } from './httpClient';
 import { TokenManager } from './tokens';
 
-let api, storage, onSessionExpired;
+let api, storage, tokens, memberId, onSessionExpired;
 
 function startClient() {
-  const tokens = new TokenManager(storage, onSessionExpired);
+  tokens = new TokenManager(storage, onSessionExpired);
   configureHttpClient(
     { apiUrl: API_URL, httpAdapter: api.httpAdapter, storage },
     tokens,
-    () => 'member',
+    () => memberId,
   );
 }
 
 function sendWrite(openingFloat = '500') {
   return openShift({ body: { branchId: 'branch', openingFloat } }).catch(error => error);
+}
+
+/** Refuses the token of the next request to `route`, once another member has signed in. */
+function refuseAfterMemberChange(route) {
+  api.handle(route, async () => {
+    await tokens.revokeTokens();
+    await tokens.saveTokens((await logIn({ body: {} })).data);
+    memberId = 'other-member';
+    throw new Refusal(401, 'not_authenticated');
+  });
 }
 
 function countDistinctKeys() {
@@ -29,6 +39,7 @@ beforeEach(async () => {
   api = new InMemoryApi();
   api.handle('POST /shifts', () => ({}));
   storage = createFakeStorage(new Map([['refreshToken', 'refresh-0']]));
+  memberId = 'member';
   onSessionExpired = jest.fn();
   startClient();
   await getCurrentMember();
@@ -50,6 +61,23 @@ test('a refresh that times out does not end the session', async () => {
   await expect(getCurrentMember()).rejects.toThrow('Timeout');
 
   expect(onSessionExpired).not.toHaveBeenCalled();
+});
+
+test("a refused refresh does not end the next member's session", async () => {
+  api.expireAccessToken();
+  refuseAfterMemberChange('POST /auth/refresh');
+
+  await expect(getCurrentMember()).rejects.toThrow('Refused');
+
+  expect(onSessionExpired).not.toHaveBeenCalled();
+});
+
+test("a write is not repeated with the next member's token", async () => {
+  refuseAfterMemberChange('POST /shifts');
+
+  await sendWrite();
+
+  expect(api.listRequests('POST /shifts')).toHaveLength(1);
 });
 
 test('a retry after a timeout and a restart reuses the idempotency key', async () => {

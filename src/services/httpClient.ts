@@ -11,6 +11,7 @@ declare module 'axios' {
     /** Set by the generated client on each route that needs an access token. */
     security?: unknown;
     accessToken?: string;
+    memberId?: string | null;
     isAuthRetry?: boolean;
   }
 }
@@ -25,15 +26,20 @@ export function configureHttpClient(
 ): AxiosInstance {
   const http = axios.create({ adapter: httpAdapter, timeout: REQUEST_TIMEOUT_MS });
   attachIdempotencyKeys(http, storage, getMemberId);
-  attachAccessTokens(http, tokens);
+  attachAccessTokens(http, tokens, getMemberId);
   client.setConfig({ baseURL: apiUrl, axios: http });
   return http;
 }
 
 /** Sends the access token, and after a 401 refreshes it and repeats the request once. */
-function attachAccessTokens(http: AxiosInstance, tokens: TokenManager): void {
+function attachAccessTokens(
+  http: AxiosInstance,
+  tokens: TokenManager,
+  getMemberId: () => string | null,
+): void {
   http.interceptors.request.use(async request => {
     if (request.security) {
+      request.memberId = getMemberId();
       request.accessToken = await tokens.getAccessToken();
       request.headers.setAuthorization(`Bearer ${request.accessToken}`);
     }
@@ -45,6 +51,8 @@ function attachAccessTokens(http: AxiosInstance, tokens: TokenManager): void {
     if (!hasErrorCode(error, 'not_authenticated') || !request?.accessToken || request.isAuthRetry) {
       throw error;
     }
+    // The response can arrive after another member has signed in on this phone.
+    if (request.memberId !== getMemberId()) throw error;
     tokens.discardAccessToken(request.accessToken);
     return http.request({ ...request, isAuthRetry: true });
   });

@@ -49,14 +49,20 @@ export class TokenManager {
     }
     try {
       const { data: tokens } = await refreshTokens({ body: { refreshToken } });
-      if ((await this.secureStorage.getItem(REFRESH_TOKEN_KEY)) !== refreshToken) {
+      if (!(await this.isTokenStored(refreshToken))) {
         throw new Error('The member signed out during the refresh');
       }
       await this.saveTokens(tokens);
       return tokens.accessToken;
     } catch (error) {
-      if (hasErrorCode(error, 'not_authenticated')) this.onSessionExpired();
+      if (hasErrorCode(error, 'not_authenticated') && (await this.isTokenStored(refreshToken))) {
+        this.onSessionExpired();
+      }
       throw error;
     }
+  }
+
+  private async isTokenStored(refreshToken: string): Promise<boolean> {
+    return (await this.secureStorage.getItem(REFRESH_TOKEN_KEY)) === refreshToken;
   }
 }
