@@ -1,12 +1,15 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useAppTheme } from '../context/AppThemeContext';
 
 // iOS refuses to present a modal while another is being dismissed, as when a menu opens a sheet.
 const IOS_PRESENTATION_DELAY_MS = 60;
+
+const IsInModalContext = createContext(false);
 
 interface AppModalProps {
   label: string;
@@ -18,6 +21,7 @@ interface AppModalProps {
 /** Covers the screen while it is mounted. Render a modal that opens above another inside it. */
 export function AppModal({ label, onRequestClose, children }: AppModalProps): ReactNode {
   const { direction } = useAppTheme();
+  const isNested = useContext(IsInModalContext);
   const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
 
   useEffect(() => {
@@ -26,6 +30,22 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
     const timer = setTimeout(() => setIsPresented(true), IOS_PRESENTATION_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  const content = (
+    <IsInModalContext value>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
+            {children}
+          </KeyboardAvoidingView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </IsInModalContext>
+  );
+
+  // When two native modals unmount together, iOS dismisses only the upper one, and the lower one
+  // then blocks every touch (facebook/react-native#23463).
+  if (isNested && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
 
   return (
     <Modal
@@ -37,13 +57,7 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1, direction }}>
-            {children}
-          </KeyboardAvoidingView>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }
