@@ -33,6 +33,7 @@ export class InMemoryRouter {
   readonly requests: ApiRequest[] = [];
   private readonly routes: { pattern: RegExp; handler: Handler }[] = [];
   private lostResponsePattern: RegExp | null = null;
+  private heldResponses: { pattern: RegExp; released: Promise<void> } | null = null;
 
   /** Registers `handler` for a route such as "GET /slips/{id}". The latest registration wins. */
   handle(route: string, handler: Handler): void {
@@ -54,6 +55,14 @@ export class InMemoryRouter {
     this.lostResponsePattern = compileRoute(route);
   }
 
+  /** Lets requests to `route` take effect, and returns the function that releases their responses. */
+  holdResponses(route: string): () => void {
+    let resolveRelease: () => void;
+    const released = new Promise<void>(resolve => (resolveRelease = resolve));
+    this.heldResponses = { pattern: compileRoute(route), released };
+    return () => resolveRelease();
+  }
+
   readonly httpAdapter: AxiosAdapter = async config => {
     if (!this.isReachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const url = new URL(config.url ?? '');
@@ -64,6 +73,7 @@ export class InMemoryRouter {
       headers: config.headers.toJSON(),
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     });
+    if (this.heldResponses?.pattern.test(route)) await this.heldResponses.released;
     if (this.lostResponsePattern?.test(route)) {
       this.lostResponsePattern = null;
       throw new AxiosError('Timeout', AxiosError.ECONNABORTED, config);

@@ -6,8 +6,6 @@ import type { AuditEventRead, VerificationRead } from '../../src/services/genera
 import type { InMemoryApi } from './InMemoryApi';
 import { buildPage } from './records';
 
-type AppendEvent = (action: AuditEventRead['action'], payload: unknown) => AuditEventRead;
-
 function computeEventHash(event: AuditEventRead, prevHash: string): string {
   const { id, sequence, actor, action, entityId, payload, at } = event;
   const json = JSON.stringify({ action, actor, at, entityId, id, payload, sequence });
@@ -29,29 +27,32 @@ function verifyChain(events: AuditEventRead[]): VerificationRead {
   };
 }
 
-/** Adds the audit routes, and returns the function that appends an event to the chain. */
-export function registerAuditRoutes(api: InMemoryApi): AppendEvent {
-  const events: AuditEventRead[] = [];
+export function registerAuditRoutes(api: InMemoryApi): void {
+  const events = api.auditEvents;
   api.handle('GET /audit/events', () => buildPage([...events].reverse()));
   api.handle('GET /audit/events/{id}', ({ id }) => events.find(event => event.id === id));
   api.handle('GET /audit/verify', () => verifyChain(events));
+}
 
-  return (action, payload) => {
-    const event = {
-      id: generateUuid(),
-      sequence: events.length + 1,
-      actor: api.member.id,
-      actorName: api.member.displayName,
-      action,
-      entity: action.slice(0, action.indexOf('.')),
-      entityId: generateUuid(),
-      payload,
-      at: new Date().toISOString(),
-      prevHash: events.at(-1)?.hash ?? '',
-      hash: '',
-    };
-    event.hash = computeEventHash(event, event.prevHash);
-    events.push(event);
-    return event;
+export function appendAuditEvent(
+  { auditEvents: events, member }: InMemoryApi,
+  action: AuditEventRead['action'],
+  payload: unknown,
+): AuditEventRead {
+  const event = {
+    id: generateUuid(),
+    sequence: events.length + 1,
+    actor: member.id,
+    actorName: member.displayName,
+    action,
+    entity: action.slice(0, action.indexOf('.')),
+    entityId: generateUuid(),
+    payload,
+    at: new Date().toISOString(),
+    prevHash: events.at(-1)?.hash ?? '',
+    hash: '',
   };
+  event.hash = computeEventHash(event, event.prevHash);
+  events.push(event);
+  return event;
 }

@@ -1,4 +1,5 @@
 /** Builders of API records, with the values that tests do not care about filled in. */
+import moment from 'moment';
 import { v4 as generateUuid } from 'uuid';
 
 import type {
@@ -6,6 +7,8 @@ import type {
   CatalogueItem,
   CatalogueRoll,
   CurrentMemberRead,
+  InviteCreate,
+  IssuedInviteRead,
   Permission,
   Role,
   SlipLineRead,
@@ -84,6 +87,16 @@ export function buildMember(role: Role): CurrentMemberRead {
       paymentTermsDays: 30,
       createdAt: '2026-01-01T00:00:00Z',
     },
+  };
+}
+
+export function buildInvite(fields: InviteCreate): IssuedInviteRead {
+  return {
+    ...fields,
+    id: generateUuid(),
+    branchIds: fields.branchIds ?? [],
+    inviteCode: generateUuid(),
+    expiresAt: moment().add(7, 'days').toISOString(),
   };
 }
 

@@ -3,6 +3,7 @@ import { v4 as generateUuid } from 'uuid';
 import { priceSlip } from '../../src/domain/pricing';
 import type { SlipUpdate, SlipRead, SlipSettlement } from '../../src/services/generated';
 import { sumDecimals } from '../../src/utils/decimal';
+import { appendAuditEvent } from './auditRoutes';
 import type { InMemoryApi } from './InMemoryApi';
 import { Refusal } from './InMemoryRouter';
 import { buildPage, buildSlip, buildSlipLine } from './records';
@@ -82,5 +83,6 @@ function settleSlip(api: InMemoryApi, slip: SlipRead, { payments }: SlipSettleme
     })),
   };
   api.slips.set(slip.id, settled);
+  appendAuditEvent(api, 'slip.settled', { number: slip.number, total: slip.total });
   return settled;
 }

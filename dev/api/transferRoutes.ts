@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { v4 as generateUuid } from 'uuid';
 
 import type {
@@ -12,7 +13,9 @@ import { Refusal } from './InMemoryRouter';
 import { BRANCH_ID, buildPage } from './records';
 
 /** The stock counter is that of `BRANCH_ID`. Any other branch has unlimited stock. */
-export function registerTransferRoutes(api: InMemoryApi, transfers: TransferRead[] = []): void {
+export function registerTransferRoutes(api: InMemoryApi): void {
+  const { transfers } = api;
+
   function getTransfer(id: string): TransferRead {
     const transfer = transfers.find(candidate => candidate.id === id);
     if (!transfer) throw new Refusal(404, 'not_found');
@@ -87,7 +90,7 @@ function receiveTransfer(
   for (const line of transfer.lines) {
     const qty = receipt.lines?.find(({ lineId }) => lineId === line.id)?.receivedQty ?? line.qty;
     line.receivedQty = qty;
-    transfer.hasShortage ||= Number(qty) < Number(line.qty);
+    transfer.hasShortage ||= new Big(qty).lt(line.qty);
     if (transfer.toBranch === BRANCH_ID) api.stock.changeQty({ ...line, qty }, 1);
   }
   transfer.status = 'received';

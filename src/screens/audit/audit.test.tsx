@@ -1,9 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
-import { registerAuditRoutes } from '../../../dev/api/auditRoutes';
+import { appendAuditEvent } from '../../../dev/api/auditRoutes';
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { buildPage } from '../../../dev/api/records';
 import {
   findControl,
   flushEffects,
@@ -20,11 +19,9 @@ let api, app, settledEvent;
 
 beforeEach(async () => {
   api = new InMemoryApi();
-  api.handle('GET /members', () => buildPage([api.member]));
-  const appendEvent = registerAuditRoutes(api);
-  appendEvent('shift.opened', { openingFloat: '500.00' });
-  settledEvent = appendEvent('slip.settled', { number: 7, total: '3500.00' });
-  appendEvent('branch.created', { name: 'Anarkali' });
+  appendAuditEvent(api, 'shift.opened', { openingFloat: '500.00' });
+  settledEvent = appendAuditEvent(api, 'slip.settled', { number: 7, total: '3500.00' });
+  appendAuditEvent(api, 'branch.created', { name: 'Anarkali' });
   app = await renderApp(api);
   await tapButton('Audit log');
   await screen.findByText('Verified');

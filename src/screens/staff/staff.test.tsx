@@ -14,7 +14,6 @@ const INVITE = {
 
 async function openSetting(title) {
   const api = new InMemoryApi();
-  api.handle('GET /members', () => buildPage([api.member]));
   api.handle('GET /invites', () => buildPage([INVITE]));
   const app = await renderApp(api);
   await tapButton('Settings');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { BRANCH_ID, buildBranch, buildItem, buildRoll } from '../../../dev/api/records';
-import { buildTransfer, registerTransferRoutes } from '../../../dev/api/transferRoutes';
+import { buildTransfer } from '../../../dev/api/transferRoutes';
 import { renderApp, restartApp, scanCode, tapButton } from '../../../dev/testing/renderApp';
 
 const OTHER_BRANCH = buildBranch({ id: 'branch-2', name: 'Anarkali' });
@@ -25,9 +25,7 @@ describe('in a new transfer', () => {
   }
 
   beforeEach(async () => {
-    const api = createApi();
-    registerTransferRoutes(api);
-    app = await renderApp(api);
+    app = await renderApp(createApi());
     await openBuilder();
   });
 
@@ -73,7 +71,7 @@ describe('while receiving', () => {
       { fromBranch: OTHER_BRANCH.id, toBranch: BRANCH_ID, lines },
       { status: 'sent' },
     );
-    registerTransferRoutes(api, [transfer]);
+    api.transfers.push(transfer);
     await renderApp(api);
     await tapButton('Transfers');
     await tapButton('From Anarkali');
