@@ -1,5 +1,5 @@
 import { buildItem, buildRoll } from '../../dev/api/records';
-import { createCatalogue, findByCode, mergeItems, searchCatalogue } from './catalogue';
+import { createCatalogue, findByCode, findItem, mergeItems, searchCatalogue } from './catalogue';
 
 const buildCatalogue = (...items) => mergeItems(createCatalogue(), items, 1);
 
@@ -22,6 +22,16 @@ test('findByCode forgets a roll that has left the branch', () => {
   const catalogue = mergeItems(buildCatalogue(item), [{ ...item, rolls: [] }], 2);
 
   expect(findByCode(catalogue, roll.barcode)).toBeUndefined();
+});
+
+test('a discarded merge does not give two items one index', () => {
+  const catalogue = buildCatalogue(buildItem());
+  const [lawn, boski] = [buildItem(), buildItem()];
+  mergeItems(catalogue, [lawn], 2);
+
+  const merged = mergeItems(catalogue, [boski, lawn], 3);
+
+  expect(findItem(merged, boski.variantId)).toBe(boski);
 });
 
 test('searchCatalogue needs every word, in any order', () => {

@@ -45,7 +45,8 @@ export function mergeItems(
   const items = catalogue.items.slice();
   const searchTexts = catalogue.searchTexts.slice();
   for (const item of changedItems) {
-    const index = indexByVariantId.get(item.variantId) ?? items.length;
+    // The map is ahead of `items` after a merge whose query was cancelled.
+    const index = indexByVariantId.get(item.variantId) ?? indexByVariantId.size;
     items[index] = item;
     searchTexts[index] = buildSearchText(item);
     indexByVariantId.set(item.variantId, index);

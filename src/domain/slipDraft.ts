@@ -43,6 +43,11 @@ export function createDraft(id: string, branchId: string): SlipDraft {
   };
 }
 
+/** An exchange is never empty: it records the refund that the customer has yet to spend. */
+export function isDraftEmpty({ lines, exchangeCredit }: SlipDraft): boolean {
+  return lines.length === 0 && exchangeCredit === null;
+}
+
 export function getSlipCustomer({ customerId, customerName }: SlipRead): SlipCustomer | null {
   return customerId && customerName ? { id: customerId, name: customerName } : null;
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { SlipDraft } from '../domain/slipDraft';
+import { isDraftEmpty, type SlipDraft } from '../domain/slipDraft';
 
 export interface DraftEntry {
   memberId: string;
@@ -22,9 +22,16 @@ export const slipDraftSlice = createSlice({
         entry.isHeld ||= entry.memberId === memberId && entry.draft.branchId === draft.branchId;
       }
       state.entries = state.entries.filter(
-        entry => entry.draft.id !== draft.id && (entry.draft.lines.length > 0 || !entry.isHeld),
+        entry => entry.draft.id !== draft.id && !(entry.isHeld && isDraftEmpty(entry.draft)),
       );
       state.entries.push({ memberId, draft, isHeld: false });
+    },
+    markDraftStored(
+      state,
+      { payload }: PayloadAction<Pick<SlipDraft, 'id' | 'number' | 'revision'>>,
+    ) {
+      const entry = state.entries.find(({ draft }) => draft.id === payload.id);
+      if (entry) Object.assign(entry.draft, payload);
     },
     holdDraft(state, { payload: draftId }: PayloadAction<string>) {
       const entry = state.entries.find(({ draft }) => draft.id === draftId);
@@ -36,4 +43,4 @@ export const slipDraftSlice = createSlice({
   },
 });
 
-export const { openDraft, holdDraft, removeDraft } = slipDraftSlice.actions;
+export const { openDraft, markDraftStored, holdDraft, removeDraft } = slipDraftSlice.actions;

@@ -33,7 +33,7 @@ export function useRepayment(customer: CustomerAccountRead, body: RepaymentCreat
   const action = useAsyncAction(async () => {
     try {
       const entry = await mutation.mutateAsync(body);
-      navigation.replace('RepaymentReceipt', { entryId: entry.id });
+      if (navigation.isFocused()) navigation.replace('RepaymentReceipt', { entryId: entry.id });
     } catch (error) {
       if (!hasErrorCode(error, 'no_open_shift')) throw error;
       sheet.open('shift');

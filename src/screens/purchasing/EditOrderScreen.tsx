@@ -30,7 +30,7 @@ function OrderEditor({ order }: { order: PurchaseOrderRead }): ReactNode {
       state={usePurchaseDraft(`purchaseOrder:${order.id}`, createOrderDraft(order))}
       onSave={async content => {
         await updateOrder.mutateAsync(content);
-        navigation.goBack();
+        if (navigation.isFocused()) navigation.goBack();
       }}
     />
   );

@@ -23,7 +23,7 @@ export function NewOrderScreen({
       state={usePurchaseDraft(`purchaseOrder:${branchId}`, createDraft(route.params?.supplier))}
       onSave={async content => {
         const order = await createOrder.mutateAsync({ ...content, branchId });
-        navigation.replace('PurchaseOrder', { orderId: order.id });
+        if (navigation.isFocused()) navigation.replace('PurchaseOrder', { orderId: order.id });
       }}
     />
   );

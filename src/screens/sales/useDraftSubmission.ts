@@ -33,10 +33,17 @@ export function useDraftSubmission(priced: PricedDraft): DraftSubmission {
     null,
   );
 
+  /** What is sent is what is shown: a line whose item the catalogue lacks has no row. */
+  function omitHiddenLines(draft: SlipDraft): SlipDraft {
+    return { ...draft, lines: priced.rows.map(row => row.line) };
+  }
+
   async function sendToCashier(draft: SlipDraft): Promise<void> {
     const quotedTotal = priced.total.toFixed(2);
-    const slip = await sendDraft(draft, quotedTotal);
-    drafts.remove(draft.id);
+    const slip = await sendDraft(omitHiddenLines(draft), quotedTotal);
+    drafts.finish(draft);
+    // After Back, `replace` would remove the screen that is then in front, such as Home.
+    if (!navigation.isFocused()) return;
     navigation.replace('SlipSent', {
       quotedTotal,
       stored: slip && { number: slip.number, total: slip.total },
@@ -45,16 +52,17 @@ export function useDraftSubmission(priced: PricedDraft): DraftSubmission {
 
   async function openPayment(draft: SlipDraft): Promise<void> {
     if (!isOnline) return showToast({ tone: 'danger', message: t('sales.paymentNeedsConnection') });
-    const { number, revision } = await saveDraft.mutateAsync(draft);
-    drafts.update(() => ({ number, revision }));
+    const slip = await saveDraft.mutateAsync(omitHiddenLines(draft));
+    const isEditedSinceSave = drafts.getOpenDraft() !== draft;
+    drafts.markStored(slip);
+    if (isEditedSinceSave || !navigation.isFocused()) return;
     navigation.navigate('Payment', { slipId: draft.id, exchangeCredit: draft.exchangeCredit });
   }
 
   const action = useAsyncAction(async (destination: Destination) => {
-    if (!drafts.draft) return;
-    setAttempt({ draft: drafts.draft, destination });
-    // What is sent is what is shown: a line whose item the catalogue lacks has no row.
-    const draft = { ...drafts.draft, lines: priced.rows.map(row => row.line) };
+    const { draft } = drafts;
+    if (!draft) return;
+    setAttempt({ draft, destination });
     await (destination === 'cashier' ? sendToCashier(draft) : openPayment(draft));
   });
 

@@ -11,8 +11,14 @@ export function useRemoveLine(): (line: DraftLine) => void {
   const drafts = useSlipDrafts();
   return line => {
     drafts.update(({ lines }) => ({ lines: lines.filter(({ id }) => id !== line.id) }));
-    const restoreLine = (): void =>
+    const draftId = drafts.getOpenDraft()?.id;
+
+    function restoreLine(): void {
+      // The toast outlives a slip that is sent or held at once.
+      if (drafts.getOpenDraft()?.id !== draftId) return;
       drafts.update(({ lines }) => ({ lines: upsertLine(lines, line) }));
+    }
+
     showToast({
       message: t('sales.lineRemoved'),
       action: { label: t('common.undo'), onPress: restoreLine },

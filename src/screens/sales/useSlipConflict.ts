@@ -19,14 +19,13 @@ export function useSlipConflict(): SlipRead | null {
   const { draft } = drafts;
   const slip = useStoredSlip(draft);
 
-  const dropDraft = useEffectEvent(({ number, lines: storedLines }: SlipRead) => {
-    if (!draft) return;
-    const lines = draft.lines.filter(line => !storedLines.some(({ id }) => id === line.id));
-    drafts.remove(draft.id);
-    if (lines.length > 0) drafts.start({ lines, customer: draft.customer });
+  const dropDraft = useEffectEvent((closedSlip: SlipRead) => {
+    const hasMovedLines = drafts.finish(closedSlip);
     showToast({
       tone: 'danger',
-      message: t(lines.length > 0 ? 'sales.closedLinesMoved' : 'sales.alreadyClosed', { number }),
+      message: t(hasMovedLines ? 'sales.closedLinesMoved' : 'sales.alreadyClosed', {
+        number: closedSlip.number,
+      }),
     });
   });
   useEffect(() => {

@@ -51,8 +51,8 @@ export function StockScreen({
   }
 
   // A handheld scanner types into the search field while that has the focus.
-  function submitSearch(): void {
-    const match = catalogue && findByCode(catalogue, searchText);
+  function submitSearch(text: string): void {
+    const match = catalogue && findByCode(catalogue, text);
     if (!match) return;
     setSearchText('');
     openMatch(match);
@@ -64,7 +64,7 @@ export function StockScreen({
         placeholder={t('common.searchItems')}
         value={searchText}
         onChangeText={setSearchText}
-        onSubmitEditing={submitSearch}
+        onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
         onFocus={() => setIsSearchFocused(true)}
         onBlur={() => setIsSearchFocused(false)}
       />

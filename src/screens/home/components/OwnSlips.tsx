@@ -16,7 +16,8 @@ export function OwnSlips(): ReactNode {
   const { t } = useTranslation();
   const { member, branch } = useMember();
   const slips = useSlips({ branchId: branch.id, createdBy: member.id, limit: SLIP_COUNT });
-  if (!slips.data) return null;
+  // After a branch switch, the placeholder holds the previous branch's slips.
+  if (!slips.data || slips.isPlaceholderData) return null;
   if (isPagedListEmpty(slips)) {
     return <EmptyState title={t('home.firstSlip')} message={t('home.firstSlipHint')} />;
   }

@@ -49,7 +49,7 @@ export function ReceiptForm({
       showToast({ tone: 'danger', message: t('purchasing.alreadyReceived') });
     }
     state.clearStoredCopy();
-    navigation.replace('GoodsReceipt', { receiptId: state.id });
+    if (navigation.isFocused()) navigation.replace('GoodsReceipt', { receiptId: state.id });
   }
 
   return (

@@ -39,7 +39,7 @@ export function BuilderFooter({
       roll ? { variantId, rollId: roll.id } : { variantId, qty },
     );
     const { id } = await saveTransfer.mutateAsync({ fromBranch, toBranch, note, lines });
-    navigation.popTo('TransferDetail', { transferId: id, isSending });
+    if (navigation.isFocused()) navigation.popTo('TransferDetail', { transferId: id, isSending });
     draft.clear();
     if (!isSending) showToast({ message: t('transfers.draftSaved') });
   });
