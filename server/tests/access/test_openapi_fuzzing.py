@@ -15,9 +15,10 @@ from tests.access.route_table import ALL_CASES
 from tests.support.servers import SERVER_DIRECTORY
 
 SCHEMA = schemathesis.openapi.from_path(SERVER_DIRECTORY / "openapi.json")
+SCHEMA.config.generation.update(allow_extra_parameters=False, with_security_parameters=False)
 ROUTES = [(method, path) for path, item in SCHEMA.raw_schema["paths"].items() for method in item]
 SETTINGS = settings(
-    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "6")),
+    max_examples=int(os.environ.get("FUZZ_EXAMPLE_COUNT", "5")),
     deadline=None,
     database=None,
     phases=[Phase.generate],

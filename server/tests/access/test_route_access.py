@@ -11,7 +11,12 @@ COST_KEY = re.compile(r'"(\w*(?:cost|margin|profit|payable|differenceValue)\w*)"
 READ_CASES = [case for case in PROTECTED_CASES if case.method == "GET"]
 BRANCH_CASES = [case for case in PROTECTED_CASES if case.is_branch_scoped]
 APPROVAL_CASES = [case for case in BRANCH_CASES if "approval" in (case.body or {})]
-SAVE_SLIP_CASE = get_case("PUT /slips/$pending_slip")
+NAMES_WITHOUT_LOOKUP = {
+    # An unknown id creates a slip, and any change of branch is invalid.
+    "PUT /slips/$pending_slip": {"pending_slip", "branch"},
+    # The variant is only a filter.
+    "GET /stock-movements": {"piece"},
+}
 
 
 def pair_cases(list_values):
@@ -20,9 +25,7 @@ def pair_cases(list_values):
 
 
 def list_looked_up_names(case):
-    # Saving a slip creates one with an unknown id, and refuses any change of branch.
-    excluded_names = {"pending_slip", "branch"} if case is SAVE_SLIP_CASE else set()
-    return set(case.list_record_names()) - excluded_names
+    return set(case.list_record_names()) - NAMES_WITHOUT_LOOKUP.get(str(case), set())
 
 
 def remove_approval(case):
@@ -107,12 +110,20 @@ def test_record_of_other_business_is_not_found(shop, other_shop, case, record_na
 
 
 def test_slip_id_of_other_business_makes_separate_slip(shop, other_shop):
-    response = shop.send(SAVE_SLIP_CASE, pending_slip=other_shop.record_ids["pending_slip"])
+    case = get_case("PUT /slips/$pending_slip")
+
+    response = shop.send(case, pending_slip=other_shop.record_ids["pending_slip"])
 
     assert (response.json()["branchId"], response.json()["number"]) == (
         shop.record_ids["branch"],
         3,
     )
+
+
+def test_variant_of_other_business_has_no_movements(shop, other_shop):
+    response = shop.send(get_case("GET /stock-movements"), piece=other_shop.record_ids["piece"])
+
+    assert response.json()["items"] == []
 
 
 @pytest.mark.parametrize("case", READ_CASES, ids=str)
