@@ -19,7 +19,9 @@ def parse_database_url(database_url: str) -> URL:
 
 def build_libpq_url(database_url: str) -> str:
     """Return `database_url` as psycopg and PostgreSQL's own programs take it."""
-    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+    url = make_url(database_url).set(drivername="postgresql")
+    # SQLAlchemy leaves the spaces of a password unencoded, which libpq rejects.
+    return url.render_as_string(hide_password=False).replace(" ", "%20")
 
 
 def create_database_engine(database_url: str) -> Engine:

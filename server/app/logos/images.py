@@ -1,12 +1,14 @@
 """Turns an uploaded picture into a PNG that suits a receipt."""
 
 from io import BytesIO
-from typing import BinaryIO
-
-from PIL import Image, ImageOps
+from typing import TYPE_CHECKING, BinaryIO
 
 from app.core.errors import BodyTooLargeError
 from app.logos.errors import InvalidImageError, TooManyPixelsError
+
+# The functions import Pillow themselves, so that a worker spends its memory only after an upload.
+if TYPE_CHECKING:
+    from PIL import Image
 
 MAX_UPLOAD_BYTES = 2 * 1024 * 1024
 # A few kilobytes of PNG can expand to gigabytes, so the size is checked before decoding.
@@ -18,6 +20,8 @@ MAX_LOGO_SIZE = (320, 160)
 
 def normalize_logo(upload: BinaryIO) -> bytes:
     """Return `upload` upright, on white, within `MAX_LOGO_SIZE` and without its metadata."""
+    from PIL import Image
+
     content = upload.read(MAX_UPLOAD_BYTES + 1)
     if len(content) > MAX_UPLOAD_BYTES:
         raise BodyTooLargeError(f"file exceeds the limit of 2 MB (max_bytes={MAX_UPLOAD_BYTES})")
@@ -34,7 +38,9 @@ def normalize_logo(upload: BinaryIO) -> bytes:
     return output.getvalue()
 
 
-def decode_thumbnail(content: bytes) -> Image.Image:
+def decode_thumbnail(content: bytes) -> "Image.Image":
+    from PIL import Image, ImageOps
+
     with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError(f"size={image.size}")
