@@ -10,7 +10,7 @@ from app.core.changes import Topic
 from app.core.context import Context
 from app.core.grouping import group_by
 from app.core.money import ZERO, round_amount, sum_amounts
-from app.goods_receipts.average_costs import correct_cost_prices
+from app.goods_receipts.average_corrections import correct_cost_prices
 from app.goods_receipts.revisions import CONSUMPTION_KINDS, CostDifference, ReceiptRevision
 from app.sales.models import SoldLine, SoldLineKind
 from app.sales.records import SELECT_LINES

@@ -94,6 +94,31 @@ def test_corrected_qty_restores_stock_and_average(
     assert get_cost_price(variant) == "3225.00"
 
 
+@pytest.mark.parametrize("receipt_order", [("cost", "qty"), ("qty", "cost")])
+@pytest.mark.parametrize("correction_order", [("cost", "qty"), ("qty", "cost")])
+def test_two_corrected_receipts_restore_average_in_any_order(
+    owner_client,
+    session,
+    create_product,
+    receive_pieces,
+    sell_line,
+    get_cost_price,
+    receipt_order,
+    correction_order,
+):
+    variant = create_product(unit="piece", costPrice="3100")["variants"][0]
+    mistyped_lines = {"cost": ("10", "31000"), "qty": ("1000", "3100")}
+    receipts = {field: receive_pieces(variant, *mistyped_lines[field]) for field in receipt_order}
+    sell_line(build_piece_line(variant, "2"))
+
+    for field in correction_order:
+        replacement = build_replacement(receipts[field], qty="10", cost="3100")
+        correct_receipt(owner_client, receipts[field], {**replacement, "acceptUnusualCosts": True})
+
+    assert get_cost_price(variant) == "3100.00"
+    assert sum_cost_of_goods(session) == Decimal(6200)
+
+
 def test_removed_receipt_restores_cost_price(
     owner_client, create_product, receive_pieces, get_cost_price
 ):

@@ -1,7 +1,6 @@
 from functools import partial
 
 import pytest
-from sqlalchemy import event
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.purchasing import (
@@ -12,6 +11,7 @@ from tests.support.purchasing import (
     receive_goods,
     request_receipt,
 )
+from tests.support.statements import record_statements
 from tests.support.stock import get_roll, get_stock_qty
 
 
@@ -139,14 +139,8 @@ def test_statement_count_does_not_grow_with_lines(app, owner_client, supplier, c
     def count_statements(product_count):
         products = [create_product(unit=unit) for unit in ["meter", "piece"] * product_count]
         lines = [build_purchase_line(product["variants"][0], "5", "700") for product in products]
-        statements = []
-
-        def record_statement(statement, **_details):
-            statements.append(statement)
-
-        event.listen(app.state.engine, "before_cursor_execute", record_statement, named=True)
-        receive_goods(owner_client, supplier, lines * product_count)
-        event.remove(app.state.engine, "before_cursor_execute", record_statement)
+        with record_statements(app) as statements:
+            receive_goods(owner_client, supplier, lines * product_count)
         return len(statements)
 
     assert count_statements(product_count=5) == count_statements(product_count=1)
