@@ -43,10 +43,10 @@ class Upload:
 def import_products(
     context: Context, *, upload: Upload, options: BranchImportOptions
 ) -> ProductImportReport:
-    branch = get_active_branch(context, options.branch_id)
     table = Table(upload.content, ImportKind.PRODUCTS, options)
     rows = read_product_rows(table)
     context = context if options.dry_run else begin_write(context)
+    branch = get_active_branch(context, options.branch_id)
     plan = ProductPlan(context, branch.id, rows, table.outcome)
     report = ProductImportReport(
         **build_report_fields(table),
@@ -62,10 +62,10 @@ def import_products(
 def import_rolls(
     context: Context, *, upload: Upload, options: BranchImportOptions
 ) -> RollImportReport:
-    branch = get_active_branch(context, options.branch_id)
     table = Table(upload.content, ImportKind.ROLLS, options)
     rows = read_roll_rows(table)
     context = context if options.dry_run else begin_write(context)
+    branch = get_active_branch(context, options.branch_id)
     plan = RollPlan(context, branch.id, rows, table.outcome)
     if not options.dry_run:
         store_import(context, upload, table, plan.save, branch_name=branch.name)

@@ -1,5 +1,6 @@
 import pytest
 
+from app.imports.product_rows import read_product_rows
 from tests.support.audit_events import get_last_event
 from tests.support.client import get_error, run_concurrently
 from tests.support.imports import (
@@ -64,6 +65,21 @@ def test_concurrent_imports_of_one_file_create_it_once(import_products):
     reports = run_concurrently([lambda: import_products(KURTAS)] * 2)
 
     assert sorted(map(get_counts, reports)) == [(0, 0, 2), (2, 0, 0)]
+
+
+def test_import_keeps_tax_rate_created_while_file_is_parsed(
+    monkeypatch, owner_client, import_products
+):
+    def create_rate_and_read_rows(table):
+        owner_client.post("/tax-rates", {"name": "VAT", "percent": "5", "inclusive": True})
+        return read_product_rows(table)
+
+    monkeypatch.setattr("app.imports.service.read_product_rows", create_rate_and_read_rows)
+
+    import_products("Name,Price,Tax\nKurta,3200,17")
+
+    [branch] = list_records(owner_client, "/branches")
+    assert len(branch["taxRateIds"]) == 2
 
 
 def test_import_into_another_branch_opens_its_stock(owner_client, other_branch_id, import_products):
