@@ -18,6 +18,8 @@ def read_business(context: Context) -> BusinessRead:
 def update_business(context: Context, *, body: BusinessUpdate) -> None:
     business = get_business(context)
     changes = apply_changes(business, body.get_changes())
+    if not changes:
+        return
     if "lowStockThreshold" in changes:
         refresh_all_low_stock(context)
         mark_catalogue_changed(context)

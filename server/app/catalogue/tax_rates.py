@@ -27,10 +27,10 @@ def create_tax_rate(context: Context, *, body: TaxRateCreate) -> TaxRate:
 
 
 def update_tax_rate(context: Context, *, tax_rate_id: UUID, body: TaxRateUpdate) -> TaxRate:
-    tax_rate = context.get_record(TaxRate, tax_rate_id)
-    changes = apply_changes(tax_rate, body.get_changes())
-    record_event(
-        context, CatalogueAction.TAX_RATE_UPDATED, tax_rate.id, name=tax_rate.name, changes=changes
-    )
-    context.publish_change(Topic.BUSINESS)
-    return tax_rate
+    rate = context.get_record(TaxRate, tax_rate_id)
+    if changes := apply_changes(rate, body.get_changes()):
+        record_event(
+            context, CatalogueAction.TAX_RATE_UPDATED, rate.id, name=rate.name, changes=changes
+        )
+        context.publish_change(Topic.BUSINESS)
+    return rate

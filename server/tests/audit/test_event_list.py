@@ -37,3 +37,17 @@ def test_product_update_names_its_tax_rate(owner_client, create_product):
 @pytest.mark.parametrize("query", ["startDate=0001-01-01", "endDate=9999-12-31"])
 def test_events_reject_date_that_overflows_in_utc(owner_client, query):
     assert owner_client.request("GET", f"/audit/events?{query}").status_code == 422
+
+
+def test_unchanged_business_appends_no_event(owner_client):
+    owner_client.patch("/business", {"name": "Test Fabrics"})
+
+    assert "business.updated" not in list_actions(owner_client)
+
+
+def test_unchanged_tax_rate_appends_no_event(owner_client):
+    rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "18", "inclusive": True})
+
+    owner_client.patch(f"/tax-rates/{rate['id']}", {"percent": "18"})
+
+    assert "tax_rate.updated" not in list_actions(owner_client)
