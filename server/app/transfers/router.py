@@ -25,7 +25,12 @@ router = APIRouter(tags=[Topic.TRANSFERS])
 CAN_MANAGE = [require_permission(Permission.MANAGE_STOCK)]
 
 
-@router.get("/stock-in-transit", dependencies=[require_permission(Permission.BUILD_SLIPS)])
+# A cashier or salesperson receives no event of the transfers topic.
+@router.get(
+    "/stock-in-transit",
+    tags=[Topic.STOCK],
+    dependencies=[require_permission(Permission.BUILD_SLIPS)],
+)
 def list_transit_lines(
     context: ReadContext, query: Annotated[TransitQuery, Query()]
 ) -> Page[TransitLineRead]:
