@@ -1,4 +1,4 @@
-"""Recomputes a business's audit chain, a batch at a time, while writers go on."""
+"""Recomputes a business's audit chain, a batch at a time, without blocking writers."""
 
 from uuid import UUID
 

@@ -38,3 +38,7 @@ class BranchRead(ApiModel):
 
 class BranchQuery(ApiModel):
     branch_id: UUID
+
+
+class BranchFilter(ApiModel):
+    branch_id: UUID | None = Field(default=None, description="Default: all of the member's.")

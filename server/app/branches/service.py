@@ -33,7 +33,7 @@ def create_branch(context: Context, *, body: BranchCreate) -> Branch:
 def update_branch(context: Context, *, branch_id: UUID, body: BranchUpdate) -> Branch:
     branch = context.get_record(Branch, branch_id)
     if branch.active and body.active is False:
-        validate_deactivation(context, branch)
+        require_deactivatable(context, branch)
     changes = apply_changes(branch, body.get_changes(exclude={"tax_rate_ids"}))
     if body.tax_rate_ids is not None and set(body.tax_rate_ids) != set(branch.tax_rate_ids):
         changes["taxRates"] = set_tax_rates(context, branch=branch, tax_rate_ids=body.tax_rate_ids)
@@ -55,7 +55,7 @@ def set_tax_rates(
     return {"old": old_names, "new": [names[id] for id in branch.tax_rate_ids]}
 
 
-def validate_deactivation(context: Context, branch: Branch) -> None:
+def require_deactivatable(context: Context, branch: Branch) -> None:
     if not any(other.active and other.id != branch.id for other in list_branches(context)):
         raise LastBranchError(f"branch_id={branch.id} is the last active branch")
     open_shifts = select(Shift.id).filter_by(branch_id=branch.id, closed_at=None)

@@ -14,11 +14,17 @@ from app.core.context import Context
 from app.core.errors import NotFoundError
 from app.core.models import UUID_LIST
 
+NAME_SEPARATOR = " · "
+
 SELECT_ITEMS = (
     select(Variant, Product)
     .join(Product)
     .where(Variant.id == any_(bindparam("variant_ids", type_=UUID_LIST)))
 )
+
+
+def join_name_parts(*parts: str | None) -> str:
+    return NAME_SEPARATOR.join(part for part in parts if part)
 
 
 @dataclass(frozen=True)
@@ -28,8 +34,7 @@ class Item:
 
     @property
     def name(self) -> str:
-        parts = [self.product.name, self.variant.color, self.variant.size]
-        return " · ".join(part for part in parts if part)
+        return join_name_parts(self.product.name, self.variant.color, self.variant.size)
 
     def to_summary(self) -> ItemSummary:
         return ItemSummary(

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from app.auth.dependencies import ReadContext, WriteContext, require_permission
-from app.catalogue import queries, service, tax_rates
+from app.catalogue import branch_prices, queries, service, tax_rates
 from app.catalogue.models import Product
 from app.catalogue.schemas import (
     BranchPriceUpdate,
@@ -70,4 +70,4 @@ def update_product(write: IdempotentWriteDep, id: UUID, body: ProductUpdate) -> 
 
 @router.put("/branch-prices", dependencies=[require_permission(Permission.SET_BRANCH_PRICES)])
 def set_branch_price(context: WriteContext, body: BranchPriceUpdate) -> ProductRead:
-    return queries.read_product(context, service.set_branch_price(context, body=body))
+    return queries.read_product(context, branch_prices.set_branch_price(context, body=body))

@@ -1,4 +1,4 @@
-"""Creates and changes products, variants and branch prices."""
+"""Creates and changes products and their variants."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -6,13 +6,11 @@ from uuid import UUID
 from sqlmodel import select
 
 from app.audit.service import apply_changes, record_event
-from app.branches.access import get_branch
 from app.catalogue.barcodes import assign_barcodes, normalize_barcode
-from app.catalogue.items import Item, load_item
-from app.catalogue.models import BranchPrice, CatalogueAction, Product, TaxRate, Variant
+from app.catalogue.items import Item
+from app.catalogue.models import CatalogueAction, Product, TaxRate, Variant
 from app.catalogue.revisions import mark_variants_changed
 from app.catalogue.schemas import (
-    BranchPriceUpdate,
     ProductCreate,
     ProductUpdate,
     VariantCreate,
@@ -107,37 +105,3 @@ def update_variant(context: Context, *, item: Item, body: VariantUpdate) -> None
         record_event(
             context, CatalogueAction.VARIANT_UPDATED, variant.id, name=item.name, changes=changes
         )
-
-
-def set_branch_price(context: Context, *, body: BranchPriceUpdate) -> Product:
-    branch_id, variant_id = body.branch_id, body.variant_id
-    branch = get_branch(context, branch_id)
-    item = load_item(context, variant_id)
-    override = context.session.exec(
-        select(BranchPrice).filter_by(branch_id=branch_id, variant_id=variant_id)
-    ).first()
-    old_price = override.price if override else item.product.base_price
-    if override:
-        context.session.delete(override)
-        context.session.flush()
-    if body.price is not None:
-        context.session.add(
-            BranchPrice(
-                business_id=context.business_id,
-                branch_id=branch_id,
-                variant_id=variant_id,
-                price=body.price,
-            )
-        )
-    record_event(
-        context,
-        CatalogueAction.BRANCH_PRICE_SET,
-        variant_id,
-        name=item.name,
-        branch_name=branch.name,
-        old_price=old_price,
-        new_price=item.product.base_price if body.price is None else body.price,
-    )
-    mark_variants_changed(context, [variant_id])
-    context.publish_change(Topic.CATALOGUE)
-    return item.product

@@ -1,10 +1,12 @@
 """The limit on request bodies. A route raises its own with `max_body_size`."""
 
+from fastapi import UploadFile
 from starlette.datastructures import Headers
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from app.core.error_handlers import build_body_limit_response
+from app.core.errors import BodyTooLargeError
 
 MAX_JSON_BYTES = 1024 * 1024
 # What the boundaries and part headers add to an uploaded file.
@@ -35,3 +37,12 @@ class BodyLimitMiddleware:
                 await send(message)
 
         await self.app(scope, receive, send_json_error)
+
+
+def read_upload(file: UploadFile, *, max_bytes: int) -> bytes:
+    content = file.file.read(max_bytes + 1)
+    if len(content) > max_bytes:
+        raise BodyTooLargeError(
+            f"file exceeds the limit of {max_bytes // 1024**2} MB (max_bytes={max_bytes})"
+        )
+    return content

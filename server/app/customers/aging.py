@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Label, false, true
 from sqlalchemy import select as select_columns
 from sqlmodel import col, func, select
 
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.money import ZERO
 from app.core.pagination import Page, fetch_page
@@ -39,7 +40,7 @@ def build_bucket_columns(context: Context, basis: AgingBasis) -> list[Label[Any]
         "total": true(),
     }
     return [
-        func.coalesce(func.sum(UnpaidCharge.amount).filter(condition), ZERO).label(name)
+        build_sum(UnpaidCharge.amount, condition).label(name)
         for name, condition in conditions.items()
     ]
 

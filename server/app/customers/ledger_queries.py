@@ -5,8 +5,9 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select, tuple_
+from sqlmodel import col, select, tuple_
 
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.errors import InvalidInputError
 from app.core.money import ZERO
@@ -27,13 +28,13 @@ from app.shifts.models import Shift
 LEDGER_ORDER = (col(LedgerEntry.business_date), col(LedgerEntry.sequence))
 
 
-def list_ledger(context: Context, *, customer_id: UUID, page: PageQuery) -> Page[LedgerRowRead]:
+def list_ledger(context: Context, *, customer_id: UUID, query: PageQuery) -> Page[LedgerRowRead]:
     """List the customer's entries, the latest date first."""
     customer = context.get_record(Customer, customer_id)
     entries, next_cursor = fetch_page(
         context.session,
         select(LedgerEntry).filter_by(customer_id=customer.id),
-        page=page,
+        page=query,
         order_by=LEDGER_ORDER,
         descending=True,
     )
@@ -74,7 +75,7 @@ def get_statement(
 def sum_balance_changes(
     context: Context, customer: Customer, condition: ColumnElement[bool]
 ) -> Decimal:
-    total = func.coalesce(func.sum(col(LedgerEntry.balance_change)), ZERO)
+    total = build_sum(LedgerEntry.balance_change)
     statement = select(total).where(LedgerEntry.customer_id == customer.id, condition)
     return context.session.exec(statement).one()
 

@@ -32,9 +32,9 @@ CAN_MANAGE_CREDIT = [require_permission(Permission.MANAGE_CREDIT)]
 
 @router.get("/customers/{id}/ledger", dependencies=CAN_HANDLE_PAYMENTS)
 def list_ledger_entries(
-    context: ReadContext, id: UUID, page: Annotated[PageQuery, Query()]
+    context: ReadContext, id: UUID, query: Annotated[PageQuery, Query()]
 ) -> Page[LedgerRowRead]:
-    return ledger_queries.list_ledger(context, customer_id=id, page=page)
+    return ledger_queries.list_ledger(context, customer_id=id, query=query)
 
 
 @router.get("/customers/{id}/statement", dependencies=CAN_HANDLE_PAYMENTS)

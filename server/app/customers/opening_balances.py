@@ -1,12 +1,12 @@
 """An opening balance is a dated charge without a slip. It is not held to the credit limit."""
 
-from datetime import date, timedelta
 from uuid import UUID
 
 from sqlmodel import select
 
 from app.audit.service import record_event
 from app.core.context import Context
+from app.core.dates import require_not_future
 from app.core.errors import InvalidInputError, NotFoundError
 from app.corrections.models import Correction, CorrectionKind
 from app.corrections.service import require_uncorrected
@@ -18,23 +18,23 @@ from app.customers.schemas import OpeningBalanceCorrection, OpeningBalanceCreate
 
 
 def apply_opening_balance(
-    context: Context, customer: Customer, opening: OpeningBalanceCreate, payment_terms: timedelta
+    context: Context, customer: Customer, opening: OpeningBalanceCreate
 ) -> LedgerEntry:
-    """Return the entry for `post_entries`. This runs no query, so that it suits a batch."""
+    """Return the entry, which `post_entries` must store."""
     return apply_entry(
         context,
         customer,
         LedgerEntryType.CHARGE,
         balance_change=opening.amount,
         business_date=opening.business_date,
-        due_date=opening.business_date + payment_terms,
+        due_date=opening.business_date + get_payment_terms(context),
     )
 
 
 def post_opening_balance(
     context: Context, customer: Customer, opening: OpeningBalanceCreate
 ) -> LedgerEntry:
-    entry = apply_opening_balance(context, customer, opening, get_payment_terms(context))
+    entry = apply_opening_balance(context, customer, opening)
     post_entries(context, [entry])
     record_event(
         context,
@@ -51,7 +51,7 @@ def set_opening_balance(
     context: Context, *, customer_id: UUID, body: OpeningBalanceCreate
 ) -> LedgerEntry:
     customer = context.get_record(Customer, customer_id)
-    check_opening_balance(context, body)
+    require_valid_opening(context, body)
     if entry_id := find_opening_entry_id(context, customer.id):
         raise OpeningBalanceExistsError(
             f"customer_id={customer.id} has an opening balance; correct entry_id={entry_id}"
@@ -71,9 +71,8 @@ def correct_opening_balance(
     reversal = apply_reversal(context, customer, original, business_date=original.business_date)
     replacement = None
     if body.replacement:
-        check_opening_balance(context, body.replacement, field_prefix="replacement.")
-        payment_terms = get_payment_terms(context)
-        replacement = apply_opening_balance(context, customer, body.replacement, payment_terms)
+        require_valid_opening(context, body.replacement, field_prefix="replacement.")
+        replacement = apply_opening_balance(context, customer, body.replacement)
     return post_correction(
         context,
         kind=CorrectionKind.OPENING_BALANCE,
@@ -95,14 +94,9 @@ def find_opening_entry_id(context: Context, customer_id: UUID) -> UUID | None:
     return context.session.exec(statement).first()
 
 
-def check_opening_balance(
+def require_valid_opening(
     context: Context, opening: OpeningBalanceCreate, *, field_prefix: str = ""
 ) -> None:
     if opening.amount == 0:
         raise InvalidInputError("amount must not be 0", field=f"{field_prefix}amount")
     require_not_future(context, opening.business_date, field=f"{field_prefix}businessDate")
-
-
-def require_not_future(context: Context, value: date, *, field: str) -> None:
-    if value > context.today:
-        raise InvalidInputError(f"{field}={value} is after today={context.today}", field=field)

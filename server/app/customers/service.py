@@ -5,26 +5,22 @@ from uuid import UUID
 from app.audit.service import apply_changes, record_event
 from app.core.changes import Topic
 from app.core.context import Context
+from app.core.dates import require_not_future
 from app.core.permissions import Permission
 from app.customers.models import Customer, CustomerAction
-from app.customers.opening_balances import post_opening_balance, require_not_future
+from app.customers.opening_balances import post_opening_balance
 from app.customers.schemas import CustomerCreate, CustomerUpdate, OpeningBalanceCreate
-
-
-def build_customer(context: Context, body: CustomerCreate) -> Customer:
-    """Return the customer, unsaved and without the opening balance of `body`."""
-    return Customer(
-        business_id=context.business_id,
-        name=body.name,
-        phone=body.phone,
-        credit_limit=body.credit_limit,
-    )
 
 
 def create_customer(context: Context, *, body: CustomerCreate) -> Customer:
     if body.credit_limit or body.opening_balance:
         context.actor.require_permission(Permission.MANAGE_CREDIT)
-    customer = build_customer(context, body)
+    customer = Customer(
+        business_id=context.business_id,
+        name=body.name,
+        phone=body.phone,
+        credit_limit=body.credit_limit,
+    )
     context.session.add(customer)
     record_event(
         context,

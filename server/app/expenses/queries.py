@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, select
+from sqlmodel import and_, col, func, select
 
 from app.branches.access import filter_by_branch
 from app.core.context import Context
+from app.core.dates import match_dates
 from app.core.money import sum_amounts
 from app.core.pagination import Page, fetch_page
 from app.expenses.models import Expense
@@ -22,7 +23,7 @@ from app.shifts.models import Shift
 
 
 def list_expenses(context: Context, *, query: ExpenseQuery) -> Page[ExpenseRead]:
-    statement = select(Expense).where(*build_filters(context, query))
+    statement = select(Expense).where(match_expenses(context, query))
     if query.category:
         statement = statement.filter_by(category=query.category)
     expenses, next_cursor = fetch_page(
@@ -39,7 +40,7 @@ def summarize_expenses(context: Context, *, query: ExpenseSummaryQuery) -> Expen
     amount_sum = func.sum(col(Expense.amount))
     statement = (
         select(col(Expense.category), amount_sum)
-        .where(*build_filters(context, query))
+        .where(match_expenses(context, query))
         .group_by(col(Expense.category))
         .order_by(amount_sum.desc(), col(Expense.category))
     )
@@ -51,16 +52,12 @@ def summarize_expenses(context: Context, *, query: ExpenseSummaryQuery) -> Expen
     return ExpenseSummaryRead(total=total, categories=categories)
 
 
-def build_filters(context: Context, query: ExpenseSummaryQuery) -> list[ColumnElement[bool]]:
-    filters = [
+def match_expenses(context: Context, query: ExpenseSummaryQuery) -> ColumnElement[bool]:
+    return and_(
         col(Expense.deleted_at).is_(None),
         filter_by_branch(context, Expense.branch_id, query.branch_id),
-    ]
-    if query.start_date:
-        filters.append(col(Expense.date) >= query.start_date)
-    if query.end_date:
-        filters.append(col(Expense.date) <= query.end_date)
-    return filters
+        match_dates(Expense.date, query),
+    )
 
 
 def read_expense(context: Context, expense: Expense) -> ExpenseRead:

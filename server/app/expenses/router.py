@@ -18,43 +18,43 @@ from app.expenses.schemas import (
 )
 from app.idempotency.dependencies import IdempotentWriteDep
 
-router = APIRouter(tags=[Topic.EXPENSES])
+router = APIRouter(
+    tags=[Topic.EXPENSES], dependencies=[require_permission(Permission.MANAGE_EXPENSES)]
+)
 
-CAN_MANAGE = [require_permission(Permission.MANAGE_EXPENSES)]
 
-
-@router.get("/expenses", dependencies=CAN_MANAGE)
+@router.get("/expenses")
 def list_expenses(
     context: ReadContext, query: Annotated[ExpenseQuery, Query()]
 ) -> Page[ExpenseRead]:
     return queries.list_expenses(context, query=query)
 
 
-@router.post("/expenses", status_code=201, dependencies=CAN_MANAGE)
+@router.post("/expenses", status_code=201)
 def create_expense(write: IdempotentWriteDep, body: ExpenseCreate) -> ExpenseRead:
     expense = service.create_expense(write.context, body=body)
     return write.store_response(queries.read_expense(write.context, expense))
 
 
-@router.get("/expenses/summary", dependencies=CAN_MANAGE)
+@router.get("/expenses/summary")
 def get_expense_summary(
     context: ReadContext, query: Annotated[ExpenseSummaryQuery, Query()]
 ) -> ExpenseSummaryRead:
     return queries.summarize_expenses(context, query=query)
 
 
-@router.get("/expenses/{id}", dependencies=CAN_MANAGE)
+@router.get("/expenses/{id}")
 def get_expense(context: ReadContext, id: UUID) -> ExpenseRead:
     return queries.read_expense(context, service.get_expense(context, id))
 
 
-@router.patch("/expenses/{id}", dependencies=CAN_MANAGE)
+@router.patch("/expenses/{id}")
 def update_expense(write: IdempotentWriteDep, id: UUID, body: ExpenseUpdate) -> ExpenseRead:
     expense = service.update_expense(write.context, expense_id=id, body=body)
     return write.store_response(queries.read_expense(write.context, expense))
 
 
-@router.delete("/expenses/{id}", dependencies=CAN_MANAGE)
+@router.delete("/expenses/{id}")
 def delete_expense(write: IdempotentWriteDep, id: UUID) -> ExpenseRead:
     expense = service.delete_expense(write.context, expense_id=id)
     return write.store_response(queries.read_expense(write.context, expense))

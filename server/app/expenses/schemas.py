@@ -3,6 +3,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.branches.schemas import BranchFilter
+from app.core.dates import DateFilter
 from app.core.pagination import PageQuery
 from app.core.schemas import ApiModel, DecimalString, Note, PositiveAmount, RequestModel
 from app.expenses.models import ExpenseCategory
@@ -25,10 +27,8 @@ class ExpenseUpdate(RequestModel):
     paid_from_drawer: bool | None = None
 
 
-class ExpenseSummaryQuery(ApiModel):
-    branch_id: UUID | None = None
-    start_date: datetime.date | None = None
-    end_date: datetime.date | None = None
+class ExpenseSummaryQuery(DateFilter, BranchFilter):
+    pass
 
 
 class ExpenseQuery(ExpenseSummaryQuery, PageQuery):

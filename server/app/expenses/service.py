@@ -1,4 +1,3 @@
-from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -6,7 +5,8 @@ from app.audit.service import apply_changes, record_event
 from app.branches.access import get_active_branch, get_branch
 from app.core.changes import Topic
 from app.core.context import Context
-from app.core.errors import InvalidInputError, NotFoundError
+from app.core.dates import require_not_future
+from app.core.errors import NotFoundError
 from app.expenses.models import Expense, ExpenseAction
 from app.expenses.schemas import ExpenseCreate, ExpenseUpdate
 from app.shifts.drawer import CashEntry, replace_drawer_payout
@@ -33,11 +33,11 @@ def create_expense(context: Context, *, body: ExpenseCreate) -> Expense:
         created_by=context.actor.id,
         created_at=context.now,
     )
-    check_date(context, expense.date)
+    require_not_future(context, expense.date, field="date")
     if expense.paid_from_drawer:
         update_drawer_payout(context, expense)
     context.session.add(expense)
-    record_expense_change(context, ExpenseAction.CREATED, expense)
+    record_expense_event(context, ExpenseAction.CREATED, expense)
     return expense
 
 
@@ -45,11 +45,11 @@ def update_expense(context: Context, *, expense_id: UUID, body: ExpenseUpdate) -
     expense = get_expense(context, expense_id)
     changes = apply_changes(expense, body.get_changes())
     if "date" in changes:
-        check_date(context, expense.date)
+        require_not_future(context, expense.date, field="date")
     if "amount" in changes or "paidFromDrawer" in changes:
         update_drawer_payout(context, expense)
     if changes:
-        record_expense_change(context, ExpenseAction.UPDATED, expense, changes=changes)
+        record_expense_event(context, ExpenseAction.UPDATED, expense, changes=changes)
     return expense
 
 
@@ -57,13 +57,8 @@ def delete_expense(context: Context, *, expense_id: UUID) -> Expense:
     expense = get_expense(context, expense_id)
     expense.deleted_at = context.now
     update_drawer_payout(context, expense)
-    record_expense_change(context, ExpenseAction.DELETED, expense)
+    record_expense_event(context, ExpenseAction.DELETED, expense)
     return expense
-
-
-def check_date(context: Context, expense_date: date) -> None:
-    if expense_date > context.today:
-        raise InvalidInputError(f"date={expense_date} is after today={context.today}", field="date")
 
 
 def update_drawer_payout(context: Context, expense: Expense) -> None:
@@ -79,7 +74,7 @@ def update_drawer_payout(context: Context, expense: Expense) -> None:
     expense.shift_id = payout.shift_id if payout else None
 
 
-def record_expense_change(
+def record_expense_event(
     context: Context, action: ExpenseAction, expense: Expense, **payload: Any
 ) -> None:
     record_event(

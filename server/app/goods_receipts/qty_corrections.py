@@ -4,6 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import replace
 from uuid import UUID
 
+from app.catalogue.items import join_name_parts
 from app.core.context import Context
 from app.core.grouping import group_by
 from app.goods_receipts.errors import ReceivedRollInTransitError, ReceivedStockUsedError
@@ -66,10 +67,9 @@ def list_stock_changes(revision: ReceiptRevision) -> Sequence[StockChange]:
 def build_shortage_error(
     error: InsufficientStockError, rolls: Mapping[UUID, Roll]
 ) -> ReceivedStockUsedError:
-    item_name = error.details["item_name"]
     roll = rolls.get(error.details["line_ids"][0])
     return ReceivedStockUsedError(
         f"the correction would make stock negative: {error.message}",
-        item_name=f"{item_name} · {roll.roll_no}" if roll else item_name,
+        item_name=join_name_parts(error.details["item_name"], roll.roll_no if roll else None),
         available_qty=error.details["available_qty"],
     )

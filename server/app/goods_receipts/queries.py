@@ -39,14 +39,13 @@ def load_receipt_lines(context: Context, receipt: GoodsReceipt) -> Sequence[Good
 
 
 def list_receipts(context: Context, *, query: GoodsReceiptQuery) -> Page[GoodsReceiptSummary]:
-    equal_values = query.model_dump(
-        include={"supplier_id", "po_id"}, exclude_none=True, by_alias=False
+    statement = select(GoodsReceipt).where(
+        filter_by_branch(context, GoodsReceipt.branch_id, query.branch_id)
     )
-    statement = (
-        select(GoodsReceipt)
-        .filter_by(**equal_values)
-        .where(filter_by_branch(context, GoodsReceipt.branch_id, query.branch_id))
-    )
+    if query.supplier_id:
+        statement = statement.filter_by(supplier_id=query.supplier_id)
+    if query.po_id:
+        statement = statement.filter_by(po_id=query.po_id)
     if query.roll_id:
         receipt_ids = select(GoodsReceiptLine.receipt_id).filter_by(roll_id=query.roll_id)
         statement = statement.where(col(GoodsReceipt.id).in_(receipt_ids))

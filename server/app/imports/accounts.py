@@ -78,7 +78,7 @@ class AccountPlan:
         self.context = context
         self.ledger = ledger
         columns = [getattr(ledger.model, name) for name in ("name", "id", *ledger.defaults)]
-        # In the order of the export, whose namesakes thus match their own records.
+        # In the order of the export, so that its rows with equal keys match their own records.
         self.accounts = load_drafts(context, select(*columns).order_by("name", "id"))
         self.ids_with_entries = set(context.session.exec(ledger.select_ids_with_entries))
         self.matcher = RecordMatcher(

@@ -40,7 +40,7 @@ class Draft:
         return True
 
     def set_unless_blank(self, column: str, value: object) -> bool:
-        """Like `set_value`, but a blank cell never wipes a stored value."""
+        """Like `set_value`, but a blank cell never clears a stored value."""
         return value is not None and value != "" and self.set_value(column, value)
 
 

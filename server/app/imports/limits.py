@@ -1,9 +1,7 @@
 """Size limits of an import file, each checked before the work that it bounds."""
 
-from typing import BinaryIO
 from zipfile import ZipFile
 
-from app.core.errors import BodyTooLargeError
 from app.imports.errors import TooManyColumnsError, TooManyRowsError, WorkbookTooLargeError
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
@@ -17,24 +15,17 @@ MAX_EXPANDED_BYTES = 64 * 1024 * 1024
 MAX_EXPANSION_RATIO = 100
 
 
-def read_upload(file: BinaryIO) -> bytes:
-    content = file.read(MAX_FILE_BYTES + 1)
-    if len(content) > MAX_FILE_BYTES:
-        raise BodyTooLargeError(f"file exceeds the limit of 10 MB (max_bytes={MAX_FILE_BYTES})")
-    return content
-
-
-def check_row_count(row_count: int, *, row_number: int = 0) -> None:
+def require_rows_within_limit(row_count: int, *, row_number: int = 0) -> None:
     if row_count > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
         raise TooManyRowsError(f"file exceeds the limit of {MAX_ROW_COUNT:,} rows")
 
 
-def check_column_count(column_count: int) -> None:
+def require_columns_within_limit(column_count: int) -> None:
     if column_count > MAX_COLUMN_COUNT:
         raise TooManyColumnsError(f"file exceeds the limit of {MAX_COLUMN_COUNT} columns")
 
 
-def check_workbook_size(archive: ZipFile, *, file_bytes: int) -> None:
+def require_workbook_within_limits(archive: ZipFile, *, file_bytes: int) -> None:
     """Refuse an oversized workbook without parsing its XML."""
     # ZipFile never returns more of an entry than its declared size.
     expanded_bytes = sum(entry.file_size for entry in archive.infolist())
@@ -48,4 +39,4 @@ def check_workbook_size(archive: ZipFile, *, file_bytes: int) -> None:
         if name.startswith("xl/worksheets/"):
             rows = archive.read(name).split(b"</row>", MAX_ROW_NUMBER)
             filled_count = sum(b"</v>" in row or b"</is>" in row for row in rows)
-            check_row_count(filled_count - HEADER_SEARCH_ROW_COUNT)
+            require_rows_within_limit(filled_count - HEADER_SEARCH_ROW_COUNT)

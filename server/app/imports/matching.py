@@ -6,7 +6,7 @@ from itertools import product
 from typing import Generic, TypeVar
 
 RecordT = TypeVar("RecordT")
-# A name, then details that tell namesakes apart, such as a phone number. A detail may be blank.
+# A name, then details that distinguish equal names, such as a phone number. A detail may be blank.
 RecordKey = tuple[str, ...]
 # A key in which None stands for any detail.
 KeyPattern = tuple[str | None, ...]
@@ -17,7 +17,7 @@ class AmbiguousMatchError(Exception):
 
 
 class RecordMatcher(Generic[RecordT]):
-    """Hands out each record once: for its own key, or else for one that differs only by blanks."""
+    """Returns each record once: for its own key, or else for one that differs only by blanks."""
 
     def __init__(
         self, records: Iterable[tuple[RecordKey, RecordT]], file_keys: Collection[RecordKey]

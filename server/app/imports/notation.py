@@ -39,8 +39,18 @@ NUMBER_PATTERNS = {
 }
 
 MONTH_NAMES = [
-    *("january", "february", "march", "april", "may", "june", "july"),
-    *("august", "september", "october", "november", "december"),
+    "january",
+    "february",
+    "march",
+    "april",
+    "may",
+    "june",
+    "july",
+    "august",
+    "september",
+    "october",
+    "november",
+    "december",
 ]
 TIME_OF_DAY = re.compile(r"[t ]\d{1,2}:\d\d.*")
 ORDINAL_SUFFIX = re.compile(r"(?<=\d)(?:st|nd|rd|th)\b")
@@ -125,7 +135,7 @@ class Notation(Generic[ConventionT, ValueT]):
         proven = {next(iter(values)) for values in self.values_by_text.values() if len(values) == 1}
         inferred = None if len(proven) > 1 else next(iter(proven), default)
         self.convention = chosen or inferred
-        # The first text that the file itself does not settle.
+        # The first text that the file itself does not disambiguate.
         self.ambiguous_text = (
             None if inferred else next(filter(self.is_ambiguous, self.values_by_text), None)
         )
@@ -134,7 +144,7 @@ class Notation(Generic[ConventionT, ValueT]):
         return len(set(self.values_by_text[text].values())) > 1
 
     def find_value(self, text: str) -> ValueT | None:
-        """Return None if `text` is invalid, or ambiguous and unsettled."""
+        """Return None if `text` is invalid, or ambiguous without a convention."""
         values = self.values_by_text[text]
         if self.convention is not None and self.convention in values:
             return values[self.convention]

@@ -58,7 +58,7 @@ class ItemMatcher:
         except AmbiguousMatchError:
             row.source.add_error(ProblemCode.AMBIGUOUS_RECORD, Field.NAME)
             return None
-        check_row(row, product)
+        report_row_errors(row, product)
         if row.source.is_valid or not product.is_new:
             for pattern in list_patterns(row.product_key):
                 self.file_products.setdefault((row.handle, pattern), product)
@@ -113,7 +113,7 @@ def create_product_draft(row: ProductRow) -> Draft:
     )
 
 
-def check_row(row: ProductRow, product: Draft) -> None:
+def report_row_errors(row: ProductRow, product: Draft) -> None:
     unit = product.values["unit"]
     if product.values["base_price"] is None:
         row.source.add_error(ProblemCode.MISSING_VALUE, Field.PRICE)

@@ -32,8 +32,13 @@ FIELDS_BY_OPTION_NAME = {
 DEFAULT_OPTION_VALUE = "default title"
 DEFAULT_VARIATION = "regular"
 VARIANT_FIELDS = [
-    *(Field.NAME, Field.COLOR, Field.SIZE, Field.OPTION1_VALUE),
-    *(Field.BARCODE, Field.PRICE, Field.STOCK),
+    Field.NAME,
+    Field.COLOR,
+    Field.SIZE,
+    Field.OPTION1_VALUE,
+    Field.BARCODE,
+    Field.PRICE,
+    Field.STOCK,
 ]
 
 # By handle and column, since only a handle's first row names its options.

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlmodel import col
 
 from app.catalogue.barcodes import normalize_barcode
+from app.catalogue.items import join_name_parts
 from app.catalogue.models import Unit
 from app.catalogue.revisions import mark_variants_changed
 from app.core.context import Context
@@ -24,9 +25,15 @@ from app.stock.models import MovementKind, Roll, StockMovement
 from app.stock.opening import OpeningRoll, insert_opening_rolls
 
 SELECT_ROLLS = select(
-    *(col(Roll.id), col(Roll.variant_id), col(Roll.branch_id), col(Roll.roll_no)),
-    *(col(Roll.barcode), col(Roll.initial_meters), col(Roll.remaining_meters)),
-    *(col(Roll.unit_cost), col(Roll.dye_lot)),
+    col(Roll.id),
+    col(Roll.variant_id),
+    col(Roll.branch_id),
+    col(Roll.roll_no),
+    col(Roll.barcode),
+    col(Roll.initial_meters),
+    col(Roll.remaining_meters),
+    col(Roll.unit_cost),
+    col(Roll.dye_lot),
 )
 
 
@@ -77,10 +84,12 @@ class RollPlan:
     def find_fabric(self, row: RollRow) -> Draft | None:
         """Return the row's variant, or None after reporting an error."""
         if row.product_barcode:
-            field, variant = Field.PRODUCT_BARCODE, self.catalogue.find_variant(row.product_barcode)
+            field = Field.PRODUCT_BARCODE
+            variant = self.catalogue.find_variant(row.product_barcode)
             variants = [variant] if variant else []
         else:
-            field, key = Field.NAME, tuple(map(build_key, (row.name, row.color, row.size)))
+            field = Field.NAME
+            key = (build_key(row.name), build_key(row.color), build_key(row.size))
             pattern = tuple(part or None for part in key)
             variants = self.variants_by_pattern[key] or self.variants_by_pattern[pattern]
         if not variants:
@@ -127,7 +136,7 @@ class RollPlan:
             self.openings.append(opening)
         change = Change(
             row.source.number,
-            " · ".join(filter(None, [row.roll_no, format_item_name(product, variant)])),
+            join_name_parts(row.roll_no, format_item_name(product, variant)),
             self.update_roll(row, roll) if roll else [],
             qty=None if roll else row.meters,
             unit=Unit.METER,

@@ -18,9 +18,9 @@ from app.imports.limits import (
     HEADER_SEARCH_ROW_COUNT,
     MAX_COLUMN_COUNT,
     MAX_FILE_BYTES,
-    check_column_count,
-    check_row_count,
-    check_workbook_size,
+    require_columns_within_limit,
+    require_rows_within_limit,
+    require_workbook_within_limits,
 )
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -86,7 +86,7 @@ def read_csv(content: bytes, score_header: HeaderScorer) -> Sheet:
 
 
 def iterate_csv_rows(text: str, delimiter: str) -> Iterator[list[str]]:
-    # Without `strict`, an unclosed quote would swallow all later rows.
+    # Without `strict`, an unclosed quote would consume all later rows.
     reader = csv.reader(
         StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
     )
@@ -103,7 +103,7 @@ def read_workbook(content: bytes, score_header: HeaderScorer) -> Sheet:
     from app.imports.workbooks import iterate_worksheet_rows, open_worksheets
 
     with ZipFile(BytesIO(content)) as archive:
-        check_workbook_size(archive, file_bytes=len(content))
+        require_workbook_within_limits(archive, file_bytes=len(content))
     with open_worksheets(content) as worksheets:
         worksheet = max(
             worksheets,
@@ -113,11 +113,11 @@ def read_workbook(content: bytes, score_header: HeaderScorer) -> Sheet:
 
 
 def iterate_filled_rows(rows: Iterable[Sequence[Cell]]) -> Iterator[SheetRow]:
-    """Skip the rows without a letter or digit, which are empty or rule off a table."""
+    """Skip the rows without a letter or digit, which are empty or separator lines."""
     filled_count = 0
     for number, cells in enumerate(rows, start=1):
-        check_row_count(filled_count - HEADER_SEARCH_ROW_COUNT, row_number=number)
-        check_column_count(len(cells))
+        require_rows_within_limit(filled_count - HEADER_SEARCH_ROW_COUNT, row_number=number)
+        require_columns_within_limit(len(cells))
         if any(ALPHANUMERIC.search(str(cell)) for cell in cells if cell != ""):
             filled_count += 1
             yield SheetRow(number, cells)

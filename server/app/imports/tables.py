@@ -9,7 +9,7 @@ from app.core.errors import InvalidInputError
 from app.imports.cells import Cell, format_cell
 from app.imports.columns import list_fields, match_columns
 from app.imports.errors import EmptyFileError
-from app.imports.limits import HEADER_SEARCH_ROW_COUNT, check_row_count
+from app.imports.limits import HEADER_SEARCH_ROW_COUNT, require_rows_within_limit
 from app.imports.models import DecimalSeparator, ImportKind, ProblemCode
 from app.imports.models import ImportField as Field
 from app.imports.notation import Notation, parse_date, parse_number, remove_meter_suffix
@@ -19,8 +19,12 @@ from app.imports.sheets import SheetRow, read_sheet
 
 QUANTITY_FIELDS = [Field.STOCK, Field.LOW_STOCK, Field.METERS, Field.INITIAL_METERS]
 AMOUNT_FIELDS = [
-    *(Field.PRICE, Field.BRANCH_PRICE, Field.COST),
-    *(Field.CREDIT_LIMIT, Field.BALANCE, Field.PAYABLE),
+    Field.PRICE,
+    Field.BRANCH_PRICE,
+    Field.COST,
+    Field.CREDIT_LIMIT,
+    Field.BALANCE,
+    Field.PAYABLE,
 ]
 TOTAL_LABEL = re.compile(r"(grand |sub ?)?totals?:?", re.IGNORECASE)
 
@@ -39,7 +43,7 @@ class Table:
         self.header = max(sheet.rows[:HEADER_SEARCH_ROW_COUNT], key=score_row)
         self.rows = [row for row in sheet.rows if self.is_data_row(row)]
         self.remove_total_row()
-        check_row_count(len(self.rows))
+        require_rows_within_limit(len(self.rows))
         self.headers = [format_cell(cell) for cell in self.header.cells]
         self.mapping = self.build_mapping(options.parse_mapping())
         self.numbers = self.build_number_notation(options.decimal_separator)

@@ -20,7 +20,7 @@ from app.invites.errors import InvalidInviteError
 from app.invites.models import Invite, InviteAction
 from app.invites.schemas import AcceptInviteRequest, InviteCreate, IssuedInviteRead
 from app.mail.service import queue_mail
-from app.members.assignments import validate_branch_ids
+from app.members.assignments import require_assignable_branches
 from app.members.models import Member, MemberAction
 from app.members.service import require_unused_email
 
@@ -51,7 +51,7 @@ def create_invite(context: Context, *, body: InviteCreate) -> IssuedInviteRead:
         code_hash=hash_token(normalize_invite_code(code)),
         email=body.email,
         role=body.role,
-        branch_ids=validate_branch_ids(context, role=body.role, branch_ids=body.branch_ids),
+        branch_ids=require_assignable_branches(context, role=body.role, branch_ids=body.branch_ids),
         created_by=context.actor.id,
         expires_at=context.now + timedelta(days=INVITE_TTL_DAYS),
     )

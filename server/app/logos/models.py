@@ -12,7 +12,7 @@ class LogoAction(AuditAction):
 
 
 class Logo(BusinessRecord, table=True):
-    """Each upload is a new row with a new URL, so a phone can keep its copy for good."""
+    """Each upload is a new row with a new URL, so a phone can cache it indefinitely."""
 
     __table_args__ = (
         build_foreign_key("branch_id", "branch"),

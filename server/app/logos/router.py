@@ -15,11 +15,13 @@ PNG_MEDIA_TYPE = "image/png"
 
 router = APIRouter(tags=[Topic.BUSINESS])
 
+CAN_MANAGE = [require_permission(Permission.MANAGE_BUSINESS)]
+
 
 @router.put(
     "/branches/{id}/logo",
     max_body_size=MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
-    dependencies=[require_permission(Permission.MANAGE_BUSINESS)],
+    dependencies=CAN_MANAGE,
 )
 def upload_logo(context: ReadContext, id: UUID, file: UploadFile) -> BranchRead:
     png = normalize_logo(file.file)
@@ -27,7 +29,7 @@ def upload_logo(context: ReadContext, id: UUID, file: UploadFile) -> BranchRead:
     return BranchRead.model_validate(branch)
 
 
-@router.delete("/branches/{id}/logo", dependencies=[require_permission(Permission.MANAGE_BUSINESS)])
+@router.delete("/branches/{id}/logo", dependencies=CAN_MANAGE)
 def remove_logo(context: WriteContext, id: UUID) -> BranchRead:
     return BranchRead.model_validate(service.remove_logo(context, branch_id=id))
 

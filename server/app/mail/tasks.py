@@ -42,7 +42,7 @@ def deliver_mail(session: Session, gateway: MailGateway, mail: PendingMail) -> N
     try:
         gateway.send(recipient=mail.recipient, subject=mail.subject, body=mail.body)
     except Exception:
-        # Any failure is retried later, so that one mail never blocks those behind it.
+        # Any failure is retried later, so that one mail never blocks later ones.
         delay_index = min(mail.attempt_count, len(RETRY_DELAYS_SECONDS) - 1)
         delay = timedelta(seconds=RETRY_DELAYS_SECONDS[delay_index])
         mail.attempt_count += 1

@@ -21,7 +21,7 @@ from app.members.schemas import MemberUpdate
 
 def update_member(context: Context, *, member_id: UUID, body: MemberUpdate) -> Member:
     member = context.get_record(Member, member_id)
-    branch_ids = validate_branch_ids(
+    branch_ids = require_assignable_branches(
         context,
         role=body.role or member.role,
         branch_ids=member.branch_ids if body.branch_ids is None else body.branch_ids,
@@ -43,7 +43,7 @@ def update_member(context: Context, *, member_id: UUID, body: MemberUpdate) -> M
     return member
 
 
-def validate_branch_ids(
+def require_assignable_branches(
     context: Context, *, role: Role, branch_ids: list[UUID], assigned_ids: Collection[UUID] = ()
 ) -> list[UUID]:
     """Return `branch_ids` without repeats. Those not in `assigned_ids` must be active."""

@@ -17,19 +17,19 @@ from app.purchase_orders.schemas import (
     PurchaseOrderSummary,
 )
 
-router = APIRouter(tags=[Topic.PURCHASING])
+router = APIRouter(
+    tags=[Topic.PURCHASING], dependencies=[require_permission(Permission.MANAGE_PURCHASING)]
+)
 
-CAN_PURCHASE = [require_permission(Permission.MANAGE_PURCHASING)]
 
-
-@router.get("/purchase-orders", dependencies=CAN_PURCHASE)
+@router.get("/purchase-orders")
 def list_purchase_orders(
     context: ReadContext, query: Annotated[PurchaseOrderQuery, Query()]
 ) -> Page[PurchaseOrderSummary]:
     return queries.list_orders(context, query=query)
 
 
-@router.post("/purchase-orders", status_code=201, dependencies=CAN_PURCHASE)
+@router.post("/purchase-orders", status_code=201)
 def create_purchase_order(
     write: IdempotentWriteDep, body: PurchaseOrderCreate
 ) -> PurchaseOrderRead:
@@ -37,12 +37,12 @@ def create_purchase_order(
     return write.store_response(queries.read_order(write.context, order))
 
 
-@router.get("/purchase-orders/{id}", dependencies=CAN_PURCHASE)
+@router.get("/purchase-orders/{id}")
 def get_purchase_order(context: ReadContext, id: UUID) -> PurchaseOrderRead:
     return queries.read_order(context, queries.get_order(context, id))
 
 
-@router.put("/purchase-orders/{id}", dependencies=CAN_PURCHASE)
+@router.put("/purchase-orders/{id}")
 def update_purchase_order(
     write: IdempotentWriteDep, id: UUID, body: PurchaseOrderContent
 ) -> PurchaseOrderRead:
@@ -50,19 +50,19 @@ def update_purchase_order(
     return write.store_response(queries.read_order(write.context, order))
 
 
-@router.post("/purchase-orders/{id}/send", dependencies=CAN_PURCHASE)
+@router.post("/purchase-orders/{id}/send")
 def send_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
     order = service.send_order(write.context, order_id=id)
     return write.store_response(queries.read_order(write.context, order))
 
 
-@router.post("/purchase-orders/{id}/cancel", dependencies=CAN_PURCHASE)
+@router.post("/purchase-orders/{id}/cancel")
 def cancel_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
     order = service.cancel_order(write.context, order_id=id)
     return write.store_response(queries.read_order(write.context, order))
 
 
-@router.post("/purchase-orders/{id}/close", dependencies=CAN_PURCHASE)
+@router.post("/purchase-orders/{id}/close")
 def close_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
     order = service.close_order(write.context, order_id=id)
     return write.store_response(queries.read_order(write.context, order))

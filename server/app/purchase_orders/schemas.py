@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
+from app.branches.schemas import BranchFilter
 from app.catalogue.schemas import ItemSummary
 from app.core.pagination import PageQuery
 from app.core.schemas import (
@@ -42,8 +43,7 @@ class PurchaseOrderCreate(PurchaseOrderContent):
     branch_id: UUID
 
 
-class PurchaseQuery(PageQuery):
-    branch_id: UUID | None = None
+class PurchaseQuery(BranchFilter, PageQuery):
     supplier_id: UUID | None = None
     search: ShortText = Field(default="", description="A number or a supplier's name.")
 

@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, func, literal_column, select, true
 
+from app.catalogue.items import NAME_SEPARATOR
 from app.catalogue.models import Product, Variant
 from app.corrections.models import Correction
 from app.customers.models import Customer, LedgerEntry, LedgerEntryType
@@ -41,7 +42,7 @@ SETTLEMENT_COLUMNS = {
     "slip_number": Slip.number,
 }
 ITEM_NAME = (
-    select(func.concat_ws(" · ", Product.name, Variant.color, Variant.size))
+    select(func.concat_ws(NAME_SEPARATOR, Product.name, Variant.color, Variant.size))
     .join_from(Variant, Product)
     .where(Variant.id == StockMovement.variant_id)
     .scalar_subquery()

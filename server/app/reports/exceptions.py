@@ -1,4 +1,4 @@
-"""The exceptions report: whatever an owner may want to ask about."""
+"""The exceptions report: voids, large discounts, write-offs and other entries to review."""
 
 from collections.abc import Iterable
 from typing import Any

@@ -1,12 +1,10 @@
-from decimal import Decimal
 from typing import Any
 
 from sqlalchemy import ColumnElement
-from sqlmodel import and_, col, func
+from sqlmodel import and_, col
 
 from app.branches.access import filter_by_branch
 from app.core.context import Context
-from app.core.money import ZERO
 from app.reports.schemas import ReportQuery
 
 
@@ -16,9 +14,3 @@ def match_period(context: Context, model: Any, query: ReportQuery) -> ColumnElem
         filter_by_branch(context, model.branch_id, query.branch_id),
         col(model.business_date).between(query.start_date, query.end_date),
     )
-
-
-def build_sum(column: Any, *conditions: Any) -> ColumnElement[Decimal]:
-    """Sum `column` over the rows that meet `conditions`. No rows sum to zero."""
-    total = func.sum(column)
-    return func.coalesce(total.filter(*conditions) if conditions else total, ZERO)

@@ -3,11 +3,11 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from app.auth.dependencies import ReadContext, require_permission
+from app.branches.schemas import BranchFilter
 from app.core.pagination import Page
 from app.core.permissions import Permission
 from app.reports import exceptions, register, sales, stock, summary
 from app.reports.schemas import (
-    BranchScope,
     DaySales,
     ExceptionRow,
     ExceptionsQuery,
@@ -83,7 +83,7 @@ def list_write_offs(context: ReadContext, query: Period) -> Page[WriteOffTotal]:
 
 @router.get("/reports/stock-value")
 def list_stock_values(
-    context: ReadContext, query: Annotated[BranchScope, Query()]
+    context: ReadContext, query: Annotated[BranchFilter, Query()]
 ) -> Page[StockValue]:
     return Page(items=stock.list_stock_values(context, query=query), next_cursor=None)
 

@@ -10,9 +10,10 @@ from sqlmodel import col, select
 from app.branches.service import list_branches
 from app.catalogue.items import Item
 from app.catalogue.models import Product, Unit, Variant
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.members.models import Member
-from app.reports.filters import build_sum, match_period
+from app.reports.filters import match_period
 from app.reports.schemas import (
     DaySales,
     ProductSales,
@@ -85,7 +86,7 @@ def list_top_products(context: Context, *, query: TopItemsQuery) -> list[Product
 
 
 def load_first_items(context: Context, product_ids: list[UUID]) -> dict[UUID, Item]:
-    """Map each product to its first variant, whose swatch stands for it."""
+    """Map each product to its first variant, whose swatch represents it."""
     statement = select(Variant, Product).join(Product).where(col(Product.id).in_(product_ids))
     items: dict[UUID, Item] = {}
     for variant, product in context.session.exec(statement.order_by(col(Variant.sequence))):

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
+from app.branches.schemas import BranchFilter
 from app.catalogue.models import Unit
 from app.core.pagination import PageQuery
 from app.core.schemas import ApiModel, DecimalString, Percent
@@ -15,11 +16,7 @@ from app.stock.schemas import RollRead
 MAX_DAY_COUNT = 3660
 
 
-class BranchScope(ApiModel):
-    branch_id: UUID | None = Field(default=None, description="Default: all of the member's.")
-
-
-class ReportQuery(BranchScope):
+class ReportQuery(BranchFilter):
     start_date: date
     end_date: date
 
@@ -49,7 +46,7 @@ class RegisterQuery(ReportQuery, PageQuery):
     pass
 
 
-class SlowRollsQuery(BranchScope, PageQuery):
+class SlowRollsQuery(BranchFilter, PageQuery):
     idle_day_count: int = Field(default=60, ge=1, le=MAX_DAY_COUNT)
 
 

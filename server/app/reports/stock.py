@@ -1,16 +1,17 @@
-"""What stock is worth, what was written off, and what does not sell."""
+"""The reports of stock value, write-offs and slow rolls."""
 
 from datetime import timedelta
 
 from sqlmodel import col, func, literal, select, union_all
 
 from app.branches.access import filter_by_branch
+from app.branches.schemas import BranchFilter
 from app.catalogue.models import Product, Unit, Variant
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.pagination import Page, fetch_page
-from app.reports.filters import build_sum, match_period
+from app.reports.filters import match_period
 from app.reports.schemas import (
-    BranchScope,
     ReportQuery,
     SlowRoll,
     SlowRollsQuery,
@@ -40,7 +41,7 @@ def list_write_offs(context: Context, *, query: ReportQuery) -> list[WriteOffTot
     ]
 
 
-def list_stock_values(context: Context, *, query: BranchScope) -> list[StockValue]:
+def list_stock_values(context: Context, *, query: BranchFilter) -> list[StockValue]:
     levels = (
         select(
             StockLevel.branch_id, col(Product.unit), col(StockLevel.qty), col(Product.cost_price)

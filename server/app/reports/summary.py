@@ -5,12 +5,13 @@ from decimal import Decimal
 from sqlalchemy import select as select_columns
 from sqlmodel import col, select
 
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.money import ZERO, round_amount, sum_amounts
 from app.expenses.queries import summarize_expenses
 from app.expenses.schemas import ExpenseSummaryQuery
 from app.payments.models import Payment, PaymentKind, PaymentMethod
-from app.reports.filters import build_sum, match_period
+from app.reports.filters import match_period
 from app.reports.schemas import MethodSales, ReportQuery, SummaryRead
 from app.reports.stock import list_write_offs
 from app.sales.models import SoldLine

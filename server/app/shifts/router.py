@@ -11,6 +11,7 @@ from app.core.pagination import Page
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
 from app.shifts import access, cash_movements, queries, service
+from app.shifts.cash_movement_queries import read_cash_movement
 from app.shifts.schemas import (
     CashMovementCorrection,
     CashMovementCreate,
@@ -80,12 +81,12 @@ def create_cash_movement(
     write: IdempotentWriteDep, id: UUID, body: CashMovementCreate
 ) -> CashMovementRead:
     movement = cash_movements.create_cash_movement(write.context, shift_id=id, content=body)
-    return write.store_response(queries.read_cash_movement(write.context, movement))
+    return write.store_response(read_cash_movement(write.context, movement))
 
 
 @router.get("/cash-movements/{id}", dependencies=CAN_HANDLE_PAYMENTS)
 def get_cash_movement(context: ReadContext, id: UUID) -> CashMovementRead:
-    return queries.read_cash_movement(context, cash_movements.get_cash_movement(context, id))
+    return read_cash_movement(context, cash_movements.get_cash_movement(context, id))
 
 
 @router.post("/cash-movements/{id}/correct", dependencies=CAN_CORRECT)
@@ -93,7 +94,7 @@ def correct_cash_movement(
     write: IdempotentWriteDep, id: UUID, body: CashMovementCorrection
 ) -> CashMovementRead:
     original = cash_movements.correct_cash_movement(write.context, movement_id=id, body=body)
-    return write.store_response(queries.read_cash_movement(write.context, original))
+    return write.store_response(read_cash_movement(write.context, original))
 
 
 @router.get("/reconciliation", dependencies=CAN_HANDLE_PAYMENTS)

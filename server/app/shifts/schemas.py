@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from app.branches.schemas import BranchQuery
+from app.branches.schemas import BranchFilter, BranchQuery
 from app.core.pagination import PageQuery
 from app.core.schemas import Amount, ApiModel, DecimalString, PositiveAmount, Reason, RequestModel
 from app.corrections.schemas import CorrectionRead
@@ -34,8 +34,7 @@ class ShiftApproval(RequestModel):
     approval: Approval | None = None
 
 
-class ShiftQuery(PageQuery):
-    branch_id: UUID | None = None
+class ShiftQuery(BranchFilter, PageQuery):
     status: ShiftStatus | None = None
 
 

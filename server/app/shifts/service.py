@@ -37,7 +37,7 @@ def open_shift(context: Context, *, body: ShiftCreate) -> Shift:
         business_date=context.today,
     )
     context.session.add(shift)
-    record_shift_change(
+    record_shift_event(
         context,
         ShiftAction.OPENED,
         shift,
@@ -78,7 +78,7 @@ def close_shift(context: Context, *, shift_id: UUID, body: ShiftClosing) -> Shif
     shift.status = ShiftStatus.APPROVED if shift.cash_difference == 0 else ShiftStatus.CLOSED
     shift.closed_by = context.actor.id
     shift.closed_at = context.now
-    record_shift_change(
+    record_shift_event(
         context,
         ShiftAction.CLOSED,
         shift,
@@ -103,11 +103,11 @@ def approve_shift(context: Context, *, shift_id: UUID) -> Shift:
     shift.status = ShiftStatus.APPROVED
     shift.approved_by = approver.id
     shift.approved_at = context.now
-    record_shift_change(context, ShiftAction.APPROVED, shift, cash_difference=shift.cash_difference)
+    record_shift_event(context, ShiftAction.APPROVED, shift, cash_difference=shift.cash_difference)
     return shift
 
 
-def record_shift_change(
+def record_shift_event(
     context: Context, action: ShiftAction, shift: Shift, **amounts: Decimal | None
 ) -> None:
     record_event(

@@ -20,37 +20,37 @@ from app.stocktakes.schemas import (
     StocktakeSummary,
 )
 
-router = APIRouter(tags=[Topic.STOCKTAKES])
+router = APIRouter(
+    tags=[Topic.STOCKTAKES], dependencies=[require_permission(Permission.MANAGE_STOCK)]
+)
 
-CAN_MANAGE = [require_permission(Permission.MANAGE_STOCK)]
 
-
-@router.get("/stocktakes", dependencies=CAN_MANAGE)
+@router.get("/stocktakes")
 def list_stocktakes(
     context: ReadContext, query: Annotated[StocktakeQuery, Query()]
 ) -> Page[StocktakeSummary]:
     return queries.list_stocktakes(context, query=query)
 
 
-@router.post("/stocktakes", status_code=201, dependencies=CAN_MANAGE)
+@router.post("/stocktakes", status_code=201)
 def start_stocktake(write: IdempotentWriteDep, body: StocktakeCreate) -> StocktakeRead:
     stocktake = service.start_stocktake(write.context, branch_id=body.branch_id)
     return write.store_response(queries.read_stocktake(write.context, stocktake))
 
 
-@router.get("/stocktakes/{id}", dependencies=CAN_MANAGE)
+@router.get("/stocktakes/{id}")
 def get_stocktake(context: ReadContext, id: UUID) -> StocktakeRead:
     return queries.read_stocktake(context, service.get_stocktake(context, id))
 
 
-@router.get("/stocktakes/{id}/counts", dependencies=CAN_MANAGE)
+@router.get("/stocktakes/{id}/counts")
 def list_stocktake_counts(
     context: ReadContext, id: UUID, query: Annotated[StocktakeCountQuery, Query()]
 ) -> Page[StocktakeCountRead]:
     return queries.list_counts(context, service.get_stocktake(context, id), query=query)
 
 
-@router.post("/stocktakes/{id}/counts", dependencies=CAN_MANAGE)
+@router.post("/stocktakes/{id}/counts")
 def record_stocktake_count(
     write: IdempotentWriteDep, id: UUID, body: StocktakeCountCreate
 ) -> StocktakeCountRead:
@@ -58,13 +58,13 @@ def record_stocktake_count(
     return write.store_response(queries.read_counts(write.context, [count])[0])
 
 
-@router.delete("/stocktake-counts/{id}", dependencies=CAN_MANAGE)
+@router.delete("/stocktake-counts/{id}")
 def remove_stocktake_count(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
     stocktake = counts.remove_count(write.context, count_id=id)
     return write.store_response(queries.read_stocktake(write.context, stocktake))
 
 
-@router.get("/stocktakes/{id}/uncounted", tags=[Topic.STOCK], dependencies=CAN_MANAGE)
+@router.get("/stocktakes/{id}/uncounted", tags=[Topic.STOCK])
 def list_uncounted_lines(
     context: ReadContext, id: UUID, query: Annotated[PageQuery, Query()]
 ) -> Page[StockLineRead]:
@@ -72,13 +72,13 @@ def list_uncounted_lines(
     return uncounted.list_uncounted_lines(context, service.get_stocktake(context, id), query=query)
 
 
-@router.post("/stocktakes/{id}/post", dependencies=CAN_MANAGE)
+@router.post("/stocktakes/{id}/post")
 def post_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
     stocktake = service.post_stocktake(write.context, stocktake_id=id)
     return write.store_response(queries.read_stocktake(write.context, stocktake))
 
 
-@router.post("/stocktakes/{id}/cancel", dependencies=CAN_MANAGE)
+@router.post("/stocktakes/{id}/cancel")
 def cancel_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
     stocktake = service.cancel_stocktake(write.context, stocktake_id=id)
     return write.store_response(queries.read_stocktake(write.context, stocktake))

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from app.branches.schemas import BranchFilter
 from app.core.pagination import PageQuery
 from app.core.schemas import ApiModel, DecimalString, Quantity, RequestModel
 from app.stock.schemas import ExpectedQuantity, StockLineRead
@@ -23,8 +24,8 @@ class StocktakeCountCreate(RequestModel):
     expected_qty: ExpectedQuantity = None
 
 
-class StocktakeQuery(PageQuery):
-    branch_id: UUID | None = None
+class StocktakeQuery(BranchFilter, PageQuery):
+    pass
 
 
 class StocktakeCountQuery(PageQuery):

@@ -1,4 +1,4 @@
-"""The one place where a supplier's payable changes."""
+"""Posts the entries that change a supplier's payable. Imports insert opening entries in bulk."""
 
 from datetime import date
 from decimal import Decimal

@@ -1,6 +1,5 @@
 """Builds the supplier responses. A payable belongs to the business, so it spans all branches."""
 
-import re
 from collections.abc import Iterable, Sequence
 from typing import Any
 from uuid import UUID
@@ -8,9 +7,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select
 
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.pagination import Page, PageQuery, fetch_page
-from app.core.search import match_words
+from app.core.search import match_words, parse_document_number
 from app.corrections.service import load_corrections
 from app.members.names import load_member_names
 from app.suppliers.models import Supplier, SupplierEntry, SupplierEntryType
@@ -36,16 +36,16 @@ def match_number_or_supplier(
     search: str, number_column: Any, supplier_column: Any
 ) -> ColumnElement[bool]:
     """Read a short number as a document's number, and anything else as a supplier's name."""
-    if re.fullmatch(r"[1-9][0-9]{0,6}", search):
-        return col(number_column) == int(search)
+    if number := parse_document_number(search):
+        return col(number_column) == number
     return col(supplier_column).in_(select(Supplier.id).where(match_words(search, Supplier.name)))
 
 
 def sum_payables(context: Context) -> PayablesRead:
     payable = col(Supplier.payable)
     statement = select(
-        func.coalesce(func.sum(payable).filter(payable > 0), 0),
-        func.coalesce(func.sum(-payable).filter(payable < 0), 0),
+        build_sum(payable, payable > 0),
+        build_sum(-payable, payable < 0),
         func.count().filter(payable > 0),
     )
     total_payable, total_advance, supplier_count = context.session.exec(statement).one()

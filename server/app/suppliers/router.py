@@ -8,7 +8,7 @@ from app.core.changes import Topic
 from app.core.pagination import Page, PageQuery
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
-from app.suppliers import payments, queries, service
+from app.suppliers import opening_payables, payments, queries, service
 from app.suppliers.models import Supplier, SupplierEntry
 from app.suppliers.schemas import (
     OpeningPayableCorrection,
@@ -74,7 +74,7 @@ def get_supplier_entry(context: ReadContext, id: UUID) -> SupplierEntryRead:
 def set_opening_payable(
     write: IdempotentWriteDep, id: UUID, body: OpeningPayableFields
 ) -> SupplierEntryRead:
-    entry = service.set_opening_payable(write.context, supplier_id=id, body=body)
+    entry = opening_payables.set_opening_payable(write.context, supplier_id=id, body=body)
     return write.store_response(queries.read_entry(write.context, entry))
 
 
@@ -82,7 +82,7 @@ def set_opening_payable(
 def correct_opening_payable(
     write: IdempotentWriteDep, id: UUID, body: OpeningPayableCorrection
 ) -> SupplierEntryRead:
-    entry = service.correct_opening_payable(write.context, entry_id=id, body=body)
+    entry = opening_payables.correct_opening_payable(write.context, entry_id=id, body=body)
     return write.store_response(queries.read_entry(write.context, entry))
 
 

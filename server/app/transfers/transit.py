@@ -1,7 +1,7 @@
 """Moves a transfer's stock out of the sending branch, and into the branch that ends up with it.
 
-A roll keeps its meters on the way, so its transfer movements have a `qty_change` of 0. In transit
-it keeps the sender's `branch_id`.
+A roll keeps its meters in transit, so its transfer movements have a `qty_change` of 0. It also
+keeps the sender's `branch_id`.
 """
 
 from collections.abc import Iterable, Sequence

@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from app.catalogue.branch_prices import set_branch_price
 from app.catalogue.models import Unit, Variant
 from app.catalogue.schemas import (
     BranchPriceUpdate,
@@ -15,7 +16,7 @@ from app.catalogue.schemas import (
     TaxRateCreate,
     VariantCreate,
 )
-from app.catalogue.service import create_product, set_branch_price, update_product
+from app.catalogue.service import create_product, update_product
 from app.catalogue.tax_rates import create_tax_rate
 from app.core.context import Context
 from dev.demo.shop import DemoItem, DemoShop

@@ -33,7 +33,7 @@ class DemoBranch:
 @dataclass(frozen=True)
 class DemoItem(Item):
     supplier_name: str
-    # The relative chance of being in a random sale. An item with 0 is never reordered.
+    # The relative probability of being in a random sale. An item with 0 is never reordered.
     sales_weight: int
 
 

@@ -55,7 +55,7 @@ def schedule_stock_changes(shop: DemoShop) -> None:
         timeline.schedule_on(action, days_ago=days_ago, hour=11.3)
     timeline.schedule_on(partial(count_stock, shop, liberty_market), days_ago=22, hour=9.2)
 
-    timeline.schedule_on(partial(read_alerts, shop), days_ago=2, hour=9)
+    timeline.schedule_on(partial(mark_alerts_read, shop), days_ago=2, hour=9)
     for branch in shop.branches:
         for days_ago, item in enumerate(shop.list_product_items(LOW_STOCK_PRODUCT_NAME), start=1):
             action = partial(sell_below_threshold, shop, branch, item)
@@ -90,7 +90,7 @@ def count_stock(shop: DemoShop, branch: DemoBranch) -> None:
     post_stocktake(context, stocktake_id=stocktake.id)
 
 
-def read_alerts(shop: DemoShop) -> None:
+def mark_alerts_read(shop: DemoShop) -> None:
     for branch in shop.branches:
         mark_notifications_read(shop.build_context(branch.supervisor), notification_id=None)
 
