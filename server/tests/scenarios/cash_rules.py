@@ -2,14 +2,12 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from hypothesis import strategies
-from hypothesis.stateful import Bundle, consumes, precondition, rule
+from hypothesis.stateful import Bundle, consumes, rule
 
 from tests.scenarios.shop_machine import AMOUNTS, INDEXES, ShopMachine
 from tests.support.shifts import close_shift, create_cash_movement
 
 MOVEMENT_SIGNS = {"paid_in": 1, "paid_out": -1, "bank_deposit": -1}
-# Every step reads every shift.
-MAX_SHIFT_COUNT = 4
 
 
 class CashRecord(NamedTuple):
@@ -81,7 +79,6 @@ class CashRules(ShopMachine):
         self.correct_record("supplier-payments", payment)
         self.expected_payable -= payment.cash_change
 
-    @precondition(lambda self: len(self.expected_cash) < MAX_SHIFT_COUNT)
     @rule(branch_index=INDEXES, counted_cash=AMOUNTS)
     def start_next_shift(self, branch_index, counted_cash):
         branch_id = self.branch_ids[branch_index]

@@ -5,7 +5,7 @@ from hypothesis.stateful import Bundle, consumes, initialize, multiple, rule
 
 from app.core.money import CENT, allocate_amount
 from app.payments.models import PaymentMethod
-from tests.scenarios.shop_machine import INDEXES, UNIT_COUNTS, ShopMachine
+from tests.scenarios.shop_machine import INDEXES, SOURCE_INDEXES, UNIT_COUNTS, ShopMachine
 from tests.support.reversals import build_return, get_refund_amounts
 
 METHODS = [method.value for method in PaymentMethod]
@@ -20,27 +20,28 @@ def convert_to_qty(line, unit_count):
 class SalesRules(ShopMachine):
     slips = Bundle("slips")
 
-    @initialize(target=slips, data=strategies.data())
-    def make_first_sales(self, data):
+    @initialize(target=slips)
+    def make_first_sales(self):
         """Give returns and voids a slip from each branch to work on from the first step."""
         return multiple(
-            *(self.make_sale(data, index, index, [5, 3], (1, 1, 0, 2), 0) for index in range(2))
+            *(self.make_sale(index, index, [(0, 5), (1, 3)], (1, 1, 0, 2), 0) for index in range(2))
         )
 
     @rule(
         target=slips,
-        data=strategies.data(),
         branch_index=INDEXES,
         customer_index=INDEXES,
-        unit_counts=strategies.lists(UNIT_COUNTS, min_size=1, max_size=3),
+        line_inputs=strategies.lists(
+            strategies.tuples(SOURCE_INDEXES, UNIT_COUNTS), min_size=1, max_size=3
+        ),
         method_weights=METHOD_WEIGHTS,
         change=strategies.integers(0, 100),
     )
-    def make_sale(self, data, branch_index, customer_index, unit_counts, method_weights, change):
+    def make_sale(self, branch_index, customer_index, line_inputs, method_weights, change):
         branch_id, customer_id = self.branch_ids[branch_index], self.customer_ids[customer_index]
         lines = []
-        for unit_count in unit_counts:
-            source = self.draw_stock_source(data, branch_id)
+        for source_index, unit_count in line_inputs:
+            source = self.get_stock_source(branch_id, source_index)
             lines.append({**source, "qty": convert_to_qty(source, unit_count)})
         body = {"branchId": branch_id, "customerId": customer_id, "lines": lines, "discount": "10"}
         if not (slip := self.try_post("/slips", body, "insufficient_stock")):
@@ -84,7 +85,7 @@ class SalesRules(ShopMachine):
         if reversal := self.try_post(f"/slips/{slip['id']}/void", body, "slip_fully_returned"):
             self.apply_reversal(slip, reversal)
 
-        reversals = self.client.get(f"/slips/{slip['id']}/reversals")["items"]
+        reversals = self.client.list_items(f"/slips/{slip['id']}/reversals")
         refunds = [refund for reversal in reversals for refund in reversal["refunds"]]
         assert sum(Decimal(refund["amount"]) for refund in refunds) == Decimal(slip["total"])
 

@@ -18,11 +18,13 @@ from app.stock.models import Roll, RollStatus, StockLevel, StockMovement
 from app.suppliers.models import Supplier, SupplierEntry
 from tests.support.accounts import sign_up
 from tests.support.client import get_error, parse_success
-from tests.support.shifts import create_shift, get_expected_cash
+from tests.support.shifts import create_shift
 
 AMOUNTS = strategies.decimals("0.01", "5000", places=2)
 # Selects one of the two branches or customers.
 INDEXES = strategies.integers(0, 1)
+# Selects the garment, which is 0, or a roll.
+SOURCE_INDEXES = strategies.integers(0, 5)
 UNIT_COUNTS = strategies.integers(1, 5)
 OPENING_FLOAT = Decimal(5000)
 OPENING_QTY = Decimal(30)
@@ -90,17 +92,23 @@ class ShopMachine(RuleBasedStateMachine):
     def load_rows(self, model):
         return self.session.exec(select(model).execution_options(populate_existing=True)).all()
 
-    def draw_stock_source(self, data, branch_id):
-        """Draw the garment or one of the branch's rolls, as the fields of a request's line."""
+    def get_stock_source(self, branch_id, source_index):
+        """Return the garment or one of the branch's rolls, as the fields of a request's line."""
         rolls = sorted(self.load_rows(Roll), key=lambda roll: roll.sequence)
         sources = [{"variantId": self.garment_id}] + [
             {"variantId": self.fabric_id, "rollId": str(roll.id)}
             for roll in rolls
             if str(roll.branch_id) == branch_id
         ]
-        return data.draw(strategies.sampled_from(sources))
+        return sources[source_index % len(sources)]
 
     @invariant()
+    def check_stored_figures(self):
+        self.check_stock_equals_movements()
+        self.check_balances_equal_ledgers()
+        self.check_payable_equals_entries()
+        self.check_expected_cash_equals_cash_movements()
+
     def check_stock_equals_movements(self):
         movement_sums = defaultdict(Decimal)
         for row in self.load_rows(StockMovement):
@@ -116,7 +124,6 @@ class ShopMachine(RuleBasedStateMachine):
                 stock[str(roll.variant_id)] += roll.remaining_meters
         assert stock == self.expected_stock
 
-    @invariant()
     def check_balances_equal_ledgers(self):
         entries, charges = self.load_rows(LedgerEntry), self.load_rows(UnpaidCharge)
         for customer in self.load_rows(Customer):
@@ -126,14 +133,14 @@ class ShopMachine(RuleBasedStateMachine):
             assert customer.balance == entry_sum == self.expected_balances[str(customer.id)]
             assert unpaid_sum == max(customer.balance, 0)
 
-    @invariant()
     def check_payable_equals_entries(self):
         [supplier] = self.load_rows(Supplier)
         entry_sum = sum(entry.payable_change for entry in self.load_rows(SupplierEntry))
 
         assert supplier.payable == entry_sum == self.expected_payable
 
-    @invariant()
     def check_expected_cash_equals_cash_movements(self):
-        for shift_id, expected_cash in self.expected_cash.items():
-            assert Decimal(get_expected_cash(self.client, {"id": shift_id})) == expected_cash
+        shifts = self.client.list_items("/shifts")
+        assert {
+            shift["id"]: Decimal(shift["expectedCash"]) for shift in shifts
+        } == self.expected_cash

@@ -3,7 +3,7 @@ from decimal import Decimal
 from hypothesis import strategies
 from hypothesis.stateful import Bundle, consumes, multiple, rule
 
-from tests.scenarios.shop_machine import AMOUNTS, INDEXES, UNIT_COUNTS, ShopMachine
+from tests.scenarios.shop_machine import AMOUNTS, INDEXES, SOURCE_INDEXES, UNIT_COUNTS, ShopMachine
 
 
 class StockRules(ShopMachine):
@@ -11,13 +11,13 @@ class StockRules(ShopMachine):
     goods_receipts = Bundle("goods_receipts")
 
     @rule(
-        data=strategies.data(),
+        source_index=SOURCE_INDEXES,
         branch_index=INDEXES,
         qty_change=strategies.integers(-5, 5).filter(bool),
     )
-    def adjust_stock(self, data, branch_index, qty_change):
+    def adjust_stock(self, source_index, branch_index, qty_change):
         branch_id = self.branch_ids[branch_index]
-        source = self.draw_stock_source(data, branch_id)
+        source = self.get_stock_source(branch_id, source_index)
         body = {
             **source,
             "branchId": branch_id,
@@ -27,10 +27,10 @@ class StockRules(ShopMachine):
         if self.try_post("/stock-adjustments", body, "insufficient_stock"):
             self.expected_stock[source["variantId"]] += qty_change
 
-    @rule(target=sent_transfers, data=strategies.data(), branch_index=INDEXES, qty=UNIT_COUNTS)
-    def send_transfer(self, data, branch_index, qty):
+    @rule(target=sent_transfers, source_index=SOURCE_INDEXES, branch_index=INDEXES, qty=UNIT_COUNTS)
+    def send_transfer(self, source_index, branch_index, qty):
         from_branch, to_branch = self.branch_ids[branch_index], self.branch_ids[1 - branch_index]
-        source = self.draw_stock_source(data, from_branch)
+        source = self.get_stock_source(from_branch, source_index)
         lines = [source if "rollId" in source else {**source, "qty": str(qty)}]
         body = {"fromBranch": from_branch, "toBranch": to_branch, "lines": lines}
         draft = self.client.post("/transfers", body)
