@@ -14,6 +14,8 @@ from dev.databases import create_temporary_database, migrate_database
 from dev.server import create_dev_app
 from tests.support.accounts import PASSWORD, PIN, generate_email, sign_up
 from tests.support.client import MemberClient, parse_success
+from tests.support.shifts import create_shift
+from tests.support.staff import log_in
 
 
 @pytest.fixture(scope="session")
@@ -93,9 +95,7 @@ def create_member_client(app, http_client, session, business_id, branch_id):
         )
         session.add(member)
         session.commit()
-        response = http_client.post(
-            "/auth/login", json={"email": member.email, "password": PASSWORD}
-        )
+        response = log_in(http_client, member.email)
         return MemberClient(http_client, parse_success(response))
 
     return create
@@ -118,7 +118,7 @@ def salesperson_client(create_member_client):
 
 @pytest.fixture
 def open_shift(cashier_client, branch_id):
-    return cashier_client.post("/shifts", {"branchId": branch_id, "openingFloat": "500"})
+    return create_shift(cashier_client, branch_id, "500")
 
 
 @pytest.fixture

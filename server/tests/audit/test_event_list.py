@@ -1,8 +1,10 @@
 import pytest
 
+from tests.support.catalogue import create_tax_rate
+
 
 def list_actions(client, **params):
-    return [event["action"] for event in client.get("/audit/events", **params)["items"]]
+    return [event["action"] for event in client.list_items("/audit/events", **params)]
 
 
 def test_events_are_listed_newest_first(owner_client, open_shift):
@@ -25,12 +27,12 @@ def test_events_filter_by_date(owner_client):
 
 
 def test_product_update_names_its_tax_rate(owner_client, create_product):
-    rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "18", "inclusive": True})
+    rate = create_tax_rate(owner_client, percent="18")
     product = create_product(taxRateId=rate["id"])
 
     owner_client.patch(f"/products/{product['id']}", {"taxRateId": None})
 
-    event = owner_client.get("/audit/events")["items"][0]
+    event = owner_client.list_items("/audit/events")[0]
     assert event["payload"]["changes"] == {"taxRate": {"old": "GST", "new": None}}
 
 
@@ -46,7 +48,7 @@ def test_unchanged_business_appends_no_event(owner_client):
 
 
 def test_unchanged_tax_rate_appends_no_event(owner_client):
-    rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "18", "inclusive": True})
+    rate = create_tax_rate(owner_client, percent="18")
 
     owner_client.patch(f"/tax-rates/{rate['id']}", {"percent": "18"})
 

@@ -4,7 +4,7 @@ from functools import partial
 import pytest
 
 from tests.support.accounts import build_signup
-from tests.support.client import get_error, run_concurrently
+from tests.support.client import get_error, get_field_error, run_concurrently
 from tests.support.staff import log_in
 
 
@@ -29,7 +29,7 @@ def test_sign_up_rejects_used_email(http_client, owner):
 def test_sign_up_names_invalid_field(http_client, field, value):
     response = http_client.post("/auth/signup", json=build_signup(**{field: value}))
 
-    assert (response.status_code, response.json()["field"]) == (422, field)
+    assert get_field_error(response) == (422, field)
 
 
 def test_login_ignores_email_case_and_spaces(http_client, owner):

@@ -1,9 +1,8 @@
 import pytest
 
 from tests.support.audit_events import get_last_event
+from tests.support.catalogue import create_tax_rate
 from tests.support.client import get_error
-
-GST = {"name": "GST", "percent": "18", "inclusive": False}
 
 
 def deactivate_branch(client, branch_id):
@@ -14,7 +13,7 @@ def test_repeated_creation_adds_one_branch(owner_client):
     for _ in range(2):
         owner_client.post("/branches", {"name": "Second"}, idempotency_key="key")
 
-    assert len(owner_client.get("/branches")["items"]) == 2
+    assert len(owner_client.list_items("/branches")) == 2
 
 
 def test_update_changes_only_given_fields(owner_client, owner, branch_id):
@@ -22,11 +21,13 @@ def test_update_changes_only_given_fields(owner_client, owner, branch_id):
 
     owner_client.patch(f"/branches/{branch_id}", {**body, "name": None})
 
-    assert owner_client.get("/branches")["items"] == [{**owner["branches"][0], **body}]
+    assert owner_client.list_items("/branches") == [{**owner["branches"][0], **body}]
 
 
 def test_unlisted_tax_rate_is_not_charged(owner_client, branch_id, create_piece_variant):
-    variant = create_piece_variant(taxRateId=owner_client.post("/tax-rates", GST)["id"])
+    variant = create_piece_variant(
+        taxRateId=create_tax_rate(owner_client, percent="18", inclusive=False)["id"]
+    )
 
     owner_client.patch(f"/branches/{branch_id}", {"taxRateIds": []})
 
@@ -35,7 +36,7 @@ def test_unlisted_tax_rate_is_not_charged(owner_client, branch_id, create_piece_
 
 
 def test_tax_rate_change_is_audited_with_names(session, owner_client, branch_id):
-    owner_client.post("/tax-rates", GST)
+    create_tax_rate(owner_client, percent="18", inclusive=False)
 
     owner_client.patch(f"/branches/{branch_id}", {"taxRateIds": []})
 
@@ -44,7 +45,9 @@ def test_tax_rate_change_is_audited_with_names(session, owner_client, branch_id)
 
 
 def test_tax_rate_of_other_business_is_not_found(owner_client, other_business_client, branch_id):
-    body = {"taxRateIds": [other_business_client.post("/tax-rates", GST)["id"]]}
+    body = {
+        "taxRateIds": [create_tax_rate(other_business_client, percent="18", inclusive=False)["id"]]
+    }
 
     assert owner_client.request("PATCH", f"/branches/{branch_id}", body).status_code == 404
 

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.client import get_field_error
+
 
 def test_update_reaches_every_member(owner_client, salesperson_client):
     body = {"name": "Noor", "brandColor": "teal", "timeZone": "Asia/Dubai", "paymentTermsDays": 45}
@@ -24,4 +26,4 @@ def test_null_removes_discount_cap(owner_client):
 def test_update_names_invalid_field(owner_client, field, value):
     response = owner_client.request("PATCH", "/business", {field: value})
 
-    assert (response.status_code, response.json()["field"]) == (422, field)
+    assert get_field_error(response) == (422, field)

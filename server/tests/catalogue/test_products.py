@@ -1,4 +1,5 @@
 from app.catalogue.barcodes import build_ean13
+from tests.support.catalogue import create_tax_rate
 from tests.support.client import get_error
 
 
@@ -9,7 +10,7 @@ def request_product(client, *barcodes):
 
 
 def list_names(client, **params):
-    return [product["name"] for product in client.get("/products", **params)["items"]]
+    return [product["name"] for product in client.list_items("/products", **params)]
 
 
 def test_catalogue_starts_empty(owner_client):
@@ -82,7 +83,7 @@ def test_update_product_changes_and_adds_variants(owner_client, create_product):
 
 
 def test_null_tax_rate_removes_tax(owner_client, create_product):
-    rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "18", "inclusive": True})
+    rate = create_tax_rate(owner_client, percent="18")
     product = create_product(taxRateId=rate["id"])
 
     updated = owner_client.patch(f"/products/{product['id']}", {"taxRateId": None})

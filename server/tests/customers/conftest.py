@@ -1,7 +1,5 @@
 import pytest
-from sqlmodel import select
 
-from app.audit.models import AuditEvent
 from tests.support.sales import build_piece_line, create_slip
 
 
@@ -15,11 +13,3 @@ def create_customer_slip(cashier_client, open_shift, create_piece_variant):
         return create_slip(cashier_client, lines, customerId=customer["id"])
 
     return create
-
-
-@pytest.fixture
-def list_audit_payloads(session):
-    def list_payloads(action):
-        return session.exec(select(AuditEvent.payload).filter_by(action=action)).all()
-
-    return list_payloads

@@ -1,6 +1,7 @@
 from functools import partial
 
 from tests.support.accounts import build_approval
+from tests.support.audit_events import get_event_payload
 from tests.support.client import get_error, run_concurrently
 from tests.support.customers import create_customer, get_balance
 from tests.support.sales import build_cut_line, create_slip, request_settlement, settle_slip
@@ -41,14 +42,14 @@ def test_split_payment_may_reach_limit_exactly(owner_client, cashier_client, cre
 
 
 def test_pin_override_is_logged_with_approver(
-    owner_client, cashier_client, manager_client, create_customer_slip, list_audit_payloads
+    owner_client, cashier_client, manager_client, create_customer_slip, session
 ):
     slip = create_customer_slip(create_customer_near_limit(owner_client), "2")
     approval = build_approval(manager_client)
 
     settle_slip(cashier_client, slip, ledger="2000", approval=approval)
 
-    [payload] = list_audit_payloads("customer.credit_limit_overridden")
+    payload = get_event_payload(session, "customer.credit_limit_overridden")
     assert (payload["approverId"], payload["balance"]) == (approval["memberId"], "11000.00")
 
 

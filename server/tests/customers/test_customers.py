@@ -1,11 +1,12 @@
 import pytest
 
-from tests.support.client import get_error
+from tests.support.audit_events import get_event_payload
+from tests.support.client import get_error, get_field_error
 from tests.support.customers import create_customer, format_days_ago, get_customer
 
 
 def list_names(client, **params):
-    return [customer["name"] for customer in client.get("/customers", **params)["items"]]
+    return [customer["name"] for customer in client.list_items("/customers", **params)]
 
 
 def test_new_customer_has_no_balance_and_no_credit(cashier_client):
@@ -25,7 +26,7 @@ def test_future_opening_balance_date_stores_nothing(owner_client):
 
     response = owner_client.request("POST", "/customers", body)
 
-    assert (response.status_code, response.json()["field"]) == (422, "openingBalanceDate")
+    assert get_field_error(response) == (422, "openingBalanceDate")
     assert list_names(owner_client) == []
 
 
@@ -33,7 +34,7 @@ def test_salesperson_gets_only_name_and_phone(owner_client, salesperson_client):
     create_customer(owner_client, balance="500", creditLimit="1000")
 
     created = salesperson_client.post("/customers", {"name": "Bushra", "phone": "0300"})
-    listed = salesperson_client.get("/customers")["items"]
+    listed = salesperson_client.list_items("/customers")
 
     assert [set(customer) for customer in [created, *listed]] == [{"id", "name", "phone"}] * 3
 
@@ -81,12 +82,12 @@ def test_edit_keeps_fields_that_were_not_sent(owner_client, cashier_client):
     assert (edited["name"], edited["phone"], edited["creditLimit"]) == ("Ayesha", "0300", "1000.00")
 
 
-def test_credit_limit_change_is_audited(owner_client, list_audit_payloads):
+def test_credit_limit_change_is_audited(owner_client, session):
     customer = create_customer(owner_client)
 
     owner_client.patch(f"/customers/{customer['id']}", {"creditLimit": "5000"})
 
-    [payload] = list_audit_payloads("customer.updated")
+    payload = get_event_payload(session, "customer.updated")
     assert payload["changes"] == {"creditLimit": {"old": "0.00", "new": "5000.00"}}
 
 
@@ -107,7 +108,7 @@ def test_list_filters_by_balance(owner_client, balance_filter, expected_rows):
     create_customer(owner_client, "Late", balance="700", age_days=45)
     create_customer(owner_client, "Advance", balance="-100", age_days=45)
 
-    customers = owner_client.get("/customers", balanceFilter=balance_filter)["items"]
+    customers = owner_client.list_items("/customers", balanceFilter=balance_filter)
 
     assert [(row["name"], row["overdueAmount"]) for row in customers] == expected_rows
 

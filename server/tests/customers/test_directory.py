@@ -8,7 +8,7 @@ def get_checksum(client):
 def test_directory_lists_contacts_without_balances(owner_client, salesperson_client):
     customer = create_customer(owner_client, balance="5000")
 
-    contacts = salesperson_client.get("/customer-directory")["items"]
+    contacts = salesperson_client.list_items("/customer-directory")
 
     assert contacts == [{field: customer[field] for field in ("id", "name", "phone")}]
 

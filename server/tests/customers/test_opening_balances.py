@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.client import get_error, parse_success
+from tests.support.client import get_error, get_field_error, parse_success
+from tests.support.corrections import request_record_correction
 from tests.support.customers import create_customer, format_days_ago, get_buckets, get_customer
 
 
@@ -18,8 +19,9 @@ def request_opening(client, customer, opening):
 
 
 def request_correction(client, customer, replacement=None):
-    body = {"reason": "Mistyped", "replacement": replacement}
-    return client.request("POST", f"/opening-balances/{customer['openingEntryId']}/correct", body)
+    return request_record_correction(
+        client, f"/opening-balances/{customer['openingEntryId']}", replacement
+    )
 
 
 def test_opening_balance_falls_due_after_payment_terms(owner_client):
@@ -74,7 +76,7 @@ def test_opening_balance_is_corrected_once(owner_client, customer):
 def test_invalid_replacement_names_field(owner_client, customer, amount, age_days, expected_field):
     response = request_correction(owner_client, customer, build_opening(amount, age_days))
 
-    assert (response.status_code, response.json()["field"]) == (422, expected_field)
+    assert get_field_error(response) == (422, expected_field)
 
 
 def test_manager_cannot_set_opening_balance(manager_client):

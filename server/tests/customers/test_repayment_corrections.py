@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, parse_success, run_concurrently
+from tests.support.corrections import request_record_correction
 from tests.support.customers import (
     create_customer,
     get_balance,
@@ -29,8 +30,7 @@ def build_replacement(customer, amount, method="cash"):
 
 
 def request_correction(client, entry_id, replacement=None):
-    body = {"reason": "Mistyped", "replacement": replacement}
-    return client.request("POST", f"/repayments/{entry_id}/correct", body)
+    return request_record_correction(client, f"/repayments/{entry_id}", replacement)
 
 
 def correct_repayment(client, entry_id, replacement=None):

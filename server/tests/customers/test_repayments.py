@@ -2,6 +2,7 @@ import pytest
 from sqlmodel import select
 
 from app.sales.models import SoldLine
+from tests.support.audit_events import get_event_payload
 from tests.support.client import get_error
 from tests.support.customers import create_customer, get_balance, request_repayment, take_repayment
 from tests.support.shifts import get_expected_cash
@@ -55,10 +56,10 @@ def test_repeated_request_is_applied_once(cashier_client, open_shift, customer):
     assert get_balance(cashier_client, customer) == "4600.00"
 
 
-def test_repayment_is_audited(cashier_client, open_shift, customer, list_audit_payloads):
+def test_repayment_is_audited(cashier_client, open_shift, customer, session):
     take_repayment(cashier_client, customer, "400")
 
-    [payload] = list_audit_payloads("customer.repayment_taken")
+    payload = get_event_payload(session, "customer.repayment_taken")
     assert (payload["amount"], payload["balance"]) == ("400.00", "4600.00")
 
 

@@ -11,7 +11,7 @@ def sale(cashier_client, open_shift, create_roll):
     return settle_slip(cashier_client, slip, card="2000", cash="2000")
 
 
-def move_sale_back(admin_connection, sale, interval):
+def backdate_sale(admin_connection, sale, interval):
     admin_connection.execute(
         "UPDATE sold_line SET business_date = business_date - 7, at = at - %s::interval "
         "WHERE slip_id = %s",
@@ -39,7 +39,7 @@ def test_void_is_subtracted_from_gross_sales(owner_client, sale):
     ("interval", "expected"), [("169 hours", "3500.00"), ("167 hours", "0.00")]
 )
 def test_last_week_counts_up_to_same_time(admin_connection, owner_client, sale, interval, expected):
-    move_sale_back(admin_connection, sale, interval)
+    backdate_sale(admin_connection, sale, interval)
 
     assert owner_client.get("/dashboard")["sales"]["lastWeekGrossSales"] == expected
 

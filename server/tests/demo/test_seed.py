@@ -7,8 +7,7 @@ from dev.demo.seed import seed_demo_shop
 from dev.server import create_dev_app
 from dev.settings import build_dev_settings
 from tests.support.client import MemberClient, parse_success
-
-AGING_BUCKETS = ["days0To30", "days31To60", "days61To90", "daysOver90"]
+from tests.support.customers import AGE_BUCKET_NAMES, BUCKET_NAMES
 
 
 @pytest.fixture
@@ -28,5 +27,5 @@ def test_seeded_history_verifies_and_fills_every_aging_bucket(demo_owner_client)
     by_due_date = demo_owner_client.get("/aging/totals", basis="due_date")
 
     assert verification["valid"]
-    assert "0.00" not in [by_charge_date[bucket] for bucket in AGING_BUCKETS]
-    assert "0.00" not in [by_due_date[bucket] for bucket in ["notYetDue", *AGING_BUCKETS]]
+    assert "0.00" not in [by_charge_date[bucket] for bucket in AGE_BUCKET_NAMES]
+    assert "0.00" not in [by_due_date[bucket] for bucket in BUCKET_NAMES]

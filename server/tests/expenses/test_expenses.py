@@ -1,9 +1,9 @@
 import pytest
 from sqlmodel import select
 
-from app.audit.models import AuditEvent
 from app.expenses.models import Expense
-from tests.support.client import get_error
+from tests.support.audit_events import get_event_payload
+from tests.support.client import get_error, get_field_error
 from tests.support.shifts import close_shift, create_shift, get_expected_cash, get_shift
 
 
@@ -23,7 +23,7 @@ def drawer_expense_path(create_expense, open_shift):
 
 
 def list_amounts(client, **params):
-    return [expense["amount"] for expense in client.get("/expenses", **params)["items"]]
+    return [expense["amount"] for expense in client.list_items("/expenses", **params)]
 
 
 def test_list_covers_period_with_latest_date_first(owner_client, create_expense):
@@ -75,7 +75,7 @@ def test_cashier_cannot_record_expense(cashier_client, expense_body):
 def test_future_date_is_refused(owner_client, expense_body):
     response = owner_client.request("POST", "/expenses", {**expense_body, "date": "2999-01-01"})
 
-    assert (response.status_code, response.json()["field"]) == (422, "date")
+    assert get_field_error(response) == (422, "date")
 
 
 def test_edit_is_audited_with_old_and_new_values(owner_client, session, create_expense):
@@ -83,8 +83,8 @@ def test_edit_is_audited_with_old_and_new_values(owner_client, session, create_e
 
     owner_client.patch(f"/expenses/{expense['id']}", {"amount": "210", "date": "2025-03-02"})
 
-    event = session.exec(select(AuditEvent).filter_by(action="expense.updated")).one()
-    assert event.payload["changes"] == {
+    payload = get_event_payload(session, "expense.updated")
+    assert payload["changes"] == {
         "amount": {"old": "120.00", "new": "210.00"},
         "date": {"old": "2025-03-01", "new": "2025-03-02"},
     }

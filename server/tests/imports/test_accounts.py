@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.support.imports import get_counts, import_file, list_records, summarize_problems
+from tests.support.imports import get_counts, import_file, summarize_problems
 
 TODAY = datetime.now(UTC).date()
 CUSTOMERS = (
@@ -20,7 +20,7 @@ def import_customers(owner_client):
 def test_opening_balance_ages_from_its_date(owner_client, import_customers):
     report = import_customers(CUSTOMERS)
 
-    ayesha, hina = list_records(owner_client, "/customers")
+    ayesha, hina = owner_client.list_items("/customers")
     assert (report["accountCount"], report["openingTotal"]) == (2, "8500.00")
     assert (ayesha["phone"], ayesha["creditLimit"]) == ("03001234567", "5000.00")
     assert (ayesha["balance"], hina["balance"]) == ("9000.00", "-500.00")
@@ -39,7 +39,7 @@ def test_second_import_after_a_repayment_changes_nothing(
     owner_client, cashier_client, open_shift, branch_id, import_customers
 ):
     import_customers(CUSTOMERS)
-    path = f"/customers/{list_records(owner_client, '/customers')[0]['id']}"
+    path = f"/customers/{owner_client.list_items('/customers')[0]['id']}"
     repayment = {"branchId": branch_id, "method": "cash", "amount": "9000"}
     cashier_client.post(f"{path}/repayments", repayment)
 
@@ -55,12 +55,12 @@ def test_update_keeps_what_the_file_lacks(owner_client, import_customers):
 
     import_customers("Customer,Mobile,Balance\nayesha,,250")
 
-    [customer] = list_records(owner_client, "/customers")
+    [customer] = owner_client.list_items("/customers")
     assert (customer["phone"], customer["creditLimit"]) == ("0300", "700.00")
     assert customer["balance"] == "250.00"
 
 
-def test_phone_number_tells_namesakes_apart(import_customers):
+def test_phone_number_distinguishes_equal_names(import_customers):
     import_customers("Name,Phone\nAli,0300 1234567")
 
     report = import_customers("Name,Phone\nAli,+92 300 1234567\nAli,0321 7654321")
@@ -95,7 +95,7 @@ def test_supplier_gets_one_opening_payable_from_two_imports(owner_client):
     for _ in range(2):
         import_file(owner_client, "suppliers", content)
 
-    [supplier] = list_records(owner_client, "/suppliers")
-    [entry] = list_records(owner_client, f"/suppliers/{supplier['id']}/entries")
+    [supplier] = owner_client.list_items("/suppliers")
+    [entry] = owner_client.list_items(f"/suppliers/{supplier['id']}/entries")
     assert (supplier["phone"], supplier["payable"]) == ("042", "80000.00")
     assert (entry["type"], entry["businessDate"]) == ("opening", "2025-12-31")

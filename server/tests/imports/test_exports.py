@@ -5,6 +5,7 @@ import pytest
 from openpyxl import load_workbook
 
 from app.imports.models import ImportKind
+from tests.support.catalogue import create_tax_rate
 from tests.support.imports import download_file, import_file
 
 FORMATS = ["csv", "xlsx"]
@@ -12,7 +13,7 @@ FORMATS = ["csv", "xlsx"]
 
 @pytest.fixture
 def stocked_shop(owner_client, branch_id, create_product, create_piece_variant, create_roll):
-    tax_rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "17", "inclusive": True})
+    tax_rate = create_tax_rate(owner_client, percent="17")
     variants = [{"color": "سرخ", "barcode": "0012"}, {"color": "'=A1", "barcode": "91\x1d112"}]
     fabric = create_product(name="=1+1", brand="@Noor", taxRateId=tax_rate["id"], variants=variants)
     create_roll("17.25", variant=fabric["variants"][0], dyeLot="-4")

@@ -8,7 +8,6 @@ from tests.support.client import get_error
 from tests.support.imports import (
     build_workbook,
     import_file,
-    list_records,
     request_import,
     save_workbook,
     summarize_problems,
@@ -82,7 +81,7 @@ def test_workbook_number_keeps_the_zeros_of_its_format(owner_client):
 
     import_file(owner_client, "customers", save_workbook(workbook))
 
-    assert list_records(owner_client, "/customers")[0]["phone"] == "03001234567"
+    assert owner_client.list_items("/customers")[0]["phone"] == "03001234567"
 
 
 def test_workbook_barcode_that_lost_digits_is_an_error(owner_client):
@@ -103,7 +102,7 @@ def test_ambiguous_values_are_named(preview_customers):
     assert (report["ambiguousNumber"], report["ambiguousDate"]) == ("1.250", "01/02/2026")
 
 
-def test_options_settle_ambiguous_values(preview_customers):
+def test_options_resolve_ambiguous_values(preview_customers):
     content = "Name;Balance;Date\nHina;1.250;01/02/2026"
 
     report = preview_customers(content, decimalSeparator="comma", dateOrder="day_first")

@@ -5,7 +5,7 @@ import pytest
 
 from app.imports.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
 from tests.support.client import get_error
-from tests.support.imports import list_records, request_import
+from tests.support.imports import request_import
 
 
 def build_archive(sheet_xml):
@@ -41,4 +41,4 @@ def test_unusable_file_is_refused_with_its_cause(
 
     assert get_error(response) == expected_error
     assert expected_text in response.json()["message"]
-    assert list_records(owner_client, "/customers") == []
+    assert owner_client.list_items("/customers") == []

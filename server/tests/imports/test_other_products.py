@@ -5,23 +5,22 @@ from pathlib import Path
 from tests.support.imports import (
     build_workbook,
     import_file,
-    list_records,
     save_workbook,
     summarize_problems,
 )
 from tests.support.stock import get_stock_qty
 
-FIXTURES = Path(__file__).parent / "fixtures"
+FIXTURE_DIRECTORY = Path(__file__).parent / "fixtures"
 
 
 def import_fixture(client, file_name):
-    return import_file(client, "products", (FIXTURES / file_name).read_bytes())
+    return import_file(client, "products", (FIXTURE_DIRECTORY / file_name).read_bytes())
 
 
 def test_shopify_rows_continue_their_handle(owner_client):
     report = import_fixture(owner_client, "shopify.csv")
 
-    kurta, dupatta = list_records(owner_client, "/products")
+    kurta, dupatta = owner_client.list_items("/products")
     assert (report["productCount"], report["variantCount"]) == (2, 3)
     assert report["errors"] == report["warnings"] == []
     assert (kurta["brand"], kurta["basePrice"]) == ("Noor Mills", "2499.00")
@@ -36,8 +35,8 @@ def test_shopify_rows_continue_their_handle(owner_client):
 def test_loyverse_store_and_tax_columns_are_read(owner_client, branch_id):
     report = import_fixture(owner_client, "loyverse.csv")
 
-    lawn, shawl = list_records(owner_client, "/products")
-    [tax_rate] = list_records(owner_client, "/tax-rates")
+    lawn, shawl = owner_client.list_items("/products")
+    [tax_rate] = owner_client.list_items("/tax-rates")
     variants = [*lawn["variants"], *shawl["variants"]]
     quantities = [get_stock_qty(owner_client, branch_id, variant) for variant in variants]
     assert quantities == ["12.50", "0.00", "1.00"]
@@ -49,7 +48,7 @@ def test_loyverse_store_and_tax_columns_are_read(owner_client, branch_id):
 def test_square_variations_become_sizes(owner_client, branch_id):
     report = import_fixture(owner_client, "square.csv")
 
-    scarf, shirt = list_records(owner_client, "/products")
+    scarf, shirt = owner_client.list_items("/products")
     assert report["errors"] == report["warnings"] == []
     assert [variant["size"] for variant in shirt["variants"]] == ["Small", "Large"]
     assert scarf["variants"][0]["size"] is None
@@ -69,7 +68,7 @@ def test_vyapar_workbook_creates_its_inclusive_tax_rate(owner_client):
 
     report = import_file(owner_client, "products", save_workbook(workbook))
 
-    khadi, towel = list_records(owner_client, "/products")
+    khadi, towel = owner_client.list_items("/products")
     assert report["newTaxRates"] == [{"name": "GST 5%", "percent": "5.000", "inclusive": True}]
     assert (khadi["unit"], khadi["basePrice"]) == ("meter", "349.50")
     assert khadi["variants"][0]["barcode"] == "00412"

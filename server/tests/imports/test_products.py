@@ -2,15 +2,15 @@ import pytest
 
 from app.imports.product_rows import read_product_rows
 from tests.support.audit_events import get_last_event
+from tests.support.catalogue import create_tax_rate
 from tests.support.client import get_error, run_concurrently
 from tests.support.imports import (
     get_counts,
     import_file,
-    list_records,
     request_import,
     summarize_problems,
 )
-from tests.support.sales import build_piece_line, create_slip, settle_slip
+from tests.support.sales import build_piece_line, create_slip, make_sale
 from tests.support.stock import get_stock_qty
 
 KURTAS = "Product,Size,Barcode,Price,Cost,Stock\nKurta,M,007123,3200,1900,12\nKurta,L,,3200,1900,8"
@@ -24,7 +24,7 @@ def import_products(owner_client):
 def test_import_creates_variants_with_barcodes_and_stock(owner_client, branch_id, import_products):
     report = import_products(KURTAS)
 
-    [product] = list_records(owner_client, "/products")
+    [product] = owner_client.list_items("/products")
     medium, large = product["variants"]
     assert (report["productCount"], report["variantCount"]) == (1, 2)
     assert (product["basePrice"], product["costPrice"]) == ("3200.00", "1900.00")
@@ -35,7 +35,7 @@ def test_import_creates_variants_with_barcodes_and_stock(owner_client, branch_id
 def test_dry_run_reports_the_import_and_stores_nothing(owner_client, import_products):
     preview = import_products(KURTAS, dryRun=True)
 
-    assert list_records(owner_client, "/products") == []
+    assert owner_client.list_items("/products") == []
     assert preview == import_products(KURTAS)
 
 
@@ -51,8 +51,8 @@ def test_second_import_after_a_sale_changes_nothing(
     owner_client, cashier_client, open_shift, branch_id, import_products
 ):
     import_products(KURTAS)
-    variant = list_records(owner_client, "/products")[0]["variants"][1]
-    settle_slip(cashier_client, create_slip(cashier_client, [build_piece_line(variant, "8")]))
+    variant = owner_client.list_items("/products")[0]["variants"][1]
+    make_sale(cashier_client, [build_piece_line(variant, "8")])
 
     report = import_products(KURTAS)
 
@@ -71,14 +71,14 @@ def test_import_keeps_tax_rate_created_while_file_is_parsed(
     monkeypatch, owner_client, import_products
 ):
     def create_rate_and_read_rows(table):
-        owner_client.post("/tax-rates", {"name": "VAT", "percent": "5", "inclusive": True})
+        create_tax_rate(owner_client, name="VAT", percent="5")
         return read_product_rows(table)
 
     monkeypatch.setattr("app.imports.service.read_product_rows", create_rate_and_read_rows)
 
     import_products("Name,Price,Tax\nKurta,3200,17")
 
-    [branch] = list_records(owner_client, "/branches")
+    [branch] = owner_client.list_items("/branches")
     assert len(branch["taxRateIds"]) == 2
 
 
@@ -87,23 +87,23 @@ def test_import_into_another_branch_opens_its_stock(owner_client, other_branch_i
 
     report = import_products(KURTAS, branchId=other_branch_id)
 
-    variant = list_records(owner_client, "/products")[0]["variants"][0]
+    variant = owner_client.list_items("/products")[0]["variants"][0]
     assert get_counts(report) == (0, 2, 0)
     assert get_stock_qty(owner_client, other_branch_id, variant) == "12.00"
 
 
 def test_update_keeps_what_the_file_lacks(owner_client, create_product, import_products):
-    tax_rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "5", "inclusive": True})
+    tax_rate = create_tax_rate(owner_client, percent="5")
     variants = [{"color": "Mint", "lowStockThreshold": "3"}]
     product = create_product(brand="Noor", taxRateId=tax_rate["id"], variants=variants)
 
     report = import_products("Name,Colour,Price,Cost,Barcode\nLAWN,mint,1100,,")
 
     assert report["updated"][0]["changedFields"] == ["price"]
-    assert list_records(owner_client, "/products") == [{**product, "basePrice": "1100.00"}]
+    assert owner_client.list_items("/products") == [{**product, "basePrice": "1100.00"}]
 
 
-def test_namesakes_of_two_brands_stay_two_products(import_products):
+def test_equal_names_of_two_brands_stay_two_products(import_products):
     content = "Name,Brand,Price\nLawn,Noor,400\nLawn,Sitara,500"
 
     first_report, second_report = import_products(content), import_products(content)
@@ -124,7 +124,7 @@ def test_row_without_product_fields_continues_its_product(import_products):
 def test_variant_with_another_price_sells_at_it(owner_client, import_products):
     report = import_products("Name,Size,Price,Stock\nKurta,M,3000,1\nKurta,XL,3400,1")
 
-    variant = list_records(owner_client, "/products")[0]["variants"][1]
+    variant = owner_client.list_items("/products")[0]["variants"][1]
     assert summarize_problems(report["warnings"]) == [(3, "Price", "variant_price")]
     assert create_slip(owner_client, [build_piece_line(variant)])["total"] == "3400.00"
 
@@ -135,7 +135,7 @@ def test_added_variant_never_reprices_its_product(owner_client, import_products)
     for _ in range(2):
         import_products("Name,Size,Price\nKurta,XL,3600")
 
-    assert list_records(owner_client, "/products")[0]["basePrice"] == "3200.00"
+    assert owner_client.list_items("/products")[0]["basePrice"] == "3200.00"
 
 
 @pytest.mark.parametrize(
@@ -192,7 +192,7 @@ def test_thousands_of_rows_are_counted_and_the_first_listed(owner_client, import
     report = import_products("\n".join(["Name,Price,Stock", *rows]))
 
     assert (report["createdCount"], len(report["created"])) == (2000, 200)
-    assert len(owner_client.get("/products", search="Item-1999")["items"]) == 1
+    assert len(owner_client.list_items("/products", search="Item-1999")) == 1
 
 
 def test_unit_of_a_stored_product_cannot_change(create_product, import_products):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.imports import get_counts, import_file, list_records, summarize_problems
-from tests.support.sales import build_cut_line, create_slip, settle_slip
+from tests.support.imports import get_counts, import_file, summarize_problems
+from tests.support.sales import build_cut_line, make_sale
 from tests.support.stock import get_roll
 
 
@@ -17,8 +17,8 @@ def test_import_creates_a_partly_sold_roll(owner_client, import_rolls):
         "Lawn,Mint,007,0042,17.5 m,50,24B"
     )
 
-    [roll] = list_records(owner_client, "/rolls")
-    [movement] = list_records(owner_client, f"/rolls/{roll['id']}/movements")
+    [roll] = owner_client.list_items("/rolls")
+    [movement] = owner_client.list_items(f"/rolls/{roll['id']}/movements")
     assert (roll["rollNo"], roll["barcode"], roll["dyeLot"]) == ("007", "0042", "24B")
     assert (roll["remainingMeters"], roll["initialMeters"]) == ("17.50", "50.00")
     assert roll["unitCost"] == "600.00"
@@ -35,8 +35,8 @@ def test_second_import_after_a_sale_changes_nothing(
 ):
     content = f"Product barcode,Meters,Roll number,Roll barcode\n{rows}"
     import_rolls(content)
-    roll = list_records(owner_client, "/rolls")[0]
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "3.5")]))
+    roll = owner_client.list_items("/rolls")[0]
+    make_sale(cashier_client, [build_cut_line(roll, "3.5")])
 
     report = import_rolls(content)
 
@@ -58,7 +58,7 @@ def test_update_sets_the_dye_lot_and_keeps_the_length(owner_client, import_rolls
 
     report = import_rolls("SKU,Roll,Meters,Lot\nMINT,A1,60,24B")
 
-    [roll] = list_records(owner_client, "/rolls")
+    [roll] = owner_client.list_items("/rolls")
     assert (roll["dyeLot"], roll["remainingMeters"]) == ("24B", "50.00")
     assert summarize_problems(report["warnings"]) == [(2, "Meters", "value_kept")]
 

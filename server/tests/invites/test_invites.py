@@ -110,7 +110,7 @@ def test_list_holds_pending_invites_without_codes(http_client, owner_client, bra
     accept_invite(http_client, create_invite(owner_client, branch_id)["inviteCode"])
     expected = {key: value for key, value in invite.items() if key != "inviteCode"}
 
-    assert owner_client.get("/invites")["items"] == [expected]
+    assert owner_client.list_items("/invites") == [expected]
 
 
 def test_email_of_member_cannot_be_invited(owner_client, owner):

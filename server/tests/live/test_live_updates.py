@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from app.gateways.push import DatabasePushGateway
 from dev.server import create_dev_app
 from tests.support.sales import build_cut_line, create_slip, request_slip
+from tests.support.shifts import create_shift
 
 
 @contextmanager
@@ -18,7 +19,7 @@ def connect_socket(http_client, member_client):
 
 
 def receive_topics(socket, owner_client):
-    """Return the topics sent so far, by reading up to a change that every member is told of."""
+    """Return the topics sent so far, by reading up to a change that every member receives."""
     owner_client.patch("/business", {"name": "Renamed"})
     return list(iter(lambda: socket.receive_json()["topic"], "business"))
 
@@ -44,25 +45,27 @@ def test_refused_write_sends_nothing(http_client, owner_client, create_roll):
         assert receive_topics(socket, owner_client) == []
 
 
-def test_salesperson_is_not_told_of_shifts(
+def test_salesperson_receives_no_event_of_shifts(
     http_client, owner_client, salesperson_client, branch_id
 ):
     with connect_socket(http_client, salesperson_client) as socket:
-        owner_client.post("/shifts", {"branchId": branch_id, "openingFloat": "0"})
+        create_shift(owner_client, branch_id, "0")
 
         assert receive_topics(socket, owner_client) == []
 
 
-def test_cashier_is_not_told_of_other_branch(
+def test_cashier_receives_no_event_of_other_branch(
     http_client, owner_client, cashier_client, other_branch_id
 ):
     with connect_socket(http_client, cashier_client) as socket:
-        owner_client.post("/shifts", {"branchId": other_branch_id, "openingFloat": "0"})
+        create_shift(owner_client, other_branch_id, "0")
 
         assert receive_topics(socket, owner_client) == []
 
 
-def test_owner_is_not_told_of_other_business(http_client, other_business_client, create_product):
+def test_owner_receives_no_event_of_other_business(
+    http_client, other_business_client, create_product
+):
     with connect_socket(http_client, other_business_client) as socket:
         create_product()
 

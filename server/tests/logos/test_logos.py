@@ -121,8 +121,11 @@ def test_manager_cannot_upload_logo(manager_client, branch_id):
     assert get_error(send_logo(manager_client, branch_id)) == (403, "not_allowed")
 
 
-def test_other_business_cannot_reach_logo(owner_client, other_business_client, branch_id):
+def test_other_business_cannot_download_logo(owner_client, other_business_client, branch_id):
     logo_url = upload_logo(owner_client, branch_id)
 
     assert get_error(other_business_client.request("GET", logo_url)) == (404, "not_found")
+
+
+def test_other_business_cannot_upload_logo(other_business_client, branch_id):
     assert get_error(send_logo(other_business_client, branch_id)) == (404, "not_found")

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.accounts import PASSWORD, build_approval
 from tests.support.audit_events import get_last_event
-from tests.support.client import get_error, run_concurrently
+from tests.support.client import get_error, get_field_error, run_concurrently
 from tests.support.staff import accept_invite, create_invite, log_in
 
 
@@ -17,7 +17,7 @@ def send_approved_write(client, approval):
 
 
 def test_list_holds_members_of_own_business(owner_client, cashier_client, other_business_client):
-    members = owner_client.get("/members")["items"]
+    members = owner_client.list_items("/members")
 
     assert [member["role"] for member in members] == ["cashier", "owner"]
 
@@ -114,7 +114,7 @@ def test_setting_pin_needs_password(owner_client):
 def test_pin_has_four_to_six_digits(owner_client, pin):
     response = owner_client.request("PUT", "/members/me/pin", {"pin": pin, "password": PASSWORD})
 
-    assert (response.status_code, response.json()["field"]) == (422, "pin")
+    assert get_field_error(response) == (422, "pin")
 
 
 @pytest.mark.parametrize("body", [{"active": False}, {"role": "cashier"}])

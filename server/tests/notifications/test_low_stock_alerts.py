@@ -5,7 +5,11 @@ import pytest
 from app.gateways.interfaces import Gateways
 from app.notifications.tasks import deliver_pending_notifications
 from dev.gateways import FakeMailGateway, FakePushGateway, SentPush
-from tests.support.sales import build_cut_line, build_piece_line, create_slip, settle_slip
+from tests.support.sales import (
+    build_cut_line,
+    build_piece_line,
+    make_sale,
+)
 
 
 @pytest.fixture
@@ -15,15 +19,11 @@ def variant(create_piece_variant):
 
 @pytest.fixture
 def sell_piece(cashier_client, open_shift, variant):
-    return lambda: settle_slip(
-        cashier_client, create_slip(cashier_client, [build_piece_line(variant)])
-    )
+    return lambda: make_sale(cashier_client, [build_piece_line(variant)])
 
 
 def list_bodies(client, **params):
-    return [
-        notification["body"] for notification in client.get("/notifications", **params)["items"]
-    ]
+    return [notification["body"] for notification in client.list_items("/notifications", **params)]
 
 
 def test_sale_at_threshold_alerts_manager_and_not_owner(manager_client, owner_client, sell_piece):
@@ -72,7 +72,7 @@ def test_fabric_alert_sums_rolls(
     roll = create_roll("10", variant)
     create_roll("10", variant)
 
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "5.5")]))
+    make_sale(cashier_client, [build_cut_line(roll, "5.5")])
 
     assert list_bodies(owner_client) == ["14.5 m left at Main"]
 

@@ -132,19 +132,19 @@ def test_closed_order_stays_closed_after_correction(owner_client, order_path, re
 def test_open_filter_omits_cancelled_order(owner_client, order_path):
     owner_client.post(f"{order_path}/cancel")
 
-    assert owner_client.get("/purchase-orders", openOnly=True)["items"] == []
+    assert owner_client.list_items("/purchase-orders", openOnly=True) == []
 
 
 @pytest.mark.parametrize(("search", "expected_count"), [("1", 1), ("chenab", 1), ("2", 0)])
 @pytest.mark.usefixtures("order")
 def test_search_matches_number_or_supplier(owner_client, search, expected_count):
-    assert len(owner_client.get("/purchase-orders", search=search)["items"]) == expected_count
+    assert len(owner_client.list_items("/purchase-orders", search=search)) == expected_count
 
 
-def test_manager_cannot_see_order_of_other_branch(
+def test_order_is_hidden_from_manager_of_other_branch(
     order_path, create_member_client, other_branch_id
 ):
     client = create_member_client("manager", [other_branch_id])
 
     assert get_error(client.request("GET", order_path)) == (403, "not_allowed")
-    assert client.get("/purchase-orders")["items"] == []
+    assert client.list_items("/purchase-orders") == []

@@ -15,8 +15,14 @@ from tests.support.purchasing import (
     receive_goods,
     request_receipt_correction,
 )
-from tests.support.sales import build_cut_line, build_piece_line, create_slip, settle_slip
+from tests.support.sales import (
+    build_cut_line,
+    build_piece_line,
+    create_slip,
+    make_sale,
+)
 from tests.support.stock import get_roll, get_stock_qty
+from tests.support.transfers import create_roll_transfer
 
 
 @pytest.fixture
@@ -31,9 +37,8 @@ def roll(owner_client, receipt):
 
 
 @pytest.fixture
-def sell_line(cashier_client, request):
-    request.getfixturevalue("open_shift")
-    return lambda line: settle_slip(cashier_client, create_slip(cashier_client, [line]))
+def sell_line(cashier_client, open_shift):
+    return lambda line: make_sale(cashier_client, [line])
 
 
 @pytest.fixture
@@ -44,10 +49,9 @@ def receive_pieces(owner_client, supplier):
 
 
 @pytest.fixture
-def sent_transfer(owner_client, roll, branch_id, other_branch_id):
-    lines = [{"variantId": roll["variantId"], "rollId": roll["id"]}]
-    body = {"fromBranch": branch_id, "toBranch": other_branch_id, "lines": lines}
-    return owner_client.post(f"/transfers/{owner_client.post('/transfers', body)['id']}/send", {})
+def sent_transfer(owner_client, roll, other_branch_id):
+    transfer = create_roll_transfer(owner_client, roll, other_branch_id)
+    return owner_client.post(f"/transfers/{transfer['id']}/send")
 
 
 def sum_cost_of_goods(session):
@@ -68,7 +72,7 @@ def test_corrected_cost_restores_payable_unit_cost_and_cost_of_goods(
     assert sum_cost_of_goods(session) == Decimal(6200)
 
 
-def test_corrected_cost_spares_goods_bought_later(
+def test_corrected_cost_excludes_goods_bought_later(
     owner_client, session, create_product, receive_pieces, sell_line, get_cost_price
 ):
     variant = create_product(unit="piece", costPrice="3100")["variants"][0]
@@ -156,7 +160,7 @@ def test_corrected_roll_cost_reaches_remnant(owner_client, session, receipt, rol
 
     correct_receipt(owner_client, receipt, build_replacement(receipt, cost="650"))
 
-    rolls = owner_client.get("/rolls")["items"]
+    rolls = owner_client.list_items("/rolls")
     assert [stored["unitCost"] for stored in rolls] == ["650.00", "650.00"]
     assert sum_cost_of_goods(session) is None
 
@@ -170,7 +174,7 @@ def test_correction_changes_dye_lot(owner_client, receipt, roll):
 def test_line_without_roll_id_replaces_roll(owner_client, receipt):
     correct_receipt(owner_client, receipt, build_replacement(receipt, rollId=None, qty="30"))
 
-    rolls = owner_client.get("/rolls")["items"]
+    rolls = owner_client.list_items("/rolls")
     assert [stored["remainingMeters"] for stored in rolls] == ["30.00", "0.00"]
 
 
@@ -215,7 +219,7 @@ def test_transferred_roll_is_corrected_in_its_branch(owner_client, receipt, roll
 def test_roll_lists_replacement_before_corrected_original(owner_client, receipt, roll):
     correct_receipt(owner_client, receipt, build_replacement(receipt, qty="48"))
 
-    replacement, original = owner_client.get("/goods-receipts", rollId=roll["id"])["items"]
+    replacement, original = owner_client.list_items("/goods-receipts", rollId=roll["id"])
 
     assert original["correction"]["replacementId"] == replacement["id"]
     assert (replacement["number"], replacement["correction"]) == (original["number"], None)

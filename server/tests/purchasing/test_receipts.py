@@ -60,7 +60,7 @@ def test_concurrent_repeats_of_receipt_apply_once(owner_client, supplier, fabric
 
     run_concurrently([send] * 3)
 
-    assert len(owner_client.get("/rolls")["items"]) == 1
+    assert len(owner_client.list_items("/rolls")) == 1
     assert get_payable(owner_client, supplier) == "30000.00"
 
 

@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support.client import get_error, parse_success, run_concurrently
+from tests.support.corrections import request_record_correction
 from tests.support.purchasing import create_supplier, get_payable
 from tests.support.shifts import close_shift, get_expected_cash
 
@@ -23,13 +24,12 @@ def request_payment(owner_client, branch_id, supplier):
 
 
 def list_entries(client, supplier):
-    return client.get(f"/suppliers/{supplier['id']}/entries")["items"]
+    return client.list_items(f"/suppliers/{supplier['id']}/entries")
 
 
 def request_correction(client, entry, **replacement):
     collection = "opening-payables" if entry["type"] == "opening" else "supplier-payments"
-    body = {"reason": "Mistyped", "replacement": replacement or None}
-    return client.request("POST", f"/{collection}/{entry['id']}/correct", body)
+    return request_record_correction(client, f"/{collection}/{entry['id']}", replacement or None)
 
 
 def test_opening_payable_is_dated_entry(owner_client, supplier):
@@ -71,6 +71,11 @@ def test_manager_cannot_correct_opening_payable(manager_client, supplier):
     [entry] = list_entries(manager_client, supplier)
 
     assert get_error(request_correction(manager_client, entry)) == (403, "not_allowed")
+
+
+def test_opening_payable_is_not_corrected_as_payment(manager_client, supplier):
+    [entry] = list_entries(manager_client, supplier)
+
     assert request_correction(manager_client, {**entry, "type": "payment"}).status_code == 404
 
 
@@ -78,7 +83,7 @@ def test_search_finds_renamed_supplier(owner_client, supplier):
     create_supplier(owner_client)
     owner_client.patch(f"/suppliers/{supplier['id']}", {"name": "Sitara Weaving"})
 
-    matches = owner_client.get("/suppliers", search="weav")["items"]
+    matches = owner_client.list_items("/suppliers", search="weav")
 
     assert [match["id"] for match in matches] == [supplier["id"]]
 

@@ -3,8 +3,11 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
-from tests.support.client import get_error
-from tests.support.sales import build_cut_line, create_slip, settle_slip
+from tests.support.client import get_error, parse_success
+from tests.support.customers import create_customer, take_repayment
+from tests.support.sales import build_cut_line, create_slip, make_sale, settle_slip
+from tests.support.shifts import create_shift
+from tests.support.stock import request_adjustment
 
 # 02:00 on 20 March in Asia/Karachi.
 NOW = datetime(2026, 3, 19, 21, tzinfo=UTC)
@@ -28,7 +31,7 @@ def get_report(client, name, date=TODAY, **params):
 
 
 def sell_meter(client, roll, **fields):
-    return settle_slip(client, create_slip(client, [build_cut_line(roll, "1")], **fields))
+    return make_sale(client, [build_cut_line(roll, "1")], **fields)
 
 
 def list_exceptions(client, *fields):
@@ -37,14 +40,11 @@ def list_exceptions(client, *fields):
 
 
 def write_off_meters(client, roll, meters):
-    body = {"branchId": roll["branchId"], "variantId": roll["variantId"], "rollId": roll["id"]}
-    client.post("/stock-adjustments", {**body, "qtyChange": f"-{meters}", "reason": "damage"})
+    parse_success(request_adjustment(client, roll, "damage", f"-{meters}"))
 
 
-def take_card_repayment(client, branch_id):
-    customer = client.post("/customers", {"name": "Ayesha"})
-    body = {"branchId": branch_id, "method": "card", "amount": "500", "cardRef": "T-1"}
-    return client.post(f"/customers/{customer['id']}/repayments", body)
+def take_card_repayment(client):
+    return take_repayment(client, create_customer(client), "500", method="card", cardRef="T-1")
 
 
 def test_sale_is_reported_on_date_of_business_time_zone(owner_client, cashier_client, roll):
@@ -69,8 +69,8 @@ def test_void_counts_on_its_own_date(clock, owner_client, cashier_client, roll):
     assert sales == ["1000.00", "-1000.00"]
 
 
-def test_repayment_is_no_revenue(owner_client, cashier_client, branch_id, roll):
-    take_card_repayment(cashier_client, branch_id)
+def test_repayment_is_no_revenue(owner_client, cashier_client, roll):
+    take_card_repayment(cashier_client)
 
     summary = get_report(owner_client, "summary")
 
@@ -112,7 +112,7 @@ def test_write_off_shows_at_cost_by_branch_and_cause(owner_client, branch_id, ro
     ]
 
 
-def test_slow_rolls_leave_out_roll_that_sold_lately(
+def test_slow_rolls_leave_out_roll_with_recent_sale(
     clock, owner_client, cashier_client, roll, create_roll
 ):
     idle_roll = create_roll()
@@ -120,7 +120,7 @@ def test_slow_rolls_leave_out_roll_that_sold_lately(
 
     sell_meter(cashier_client, roll)
 
-    assert [row["id"] for row in owner_client.get("/reports/slow-rolls")["items"]] == [
+    assert [row["id"] for row in owner_client.list_items("/reports/slow-rolls")] == [
         idle_roll["id"]
     ]
 
@@ -146,10 +146,8 @@ def test_exceptions_name_written_off_item(owner_client, roll):
     assert list_exceptions(owner_client, "subject") == [("write_off", "Owner", "Lawn")]
 
 
-def test_exceptions_list_card_repayment_and_its_correction(
-    owner_client, cashier_client, branch_id, roll
-):
-    repayment = take_card_repayment(cashier_client, branch_id)
+def test_exceptions_list_card_repayment_and_its_correction(owner_client, cashier_client, roll):
+    repayment = take_card_repayment(cashier_client)
 
     owner_client.post(f"/repayments/{repayment['id']}/correct", {"reason": "Never paid"})
 
@@ -159,8 +157,8 @@ def test_exceptions_list_card_repayment_and_its_correction(
     ]
 
 
-def test_correction_row_points_to_original_entry(owner_client, cashier_client, branch_id, roll):
-    repayment = take_card_repayment(cashier_client, branch_id)
+def test_correction_row_points_to_original_entry(owner_client, cashier_client, roll):
+    repayment = take_card_repayment(cashier_client)
 
     owner_client.post(f"/repayments/{repayment['id']}/correct", {"reason": "Never paid"})
 
@@ -181,10 +179,10 @@ def test_exceptions_filter_write_offs_by_cause(owner_client, roll, cause, expect
 def test_slips_behind_report_row_are_filtered(cashier_client, roll, field, value, other_value):
     slip = sell_meter(cashier_client, roll)
 
-    assert [row["id"] for row in cashier_client.get("/slips", **{field: value})["items"]] == [
+    assert [row["id"] for row in cashier_client.list_items("/slips", **{field: value})] == [
         slip["id"]
     ]
-    assert cashier_client.get("/slips", **{field: other_value})["items"] == []
+    assert cashier_client.list_items("/slips", **{field: other_value}) == []
 
 
 def test_exceptions_list_float_that_differs_from_cash_left(
@@ -194,6 +192,6 @@ def test_exceptions_list_float_that_differs_from_cash_left(
         f"/shifts/{open_shift['id']}/close", {"countedCash": "500", "retainedCash": "500"}
     )
 
-    cashier_client.post("/shifts", {"branchId": branch_id, "openingFloat": "300"})
+    create_shift(cashier_client, branch_id, "300")
 
     assert list_exceptions(owner_client, "amount") == [("float_difference", "Cashier", "-200.00")]

@@ -4,7 +4,7 @@ from tests.support.client import get_error
 from tests.support.customers import create_customer, get_balance, take_repayment
 from tests.support.reversals import create_return, get_refund_amounts, request_return, void_slip
 from tests.support.sales import build_cut_line, build_piece_line
-from tests.support.shifts import close_shift, get_expected_cash, get_shift
+from tests.support.shifts import close_shift, create_shift, get_expected_cash, get_shift
 
 
 @pytest.fixture
@@ -122,7 +122,7 @@ def test_void_leaves_closed_shift_unchanged(
 ):
     close_shift(cashier_client, open_shift, "4000")
     closed_shift = get_shift(manager_client, open_shift)
-    next_shift = cashier_client.post("/shifts", {"branchId": branch_id, "openingFloat": "4000"})
+    next_shift = create_shift(cashier_client, branch_id, "4000")
 
     void_slip(manager_client, cut_slip)
 

@@ -111,7 +111,7 @@ def test_repeated_return_applies_once(manager_client, cut_slip):
     first = create_return(manager_client, cut_slip, "1", idempotency_key="key")
 
     assert create_return(manager_client, cut_slip, "1", idempotency_key="key") == first
-    assert manager_client.get(f"/slips/{cut_slip['id']}/reversals")["items"] == [first]
+    assert manager_client.list_items(f"/slips/{cut_slip['id']}/reversals") == [first]
 
 
 def test_concurrent_returns_do_not_exceed_line(manager_client, owner_client, cut_slip):

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 from sqlmodel import select
 
 from app.sales.models import SoldLine, SoldLineKind
+from tests.support.catalogue import create_tax_rate
 from tests.support.client import MemberClient
 from tests.support.reversals import create_return, void_slip
 from tests.support.sales import build_cut_line, create_slip, settle_slip
@@ -11,7 +12,7 @@ from tests.support.sales import build_cut_line, create_slip, settle_slip
 def test_partial_returns_cancel_sale_exactly(
     owner_client, session, sell_lines, create_product, create_roll
 ):
-    tax_rate = owner_client.post("/tax-rates", {"name": "GST", "percent": "5", "inclusive": False})
+    tax_rate = create_tax_rate(owner_client, percent="5", inclusive=False)
     product = create_product(basePrice="1234.50", costPrice="810.10", taxRateId=tax_rate["id"])
     roll = create_roll("10", product["variants"][0])
     slip = sell_lines([build_cut_line(roll, "2.25", discountPercent="10")])

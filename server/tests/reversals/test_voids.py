@@ -1,15 +1,14 @@
 from functools import partial
 
 import pytest
-from sqlmodel import select
 
-from app.audit.models import AuditEvent
 from tests.support.accounts import build_approval
+from tests.support.audit_events import get_event_payload
 from tests.support.client import get_error, run_concurrently
 from tests.support.reversals import create_return, get_remnant, request_void, void_slip
 from tests.support.sales import build_cut_line, build_piece_line, create_slip
 from tests.support.stock import get_roll
-from tests.support.transfers import build_roll_transfer_line
+from tests.support.transfers import create_roll_transfer
 
 
 def test_void_responds_with_slip_status_and_reversed_total(manager_client, cut_slip):
@@ -50,9 +49,7 @@ def test_void_writes_off_damaged_fabric_only(manager_client, sell_lines, roll, p
 def test_void_creates_remnant_if_roll_was_transferred(
     owner_client, branch_id, other_branch_id, roll, cut_slip, actions
 ):
-    lines = [build_roll_transfer_line(roll)]
-    body = {"fromBranch": branch_id, "toBranch": other_branch_id, "lines": lines}
-    transfer = owner_client.post("/transfers", body)
+    transfer = create_roll_transfer(owner_client, roll, other_branch_id)
     for action in actions:
         owner_client.post(f"/transfers/{transfer['id']}/{action}", {})
 
@@ -94,7 +91,7 @@ def test_void_event_names_reason_and_approver(cashier_client, manager_client, se
         cashier_client, cut_slip, reason="Sold twice", approval=build_approval(manager_client)
     )
 
-    payload = session.exec(select(AuditEvent).filter_by(action="slip.voided")).one().payload
+    payload = get_event_payload(session, "slip.voided")
     assert (payload["reason"], payload["approverName"]) == ("Sold twice", "Manager")
 
 

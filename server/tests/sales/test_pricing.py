@@ -13,7 +13,7 @@ from app.sales.pricing import PricingLine, SlipDiscount, compute_discount_cap, p
 from tests.support.data import load_test_data
 
 VECTORS = load_test_data("pricing_vectors.json")
-SEEDED = settings(derandomize=True, deadline=None)
+DETERMINISTIC_SETTINGS = settings(derandomize=True, deadline=None)
 
 fractions = st.decimals(0, 1, places=3)
 pricing_lines = st.lists(
@@ -56,7 +56,7 @@ def test_price_slip_rejects_discount_above_line_amount():
         price_slip([line], SlipDiscount())
 
 
-@SEEDED
+@DETERMINISTIC_SETTINGS
 @given(pricing_lines, fractions)
 def test_allocated_discounts_sum_to_slip_discount(lines, fraction):
     undiscounted = price_slip(lines, SlipDiscount())
@@ -67,7 +67,7 @@ def test_allocated_discounts_sum_to_slip_discount(lines, fraction):
     assert sum(line.allocated_discount for line in priced.lines) == discount
 
 
-@SEEDED
+@DETERMINISTIC_SETTINGS
 @given(pricing_lines, fractions)
 def test_slip_discount_never_makes_line_negative(lines, fraction):
     priced = price_slip(lines, SlipDiscount(discount_percent=fraction * 100))
@@ -75,7 +75,7 @@ def test_slip_discount_never_makes_line_negative(lines, fraction):
     assert min(line.line_total for line in priced.lines) >= 0
 
 
-@SEEDED
+@DETERMINISTIC_SETTINGS
 @given(pricing_lines, fractions)
 def test_target_total_is_reached_or_missed_by_rounding_only(lines, fraction):
     target_total = round_amount(price_slip(lines, SlipDiscount()).total * fraction)
@@ -85,7 +85,7 @@ def test_target_total_is_reached_or_missed_by_rounding_only(lines, fraction):
     assert target_total - CENT * len(lines) <= priced.total <= target_total
 
 
-@SEEDED
+@DETERMINISTIC_SETTINGS
 @given(st.integers(0, 100_000))
 def test_cut_is_valid_from_10_centimeters_in_steps_of_5(centimeters):
     assert is_valid_cut(centimeters * CENT) == (centimeters >= 10 and centimeters % 5 == 0)

@@ -9,6 +9,7 @@ from tests.support.sales import (
     build_cut_line,
     build_piece_line,
     create_slip,
+    make_sale,
     request_settlement,
     settle_slip,
 )
@@ -37,14 +38,14 @@ def test_settle_slip_deducts_cut_from_roll(cashier_client, roll, slip):
 def test_roll_history_lists_cut(cashier_client, roll, slip):
     settle_slip(cashier_client, slip)
 
-    cut = cashier_client.get(f"/rolls/{roll['id']}/movements")["items"][0]
+    cut = cashier_client.list_items(f"/rolls/{roll['id']}/movements")[0]
     assert (cut["kind"], cut["qtyChange"], cut["documentId"]) == ("sale", "-3.50", slip["id"])
 
 
 def test_settle_slip_deducts_pieces(cashier_client, branch_id, create_piece_variant):
     variant = create_piece_variant(qty="10")
 
-    settle_slip(cashier_client, create_slip(cashier_client, [build_piece_line(variant, "3")]))
+    make_sale(cashier_client, [build_piece_line(variant, "3")])
 
     assert get_stock_qty(cashier_client, branch_id, variant) == "7.00"
 
@@ -114,7 +115,7 @@ def test_settled_slip_cannot_be_settled_again(cashier_client, slip):
 
 
 def test_stock_sold_meanwhile_names_the_line(cashier_client, roll, slip):
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "48")]))
+    make_sale(cashier_client, [build_cut_line(roll, "48")])
 
     response = request_settlement(cashier_client, slip)
 

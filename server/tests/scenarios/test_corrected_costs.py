@@ -12,7 +12,7 @@ from tests.support.purchasing import (
     receive_goods,
 )
 from tests.support.reversals import create_return
-from tests.support.sales import build_piece_line, create_slip, settle_slip
+from tests.support.sales import build_piece_line, make_sale
 
 
 @pytest.mark.parametrize("unit", ["meter", "piece"])
@@ -23,7 +23,7 @@ def test_return_after_cost_correction_reverses_corrected_cost(
     lines = [build_purchase_line(variant, "10", cost="31000")]
     receipt = receive_goods(owner_client, create_supplier(owner_client), lines)
     line = build_piece_line(variant, "2", rollId=receipt["lines"][0]["rollId"])
-    slip = settle_slip(cashier_client, create_slip(cashier_client, [line]))
+    slip = make_sale(cashier_client, [line])
     replacement = {**build_replacement(receipt, cost="3100"), "acceptUnusualCosts": True}
     correct_receipt(owner_client, receipt, replacement)
 

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.accounts import build_approval
 from tests.support.client import get_error, parse_success, run_concurrently
+from tests.support.corrections import request_record_correction
 from tests.support.shifts import (
     close_shift,
     create_cash_movement,
@@ -19,8 +20,7 @@ def payout(owner_client, open_shift):
 
 def request_correction(client, movement_id, amount=None):
     replacement = {"kind": "paid_out", "amount": amount, "reason": "Tea"} if amount else None
-    body = {"reason": "Mistyped", "replacement": replacement}
-    return client.request("POST", f"/cash-movements/{movement_id}/correct", body)
+    return request_record_correction(client, f"/cash-movements/{movement_id}", replacement)
 
 
 def correct_movement(client, movement_id, amount=None):

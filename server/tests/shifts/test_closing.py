@@ -1,4 +1,4 @@
-from tests.support.client import get_error, run_concurrently
+from tests.support.client import get_error, get_field_error, run_concurrently
 from tests.support.customers import create_customer, take_repayment
 from tests.support.sales import request_settlement, settle_slip
 from tests.support.shifts import close_shift, get_expected_cash, get_shift, request_closing
@@ -65,7 +65,7 @@ def test_cashier_sees_no_expected_cash_before_counting(cashier_client, branch_id
         open_shift,
         get_shift(cashier_client, open_shift),
         cashier_client.get("/shifts/current", branchId=branch_id)["shift"],
-        cashier_client.get("/shifts")["items"][0],
+        cashier_client.list_items("/shifts")[0],
         cashier_client.get("/reconciliation", branchId=branch_id)["shifts"][0],
     ]
 
@@ -75,7 +75,7 @@ def test_cashier_sees_no_expected_cash_before_counting(cashier_client, branch_id
 def test_retained_cash_cannot_exceed_count(cashier_client, open_shift):
     response = request_closing(cashier_client, open_shift, "500", retainedCash="500.01")
 
-    assert (response.status_code, response.json()["field"]) == (422, "retainedCash")
+    assert get_field_error(response) == (422, "retainedCash")
 
 
 def test_closed_shift_cannot_be_recounted(cashier_client, open_shift):

@@ -4,7 +4,7 @@ from tests.support.shifts import close_shift, create_shift
 
 
 def list_shift_ids(client, **params):
-    return [shift["id"] for shift in client.get("/shifts", **params)["items"]]
+    return [shift["id"] for shift in client.list_items("/shifts", **params)]
 
 
 def test_history_lists_newest_shift_first(owner_client, branch_id, open_shift):

@@ -1,14 +1,8 @@
 import pytest
 
 from tests.support.client import get_error
-from tests.support.sales import build_cut_line, create_slip, settle_slip
-from tests.support.stock import get_roll
-
-
-def request_adjustment(client, roll, reason, qty_change, **fields):
-    target = {"branchId": roll["branchId"], "variantId": roll["variantId"], "rollId": roll["id"]}
-    body = {**target, "reason": reason, "qtyChange": qty_change, **fields}
-    return client.request("POST", "/stock-adjustments", body)
+from tests.support.sales import build_cut_line, make_sale
+from tests.support.stock import get_roll, request_adjustment
 
 
 @pytest.mark.parametrize("reason", ["damage", "sample", "end_piece"])
@@ -44,7 +38,7 @@ def test_remeasuring_is_refused_after_unseen_sale(
     owner_client, cashier_client, open_shift, create_roll
 ):
     roll = create_roll("50")
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "3.5")]))
+    make_sale(cashier_client, [build_cut_line(roll, "3.5")])
 
     response = request_adjustment(owner_client, roll, "remeasure", "-4", expectedQty="50")
 
@@ -64,3 +58,17 @@ def test_cashier_cannot_adjust_stock(cashier_client, create_roll):
     response = request_adjustment(cashier_client, create_roll(), "damage", "-1")
 
     assert get_error(response) == (403, "not_allowed")
+
+
+def test_adjustment_cannot_make_stock_negative(owner_client, branch_id, create_piece_variant):
+    variant = create_piece_variant(qty="2")
+    body = {
+        "branchId": branch_id,
+        "variantId": variant["id"],
+        "qtyChange": "-3",
+        "reason": "damage",
+    }
+
+    response = owner_client.request("POST", "/stock-adjustments", body)
+
+    assert get_error(response) == (409, "insufficient_stock")

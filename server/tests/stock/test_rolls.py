@@ -39,38 +39,8 @@ def test_roll_meters_are_not_counted_in_stock_level(owner_client, branch_id, cre
     assert get_stock_qty(owner_client, branch_id, variant) == "0.00"
 
 
-def test_adjustment_cannot_make_stock_negative(owner_client, branch_id, create_piece_variant):
-    variant = create_piece_variant(qty="2")
-    body = {
-        "branchId": branch_id,
-        "variantId": variant["id"],
-        "qtyChange": "-3",
-        "reason": "damage",
-    }
-
-    response = owner_client.request("POST", "/stock-adjustments", body)
-
-    assert get_error(response) == (409, "insufficient_stock")
-
-
-def test_opening_stock_of_fabric_becomes_rolls(owner_client, branch_id, create_product):
-    create_product(variants=[{"openingStock": {"branchId": branch_id, "quantities": ["50", "8"]}}])
-
-    rolls = owner_client.get("/rolls")["items"]
-
-    assert [roll["remainingMeters"] for roll in rolls] == ["8.00", "50.00"]
-
-
-def test_opening_stock_of_pieces_becomes_stock_level(owner_client, branch_id, create_product):
-    variants = [{"openingStock": {"branchId": branch_id, "quantities": ["6"]}}]
-
-    product = create_product(unit="piece", variants=variants)
-
-    assert get_stock_qty(owner_client, branch_id, product["variants"][0]) == "6.00"
-
-
 def test_list_rolls_finds_upc_barcode_by_13_digit_form(owner_client, create_roll):
     roll = create_roll(barcode="075678164125")
     create_roll()
 
-    assert owner_client.get("/rolls", code="0075678164125")["items"] == [roll]
+    assert owner_client.list_items("/rolls", code="0075678164125") == [roll]

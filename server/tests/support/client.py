@@ -32,6 +32,12 @@ class MemberClient:
     def delete(self, path, **options):
         return parse_success(self.request("DELETE", path, **options))
 
+    def list_items(self, path, **params):
+        return self.get(path, **params)["items"]
+
+    def get_first_branch_id(self):
+        return self.get("/members/me")["branchIds"][0]
+
 
 def parse_success(response):
     assert response.is_success, f"{response.status_code}: {response.text}"
@@ -41,6 +47,11 @@ def parse_success(response):
 def get_error(response):
     """Return `(status_code, code)` of a refused request."""
     return response.status_code, response.json().get("code")
+
+
+def get_field_error(response):
+    """Return `(status_code, field)` of a request with an invalid value."""
+    return response.status_code, response.json()["field"]
 
 
 def run_concurrently(calls):

@@ -3,7 +3,8 @@ from zoneinfo import ZoneInfo
 
 from tests.support.client import parse_success
 
-BUCKET_NAMES = ["notYetDue", "days0To30", "days31To60", "days61To90", "daysOver90"]
+AGE_BUCKET_NAMES = ["days0To30", "days31To60", "days61To90", "daysOver90"]
+BUCKET_NAMES = ["notYetDue", *AGE_BUCKET_NAMES]
 
 
 def format_days_ago(day_count):
@@ -26,7 +27,7 @@ def get_balance(client, customer):
 
 
 def list_ledger(client, customer):
-    return client.get(f"/customers/{customer['id']}/ledger")["items"]
+    return client.list_items(f"/customers/{customer['id']}/ledger")
 
 
 def get_buckets(client, customer, **params):
@@ -37,7 +38,7 @@ def get_buckets(client, customer, **params):
 
 def request_repayment(client, customer, amount, *, idempotency_key=None, **fields):
     """Repay in cash at the first branch of the client's member, unless `fields` differ."""
-    branch_id = client.get("/members/me")["branchIds"][0]
+    branch_id = client.get_first_branch_id()
     body = {"branchId": branch_id, "method": "cash", "amount": amount, **fields}
     path = f"/customers/{customer['id']}/repayments"
     return client.request("POST", path, body, idempotency_key=idempotency_key)

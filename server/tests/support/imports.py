@@ -7,7 +7,7 @@ from tests.support.client import parse_success
 
 def request_import(client, kind, content, **params):
     """Upload `content`, which is text or bytes, for the first branch of the client's member."""
-    branch_id = client.get("/members/me")["branchIds"][0]
+    branch_id = client.get_first_branch_id()
     return client.request(
         "POST",
         f"/imports/{kind}",
@@ -21,7 +21,7 @@ def import_file(client, kind, content, **params):
 
 
 def download_file(client, path, **params):
-    branch_id = client.get("/members/me")["branchIds"][0]
+    branch_id = client.get_first_branch_id()
     response = client.request("GET", path, params={"branchId": branch_id, **params})
     assert response.is_success, response.text
     return response.content
@@ -47,7 +47,3 @@ def summarize_problems(problems):
 def get_counts(report):
     """Return the numbers of created, updated and unchanged rows."""
     return report["createdCount"], report["updatedCount"], report["unchangedCount"]
-
-
-def list_records(client, path):
-    return client.get(path)["items"]

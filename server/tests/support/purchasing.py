@@ -1,4 +1,5 @@
 from tests.support.client import parse_success
+from tests.support.corrections import request_record_correction
 
 
 def create_supplier(client, **fields):
@@ -15,7 +16,7 @@ def build_purchase_line(variant, qty, cost="600", **fields):
 
 def build_purchase(client, supplier, lines, **fields):
     """Build an order or a goods receipt for the first branch of the client's member."""
-    branch_id = client.get("/members/me")["branchIds"][0]
+    branch_id = client.get_first_branch_id()
     return {"supplierId": supplier["id"], "branchId": branch_id, "lines": lines, **fields}
 
 
@@ -37,8 +38,7 @@ def build_replacement(receipt, **first_line_changes):
 
 
 def request_receipt_correction(client, receipt, replacement):
-    body = {"reason": "Mistyped", "replacement": replacement}
-    return client.request("POST", f"/goods-receipts/{receipt['id']}/correct", body)
+    return request_record_correction(client, f"/goods-receipts/{receipt['id']}", replacement)
 
 
 def correct_receipt(client, receipt, replacement):

@@ -13,7 +13,7 @@ def build_piece_line(variant, qty="1", **fields):
 
 def build_slip(client, lines, **fields):
     """Build a slip for the first branch of the client's member."""
-    branch_id = client.get("/members/me")["branchIds"][0]
+    branch_id = client.get_first_branch_id()
     return {"id": str(uuid4()), "branchId": branch_id, "lines": lines, **fields}
 
 
@@ -39,3 +39,8 @@ def request_settlement(client, slip, *, approval=None, idempotency_key=None, **a
 
 def settle_slip(client, slip, **options):
     return parse_success(request_settlement(client, slip, **options))
+
+
+def make_sale(client, lines, **fields):
+    """Create a slip, and settle it with exact cash."""
+    return settle_slip(client, create_slip(client, lines, **fields))

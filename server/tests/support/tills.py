@@ -22,7 +22,7 @@ class Till:
         stock = {"branchId": self.branch_id, "quantities": [str(INITIAL_METERS)]}
         product = {"name": "Lawn", "unit": "meter", "variants": [{"openingStock": stock}]}
         self.client.post("/products", {**product, **prices})
-        [self.roll] = self.client.get("/rolls")["items"]
+        [self.roll] = self.client.list_items("/rolls")
 
     def build_slip(self):
         lines = [build_cut_line(self.roll, "1")]
@@ -34,7 +34,7 @@ class Till:
     def assert_sold_once(self, slip_ids):
         """Assert that the slips, stock, cash and audit chain hold exactly the sales `slip_ids`."""
         sale_count = len(slip_ids)
-        slips = self.client.get("/slips", limit=1000)["items"]
+        slips = self.client.list_items("/slips", limit=1000)
         remaining_meters = Decimal(get_roll(self.client, self.roll)["remainingMeters"])
         assert {slip["id"]: slip["status"] for slip in slips} == dict.fromkeys(slip_ids, "settled")
         assert sorted(slip["number"] for slip in slips) == list(range(1, sale_count + 1))

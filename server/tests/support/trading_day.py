@@ -29,7 +29,7 @@ class TradingDay:
 
     def __init__(self, client, setup):
         self.client = client
-        self.branch_id = client.get("/members/me")["branchIds"][0]
+        self.branch_id = client.get_first_branch_id()
         self.shift = None
         self.slips_by_number = {}
         self.tax_rates_by_percent = {}

@@ -18,3 +18,9 @@ def build_transfer_receipt(transfer, *quantities):
 def receive_transfer(client, transfer, *quantities):
     body = build_transfer_receipt(transfer, *quantities)
     return client.post(f"/transfers/{transfer['id']}/receive", body)
+
+
+def create_roll_transfer(client, roll, to_branch_id):
+    lines = [build_roll_transfer_line(roll)]
+    body = {"fromBranch": roll["branchId"], "toBranch": to_branch_id, "lines": lines}
+    return client.post("/transfers", body)

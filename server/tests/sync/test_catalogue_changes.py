@@ -1,6 +1,6 @@
 from app.sync.queries import PAGE_SIZE
 from app.sync.schemas import CatalogueChanges
-from tests.support.sales import build_cut_line, create_slip, settle_slip
+from tests.support.sales import build_cut_line, make_sale
 
 
 def get_changes(client, branch_id, since_revision=0):
@@ -12,7 +12,7 @@ def test_sale_changes_only_its_variant(cashier_client, branch_id, open_shift, cr
     create_roll()
     revision = get_changes(cashier_client, branch_id)["revision"]
 
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "3.5")]))
+    make_sale(cashier_client, [build_cut_line(roll, "3.5")])
 
     [item] = get_changes(cashier_client, branch_id, revision)["items"]
     assert item["rolls"][0]["remainingMeters"] == "46.50"

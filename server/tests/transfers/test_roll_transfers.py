@@ -4,9 +4,9 @@ from tests.support.client import get_error, run_concurrently
 from tests.support.sales import (
     build_cut_line,
     create_slip,
+    make_sale,
     request_settlement,
     request_slip,
-    settle_slip,
 )
 from tests.support.stock import get_roll
 from tests.support.transfers import (
@@ -46,7 +46,7 @@ def test_roll_in_transit_counts_in_neither_branch(roll, sent_transfer, list_bran
 
 
 def test_sending_last_roll_raises_low_stock_alert(owner_client, sent_transfer):
-    assert len(owner_client.get("/notifications")["items"]) == 1
+    assert len(owner_client.list_items("/notifications")) == 1
 
 
 def test_roll_in_transit_cannot_be_sold(cashier_client, roll, sent_transfer):
@@ -75,7 +75,7 @@ def test_shorter_roll_arrives_and_sender_writes_off_the_rest(
 ):
     receive_transfer(owner_client, sent_transfer, "48.5")
 
-    movements = owner_client.get(f"/rolls/{roll['id']}/movements")["items"]
+    movements = owner_client.list_items(f"/rolls/{roll['id']}/movements")
     assert get_roll_state(owner_client, roll) == (other_branch_id, "active", "48.50")
     assert [(row["kind"], row["branchId"], row["qtyChange"]) for row in movements] == [
         ("transfer_in", other_branch_id, "0.00"),
@@ -111,7 +111,7 @@ def test_cancelling_returns_roll_to_sender(
 def test_roll_cut_after_drafting_is_sent_with_its_rest(
     owner_client, cashier_client, open_shift, roll, draft
 ):
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "3.5")]))
+    make_sale(cashier_client, [build_cut_line(roll, "3.5")])
 
     transfer = owner_client.post(f"/transfers/{draft['id']}/send")
 
@@ -121,7 +121,7 @@ def test_roll_cut_after_drafting_is_sent_with_its_rest(
 def test_roll_sold_out_after_drafting_cannot_be_sent(
     owner_client, cashier_client, open_shift, roll, draft
 ):
-    settle_slip(cashier_client, create_slip(cashier_client, [build_cut_line(roll, "50")]))
+    make_sale(cashier_client, [build_cut_line(roll, "50")])
 
     response = request_transfer_action(owner_client, draft, "send")
 

@@ -99,6 +99,6 @@ def test_receiver_lists_sent_transfers_but_no_drafts(
     create_transfer(piece_line)
     sent = create_sent_transfer(piece_line)
 
-    transfers = receiver_client.get("/transfers")["items"]
+    transfers = receiver_client.list_items("/transfers")
 
     assert [(transfer["id"], transfer["lineCount"]) for transfer in transfers] == [(sent["id"], 1)]

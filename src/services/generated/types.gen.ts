@@ -7666,6 +7666,8 @@ export type ListExpensesData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
         /**
@@ -7747,6 +7749,8 @@ export type GetExpenseSummaryData = {
     query?: {
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
         /**
@@ -7911,6 +7915,8 @@ export type ListGoodsReceiptsData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
         /**
@@ -8971,6 +8977,8 @@ export type ListPurchaseOrdersData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
         /**
@@ -10380,6 +10388,8 @@ export type ListShiftsData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
         /**
@@ -11095,6 +11105,8 @@ export type ListStocktakesData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
     };

@@ -2086,7 +2086,7 @@ export const listCatalogueChangesOptions = (options: Options<ListCatalogueChange
     queryKey: listCatalogueChangesQueryKey(options)
 });
 
-export const listTransitLinesQueryKey = (options: Options<ListTransitLinesData>) => createQueryKey('listTransitLines', options, false, ['transfers']);
+export const listTransitLinesQueryKey = (options: Options<ListTransitLinesData>) => createQueryKey('listTransitLines', options, false, ['transfers', 'stock']);
 
 /**
  * List Transit Lines
@@ -2104,7 +2104,7 @@ export const listTransitLinesOptions = (options: Options<ListTransitLinesData>) 
     queryKey: listTransitLinesQueryKey(options)
 });
 
-export const listTransitLinesInfiniteQueryKey = (options: Options<ListTransitLinesData>): QueryKey<Options<ListTransitLinesData>> => createQueryKey('listTransitLines', options, true, ['transfers']);
+export const listTransitLinesInfiniteQueryKey = (options: Options<ListTransitLinesData>): QueryKey<Options<ListTransitLinesData>> => createQueryKey('listTransitLines', options, true, ['transfers', 'stock']);
 
 /**
  * List Transit Lines
