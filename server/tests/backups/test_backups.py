@@ -110,10 +110,10 @@ def test_unusable_directory_is_logged_as_error(settings, caplog):
 
 
 def test_password_is_passed_only_in_environment(settings, replace_pg_dump):
-    settings.database_url = "postgresql://thaan:hunter2%40@/thaan"
+    settings.database_url = "postgresql://thaan:hunter2%20%40@/thaan"
     replace_pg_dump('printf "%s\\n" "$PGPASSWORD" "$*" > "$output_path"')
 
     password, arguments = create_backup(settings, now=BACKUP_TIME).read_text().splitlines()
 
-    assert password == "hunter2@"
+    assert password == "hunter2 @"
     assert "hunter2" not in arguments
