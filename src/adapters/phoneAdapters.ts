@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 
 import type { AppDependencies } from '../services/dependencies';
@@ -9,6 +8,7 @@ import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
+import { createKeyValueStorage } from './keyValueStorage';
 import { createNetworkMonitor } from './networkMonitor';
 import { sendToNetworkPrinter } from './networkPrinter';
 import { createNotifier } from './notifier';
@@ -21,7 +21,7 @@ export function createPhoneAdapters(): Omit<AppDependencies, 'apiUrl' | 'openSoc
     crashReporter: createCrashReporter(),
     httpAdapter: axios.getAdapter('xhr'),
     network: createNetworkMonitor(),
-    storage: createAsyncStorage('thaan'),
+    storage: createKeyValueStorage(),
     secureStorage,
     camera,
     haptics,
