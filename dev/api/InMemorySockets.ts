@@ -16,10 +16,4 @@ export class InMemorySockets {
   publishChange(topic: string): void {
     this.clients.forEach(client => client.onMessage(JSON.stringify({ type: 'change', topic })));
   }
-
-  disconnectAll(): void {
-    const clients = [...this.clients];
-    this.clients.clear();
-    clients.forEach(client => client.onClose());
-  }
 }

@@ -16,7 +16,7 @@ import type {
 } from '../../src/services/generated';
 
 export const BRANCH_ID = 'branch-1';
-export const MEMBER_ID = 'member-1';
+const MEMBER_ID = 'member-1';
 
 const SALESPERSON: Permission[] = ['use_account', 'build_slips'];
 const CASHIER: Permission[] = [...SALESPERSON, 'handle_payments'];

@@ -1,6 +1,6 @@
 /** Reads ESC/POS bytes as a printer does. It shares no code with the encoder. */
 
-export interface TextStyle {
+interface TextStyle {
   isBold: boolean;
   isInverted: boolean;
   scale: number;

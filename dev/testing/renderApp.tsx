@@ -72,7 +72,7 @@ export async function findControl(role, name) {
   return (await screen.findAllByRole(role, { name: buildLabelPattern(name) })).at(-1);
 }
 
-export async function tapControl(role, name) {
+async function tapControl(role, name) {
   fireEvent.press(await findControl(role, name));
   await flushEffects();
 }

@@ -15,11 +15,6 @@ export async function addMember(shop, role, options = {}) {
     password: PASSWORD,
   });
   const api = new ApiClient(request, tokens);
-  if (pin) await setPin({ api }, pin);
+  if (pin) await api.put('/members/me/pin', { pin, password: PASSWORD });
   return { ...(await api.get('/members/me')), api };
-}
-
-/** Sets the PIN of a manager or an owner, such as `shop.owner`. */
-export function setPin(member, pin) {
-  return member.api.put('/members/me/pin', { pin, password: PASSWORD });
 }

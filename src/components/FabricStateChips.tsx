@@ -8,6 +8,10 @@ const FABRIC_STATES = ['uncut', 'remnant', 'damaged'] as const;
 
 export type FabricState = (typeof FABRIC_STATES)[number];
 
+export function buildFabricFlags(state: FabricState): { fabricWasCut: boolean; damaged: boolean } {
+  return { fabricWasCut: state !== 'uncut', damaged: state === 'damaged' };
+}
+
 interface FabricStateChipsProps {
   value: FabricState;
   onChange: (state: FabricState) => void;

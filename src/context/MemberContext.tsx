@@ -15,6 +15,7 @@ export interface MemberScope {
   business: BusinessRead;
   /** The branch that the member is working in. */
   branch: BranchRead;
+  activeBranches: BranchRead[];
   /** The active branches that the member may work in. */
   ownBranches: BranchRead[];
   /** Whether the business has several active branches. If not, screens hide branch controls. */
@@ -44,19 +45,20 @@ export function MemberProvider({ member, branch, children }: MemberProviderProps
     () => createFormatters(member.business, language),
     [member.business, language],
   );
-  const scope = useMemo(
-    (): MemberScope => ({
+  const scope = useMemo((): MemberScope => {
+    const activeBranches = member.branches.filter(({ active }) => active);
+    return {
       member,
       branch,
+      activeBranches,
       business: member.business,
       ownBranches: listOwnBranches(member),
-      hasSeveralBranches: member.branches.filter(({ active }) => active).length > 1,
+      hasSeveralBranches: activeBranches.length > 1,
       hasPermission: permission => member.permissions.includes(permission),
       getBranch: id =>
         member.branches.find(other => other.id === id) ?? { ...branch, id, name: '' },
-    }),
-    [member, branch],
-  );
+    };
+  }, [member, branch]);
   return (
     <MemberContext value={scope}>
       <FormattersContext value={formatters}>{children}</FormattersContext>

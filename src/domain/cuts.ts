@@ -3,8 +3,8 @@ import Big, { type BigSource } from 'big.js';
 import type { Unit } from '../services/generated';
 import { ZERO } from '../utils/decimal';
 
-export const MIN_CUT_METERS = '0.1';
-export const CUT_STEP_METERS = '0.05';
+const MIN_CUT_METERS = '0.1';
+const CUT_STEP_METERS = '0.05';
 
 export type QtyError = 'belowMinimum' | 'offStep' | 'exceedsStock';
 

@@ -44,7 +44,7 @@ const TABLE_CSS = `
   .totals { width: 55%; margin-inline-start: auto; }
   .bold td { font-size: 12pt; font-weight: bold; background: #f1f5f9; border: 0; }`;
 
-export function escapeHtml(text: string): string {
+function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, character => `&#${character.charCodeAt(0)};`);
 }
 

@@ -13,3 +13,9 @@ export function getItemName(item: Pick<ItemSummary, 'productName' | 'color' | 's
 export function computeTotalQty(item: CatalogueItem): Big {
   return sumDecimals([item.qty, ...item.rolls.map(roll => roll.remainingMeters)]);
 }
+
+/** Leaves out a catalogue item's stock and rolls, which a stored draft does not need. */
+export function summarizeItem(item: ItemSummary): ItemSummary {
+  const { variantId, productId, productName, unit, size, color, swatchColor, barcode } = item;
+  return { variantId, productId, productName, unit, size, color, swatchColor, barcode };
+}

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SlipDraft } from '../domain/slipDraft';
 import type { ErrorResponse } from '../services/generated';
 
-export type OutboxResult =
+type OutboxResult =
   | { status: 'queued' }
   | { status: 'rejected'; error: ErrorResponse }
   /** Stored by the server at another total than the customer was told. */

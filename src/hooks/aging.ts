@@ -11,9 +11,7 @@ import {
   getCustomerAgingOptions,
   listAgingRowsInfiniteOptions,
 } from '../services/queries';
-import { type PagedQuery, usePagedQuery } from './paging';
-
-const MAX_PAGE_SIZE = 1000;
+import { MAX_PAGE_SIZE, type PagedQuery, usePagedQuery } from './paging';
 
 export function useCustomerAging(id: string, basis: AgingBasis): UseQueryResult<AgingRead> {
   return useQuery(getCustomerAgingOptions({ path: { id }, query: { basis } }));

@@ -22,7 +22,7 @@ import { getCurrentMemberOptions } from '../services/queries';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
 /** Returns the function that signs the phone in with freshly issued tokens. */
-export function useStartSession(): (tokenPair: TokenPair) => Promise<void> {
+function useStartSession(): (tokenPair: TokenPair) => Promise<void> {
   const { tokens } = useDependencies();
   const dispatch = useDispatch();
   return async tokenPair => {

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useMember } from '../context/MemberContext';
 import {
@@ -13,11 +13,13 @@ import {
 } from '../services/generated';
 import {
   getGoodsReceiptOptions,
+  getGoodsReceiptQueryKey,
   listGoodsReceiptsInfiniteOptions,
   listGoodsReceiptsOptions,
 } from '../services/queries';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 const LAST_COST_TIMEOUT_MS = 2000;
 
@@ -48,21 +50,15 @@ export function fetchLastCost(variantId: string): Promise<string | undefined> {
   );
 }
 
-function useCacheReceipt(): (receipt: GoodsReceiptRead) => void {
-  const queryClient = useQueryClient();
-  return receipt =>
-    queryClient.setQueryData(
-      getGoodsReceiptOptions({ path: { id: receipt.id } }).queryKey,
-      receipt,
-    );
-}
-
 export function useReceiveGoods(): ApiMutation<GoodsReceiptCreate, GoodsReceiptRead> {
-  return useApiMutation(body => receiveGoods({ body }), useCacheReceipt());
+  return useApiMutation(body => receiveGoods({ body }), useCacheRecord(getGoodsReceiptQueryKey));
 }
 
 export function useCorrectReceipt(
   id: string,
 ): ApiMutation<GoodsReceiptCorrection, GoodsReceiptRead> {
-  return useApiMutation(body => correctGoodsReceipt({ path: { id }, body }), useCacheReceipt());
+  return useApiMutation(
+    body => correctGoodsReceipt({ path: { id }, body }),
+    useCacheRecord(getGoodsReceiptQueryKey),
+  );
 }

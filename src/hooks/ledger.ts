@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   type CorrectionRead,
@@ -17,11 +17,13 @@ import {
 import {
   getCustomerStatementOptions,
   getLedgerEntryOptions,
+  getLedgerEntryQueryKey,
   listLedgerEntriesInfiniteOptions,
 } from '../services/queries';
 import type { DateRange } from '../utils/dates';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 export function useLedger(customerId: string): PagedQuery<LedgerRowRead> {
   return usePagedQuery(listLedgerEntriesInfiniteOptions({ path: { id: customerId } }));
@@ -41,11 +43,9 @@ export function useCustomerStatement(
 export function useTakeRepayment(
   customerId: string,
 ): ApiMutation<RepaymentCreate, LedgerEntryDetailRead> {
-  const queryClient = useQueryClient();
   return useApiMutation(
     body => takeRepayment({ path: { id: customerId }, body }),
-    entry =>
-      queryClient.setQueryData(getLedgerEntryOptions({ path: { id: entry.id } }).queryKey, entry),
+    useCacheRecord(getLedgerEntryQueryKey),
   );
 }
 

@@ -8,6 +8,9 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+/** The largest `limit` that the API accepts. */
+export const MAX_PAGE_SIZE = 1000;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;

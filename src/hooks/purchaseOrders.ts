@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   cancelPurchaseOrder,
@@ -12,9 +12,14 @@ import {
   sendPurchaseOrder,
   updatePurchaseOrder,
 } from '../services/generated';
-import { getPurchaseOrderOptions, listPurchaseOrdersInfiniteOptions } from '../services/queries';
+import {
+  getPurchaseOrderOptions,
+  getPurchaseOrderQueryKey,
+  listPurchaseOrdersInfiniteOptions,
+} from '../services/queries';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 const TRANSITIONS = {
   send: sendPurchaseOrder,
@@ -32,22 +37,25 @@ export function usePurchaseOrder(id: string): UseQueryResult<PurchaseOrderRead> 
   return useQuery(getPurchaseOrderOptions({ path: { id } }));
 }
 
-function useCacheOrder(): (order: PurchaseOrderRead) => void {
-  const queryClient = useQueryClient();
-  return order =>
-    queryClient.setQueryData(getPurchaseOrderOptions({ path: { id: order.id } }).queryKey, order);
-}
-
 export function useCreateOrder(): ApiMutation<PurchaseOrderCreate, PurchaseOrderRead> {
-  return useApiMutation(body => createPurchaseOrder({ body }), useCacheOrder());
+  return useApiMutation(
+    body => createPurchaseOrder({ body }),
+    useCacheRecord(getPurchaseOrderQueryKey),
+  );
 }
 
 export function useUpdateOrder(id: string): ApiMutation<PurchaseOrderContent, PurchaseOrderRead> {
-  return useApiMutation(body => updatePurchaseOrder({ path: { id }, body }), useCacheOrder());
+  return useApiMutation(
+    body => updatePurchaseOrder({ path: { id }, body }),
+    useCacheRecord(getPurchaseOrderQueryKey),
+  );
 }
 
 export function useOrderTransition(
   id: string,
 ): ApiMutation<keyof typeof TRANSITIONS, PurchaseOrderRead> {
-  return useApiMutation(name => TRANSITIONS[name]({ path: { id } }), useCacheOrder());
+  return useApiMutation(
+    name => TRANSITIONS[name]({ path: { id } }),
+    useCacheRecord(getPurchaseOrderQueryKey),
+  );
 }

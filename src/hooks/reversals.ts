@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useMember } from '../context/MemberContext';
 import {
@@ -19,11 +14,13 @@ import {
 } from '../services/generated';
 import {
   getReversalOptions,
+  getReversalQueryKey,
   listSlipReversalsOptions,
   previewVoidOptions,
   previewVoidQueryKey,
 } from '../services/queries';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 /** An earlier preview could show a refund that the server would no longer give. */
 const UNCACHED = { gcTime: 0, persister: undefined };
@@ -60,17 +57,16 @@ export function useReturnPreview(
   });
 }
 
-/** Stores a written reversal, so that its receipt shows without waiting. */
-function useCacheReversal(): (reversal: ReversalRead) => void {
-  const queryClient = useQueryClient();
-  return reversal =>
-    queryClient.setQueryData(getReversalOptions({ path: { id: reversal.id } }).queryKey, reversal);
-}
-
 export function useVoidSlip(id: string): ApiMutation<SlipVoid, ReversalRead> {
-  return useApiMutation(body => voidSlip({ path: { id }, body }), useCacheReversal());
+  return useApiMutation(
+    body => voidSlip({ path: { id }, body }),
+    useCacheRecord(getReversalQueryKey),
+  );
 }
 
 export function useCreateReturn(id: string): ApiMutation<ReturnCreate, ReversalRead> {
-  return useApiMutation(body => createReturn({ path: { id }, body }), useCacheReversal());
+  return useApiMutation(
+    body => createReturn({ path: { id }, body }),
+    useCacheRecord(getReversalQueryKey),
+  );
 }

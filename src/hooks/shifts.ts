@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useMember } from '../context/MemberContext';
 import {
@@ -25,10 +25,12 @@ import {
   getCurrentShiftOptions,
   getReconciliationOptions,
   getShiftOptions,
+  getShiftQueryKey,
   listShiftsInfiniteOptions,
 } from '../services/queries';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 /** The member's own open shift in `branchId`, by default the current branch. */
 export function useCurrentShift(branchId?: string): UseQueryResult<CurrentShiftRead> {
@@ -57,23 +59,22 @@ export function useReconciliation(
   return useQuery(getReconciliationOptions({ query }));
 }
 
-/** Stores a written shift, so that its screen shows the result without waiting. */
-function useCacheShift(): (shift: ShiftDetailRead) => void {
-  const queryClient = useQueryClient();
-  return shift =>
-    queryClient.setQueryData(getShiftOptions({ path: { id: shift.id } }).queryKey, shift);
-}
-
 export function useOpenShift(): ApiMutation<ShiftCreate, ShiftRead> {
   return useApiMutation(body => openShift({ body }));
 }
 
 export function useCloseShift(id: string): ApiMutation<ShiftClosing, ShiftDetailRead> {
-  return useApiMutation(body => closeShift({ path: { id }, body }), useCacheShift());
+  return useApiMutation(
+    body => closeShift({ path: { id }, body }),
+    useCacheRecord(getShiftQueryKey),
+  );
 }
 
 export function useApproveShift(id: string): ApiMutation<ShiftApproval, ShiftDetailRead> {
-  return useApiMutation(body => approveShift({ path: { id }, body }), useCacheShift());
+  return useApiMutation(
+    body => approveShift({ path: { id }, body }),
+    useCacheRecord(getShiftQueryKey),
+  );
 }
 
 export function useCreateCashMovement(

@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useMember } from '../context/MemberContext';
 import { buildSlipContent, type SlipDraft } from '../domain/slipDraft';
@@ -16,10 +16,12 @@ import {
 import {
   getQuickPicksOptions,
   getSlipOptions,
+  getSlipQueryKey,
   listSlipsInfiniteOptions,
 } from '../services/queries';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 export type SlipFilter = NonNullable<ListSlipsData['query']>;
 
@@ -46,23 +48,23 @@ export function useQuickPicks(): UseQueryResult<QuickPicksRead> {
   return useQuery(getQuickPicksOptions({ query: { branchId: useMember().branch.id } }));
 }
 
-/** Stores a written slip, so that the next screen shows it without waiting. */
-function useCacheSlip(): (slip: SlipRead) => void {
-  const queryClient = useQueryClient();
-  return slip => queryClient.setQueryData(getSlipOptions({ path: { id: slip.id } }).queryKey, slip);
-}
-
 export function useSaveDraft(): ApiMutation<SlipDraft, SlipRead> {
   return useApiMutation(
     draft => saveSlip({ path: { id: draft.id }, body: buildSlipContent(draft) }),
-    useCacheSlip(),
+    useCacheRecord(getSlipQueryKey),
   );
 }
 
 export function useSettleSlip(id: string): ApiMutation<SlipSettlement, SlipRead> {
-  return useApiMutation(body => settleSlip({ path: { id }, body }), useCacheSlip());
+  return useApiMutation(
+    body => settleSlip({ path: { id }, body }),
+    useCacheRecord(getSlipQueryKey),
+  );
 }
 
 export function useCancelSlip(id: string): ApiMutation<SlipCancellation, CancelledSlipRead> {
-  return useApiMutation(body => cancelSlip({ path: { id }, body }), useCacheSlip());
+  return useApiMutation(
+    body => cancelSlip({ path: { id }, body }),
+    useCacheRecord(getSlipQueryKey),
+  );
 }

@@ -1,8 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useMember } from '../context/MemberContext';
-import { getApiError } from '../services/apiErrors';
 import {
   adjustStock,
   createRoll,
@@ -51,15 +49,4 @@ export function useVariantStock(id: string): UseQueryResult<VariantStockRead> {
 export function useCanManageStock(branchId: string): boolean {
   const { hasPermission, ownBranches } = useMember();
   return hasPermission('manage_stock') && ownBranches.some(({ id }) => id === branchId);
-}
-
-/**
- * Returns the `expectedQty` of a measurement: `recordedQty` as it was on mount. It does not follow
- * live updates, so that the server refuses the measurement once after a sale, which `error` reports.
- */
-export function useExpectedQty(recordedQty: string, error: unknown): string {
-  const [expectedQty, setExpectedQty] = useState(recordedQty);
-  const changedQty = getApiError(error)?.recordedQty;
-  if (typeof changedQty === 'string' && changedQty !== expectedQty) setExpectedQty(changedQty);
-  return expectedQty;
 }

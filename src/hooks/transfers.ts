@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   cancelTransfer,
@@ -15,11 +15,13 @@ import {
 } from '../services/generated';
 import {
   getTransferOptions,
+  getTransferQueryKey,
   listTransfersInfiniteOptions,
   listTransitLinesInfiniteOptions,
 } from '../services/queries';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useCacheRecord } from './useCacheRecord';
 
 export function useTransfers(
   branchId: string | undefined,
@@ -36,29 +38,28 @@ export function useTransitLines(branchId: string, search: string): PagedQuery<Tr
   return usePagedQuery(listTransitLinesInfiniteOptions({ query: { branchId, search } }));
 }
 
-/** Stores a written transfer, so that its screen never shows the previous status. */
-function useCacheTransfer(): (transfer: TransferRead) => void {
-  const queryClient = useQueryClient();
-  return transfer =>
-    queryClient.setQueryData(getTransferOptions({ path: { id: transfer.id } }).queryKey, transfer);
-}
-
 /** Creates a draft or, with `id`, replaces its content. */
 export function useSaveTransfer(id?: string): ApiMutation<TransferCreate, TransferRead> {
   return useApiMutation<TransferCreate, TransferRead>(
     body => (id ? updateTransfer({ path: { id }, body }) : createTransfer({ body })),
-    useCacheTransfer(),
+    useCacheRecord(getTransferQueryKey),
   );
 }
 
 export function useSendTransfer(id: string): ApiMutation<void, TransferRead> {
-  return useApiMutation(() => sendTransfer({ path: { id } }), useCacheTransfer());
+  return useApiMutation(() => sendTransfer({ path: { id } }), useCacheRecord(getTransferQueryKey));
 }
 
 export function useReceiveTransfer(id: string): ApiMutation<TransferReceipt, TransferRead> {
-  return useApiMutation(body => receiveTransfer({ path: { id }, body }), useCacheTransfer());
+  return useApiMutation(
+    body => receiveTransfer({ path: { id }, body }),
+    useCacheRecord(getTransferQueryKey),
+  );
 }
 
 export function useCancelTransfer(id: string): ApiMutation<void, TransferRead> {
-  return useApiMutation(() => cancelTransfer({ path: { id } }), useCacheTransfer());
+  return useApiMutation(
+    () => cancelTransfer({ path: { id } }),
+    useCacheRecord(getTransferQueryKey),
+  );
 }

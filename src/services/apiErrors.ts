@@ -19,6 +19,11 @@ export function isRefusal(error: unknown): boolean {
   return status !== undefined && status < 500 && getApiError(error) !== undefined;
 }
 
+/** Whether a write failed in a way that leaves open if the API stored it. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  return Boolean(error) && !isRefusal(error);
+}
+
 /** Returns `error` in the user's words. */
 export function describeError(error: unknown): string {
   const apiError = getApiError(error);

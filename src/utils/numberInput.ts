@@ -26,3 +26,8 @@ export function parseNumberInput(text: string): string | null {
 export function formatNumberInput(value: string | null | undefined): string {
   return value ? new Big(value).toFixed() : '';
 }
+
+/** Reads an amount while it is being typed. Text that is not a number counts as zero. */
+export function parseTypedAmount(text: string): Big {
+  return new Big(parseNumberInput(text) ?? 0);
+}

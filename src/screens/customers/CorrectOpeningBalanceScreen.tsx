@@ -10,13 +10,14 @@ import { useCorrectOpeningBalance, useLedgerEntry } from '../../hooks/ledger';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LedgerEntryDetailRead } from '../../services/generated';
 import { ZERO } from '../../utils/decimal';
+import { parseTypedAmount } from '../../utils/numberInput';
 import {
   buildOpeningBalance,
   OpeningBalanceFields,
   openingBalanceSchema,
 } from '../shared/OpeningBalanceFields';
 import { CorrectionForm } from './components/CorrectionForm';
-import { CORRECTION_FIELDS, parseTypedAmount } from './correctionFields';
+import { CORRECTION_FIELDS } from './correctionFields';
 import { useBalanceEffects } from './useBalanceEffects';
 
 const schema = openingBalanceSchema.shape(CORRECTION_FIELDS);

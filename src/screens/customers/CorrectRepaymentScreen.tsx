@@ -16,11 +16,12 @@ import { useCorrectRepayment, useLedgerEntry } from '../../hooks/ledger';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LedgerEntryDetailRead, RepaymentMethod } from '../../services/generated';
 import { ZERO } from '../../utils/decimal';
+import { parseTypedAmount } from '../../utils/numberInput';
 import { shortTextSchema } from '../../utils/validation';
 import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 import { CorrectionForm } from './components/CorrectionForm';
 import { MethodChips } from './components/MethodChips';
-import { CORRECTION_FIELDS, parseTypedAmount } from './correctionFields';
+import { CORRECTION_FIELDS } from './correctionFields';
 import { useBalanceEffects } from './useBalanceEffects';
 
 const schema = object({

@@ -10,10 +10,10 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { Stack } from '../../components/Layout';
 import { NumberDisplay } from '../../components/NumberDisplay';
 import { NumberPad } from '../../components/NumberPad';
+import { PaymentReferenceField } from '../../components/PaymentReferenceField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { TextField } from '../../components/TextField';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { useCustomer } from '../../hooks/customers';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -89,16 +89,7 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
         {method === 'cash' ? (
           <AmountShortcuts customer={customer} onPick={amount.suggest} />
         ) : (
-          <TextField
-            hidesLabel
-            label={t(`common.references.${method}`)}
-            placeholder={t(`common.references.${method}`)}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={200}
-            value={reference}
-            onChangeText={setReference}
-          />
+          <PaymentReferenceField method={method} value={reference} onChangeText={setReference} />
         )}
         <NumberPad fills onKeyPress={amount.pressKey} />
       </ScrollContent>

@@ -8,7 +8,7 @@ import { useTakeRepayment } from '../../hooks/ledger';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSheet } from '../../hooks/useSheet';
-import { hasErrorCode, isRefusal } from '../../services/apiErrors';
+import { hasErrorCode, isOutcomeUnknown } from '../../services/apiErrors';
 import type { CustomerAccountRead, RepaymentCreate } from '../../services/generated';
 import { clampToZero } from '../../utils/decimal';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
@@ -39,8 +39,8 @@ export function useRepayment(customer: CustomerAccountRead, body: RepaymentCreat
       sheet.open('shift');
     }
   });
-  const isUnanswered = Boolean(action.error) && !isRefusal(action.error);
-  const isRetry = isUnanswered && JSON.stringify(mutation.variables) === JSON.stringify(body);
+  const isRetry =
+    isOutcomeUnknown(action.error) && JSON.stringify(mutation.variables) === JSON.stringify(body);
   const advance = new Big(body.amount).minus(customer.balance);
 
   function renderPrompt(): ReactNode {

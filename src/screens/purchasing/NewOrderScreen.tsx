@@ -6,7 +6,7 @@ import { useMember } from '../../context/MemberContext';
 import { useCreateOrder } from '../../hooks/purchaseOrders';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { OrderForm } from './components/OrderForm';
-import { createDraft, type DraftSupplier } from './purchaseDraft';
+import { createPurchaseDraft, type DraftSupplier } from './purchaseDraft';
 import { usePurchaseDraft } from './usePurchaseDraft';
 
 export function NewOrderScreen({
@@ -20,7 +20,10 @@ export function NewOrderScreen({
     <OrderForm
       title={t('purchasing.newOrder')}
       branchId={branchId}
-      state={usePurchaseDraft(`purchaseOrder:${branchId}`, createDraft(route.params?.supplier))}
+      state={usePurchaseDraft(
+        `purchaseOrder:${branchId}`,
+        createPurchaseDraft(route.params?.supplier),
+      )}
       onSave={async content => {
         const order = await createOrder.mutateAsync({ ...content, branchId });
         if (navigation.isFocused()) navigation.replace('PurchaseOrder', { orderId: order.id });

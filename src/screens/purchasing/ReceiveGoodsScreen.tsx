@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useMember } from '../../context/MemberContext';
-import { ReceiptForm } from './components/ReceiptForm';
-import { createDraft, type DraftSupplier } from './purchaseDraft';
+import { GoodsReceiptForm } from './components/GoodsReceiptForm';
+import { createPurchaseDraft, type DraftSupplier } from './purchaseDraft';
 
 /** Receives goods that have no purchase order. */
 export function ReceiveGoodsScreen({
@@ -11,10 +11,10 @@ export function ReceiveGoodsScreen({
 }: StaticScreenProps<{ supplier: DraftSupplier } | undefined>): ReactNode {
   const { branch } = useMember();
   return (
-    <ReceiptForm
+    <GoodsReceiptForm
       subtitle={branch.name}
       branchId={branch.id}
-      initialDraft={createDraft(route.params?.supplier)}
+      initialDraft={createPurchaseDraft(route.params?.supplier)}
     />
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryScreen } from '../../components/QueryScreen';
 import { usePurchaseOrder } from '../../hooks/purchaseOrders';
 import { joinParts } from '../../utils/formatters';
-import { ReceiptForm } from './components/ReceiptForm';
+import { GoodsReceiptForm } from './components/GoodsReceiptForm';
 import { createDeliveryDraft } from './purchaseDraft';
 
 export function ReceiveOrderScreen({ route }: StaticScreenProps<{ orderId: string }>): ReactNode {
@@ -16,7 +16,7 @@ export function ReceiveOrderScreen({ route }: StaticScreenProps<{ orderId: strin
       query={usePurchaseOrder(route.params.orderId)}
     >
       {order => (
-        <ReceiptForm
+        <GoodsReceiptForm
           subtitle={joinParts(
             t('purchasing.orderNumber', { number: order.number }),
             order.supplier.name,

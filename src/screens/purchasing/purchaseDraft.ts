@@ -43,7 +43,7 @@ export interface PurchaseDraft {
   groups: DraftGroup[];
 }
 
-export function createDraft(supplier: DraftSupplier | null = null): PurchaseDraft {
+export function createPurchaseDraft(supplier: DraftSupplier | null = null): PurchaseDraft {
   return { supplier, text: '', groups: [] };
 }
 
@@ -69,7 +69,7 @@ export function createDeliveryDraft(order: PurchaseOrderRead): PurchaseDraft {
       const entries = hasRolls ? [] : [{ count: 1, qty: outstandingQty }];
       return { key: id, item, cost, dyeLot: '', hasRolls, entries, outstandingQty };
     });
-  return { ...createDraft(order.supplier), groups };
+  return { ...createPurchaseDraft(order.supplier), groups };
 }
 
 export function groupReceiptLines(lines: GoodsReceiptRead['lines']): DraftGroup[] {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { v4 as generateUuid } from 'uuid';
 
 import { useShowToast } from '../../context/ToastContext';
+import { summarizeItem } from '../../domain/items';
 import { fetchLastCost } from '../../hooks/goodsReceipts';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
 import type { ItemSummary } from '../../services/generated';
@@ -36,12 +37,6 @@ function findInitialSheet(draft: PurchaseDraft, rollId?: string): DraftSheet | n
     if (index >= 0) return { name: 'entry', group, index };
   }
   return null;
-}
-
-/** Keeps a catalogue item's stock and rolls out of the stored draft. */
-function summarizeItem(item: ItemSummary): ItemSummary {
-  const { variantId, productId, productName, unit, size, color, swatchColor, barcode } = item;
-  return { variantId, productId, productName, unit, size, color, swatchColor, barcode };
 }
 
 /** Tracks the open sheet of a draft's screen, starting with the first thing that is missing. */

@@ -6,7 +6,11 @@ import { object, string } from 'yup';
 
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
-import { type FabricState, FabricStateChips } from '../../components/FabricStateChips';
+import {
+  buildFabricFlags,
+  type FabricState,
+  FabricStateChips,
+} from '../../components/FabricStateChips';
 import { FormField } from '../../components/FormField';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -55,8 +59,7 @@ function VoidView({ slip }: { slip: SlipRead }): ReactNode {
       form={form}
       buildBody={({ reason, fabricState }) => ({
         reason,
-        fabricWasCut: fabricState !== 'uncut',
-        damaged: fabricState === 'damaged',
+        ...buildFabricFlags(fabricState),
       })}
       mutation={useVoidSlip(slip.id)}
       submitLabel={t('returns.voidSlip')}

@@ -21,7 +21,7 @@ import {
 import { convertSlipToDraft, getSlipCustomer, type SlipCustomer } from '../../domain/slipDraft';
 import { useSlip } from '../../hooks/slips';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { getApiError, hasErrorCode, isRefusal } from '../../services/apiErrors';
+import { getApiError, hasErrorCode, isOutcomeUnknown } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { joinParts } from '../../utils/formatters';
@@ -93,7 +93,7 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
     );
   }
 
-  const isRetry = Boolean(settlement.error) && !isRefusal(settlement.error);
+  const isRetry = isOutcomeUnknown(settlement.error);
   return (
     <Screen
       {...header}

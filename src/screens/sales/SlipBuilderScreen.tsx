@@ -20,6 +20,7 @@ import { useCatalogue } from '../../hooks/catalogue';
 import { useSlipDrafts } from '../../hooks/slipDrafts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useFieldFocus } from '../../hooks/useFieldFocus';
 import { useSheet } from '../../hooks/useSheet';
 import { getApiError } from '../../services/apiErrors';
 import { joinParts } from '../../utils/formatters';
@@ -66,7 +67,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   const [isScanning, setIsScanning] = useState(false);
   const [openedLine, setOpenedLine] = useState<{ lineId: string; target: LineTarget } | null>(null);
   const [search, setSearch] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const searchFocus = useFieldFocus();
   const lineCount = priced.rows.length;
 
   function openLine(target: LineTarget): void {
@@ -111,8 +112,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         value={search}
         onChangeText={setSearch}
         onSubmitEditing={event => submitSearch(event.nativeEvent.text.trim())}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
+        {...searchFocus.fieldProps}
       />
       <IconButton
         variant="primary"
@@ -155,7 +155,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         </ScrollContent>
       )}
       <ScannerInput
-        isActive={!isSearchFocused && !isScanning && !openedLine && !sheet.name}
+        isActive={!searchFocus.isFocused && !isScanning && !openedLine && !sheet.name}
         onCode={code => void openCode(code)}
       />
       {isScanning && (

@@ -11,10 +11,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeError, hasErrorCode } from '../../services/apiErrors';
 import type { SlipRead, SlipSettlement } from '../../services/generated';
-import { ApprovalSheet } from '../shared/ApprovalSheet';
-import { OpenShiftSheet } from '../shared/OpenShiftSheet';
-
-const PROMPT_CODES = ['no_open_shift', 'credit_limit_exceeded', 'discount_cap_exceeded'] as const;
+import { needsShiftOrApproval, ShiftOrApprovalSheet } from '../shared/ShiftOrApprovalSheet';
 
 export interface Settlement {
   settle: (body: SlipSettlement) => void;
@@ -43,7 +40,7 @@ export function useSettlement(slip: SlipRead): Settlement {
     try {
       await mutation.mutateAsync(body);
     } catch (error) {
-      if (!hasErrorCode(error, ...PROMPT_CODES)) throw error;
+      if (!needsShiftOrApproval(error)) throw error;
       setBlocked({ body, error });
     }
   });
@@ -66,35 +63,14 @@ export function useSettlement(slip: SlipRead): Settlement {
     if (isPaidHere) showReceipt();
   }, [isPaidHere]);
 
-  function renderPrompt(): ReactNode {
-    if (!blocked) return null;
-    const closePrompt = (): void => setBlocked(null);
-    if (hasErrorCode(blocked.error, 'no_open_shift')) {
-      return (
-        <OpenShiftSheet
-          branchId={slip.branchId}
-          onOpened={() => action.run(blocked.body)}
-          onClose={closePrompt}
-        />
-      );
-    }
+  function describeApproval(body: SlipSettlement, error: unknown): string {
+    const charge = body.payments.find(({ method }) => method === 'ledger');
+    if (!charge || !hasErrorCode(error, 'discount_cap_exceeded')) return describeError(error);
     // The server names only the first limit that is exceeded, but one PIN lifts both.
-    const charge = blocked.body.payments.find(({ method }) => method === 'ledger');
-    const reason =
-      charge && hasErrorCode(blocked.error, 'discount_cap_exceeded')
-        ? t('sales.approveDiscountAndCredit', {
-            discount: formatMoney(slip.discountTotal),
-            credit: formatMoney(charge.amount),
-          })
-        : describeError(blocked.error);
-    return (
-      <ApprovalSheet
-        branchId={slip.branchId}
-        reason={reason}
-        onApprove={approval => mutation.mutateAsync({ ...blocked.body, approval })}
-        onClose={closePrompt}
-      />
-    );
+    return t('sales.approveDiscountAndCredit', {
+      discount: formatMoney(slip.discountTotal),
+      credit: formatMoney(charge.amount),
+    });
   }
 
   return {
@@ -102,6 +78,15 @@ export function useSettlement(slip: SlipRead): Settlement {
     isRunning: action.isRunning,
     error: action.error,
     isClosedElsewhere: slip.status !== 'pending' && !isPaidHere && !action.isRunning,
-    prompt: renderPrompt(),
+    prompt: blocked && (
+      <ShiftOrApprovalSheet
+        error={blocked.error}
+        branchId={slip.branchId}
+        approvalReason={describeApproval(blocked.body, blocked.error)}
+        onShiftOpened={() => action.run(blocked.body)}
+        onApprove={approval => mutation.mutateAsync({ ...blocked.body, approval })}
+        onClose={() => setBlocked(null)}
+      />
+    ),
   };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../../components/FormField';
+import { ContactFields } from '../../components/ContactFields';
 import { FormSheet } from '../../components/FormSheet';
 import { MoneyField } from '../../components/MoneyField';
 import { useFormatters, useMember } from '../../context/MemberContext';
@@ -73,37 +73,20 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
         onSaved?.(saved);
       }}
     >
-      <FormField
-        form={form}
-        name="name"
-        kind="name"
-        next="phone"
-        autoFocus={!customer}
-        label={t('common.name')}
-      />
-      <FormField
-        form={form}
-        name="phone"
-        kind="phone"
-        next={canManageCredit ? 'creditLimit' : undefined}
-        label={t('common.phone')}
-        placeholder={t('common.optional')}
-      />
-      {canManageCredit && (
-        <MoneyField
-          form={form}
-          name="creditLimit"
-          next={customer ? undefined : 'amount'}
-          placeholder="0"
-          label={t('customers.creditLimit')}
-          hint={t('customers.creditLimitHint')}
-        />
-      )}
-      {canManageCredit && !customer && (
-        <FormProvider {...form}>
-          <OpeningBalanceFields />
-        </FormProvider>
-      )}
+      <FormProvider {...form}>
+        <ContactFields autoFocus={!customer} next={canManageCredit ? 'creditLimit' : undefined} />
+        {canManageCredit && (
+          <MoneyField
+            form={form}
+            name="creditLimit"
+            next={customer ? undefined : 'amount'}
+            placeholder="0"
+            label={t('customers.creditLimit')}
+            hint={t('customers.creditLimitHint')}
+          />
+        )}
+        {canManageCredit && !customer && <OpeningBalanceFields />}
+      </FormProvider>
     </FormSheet>
   );
 }

@@ -16,16 +16,18 @@ import { getItemName } from '../../domain/items';
 import type { StockTarget } from '../../domain/stockTargets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { QTY_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
-import type { Unit } from '../../services/generated';
+import type { ItemSummary } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { formatNumberInput } from '../../utils/numberInput';
 
 interface QtySheetProps {
-  target: StockTarget;
+  target: Pick<StockTarget, 'roll'> & { item: Omit<ItemSummary, 'barcode' | 'productId'> };
   /** Follows the roll's number under the title. */
   subtitle: string;
   initialQty?: string;
   maxQty?: string;
+  /** In place of the general message for a quantity above `maxQty`. */
+  tooLargeMessage?: string;
   allowsZero?: boolean;
   /** Returns the consequence of a valid quantity. */
   describeQty: (qty: Big) => string;
@@ -33,6 +35,7 @@ interface QtySheetProps {
   /** The sheet closes once this or `onRemove` has finished, and shows its error if it fails. */
   onSubmit: (qty: Big) => unknown;
   onRemove?: () => unknown;
+  removeLabel?: string;
   /** With it, a handheld scan submits the sheet and then passes its code on. */
   onNextCode?: (code: string) => void;
   onClose: () => void;
@@ -57,8 +60,8 @@ export function QtySheet(props: QtySheetProps): ReactNode {
   const submitQty = (): unknown => props.onSubmit(value);
 
   function getMessage(): string | undefined {
-    if (isTooLarge) return t('validation.tooLarge', { max: formatQty(maxQty, item.unit) });
-    return text ? props.describeQty(value) : undefined;
+    if (!isTooLarge) return text ? props.describeQty(value) : undefined;
+    return props.tooLargeMessage ?? t('validation.tooLarge', { max: formatQty(maxQty, item.unit) });
   }
 
   const footer = (
@@ -68,7 +71,7 @@ export function QtySheet(props: QtySheetProps): ReactNode {
         {onRemove && (
           <IconButton
             icon="trash-outline"
-            label={t('common.remove')}
+            label={props.removeLabel ?? t('common.remove')}
             onPress={() => submission.run(onRemove)}
           />
         )}
@@ -104,15 +107,4 @@ export function QtySheet(props: QtySheetProps): ReactNode {
       )}
     </Sheet>
   );
-}
-
-/** Returns a function that words a measured quantity less the expected one. */
-export function useDescribeDifference(unit: Unit): (difference: Big) => string {
-  const { t } = useTranslation();
-  const { formatQty } = useFormatters();
-  return difference => {
-    if (difference.eq(0)) return t('stock.difference.none');
-    const qty = formatQty(difference.abs(), unit);
-    return t(difference.lt(0) ? 'stock.difference.short' : 'stock.difference.extra', { qty });
-  };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenHeaderProps } from '../../components/ScreenHeader';
 import { SelectSheet } from '../../components/SelectField';
 import { useMember } from '../../context/MemberContext';
+import { listBranchOptions } from '../../domain/branches';
 
 interface BranchFilter {
   /** Undefined for all of the member's branches. */
@@ -34,7 +35,7 @@ export function useBranchFilter(initialBranchId: string | undefined): BranchFilt
         title={t('common.branch')}
         options={[
           { value: undefined, label: t('common.allBranches') },
-          ...ownBranches.map(({ id, name }) => ({ value: id, label: name })),
+          ...listBranchOptions(ownBranches),
         ]}
         value={branchId}
         onChange={setBranchId}

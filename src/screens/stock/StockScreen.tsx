@@ -10,10 +10,12 @@ import { SearchField } from '../../components/SearchField';
 import { SelectSheet } from '../../components/SelectField';
 import { useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
+import { listBranchOptions } from '../../domain/branches';
 import { type CodeMatch, findByCode } from '../../domain/catalogue';
 import { useCatalogue } from '../../hooks/catalogue';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
+import { useFieldFocus } from '../../hooks/useFieldFocus';
 import { useSheet } from '../../hooks/useSheet';
 import { StockList } from './components/StockList';
 import { TransitList } from './components/TransitList';
@@ -27,7 +29,7 @@ export function StockScreen({
 }: StaticScreenProps<{ filter: StockFilter; branchId?: string } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { member, branch, hasSeveralBranches, getBranch } = useMember();
+  const { branch, activeBranches, hasSeveralBranches, getBranch } = useMember();
   const showToast = useShowToast();
   const [branchId, setBranchId] = useState(route.params?.branchId ?? branch.id);
   const catalogue = useCatalogue(branchId).data;
@@ -35,7 +37,7 @@ export function StockScreen({
   const sheet = useSheet<'branch' | 'camera'>();
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   const [searchText, setSearchText] = useState('');
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const searchFocus = useFieldFocus();
   const search = useDeferredValue(searchText.trim());
 
   function openMatch({ item, roll }: CodeMatch): void {
@@ -65,8 +67,7 @@ export function StockScreen({
         value={searchText}
         onChangeText={setSearchText}
         onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
+        {...searchFocus.fieldProps}
       />
       <ChipGroup
         options={FILTERS.filter(value => value !== 'inTransit' || hasSeveralBranches).map(
@@ -94,7 +95,7 @@ export function StockScreen({
         <StockList branchId={branchId} filter={filter} search={search} onOpen={openMatch} />
       )}
       <ScannerInput
-        isActive={!isSearchFocused && !sheet.name}
+        isActive={!searchFocus.isFocused && !sheet.name}
         onCode={code => void openCode(code)}
       />
       {sheet.name === 'camera' && (
@@ -103,9 +104,7 @@ export function StockScreen({
       {sheet.name === 'branch' && (
         <SelectSheet
           title={t('common.branch')}
-          options={member.branches
-            .filter(({ active }) => active)
-            .map(({ id, name }) => ({ value: id, label: name }))}
+          options={listBranchOptions(activeBranches)}
           value={branchId}
           onChange={setBranchId}
           onClose={sheet.close}

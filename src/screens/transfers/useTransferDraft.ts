@@ -1,9 +1,10 @@
 import { useMember } from '../../context/MemberContext';
+import { summarizeItem } from '../../domain/items';
 import { getTargetId, type StockQuantity, type StockTarget } from '../../domain/stockTargets';
 import { useSavedEntry } from '../../hooks/useSavedEntry';
-import type { BranchRead, ItemSummary, TransferRead } from '../../services/generated';
+import type { BranchRead, TransferRead } from '../../services/generated';
 
-export interface TransferDraft {
+interface TransferDraft {
   toBranch?: string;
   note: string;
   lines: StockQuantity[];
@@ -20,18 +21,10 @@ export interface TransferDraftState extends TransferDraft {
   clear: () => void;
 }
 
-/** Leaves out a catalogue item's rolls, which would otherwise be stored with every line. */
-function summarizeItem(item: ItemSummary): ItemSummary {
-  const { variantId, productId, productName, unit, size, color, swatchColor, barcode } = item;
-  return { variantId, productId, productName, unit, size, color, swatchColor, barcode };
-}
-
 /** The unsaved content of a new transfer or of the stored `transfer`. It survives a restart. */
 export function useTransferDraft(fromBranch: string, transfer?: TransferRead): TransferDraftState {
   const entry = useSavedEntry<TransferDraft>(`transfer:${transfer?.id ?? fromBranch}`);
-  const destinations = useMember().member.branches.filter(
-    ({ id, active }) => active && id !== fromBranch,
-  );
+  const destinations = useMember().activeBranches.filter(({ id }) => id !== fromBranch);
   const { toBranch, note = '', lines = [] } = entry.value ?? transfer ?? {};
   const draft = {
     toBranch: destinations.length === 1 ? destinations[0]?.id : toBranch,

@@ -17,6 +17,7 @@ import { SwitchRow } from '../../../components/SwitchRow';
 import { FieldFrame } from '../../../components/TextField';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
+import { listBranchOptions } from '../../../domain/branches';
 import { useSaveExpense } from '../../../hooks/expenses';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ExpenseCategory, ExpenseRead } from '../../../services/generated';
@@ -88,7 +89,7 @@ export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps):
       {!expense && !branchId && ownBranches.length > 1 && (
         <SelectField
           label={t('common.branch')}
-          options={ownBranches.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listBranchOptions(ownBranches)}
           value={branchField.value}
           onChange={branchField.onChange}
         />

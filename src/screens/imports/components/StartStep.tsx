@@ -12,6 +12,7 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { SelectField } from '../../../components/SelectField';
 import { useDependencies } from '../../../context/DependenciesContext';
 import { useMember } from '../../../context/MemberContext';
+import { listBranchOptions } from '../../../domain/branches';
 import { type ImportTarget, useShareWorkbook } from '../../../hooks/imports';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { PickedFile } from '../../../services/devices/files';
@@ -72,7 +73,7 @@ export function StartStep({ target, onChangeTarget, onPickFile }: StartStepProps
         {hasSeveralBranches && isPerBranch(target.kind) && (
           <SelectField
             label={t('imports.stockBranch')}
-            options={ownBranches.map(({ id, name }) => ({ value: id, label: name }))}
+            options={listBranchOptions(ownBranches)}
             value={target.branchId}
             onChange={branchId => onChangeTarget({ ...target, branchId })}
           />

@@ -9,7 +9,8 @@ import { useFormatters } from '../../../context/MemberContext';
 import { useCorrectSupplierPayment } from '../../../hooks/suppliers';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { SupplierRead } from '../../../services/generated';
-import { parseNumberInput } from '../../../utils/numberInput';
+import { ZERO } from '../../../utils/decimal';
+import { parseTypedAmount } from '../../../utils/numberInput';
 import { makeRequired, noteSchema } from '../../../utils/validation';
 import { usePayableEffects } from '../usePayableEffects';
 import type { CorrectEntrySheetProps } from './OpeningPayableSheets';
@@ -40,7 +41,7 @@ export function CorrectPaymentSheet(props: CorrectEntrySheetProps): ReactNode {
     control: form.control,
     name: ['amount', 'method', 'fromDrawer'],
   });
-  const newAmount = new Big(isRemoval ? 0 : (parseNumberInput(amountText) ?? 0));
+  const newAmount = isRemoval ? ZERO : parseTypedAmount(amountText);
   const payableEffects = usePayableEffects(
     { supplier, amount: oldAmount.neg() },
     { supplier: payee, amount: newAmount.neg() },

@@ -10,6 +10,7 @@ import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters } from '../../../context/MemberContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useFieldFocus } from '../../../hooks/useFieldFocus';
 import { type DraftSupplier, findLineError, MAX_LINE_COUNT, sumCost } from '../purchaseDraft';
 import { type DraftOptions, useDraftSheet } from '../useDraftSheet';
 import type { DraftState } from '../usePurchaseDraft';
@@ -40,7 +41,7 @@ export function DraftForm(props: DraftFormProps): ReactNode {
   const { supplier, groups, text } = state.draft;
   const sheet = useDraftSheet(state.draft, props);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isTyping, setIsTyping] = useState(false);
+  const textFocus = useFieldFocus();
   const lineError = findLineError(groups);
   const submission = useAsyncAction(() =>
     supplier && !lineError ? props.onSubmit(supplier) : setShowsErrors(true),
@@ -83,12 +84,14 @@ export function DraftForm(props: DraftFormProps): ReactNode {
           placeholder={t('common.optional')}
           value={text}
           onChangeText={value => state.update({ text: value })}
-          onFocus={() => setIsTyping(true)}
-          onBlur={() => setIsTyping(false)}
+          {...textFocus.fieldProps}
         />
         {props.children}
       </ScrollContent>
-      <ScannerInput isActive={!isTyping && !sheet.current && !prompt} onCode={sheet.openCode} />
+      <ScannerInput
+        isActive={!textFocus.isFocused && !sheet.current && !prompt}
+        onCode={sheet.openCode}
+      />
       <DraftSheets state={state} sheet={sheet} branchId={props.branchId} />
       {prompt}
     </Screen>

@@ -16,7 +16,7 @@ import type {
   SupplierEntryRead,
   SupplierRead,
 } from '../../../services/generated';
-import { parseNumberInput } from '../../../utils/numberInput';
+import { parseTypedAmount } from '../../../utils/numberInput';
 import { amountSchema, makePositive, makeRequired, noteSchema } from '../../../utils/validation';
 import {
   buildOpeningBalance,
@@ -91,7 +91,7 @@ export function CorrectOpeningPayableSheet(props: CorrectEntrySheetProps): React
     control: form.control,
     name: ['amount', 'isAdvance'],
   });
-  const newAmount = new Big(parseNumberInput(amountText) ?? 0).times(isAdvance ? -1 : 1);
+  const newAmount = parseTypedAmount(amountText).times(isAdvance ? -1 : 1);
   const effects = usePayableEffects(
     { supplier, amount: oldAmount },
     { supplier, amount: isRemoval ? 0 : newAmount },

@@ -1,5 +1,5 @@
 /** The request and the columns of each report's CSV file. */
-import type { Page } from '../../../hooks/paging';
+import { MAX_PAGE_SIZE, type Page } from '../../../hooks/paging';
 import type { ReportQuery } from '../../../hooks/reports';
 import {
   getExpenseSummary,
@@ -24,7 +24,7 @@ import {
 import { sumDecimals } from '../../../utils/decimal';
 import { getDetailLabel } from '../exceptions';
 import { computeRollCost } from '../rollCost';
-import { type Columns, defineExport, PAGE_SIZE, type ReportExport } from './reportExport';
+import { type Columns, defineExport, type ReportExport } from './reportExport';
 
 const SUMMARY_FIGURES = [
   'grossSales',
@@ -92,7 +92,7 @@ export function buildDailySalesExport(query: ReportQuery): ReportExport {
 export function buildRegisterExport(query: ReportQuery): ReportExport {
   return defineExport(
     'register',
-    (cursor?: string) => listRegisterRows({ query: { ...query, cursor, limit: PAGE_SIZE } }),
+    (cursor?: string) => listRegisterRows({ query: { ...query, cursor, limit: MAX_PAGE_SIZE } }),
     {
       ...TIME_COLUMNS,
       ...BRANCH_COLUMN,
@@ -112,11 +112,15 @@ export function buildRegisterExport(query: ReportQuery): ReportExport {
 }
 
 export function buildTopItemsExport(query: ListTopItemsData['query']): ReportExport {
-  return defineExport('topItems', () => listTopItems({ query: { ...query, limit: PAGE_SIZE } }), {
-    item: row => row.name,
-    ...QTY_COLUMNS,
-    revenue: row => Number(row.revenue),
-  });
+  return defineExport(
+    'topItems',
+    () => listTopItems({ query: { ...query, limit: MAX_PAGE_SIZE } }),
+    {
+      item: row => row.name,
+      ...QTY_COLUMNS,
+      revenue: row => Number(row.revenue),
+    },
+  );
 }
 
 export function buildBranchesExport(query: ReportQuery): ReportExport {
@@ -179,7 +183,7 @@ export function buildStockValueExport(branchId: string | undefined): ReportExpor
 export function buildSlowRollsExport(query: ListSlowRollsData['query']): ReportExport {
   return defineExport(
     'slowRolls',
-    (cursor?: string) => listSlowRolls({ query: { ...query, cursor, limit: PAGE_SIZE } }),
+    (cursor?: string) => listSlowRolls({ query: { ...query, cursor, limit: MAX_PAGE_SIZE } }),
     {
       ...BRANCH_COLUMN,
       // `getItemName` would put direction controls into the cell of an Urdu name.
@@ -196,7 +200,7 @@ export function buildSlowRollsExport(query: ListSlowRollsData['query']): ReportE
 export function buildExceptionsExport(query: ListExceptionsData['query']): ReportExport {
   return defineExport(
     'exceptions',
-    (cursor?: string) => listExceptions({ query: { ...query, cursor, limit: PAGE_SIZE } }),
+    (cursor?: string) => listExceptions({ query: { ...query, cursor, limit: MAX_PAGE_SIZE } }),
     {
       ...TIME_COLUMNS,
       ...BRANCH_COLUMN,

@@ -1,17 +1,12 @@
+import { MAX_PAGE_SIZE } from '../../../hooks/paging';
 import { i18n } from '../../../locales/i18n';
-import {
-  defineExport,
-  fetchTable,
-  MAX_ROW_COUNT,
-  PAGE_SIZE,
-  TooManyRowsError,
-} from './reportExport';
+import { defineExport, fetchTable, MAX_ROW_COUNT, TooManyRowsError } from './reportExport';
 
 /** Fetches a report whose rows are the numbers from 0 to `rowCount` - 1. */
 function fetchNumbers(rowCount, options = {}) {
   async function sendRequest(cursor = '0') {
     const start = Number(cursor);
-    const end = Math.min(start + PAGE_SIZE, rowCount);
+    const end = Math.min(start + MAX_PAGE_SIZE, rowCount);
     const items = Array.from({ length: end - start }, (_, index) => start + index);
     return { data: { items, nextCursor: end < rowCount ? String(end) : null } };
   }
@@ -23,17 +18,19 @@ function fetchNumbers(rowCount, options = {}) {
 }
 
 test('a table has its headings and the rows of every page', async () => {
-  const table = await fetchNumbers(PAGE_SIZE + 1);
+  const table = await fetchNumbers(MAX_PAGE_SIZE + 1);
 
-  expect(table).toHaveLength(PAGE_SIZE + 2);
-  expect([table[0], table.at(-1)]).toEqual([['Amount'], [PAGE_SIZE]]);
+  expect(table).toHaveLength(MAX_PAGE_SIZE + 2);
+  expect([table[0], table.at(-1)]).toEqual([['Amount'], [MAX_PAGE_SIZE]]);
 });
 
 test('a cancelled export returns no partial table', async () => {
   const controller = new AbortController();
   const onProgress = rowCount => rowCount > 0 && controller.abort();
 
-  expect(await fetchNumbers(3 * PAGE_SIZE, { signal: controller.signal, onProgress })).toBeNull();
+  expect(
+    await fetchNumbers(3 * MAX_PAGE_SIZE, { signal: controller.signal, onProgress }),
+  ).toBeNull();
 });
 
 test('a report over the row limit is refused instead of truncated', async () => {

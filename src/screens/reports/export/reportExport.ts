@@ -22,8 +22,6 @@ export interface ReportExport {
   fetchPage: (cursor: string | undefined, context: CellContext) => Promise<Page<CsvCell[]>>;
 }
 
-/** The largest `limit` that the API accepts. */
-export const PAGE_SIZE = 1000;
 /** The whole file is held in the phone's memory. */
 export const MAX_ROW_COUNT = 100_000;
 

@@ -12,7 +12,7 @@ import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters } from '../../../context/MemberContext';
 import type { ApiMutation } from '../../../hooks/useApiMutation';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
-import { hasErrorCode, isRefusal } from '../../../services/apiErrors';
+import { isOutcomeUnknown, isRefusal } from '../../../services/apiErrors';
 import type {
   ReversalKind,
   ReversalPreview,
@@ -20,8 +20,7 @@ import type {
   SlipRead,
 } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { ApprovalSheet } from '../../shared/ApprovalSheet';
-import { OpenShiftSheet } from '../../shared/OpenShiftSheet';
+import { needsShiftOrApproval, ShiftOrApprovalSheet } from '../../shared/ShiftOrApprovalSheet';
 
 interface ReversalFormProps<Values extends FieldValues, Body> {
   kind: ReversalKind;
@@ -51,7 +50,7 @@ export function ReversalForm<Values extends FieldValues, Body>(
     try {
       await mutation.mutateAsync(body);
     } catch (error) {
-      if (!hasErrorCode(error, 'no_open_shift', 'approval_required')) throw error;
+      if (!needsShiftOrApproval(error)) throw error;
       setBlocked({ body, error });
     }
   });
@@ -64,10 +63,10 @@ export function ReversalForm<Values extends FieldValues, Body>(
 
   const isVoid = kind === 'void';
   // A lost response may hide a stored reversal, which the preview then refuses to repeat.
-  const isRetry = Boolean(submission.error) && !isRefusal(submission.error);
+  const isRetry = isOutcomeUnknown(submission.error);
   const total = isRefusal(preview.error) && !isRetry ? undefined : preview.data?.total;
   const amount = formatMoney(total ?? 0);
-  const closePrompt = (): void => setBlocked(null);
+
   return (
     <Screen
       title={t(isVoid ? 'returns.voidSlip' : 'returns.return')}
@@ -88,18 +87,17 @@ export function ReversalForm<Values extends FieldValues, Body>(
     >
       <ScrollContent>{children}</ScrollContent>
       <DiscardGuard isActive={isDirty && !mutation.isSuccess} />
-      {hasErrorCode(blocked?.error, 'no_open_shift') && (
-        <OpenShiftSheet branchId={branchId} onOpened={submission.run} onClose={closePrompt} />
-      )}
-      {blocked && hasErrorCode(blocked.error, 'approval_required') && (
-        <ApprovalSheet
+      {blocked && (
+        <ShiftOrApprovalSheet
+          error={blocked.error}
           branchId={branchId}
-          reason={t(isVoid ? 'returns.approveVoid' : 'returns.approveReturn', {
+          approvalReason={t(isVoid ? 'returns.approveVoid' : 'returns.approveReturn', {
             amount,
             number: slip.number,
           })}
+          onShiftOpened={submission.run}
           onApprove={approval => mutation.mutateAsync({ ...blocked.body, approval })}
-          onClose={closePrompt}
+          onClose={() => setBlocked(null)}
         />
       )}
     </Screen>

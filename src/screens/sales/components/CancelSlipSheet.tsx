@@ -3,7 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 
-import { type FabricState, FabricStateChips } from '../../../components/FabricStateChips';
+import {
+  buildFabricFlags,
+  type FabricState,
+  FabricStateChips,
+} from '../../../components/FabricStateChips';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
@@ -37,8 +41,7 @@ export function CancelSlipSheet({ slip, onClose }: CancelSlipSheetProps): ReactN
       onSubmit={async ({ reason, fabricState }) => {
         const { remnantIds } = await cancelSlip.mutateAsync({
           reason,
-          fabricWasCut: fabricState !== 'uncut',
-          damaged: fabricState === 'damaged',
+          ...buildFabricFlags(fabricState),
         });
         drafts.remove(slip.id);
         showRemnantToast(t('sales.slipCancelled'), remnantIds);

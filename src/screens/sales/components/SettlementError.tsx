@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '../../../components/Banner';
-import { hasErrorCode, isRefusal } from '../../../services/apiErrors';
+import { hasErrorCode, isOutcomeUnknown } from '../../../services/apiErrors';
 
 export function SettlementError({ error }: { error: unknown }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function SettlementError({ error }: { error: unknown }): ReactNode {
       />
     );
   }
-  if (error && !isRefusal(error)) {
+  if (isOutcomeUnknown(error)) {
     return <Banner title={t('sales.noAnswer')} message={t('sales.noAnswerHint')} />;
   }
   return <ErrorBanner error={error} />;

@@ -7,7 +7,7 @@ import { IconTile } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { NumberPad } from '../../../components/NumberPad';
 import { PAYMENT_ICONS } from '../../../components/paymentIcons';
-import { TextField } from '../../../components/TextField';
+import { PaymentReferenceField } from '../../../components/PaymentReferenceField';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
@@ -61,13 +61,8 @@ export function TenderPad(props: TenderPadProps): ReactNode {
       );
     }
     return (
-      <TextField
-        hidesLabel
-        label={t(`common.references.${method}`)}
-        placeholder={t(`common.references.${method}`)}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        maxLength={200}
+      <PaymentReferenceField
+        method={method}
         value={entry.references[method] ?? ''}
         onChangeText={text =>
           onChange({ ...entry, references: { ...entry.references, [method]: text } })

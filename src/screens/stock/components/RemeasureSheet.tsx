@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
-import { useAdjustStock, useExpectedQty } from '../../../hooks/stock';
-import { QtySheet, useDescribeDifference } from '../../shared/QtySheet';
+import { useAdjustStock } from '../../../hooks/stock';
+import { useExpectedQty } from '../../../hooks/useExpectedQty';
+import { QtySheet } from '../../shared/QtySheet';
+import { useDescribeDifference } from '../../shared/useDescribeDifference';
 import { type AdjustmentSheetProps, buildAdjustmentTarget } from '../adjustments';
 
 export function RemeasureSheet({ branchId, stock, onClose }: AdjustmentSheetProps): ReactNode {

@@ -8,11 +8,12 @@ import { sumLineQty } from '../../../domain/draftPricing';
 import type { StockTarget } from '../../../domain/stockTargets';
 import { listPagedItems } from '../../../hooks/paging';
 import { useSlips } from '../../../hooks/slips';
-import { useExpectedQty } from '../../../hooks/stock';
 import { useRecordCount, useRemoveCount, useStoredCount } from '../../../hooks/stocktakes';
+import { useExpectedQty } from '../../../hooks/useExpectedQty';
 import type { StocktakeRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { QtySheet, useDescribeDifference } from '../../shared/QtySheet';
+import { QtySheet } from '../../shared/QtySheet';
+import { useDescribeDifference } from '../../shared/useDescribeDifference';
 
 interface CountSheetProps {
   stocktake: StocktakeRead;

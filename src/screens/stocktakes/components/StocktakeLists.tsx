@@ -8,8 +8,8 @@ import { useFormatters } from '../../../context/MemberContext';
 import type { StockTarget } from '../../../domain/stockTargets';
 import { useStocktakeCounts, useUncountedLines } from '../../../hooks/stocktakes';
 import type { StocktakeCountRead } from '../../../services/generated';
-import { useDescribeDifference } from '../../shared/QtySheet';
 import { StockLineRow } from '../../shared/StockLineRow';
+import { useDescribeDifference } from '../../shared/useDescribeDifference';
 
 interface ListProps {
   stocktakeId: string;

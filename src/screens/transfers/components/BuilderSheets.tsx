@@ -7,6 +7,7 @@ import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { SelectSheet } from '../../../components/SelectField';
 import { useFormatters } from '../../../context/MemberContext';
+import { listBranchOptions } from '../../../domain/branches';
 import type { Catalogue } from '../../../domain/catalogue';
 import { getAvailableQty, type StockTarget } from '../../../domain/stockTargets';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -26,7 +27,7 @@ export function DestinationSheet({ draft, onClose }: BuilderSheetProps): ReactNo
   return (
     <SelectSheet
       title={t('transfers.sendTo')}
-      options={draft.destinations.map(({ id, name }) => ({ value: id, label: name }))}
+      options={listBranchOptions(draft.destinations)}
       value={draft.toBranch}
       onChange={toBranch => draft.update({ toBranch })}
       onClose={onClose}

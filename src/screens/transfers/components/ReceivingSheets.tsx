@@ -9,7 +9,8 @@ import { useShowToast } from '../../../context/ToastContext';
 import { useReceiveTransfer } from '../../../hooks/transfers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { TransferLineRead, TransferRead } from '../../../services/generated';
-import { QtySheet, useDescribeDifference } from '../../shared/QtySheet';
+import { QtySheet } from '../../shared/QtySheet';
+import { useDescribeDifference } from '../../shared/useDescribeDifference';
 import type { ShortLine } from '../receiving';
 import { TransferLineRow } from './TransferLineRow';
 

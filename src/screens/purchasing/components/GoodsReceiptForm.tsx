@@ -11,19 +11,19 @@ import { useCostConfirmation } from '../useCostConfirmation';
 import { getReceiptEntryName, usePurchaseDraft } from '../usePurchaseDraft';
 import { DraftForm } from './DraftForm';
 
-interface ReceiptFormProps {
+interface GoodsReceiptFormProps {
   subtitle: string;
   branchId: string;
   poId?: string;
   initialDraft: PurchaseDraft;
 }
 
-export function ReceiptForm({
+export function GoodsReceiptForm({
   subtitle,
   branchId,
   poId,
   initialDraft,
-}: ReceiptFormProps): ReactNode {
+}: GoodsReceiptFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useShowToast();
