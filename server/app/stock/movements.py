@@ -91,9 +91,10 @@ def check_low_stock(
 
 
 def is_decrease(kind: MovementKind, change: StockChange) -> bool:
-    """A sent roll leaves with a `qty_change` of 0, and a shortage left when it was sent."""
-    if kind is MovementKind.TRANSFER_SHORTAGE:
+    # A shortage left the branch when it was sent, and a cancelled cut stays in it as a remnant.
+    if kind in (MovementKind.TRANSFER_SHORTAGE, MovementKind.CANCELLED_CUT):
         return False
+    # A sent roll leaves with a `qty_change` of 0.
     return kind is MovementKind.TRANSFER_OUT or change.qty_change < 0
 
 

@@ -8,6 +8,7 @@ from dev.gateways import FakeMailGateway, FakePushGateway, SentPush
 from tests.support.sales import (
     build_cut_line,
     build_piece_line,
+    create_slip,
     make_sale,
 )
 
@@ -75,6 +76,14 @@ def test_fabric_alert_sums_rolls(
     make_sale(cashier_client, [build_cut_line(roll, "5.5")])
 
     assert list_bodies(owner_client) == ["14.5 m left at Main"]
+
+
+def test_cut_that_becomes_remnant_does_not_alert(owner_client, create_roll):
+    slip = create_slip(owner_client, [build_cut_line(create_roll("8"), "3.5")])
+
+    owner_client.post(f"/slips/{slip['id']}/cancel", {"fabricWasCut": True})
+
+    assert list_bodies(owner_client) == []
 
 
 def test_job_hands_alert_to_gateway_once(app, owner, sell_piece):
