@@ -1,5 +1,6 @@
 """Creates and changes products and their variants."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from app.catalogue.schemas import (
 from app.core.changes import Topic
 from app.core.context import Context
 from app.core.errors import NotFoundError
+from app.stock.availability import StockChange
 from app.stock.low_stock import refresh_low_stock
 from app.stock.service import add_opening_stock
 
@@ -55,9 +57,13 @@ def add_variants(
         for body, barcode in zip(bodies, barcodes, strict=True)
     ]
     context.session.add_all(variants)
+    changes_by_branch: defaultdict[UUID, list[StockChange]] = defaultdict(list)
     for body, variant in zip(bodies, variants, strict=True):
-        if body.opening_stock:
-            add_opening_stock(context, item=Item(variant, product), stock=body.opening_stock)
+        if stock := body.opening_stock:
+            changes = [StockChange(Item(variant, product), qty) for qty in stock.quantities]
+            changes_by_branch[stock.branch_id] += changes
+    for branch_id, changes in changes_by_branch.items():
+        add_opening_stock(context, branch_id=branch_id, changes=changes)
     return variants
 
 

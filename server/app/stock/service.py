@@ -5,10 +5,11 @@ from uuid import UUID
 
 from app.audit.service import record_event
 from app.branches.access import get_active_branch
+from app.branches.models import Branch
 from app.catalogue.items import Item, load_item, load_items
 from app.catalogue.models import Unit
-from app.catalogue.schemas import OpeningStock
 from app.core.context import Context
+from app.core.grouping import group_by
 from app.stock.availability import (
     StockChange,
     load_branch_stock,
@@ -19,7 +20,6 @@ from app.stock.models import MovementKind, Roll, StockAction, StockMovement
 from app.stock.movements import apply_stock_changes
 from app.stock.rolls import NewRoll, create_rolls
 from app.stock.schemas import (
-    AdjustmentReason,
     RollFields,
     StockAdjustmentCreate,
 )
@@ -70,6 +70,13 @@ def adjust_stock(context: Context, *, body: StockAdjustmentCreate) -> StockMovem
         changes=[change],
         note=body.note,
     )
+    record_adjustment_event(context, movement, item=item, branch=branch)
+    return movement
+
+
+def record_adjustment_event(
+    context: Context, movement: StockMovement, *, item: Item, branch: Branch
+) -> None:
     record_event(
         context,
         StockAction.ADJUSTED,
@@ -77,26 +84,30 @@ def adjust_stock(context: Context, *, body: StockAdjustmentCreate) -> StockMovem
         name=item.name,
         unit=item.product.unit,
         branch_name=branch.name,
-        roll_no=context.get_record(Roll, body.roll_id).roll_no if body.roll_id else None,
-        reason=body.reason,
-        note=body.note,
+        roll_no=context.get_record(Roll, movement.roll_id).roll_no if movement.roll_id else None,
+        reason=movement.kind,
+        note=movement.note,
         old_qty=movement.qty_after - movement.qty_change,
         new_qty=movement.qty_after,
     )
-    return movement
 
 
-def add_opening_stock(context: Context, *, item: Item, stock: OpeningStock) -> None:
-    variant_id = item.variant.id
-    if item.product.unit is Unit.METER:
-        bodies = [RollFields(variant_id=variant_id, initial_meters=qty) for qty in stock.quantities]
-        add_rolls(context, branch_id=stock.branch_id, bodies=bodies)
-        return
-    for qty in stock.quantities:
-        adjustment = StockAdjustmentCreate(
-            branch_id=stock.branch_id,
-            variant_id=variant_id,
-            qty_change=qty,
-            reason=AdjustmentReason.OPENING,
-        )
-        adjust_stock(context, body=adjustment)
+def add_opening_stock(context: Context, *, branch_id: UUID, changes: Sequence[StockChange]) -> None:
+    """Add each of `changes` as a new roll of a fabric, or else to the item's stock level."""
+    branch = get_active_branch(context, branch_id)
+    changes_by_unit = group_by(changes, lambda change: change.item.product.unit)
+
+    if fabric_changes := changes_by_unit[Unit.METER]:
+        bodies = [
+            RollFields(variant_id=change.item.variant.id, initial_meters=change.qty_change)
+            for change in fabric_changes
+        ]
+        add_rolls(context, branch_id=branch.id, bodies=bodies)
+
+    piece_changes = changes_by_unit[Unit.PIECE]
+    movements = apply_stock_changes(
+        context, branch_id=branch.id, kind=MovementKind.OPENING, changes=piece_changes
+    )
+    for change, movement in zip(piece_changes, movements, strict=True):
+        require_qty_within_limit(movement.qty_after, field="qtyChange")
+        record_adjustment_event(context, movement, item=change.item, branch=branch)

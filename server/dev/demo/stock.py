@@ -4,11 +4,11 @@ from decimal import Decimal
 from functools import partial
 
 from app.catalogue.models import Unit
-from app.catalogue.schemas import OpeningStock
 from app.core.money import ZERO
 from app.notifications.service import mark_notifications_read
 from app.payments.models import PaymentMethod
 from app.sales.schemas import SlipCreate, SlipLineCreate
+from app.stock.availability import StockChange
 from app.stock.schemas import AdjustmentReason, RollFields, StockAdjustmentCreate
 from app.stock.service import add_opening_stock, add_rolls, adjust_stock
 from app.stocktakes.counts import record_count
@@ -27,17 +27,18 @@ COUNT_DIFFERENCES = {2: Decimal("-0.6"), 9: Decimal("0.25"), 15: Decimal("-1.5")
 
 def create_opening_stock(shop: DemoShop, branch: DemoBranch) -> None:
     context = shop.build_context(branch.supervisor)
+    piece_changes = []
     rolls = []
     for item in shop.items:
         quantities = list_restock_quantities(item, branch, ZERO)
         if item.product.unit is Unit.PIECE:
-            stock = OpeningStock(branch_id=branch.id, quantities=quantities)
-            add_opening_stock(context, item=item, stock=stock)
+            piece_changes += [StockChange(item, qty) for qty in quantities]
         else:
             rolls += [
                 RollFields(variant_id=item.variant.id, initial_meters=meters, dye_lot="7A")
                 for meters in (quantities if item.sales_weight else [SLOW_ROLL_METERS])
             ]
+    add_opening_stock(context, branch_id=branch.id, changes=piece_changes)
     add_rolls(context, branch_id=branch.id, bodies=rolls)
 
 

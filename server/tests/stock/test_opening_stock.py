@@ -1,3 +1,6 @@
+import pytest
+
+from tests.support.statements import record_statements
 from tests.support.stock import get_stock_qty
 
 
@@ -15,3 +18,14 @@ def test_opening_stock_of_pieces_becomes_stock_level(owner_client, branch_id, cr
     product = create_product(unit="piece", variants=variants)
 
     assert get_stock_qty(owner_client, branch_id, product["variants"][0]) == "6.00"
+
+
+@pytest.mark.parametrize("unit", ["meter", "piece"])
+def test_statement_count_does_not_grow_with_variants(app, branch_id, create_product, unit):
+    def count_statements(variant_count):
+        variant = {"openingStock": {"branchId": branch_id, "quantities": ["6"]}}
+        with record_statements(app) as statements:
+            create_product(unit=unit, variants=[variant] * variant_count)
+        return len(statements)
+
+    assert count_statements(variant_count=12) == count_statements(variant_count=2)
