@@ -19,7 +19,7 @@ PHONE_SEPARATORS = " -()"
 
 
 def list_customers(context: Context, *, query: CustomerQuery) -> Page[CustomerRead]:
-    statement = select(Customer).where(match_search(query.search))
+    statement = select(Customer).where(match_name_or_phone(query.search))
     if query.balance_filter:
         context.actor.require_permission(Permission.HANDLE_PAYMENTS)
         statement = statement.where(match_balance(context, query.balance_filter))
@@ -29,7 +29,7 @@ def list_customers(context: Context, *, query: CustomerQuery) -> Page[CustomerRe
     return Page(items=read_customers(context, customers), next_cursor=next_cursor)
 
 
-def match_search(search: str) -> ColumnElement[bool]:
+def match_name_or_phone(search: str) -> ColumnElement[bool]:
     """Match names and phones. Bare digits also match a phone that was saved with separators."""
     condition = match_words(search, Customer.name, Customer.phone)
     if search.isdigit():

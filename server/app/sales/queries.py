@@ -1,6 +1,5 @@
 """Builds the slip responses."""
 
-import re
 from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
@@ -14,8 +13,9 @@ from app.core.context import Context
 from app.core.money import sum_amounts
 from app.core.pagination import Page, fetch_page
 from app.core.permissions import Permission
-from app.core.search import match_words
+from app.core.search import parse_document_number
 from app.customers.models import Customer
+from app.customers.queries import match_name_or_phone
 from app.members.names import load_member_names
 from app.payments.models import Payment
 from app.payments.schemas import PaymentRead
@@ -87,9 +87,9 @@ def match_product(product_id: UUID) -> ColumnElement[bool]:
 
 def match_search(search: str) -> ColumnElement[bool]:
     """Read a short number as a slip number, and anything else as a customer's name or phone."""
-    if re.fullmatch(r"[1-9][0-9]{0,6}", search):
-        return col(Slip.number) == int(search)
-    customer_ids = select(Customer.id).where(match_words(search, Customer.name, Customer.phone))
+    if number := parse_document_number(search):
+        return col(Slip.number) == number
+    customer_ids = select(Customer.id).where(match_name_or_phone(search))
     return col(Slip.customer_id).in_(customer_ids)
 
 
