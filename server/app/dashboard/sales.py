@@ -1,6 +1,6 @@
 """Today's gross sales: slip totals including tax, less reversals."""
 
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from itertools import accumulate
 from uuid import UUID
@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import Integer, and_, cast, col, extract, func, select
 
 from app.branches.access import filter_by_branch
+from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.money import ZERO, sum_amounts
 from app.core.permissions import Permission
@@ -17,7 +18,7 @@ from app.reports.schemas import ReportQuery
 from app.reports.summary import list_method_sales
 from app.sales.models import SoldLine
 
-GROSS_SALES = func.coalesce(func.sum(col(SoldLine.net_amount) + col(SoldLine.tax)), ZERO)
+GROSS_SALES = build_sum(col(SoldLine.net_amount) + col(SoldLine.tax))
 
 
 def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
@@ -52,11 +53,14 @@ def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
 
 
 def list_hourly_totals(context: Context, condition: ColumnElement[bool]) -> list[Decimal]:
-    local_time = func.timezone(context.time_zone.key, SoldLine.at)
-    hour = cast(extract("hour", local_time), Integer).label("hour")
+    # Converted here, since PostgreSQL may lack a zone name that phones send, such as Asia/Calcutta.
+    midnight = datetime.combine(context.today, time.min, context.time_zone)
+    elapsed_seconds = extract("epoch", col(SoldLine.at)) - int(midnight.timestamp())
+    hour = cast(func.floor(elapsed_seconds / 3600), Integer).label("hour")
     statement = select(hour, GROSS_SALES).where(condition).group_by("hour")
     sales_by_hour = dict(context.session.exec(statement).all())
     if not sales_by_hour:
         return []
-    hours = range(min(sales_by_hour), context.now.astimezone(context.time_zone).hour + 1)
+    current_hour = (context.now - midnight) // timedelta(hours=1)
+    hours = range(min(sales_by_hour), current_hour + 1)
     return list(accumulate(sales_by_hour.get(hour, ZERO) for hour in hours))

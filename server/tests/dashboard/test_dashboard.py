@@ -1,7 +1,9 @@
+from datetime import datetime
+
 import pytest
 
 from tests.support.client import get_error
-from tests.support.sales import build_cut_line, create_slip, settle_slip
+from tests.support.sales import build_cut_line, create_slip, make_sale, settle_slip
 
 
 @pytest.fixture
@@ -27,6 +29,20 @@ def test_sales_split_by_method_without_change(owner_client, sale):
 
 def test_hourly_totals_end_at_gross_sales(owner_client, sale):
     assert owner_client.get("/dashboard")["sales"]["hourlyTotals"][-1] == "3500.00"
+
+
+def test_hourly_totals_follow_hours_of_business_time_zone(
+    owner_client, cashier_client, open_shift, create_roll, time_machine
+):
+    owner_client.patch("/business", {"timeZone": "Asia/Calcutta"})
+    roll = create_roll()
+    for local_time in ("10:55", "11:05", "13:00"):
+        time_machine.move_to(datetime.fromisoformat(f"2026-03-20T{local_time}+05:30"))
+        make_sale(cashier_client, [build_cut_line(roll, "1")])
+
+    hourly_totals = owner_client.get("/dashboard")["sales"]["hourlyTotals"]
+
+    assert hourly_totals == ["1000.00", "2000.00", "2000.00", "3000.00"]
 
 
 def test_void_is_subtracted_from_gross_sales(owner_client, sale):
