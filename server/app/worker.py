@@ -58,7 +58,7 @@ def run_due_backup() -> None:
 
 for job in PERIODIC_JOBS:
     seconds = job.interval.total_seconds()
-    # The next run finds the same work, so runs must not pile up while no worker is free.
+    # The next run finds the same work, so runs must not accumulate while no worker is free.
     app.add_periodic_task(seconds, run_job.s(job.name), name=job.name, expires=seconds)
 
 # The run at `backup_hour_utc` makes the dump. The others repeat one that failed or was missed.

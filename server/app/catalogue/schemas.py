@@ -9,13 +9,13 @@ from app.core.schemas import (
     MAX_LINE_COUNT,
     Amount,
     ApiModel,
-    Cost,
     DecimalString,
     Name,
     Percent,
     PositiveQuantity,
     Quantity,
     RequestModel,
+    RestrictedAmount,
     ShortText,
 )
 
@@ -126,7 +126,7 @@ class ProductRead(ApiModel):
     fabric_type: str
     brand: str
     unit: Unit
-    cost_price: Cost = None
+    cost_price: RestrictedAmount = None
     base_price: DecimalString
     tax_rate_id: UUID | None
     archived: bool

@@ -61,7 +61,11 @@ def force_custom_plans(session: Session) -> None:
 
 @contextmanager
 def bypass_row_security(session: Session) -> Iterator[None]:
-    """Run a lookup that knows no business yet: a login, a token, an invite or due jobs."""
+    """Run the block as the tables' owner, to whom no policy applies.
+
+    It is for statements that know no business (a login, a token, an invite or a job), and for the
+    ANALYZE in `core/bulk.py`, which only the owner may run.
+    """
     session.connection().execute(text("SET LOCAL ROLE NONE"))
     try:
         yield

@@ -52,6 +52,11 @@ class InvalidInputError(ApiError):
     code = "invalid_input"
 
 
+class AmountTooLargeError(ApiError):
+    status_code = 422
+    code = "amount_too_large"
+
+
 class UnexpectedError(ApiError):
     status_code = 500
     code = "unexpected"

@@ -3,6 +3,8 @@
 from collections.abc import Iterable, Sequence
 from decimal import ROUND_HALF_UP, Decimal
 
+from app.core.errors import AmountTooLargeError
+
 ZERO = Decimal("0.00")
 CENT = Decimal("0.01")
 MAX_AMOUNT = Decimal("999999999.99")
@@ -38,3 +40,8 @@ def allocate_amount(amount: Decimal, weights: Sequence[Decimal]) -> list[Decimal
     for index in indexes[: amount_cents - sum(parts)]:
         parts[index] += 1
     return [part * CENT for part in parts]
+
+
+def require_amount_within_limit(amount: Decimal, *, name: str) -> None:
+    if amount > MAX_AMOUNT:
+        raise AmountTooLargeError(f"{name}={amount} exceeds the limit of {MAX_AMOUNT}")

@@ -1,7 +1,7 @@
 """Keyset pagination. A cursor is the id of the last row of the previous page."""
 
 from collections.abc import Sequence
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field
@@ -12,7 +12,10 @@ from sqlmodel.sql.expression import SelectOfScalar
 from app.core.context import RecordT
 from app.core.schemas import ApiModel
 
+DEFAULT_PAGE_LIMIT = 50
+
 ItemT = TypeVar("ItemT")
+PageLimit = Annotated[int, Field(ge=1, le=1000)]
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -24,7 +27,7 @@ class PageQuery(ApiModel):
     """Query parameters of a list route. A subclass adds the route's filters."""
 
     cursor: UUID | None = None
-    limit: int = Field(default=50, ge=1, le=1000)
+    limit: PageLimit = DEFAULT_PAGE_LIMIT
 
 
 def fetch_page(

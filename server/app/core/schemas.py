@@ -19,6 +19,8 @@ from pydantic.alias_generators import to_camel, to_snake
 from app.core.money import MAX_AMOUNT, MAX_QUANTITY, round_amount
 
 MAX_LINE_COUNT = 1000
+MAX_NAME_LENGTH = 200
+MAX_NOTE_LENGTH = 2000
 WITHOUT_NUL = r"^[^\x00]*$"
 
 
@@ -100,16 +102,16 @@ Percent = Annotated[
     describe_decimal(r"^\d{1,3}(\.\d{1,3})?$"),
 ]
 ShortText = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=200, pattern=WITHOUT_NUL)
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH, pattern=WITHOUT_NUL)
 ]
 Name = Annotated[ShortText, StringConstraints(min_length=1)]
 Note = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2000, pattern=WITHOUT_NUL)
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_NOTE_LENGTH, pattern=WITHOUT_NUL)
 ]
 Reason = Annotated[Note, StringConstraints(min_length=1)]
 Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
 
 # Response fields.
 DecimalString = Annotated[Decimal, AfterValidator(round_amount), WithJsonSchema({"type": "string"})]
-# Fill with `Context.filter_cost`: the key is absent for a role that may not see costs.
-Cost = Annotated[DecimalString | None, Field(exclude_if=lambda value: value is None)]
+# A cost or balance. None omits the key, for a role that may not see it (`Context.filter_cost`).
+RestrictedAmount = Annotated[DecimalString | None, Field(exclude_if=lambda value: value is None)]

@@ -1,6 +1,5 @@
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -15,14 +14,12 @@ from app.core.schemas import (
     PositiveAmount,
     Reason,
     RequestModel,
+    RestrictedAmount,
     ShortText,
     SignedAmount,
 )
 from app.corrections.schemas import CorrectionRead
 from app.customers.models import LedgerEntryType
-
-# The key is absent for a role that may not see ledgers.
-LedgerAmount = Annotated[DecimalString | None, Field(exclude_if=lambda value: value is None)]
 
 
 class RepaymentMethod(StrEnum):
@@ -115,9 +112,9 @@ class DirectoryChecksumRead(ApiModel):
 
 
 class CustomerRead(CustomerContact):
-    credit_limit: LedgerAmount = None
-    balance: LedgerAmount = None
-    overdue_amount: LedgerAmount = None
+    credit_limit: RestrictedAmount = None
+    balance: RestrictedAmount = None
+    overdue_amount: RestrictedAmount = None
 
 
 class CustomerAccountRead(CustomerRead):

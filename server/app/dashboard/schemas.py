@@ -5,11 +5,6 @@ from app.core.schemas import ApiModel, DecimalString
 from app.reports.schemas import MethodSales
 
 
-class DashboardQuery(ApiModel):
-    # Without it, all branches of the member.
-    branch_id: UUID | None = None
-
-
 class BranchSales(ApiModel):
     branch_id: UUID
     gross_sales: DecimalString

@@ -9,6 +9,7 @@ from decimal import Decimal
 from sqlalchemy import select
 
 from app.core.context import Context
+from app.core.schemas import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from app.imports.account_ledgers import Ledger, OpeningBalance
 from app.imports.cells import build_key
 from app.imports.drafts import Draft, create_draft, load_drafts, save_drafts
@@ -16,10 +17,9 @@ from app.imports.matching import AmbiguousMatchError, RecordKey, RecordMatcher
 from app.imports.models import ImportField as Field
 from app.imports.models import ProblemCode
 from app.imports.outcomes import Change, Outcome
-from app.imports.rows import MAX_NAME_LENGTH, Row, iterate_rows
+from app.imports.rows import Row, iterate_rows
 from app.imports.tables import Table
 
-MAX_NOTE_LENGTH = 2000
 # The digits that are the same with a country code, a leading zero or neither.
 PHONE_SUFFIX_LENGTH = 9
 

@@ -8,12 +8,13 @@ from functools import cached_property
 from app.catalogue.barcodes import normalize_barcode
 from app.catalogue.models import Unit
 from app.core.money import ZERO
+from app.core.schemas import MAX_NAME_LENGTH
 from app.imports.cells import build_key
 from app.imports.columns import OPTION_FIELDS
 from app.imports.matching import RecordKey
 from app.imports.models import ImportField as Field
 from app.imports.models import ProblemCode
-from app.imports.rows import MAX_NAME_LENGTH, Row, iterate_rows
+from app.imports.rows import Row, iterate_rows
 from app.imports.tables import Table
 from app.imports.taxes import Tax, find_tax_columns, read_tax
 

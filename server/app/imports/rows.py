@@ -6,6 +6,7 @@ from datetime import date
 from decimal import Decimal
 
 from app.core.money import MAX_AMOUNT, MAX_QUANTITY, round_amount
+from app.core.schemas import MAX_NAME_LENGTH
 from app.imports.cells import clean_line, format_cell
 from app.imports.models import ImportField as Field
 from app.imports.models import ProblemCode
@@ -14,7 +15,6 @@ from app.imports.outcomes import Problem
 from app.imports.sheets import SheetRow
 from app.imports.tables import QUANTITY_FIELDS, Table
 
-MAX_NAME_LENGTH = 200
 FORMULA_ERROR = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|ERROR!|##+)")
 SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 # A numeric cell that lost digits: more than 15 of them, or 4.687E+11 saved again as a number.

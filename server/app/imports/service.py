@@ -13,6 +13,7 @@ from app.auth.dependencies import begin_write
 from app.branches.access import get_active_branch
 from app.core.context import Context
 from app.core.money import sum_amounts
+from app.core.schemas import MAX_NAME_LENGTH
 from app.imports.account_ledgers import Ledger
 from app.imports.accounts import AccountPlan, read_account_rows
 from app.imports.cells import format_cell
@@ -22,7 +23,6 @@ from app.imports.products import ProductPlan
 from app.imports.reports import build_report_fields
 from app.imports.roll_rows import read_roll_rows
 from app.imports.rolls import RollPlan
-from app.imports.rows import MAX_NAME_LENGTH
 from app.imports.schemas import (
     AccountImportReport,
     BranchImportOptions,

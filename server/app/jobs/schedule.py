@@ -25,12 +25,8 @@ class PeriodicJob:
         return self.run.__name__
 
 
-def deliver_notifications(engine: Engine, _settings: Settings, gateways: Gateways) -> None:
-    deliver_pending_notifications(engine, gateways)
-
-
 PERIODIC_JOBS = [
-    PeriodicJob(deliver_notifications, timedelta(seconds=3)),
+    PeriodicJob(deliver_pending_notifications, timedelta(seconds=3)),
     PeriodicJob(deliver_pending_mail, timedelta(seconds=3)),
     PeriodicJob(delete_expired_records, timedelta(hours=1)),
 ]

@@ -1,9 +1,8 @@
-"""Turns an uploaded picture into a PNG that suits a receipt."""
+"""Turns an uploaded image into a PNG that suits a receipt."""
 
 from io import BytesIO
-from typing import TYPE_CHECKING, BinaryIO
+from typing import TYPE_CHECKING
 
-from app.core.errors import BodyTooLargeError
 from app.logos.errors import InvalidImageError, TooManyPixelsError
 
 # The functions import Pillow themselves, so that a worker spends its memory only after an upload.
@@ -18,19 +17,18 @@ ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP")
 MAX_LOGO_SIZE = (320, 160)
 
 
-def normalize_logo(upload: BinaryIO) -> bytes:
-    """Return `upload` upright, on white, within `MAX_LOGO_SIZE` and without its metadata."""
+def normalize_logo(content: bytes) -> bytes:
+    """Return `content` upright, on white, within `MAX_LOGO_SIZE` and without its metadata."""
     from PIL import Image
 
-    content = upload.read(MAX_UPLOAD_BYTES + 1)
-    if len(content) > MAX_UPLOAD_BYTES:
-        raise BodyTooLargeError(f"file exceeds the limit of 2 MB (max_bytes={MAX_UPLOAD_BYTES})")
     try:
         thumbnail = decode_thumbnail(content)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(f"file exceeds max_pixel_count={MAX_PIXEL_COUNT}") from error
     except (OSError, SyntaxError, ValueError) as error:
-        raise InvalidImageError(f"file is no valid image in formats={ACCEPTED_FORMATS}") from error
+        raise InvalidImageError(
+            f"file is not a valid image in formats={ACCEPTED_FORMATS}"
+        ) from error
     logo = Image.new("RGB", thumbnail.size, "white")
     logo.paste(thumbnail, mask=thumbnail)
     output = BytesIO()

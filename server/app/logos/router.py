@@ -4,7 +4,7 @@ from fastapi import APIRouter, Response, UploadFile
 
 from app.auth.dependencies import ReadContext, WriteContext, begin_write, require_permission
 from app.branches.schemas import BranchRead
-from app.core.body_limit import MULTIPART_OVERHEAD_BYTES
+from app.core.body_limit import MULTIPART_OVERHEAD_BYTES, read_upload
 from app.core.changes import Topic
 from app.core.permissions import Permission
 from app.logos import service
@@ -24,7 +24,7 @@ CAN_MANAGE = [require_permission(Permission.MANAGE_BUSINESS)]
     dependencies=CAN_MANAGE,
 )
 def upload_logo(context: ReadContext, id: UUID, file: UploadFile) -> BranchRead:
-    png = normalize_logo(file.file)
+    png = normalize_logo(read_upload(file, max_bytes=MAX_UPLOAD_BYTES))
     branch = service.replace_logo(begin_write(context), branch_id=id, png=png)
     return BranchRead.model_validate(branch)
 

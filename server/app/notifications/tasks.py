@@ -5,14 +5,15 @@ from sqlmodel import col, select
 
 from app.core.database import bypass_row_security, open_session, set_business
 from app.core.grouping import group_by
+from app.core.settings import Settings
 from app.gateways.interfaces import Gateways
 from app.notifications.models import Notification
 
 IS_UNSENT = col(Notification.sent_at).is_(None)
 
 
-def deliver_pending_notifications(engine: Engine, gateways: Gateways) -> None:
-    """Hand each stored alert to the push gateway, once for all of its recipients."""
+def deliver_pending_notifications(engine: Engine, _settings: Settings, gateways: Gateways) -> None:
+    """Pass each stored alert to the push gateway, once for all of its recipients."""
     with open_session(engine) as session:
         with bypass_row_security(session):
             business_ids = set(session.exec(select(Notification.business_id).where(IS_UNSENT)))

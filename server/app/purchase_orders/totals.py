@@ -4,8 +4,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 from typing import Protocol
 
-from app.core.money import MAX_AMOUNT, round_amount, sum_amounts
-from app.sales.errors import AmountTooLargeError
+from app.core.money import require_amount_within_limit, round_amount, sum_amounts
 
 
 class CostedLine(Protocol):
@@ -19,6 +18,5 @@ def compute_line_total(line: CostedLine) -> Decimal:
 
 def compute_total(lines: Iterable[CostedLine]) -> Decimal:
     total = sum_amounts(map(compute_line_total, lines))
-    if total > MAX_AMOUNT:
-        raise AmountTooLargeError(f"total={total} exceeds the limit of {MAX_AMOUNT}")
+    require_amount_within_limit(total, name="total")
     return total

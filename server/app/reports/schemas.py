@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 
 from app.branches.schemas import BranchFilter
 from app.catalogue.models import Unit
-from app.core.pagination import PageQuery
+from app.core.pagination import DEFAULT_PAGE_LIMIT, PageLimit, PageQuery
 from app.core.schemas import ApiModel, DecimalString, Percent
 from app.payments.models import PaymentMethod
 from app.sales.models import SoldLineKind
@@ -39,7 +39,7 @@ class TopItemsOrder(StrEnum):
 
 class TopItemsQuery(ReportQuery):
     order_by: TopItemsOrder = TopItemsOrder.REVENUE
-    limit: int = Field(default=50, ge=1, le=1000)
+    limit: PageLimit = DEFAULT_PAGE_LIMIT
 
 
 class RegisterQuery(ReportQuery, PageQuery):
@@ -172,7 +172,7 @@ class ExceptionsQuery(ReportQuery):
     kind: ExceptionKind | None = None
     cause: WriteOffCause | None = Field(default=None, description="Only write-offs of this cause.")
     cursor: str = Field(default="0", pattern=r"^[0-9]{1,9}$")
-    limit: int = Field(default=50, ge=1, le=1000)
+    limit: PageLimit = DEFAULT_PAGE_LIMIT
 
 
 class ExceptionTotal(ApiModel):

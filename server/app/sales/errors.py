@@ -38,11 +38,6 @@ class DiscountTooLargeError(ApiError):
     code = "discount_too_large"
 
 
-class AmountTooLargeError(ApiError):
-    status_code = 422
-    code = "amount_too_large"
-
-
 class PaymentMismatchError(ApiError):
     status_code = 422
     code = "payment_mismatch"

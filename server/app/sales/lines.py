@@ -13,9 +13,9 @@ from app.catalogue.items import Item, load_items
 from app.catalogue.models import BranchPrice, TaxRate, Unit
 from app.core.context import Context
 from app.core.models import UUID_LIST
-from app.core.money import MAX_AMOUNT, ZERO, sum_amounts
+from app.core.money import ZERO, require_amount_within_limit, sum_amounts
 from app.sales.cuts import CUT_STEP_METERS, MIN_CUT_METERS, is_valid_cut
-from app.sales.errors import AmountTooLargeError, InvalidCutError
+from app.sales.errors import InvalidCutError
 from app.sales.models import Slip, SlipLine
 from app.sales.pricing import PricedSlip, PricingLine, SlipDiscount, price_slip
 from app.sales.schemas import SlipContent, SlipLineCreate
@@ -70,13 +70,12 @@ def build_slip_lines(
 
     price_list = PriceList(context, branch, items.keys())
     inputs = [price_list.build_pricing_line(items[line.variant_id], line) for line in content.lines]
-    if sum_amounts(line.qty * line.unit_price for line in inputs) > MAX_AMOUNT:
-        raise AmountTooLargeError(f"the subtotal exceeds the limit of {MAX_AMOUNT}")
+    subtotal = sum_amounts(line.qty * line.unit_price for line in inputs)
+    require_amount_within_limit(subtotal, name="subtotal")
     priced = price_slip(
         inputs, SlipDiscount(content.discount, content.discount_percent, content.target_total)
     )
-    if priced.total > MAX_AMOUNT:
-        raise AmountTooLargeError(f"total={priced.total} exceeds the limit of {MAX_AMOUNT}")
+    require_amount_within_limit(priced.total, name="total")
 
     lines = []
     for position, line in enumerate(content.lines):

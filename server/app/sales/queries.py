@@ -10,6 +10,7 @@ from sqlmodel import col, func, or_, select
 from app.branches.access import filter_by_branch, get_branch
 from app.catalogue.models import Variant
 from app.core.context import Context
+from app.core.dates import match_dates
 from app.core.money import sum_amounts
 from app.core.pagination import Page, fetch_page
 from app.core.permissions import Permission
@@ -48,15 +49,12 @@ def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
         select(Slip)
         .filter_by(**equal_values)
         .where(filter_by_branch(context, Slip.branch_id, query.branch_id))
+        .where(match_dates(Slip.business_date, query))
     )
     if not context.actor.has_permission(Permission.HANDLE_PAYMENTS):
         statement = statement.where(
             or_(Slip.status == SlipStatus.PENDING, Slip.created_by == context.actor.id)
         )
-    if query.start_date:
-        statement = statement.where(Slip.business_date >= query.start_date)
-    if query.end_date:
-        statement = statement.where(Slip.business_date <= query.end_date)
     if query.product_id:
         statement = statement.where(match_product(query.product_id))
     if query.method:
@@ -94,7 +92,7 @@ def match_search(search: str) -> ColumnElement[bool]:
 
 
 def list_quick_picks(context: Context, *, branch_id: UUID) -> list[UUID]:
-    """Return the variants that the branch has sold most often lately."""
+    """Return the variants that the branch has sold most often in `QUICK_PICK_DAYS` days."""
     statement = (
         select(SoldLine.variant_id)
         .where(

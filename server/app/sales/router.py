@@ -63,7 +63,7 @@ def settle_slip(write: IdempotentWriteDep, id: UUID, body: SlipSettlement) -> Sl
     return write.store_response(queries.read_slip(write.context, record))
 
 
-# Not tagged with the slips topic: the picks must not move under a salesperson's finger.
+# Not tagged with the slips topic: a refetch after each sale would reorder the buttons.
 @router.get("/quick-picks", tags=[Topic.CATALOGUE], dependencies=CAN_BUILD)
 def get_quick_picks(context: ReadContext, query: Annotated[BranchQuery, Query()]) -> QuickPicksRead:
     return QuickPicksRead(variant_ids=queries.list_quick_picks(context, branch_id=query.branch_id))

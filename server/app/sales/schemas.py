@@ -1,21 +1,23 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Self
 from uuid import UUID, uuid4
 
 from pydantic import Field, model_validator
 
+from app.branches.schemas import BranchFilter
 from app.catalogue.models import Unit
+from app.core.dates import DateFilter
 from app.core.pagination import PageQuery
 from app.core.schemas import (
     MAX_LINE_COUNT,
     Amount,
     ApiModel,
-    Cost,
     DecimalString,
     Note,
     Percent,
     PositiveQuantity,
     RequestModel,
+    RestrictedAmount,
     ShortText,
 )
 from app.members.schemas import Approval
@@ -83,16 +85,13 @@ class SlipCancellation(RequestModel):
     damaged: bool = Field(default=False, description="Cut fabric is written off instead.")
 
 
-class SlipQuery(PageQuery):
-    branch_id: UUID | None = None
+class SlipQuery(DateFilter, BranchFilter, PageQuery):
     status: SlipStatus | None = None
     customer_id: UUID | None = None
     created_by: UUID | None = None
     product_id: UUID | None = None
     method: PaymentMethod | None = None
     tax_percent: Percent | None = None
-    start_date: date | None = None
-    end_date: date | None = None
     search: ShortText = Field(default="", description="A slip number, customer name or phone.")
     oldest_first: bool = False
 
@@ -110,7 +109,7 @@ class SlipLineRead(ApiModel):
     dye_lot: str | None
     qty: DecimalString
     unit_price: DecimalString
-    unit_cost: Cost = None
+    unit_cost: RestrictedAmount = None
     discount_percent: Percent | None
     discount: DecimalString
     allocated_discount: DecimalString

@@ -43,7 +43,7 @@ def settle_slip(context: Context, *, slip_id: UUID, body: SlipSettlement) -> Sli
         raise TotalChangedError(message, total=slip.total)
     applied_amounts = compute_applied_amounts(slip.total, body.payments)
     lines = load_slip_record(context, slip).lines
-    check_discount_cap(context, slip, lines)
+    require_discount_approval(context, slip, lines)
     items = load_items(context, (line.variant_id for line in lines))
     deduct_stock(context, slip, lines, items)
 
@@ -80,7 +80,7 @@ def settle_slip(context: Context, *, slip_id: UUID, body: SlipSettlement) -> Sli
     return SlipRecord(slip, lines, payments)
 
 
-def check_discount_cap(context: Context, slip: Slip, lines: Sequence[SlipLine]) -> None:
+def require_discount_approval(context: Context, slip: Slip, lines: Sequence[SlipLine]) -> None:
     if slip.discount_total == 0:
         return
     cap_percent = get_business(context).discount_cap_percent

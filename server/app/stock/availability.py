@@ -131,10 +131,9 @@ def require_stock(
 
 def find_shortages(stock: BranchStock, changes: Sequence[StockChange]) -> list[StockChange]:
     """Sum the changes to each roll and stock level, and return those that it cannot cover."""
+    groups = group_by(changes, lambda change: change.roll_id or change.item.variant.id)
     shortages = []
-    for group in group_by(
-        changes, lambda change: change.roll_id or change.item.variant.id
-    ).values():
+    for group in groups.values():
         total_change = sum_amounts(change.qty_change for change in group)
         if not stock.is_in_branch(group[0]) or stock.get_available_qty(group[0]) + total_change < 0:
             shortages.extend(group)

@@ -8,13 +8,14 @@ from sqlmodel import and_, any_, bindparam, col, func, not_, select, update
 
 from app.businesses.models import Business
 from app.catalogue.models import Product, Variant
+from app.core.aggregates import build_sum
 from app.core.changes import Topic
 from app.core.context import Context
 from app.core.models import UUID_LIST
 from app.stock.models import Roll, RollStatus, StockLevel
 
 ROLL_METERS = (
-    select(func.coalesce(func.sum(Roll.remaining_meters), 0))
+    select(build_sum(Roll.remaining_meters))
     .where(
         Roll.variant_id == StockLevel.variant_id,
         Roll.branch_id == StockLevel.branch_id,

@@ -1,4 +1,7 @@
-"""The one place where quantities change."""
+"""Applies every change to a stock quantity, and appends its movement.
+
+Only imports bypass it: `stock/opening.py` inserts their new levels and rolls with `core/bulk.py`.
+"""
 
 from collections.abc import Sequence
 from decimal import Decimal
@@ -66,14 +69,14 @@ def apply_stock_changes(
     context.session.add_all(movements)
     flush_as_batch(context.session)
 
-    check_low_stock(context, branch_id=branch_id, kind=kind, changes=changes)
+    update_low_stock(context, branch_id=branch_id, kind=kind, changes=changes)
     mark_variants_changed(context, variant_ids)
     # Addressed to every branch, since all members see the quantities of all branches.
     context.publish_change(Topic.STOCK)
     return movements
 
 
-def check_low_stock(
+def update_low_stock(
     context: Context, *, branch_id: UUID, kind: MovementKind, changes: Sequence[StockChange]
 ) -> None:
     """Refresh the low-stock flags, and alert for each decrease that ends low."""

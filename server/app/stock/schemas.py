@@ -11,12 +11,12 @@ from app.core.pagination import PageQuery
 from app.core.schemas import (
     Amount,
     ApiModel,
-    Cost,
     DecimalString,
     Note,
     PositiveQuantity,
     Quantity,
     RequestModel,
+    RestrictedAmount,
     ShortText,
     SignedQuantity,
 )
@@ -108,7 +108,7 @@ class RollRead(ApiModel):
     initial_meters: DecimalString
     remaining_meters: DecimalString
     status: RollStatus
-    unit_cost: Cost = None
+    unit_cost: RestrictedAmount = None
     dye_lot: str | None
     parent_roll_id: UUID | None
     created_at: datetime

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from app.branches.models import Branch
+from app.branches.service import list_branches
 from app.catalogue.models import Variant
 from app.core.context import Context
 from app.core.grouping import group_by
@@ -31,7 +31,7 @@ def get_variant_stock(context: Context, variant_id: UUID) -> VariantStockRead:
     ).all()
 
     branch_stocks = []
-    for branch in session.exec(select(Branch).order_by(col(Branch.sequence))):
+    for branch in list_branches(context):
         level = levels_by_branch.get(branch.id)
         rolls = rolls_by_branch[branch.id]
         qty = level.qty if level else ZERO

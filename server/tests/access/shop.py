@@ -62,7 +62,7 @@ class Shop:
         self.record_ids[name] = record["id"]
         return record
 
-    def name_first_item(self, name, path):
+    def store_first_item_id(self, name, path):
         page = self.owner_client.get(Template(path).substitute(self.record_ids))
         self.record_ids[name] = page["items"][0]["id"]
 
@@ -90,7 +90,7 @@ class Shop:
         files = {"file": table.build_png()}
         logo_url = self.owner_client.put(f"/branches/{branch_id}/logo", files=files)["logoUrl"]
         self.record_ids["logo"] = logo_url.removeprefix("/logos/")
-        self.name_first_item("audit_event", "/audit/events")
+        self.store_first_item_id("audit_event", "/audit/events")
 
     def create_catalogue(self):
         self.create_record("tax_rate", "/tax-rates", table.TAX_RATE)
@@ -99,12 +99,12 @@ class Shop:
             body = {**table.PRODUCT, "unit": unit, "variants": variants}
             product = self.create_record("product", "/products", body)
             self.record_ids[name] = product["variants"][0]["id"]
-        self.name_first_item("roll", "/rolls")
+        self.store_first_item_id("roll", "/rolls")
 
     def create_customers(self):
         self.create_record("new_customer", "/customers", {"name": "Bilal"})
         self.create_record("customer", "/customers", {"name": "Ayesha", "openingBalance": "500"})
-        self.name_first_item("opening_balance", "/customers/$customer/ledger")
+        self.store_first_item_id("opening_balance", "/customers/$customer/ledger")
 
     def create_shifts(self):
         shift = {"branchId": "$branch", "openingFloat": "500"}
@@ -132,7 +132,7 @@ class Shop:
         self.create_record("new_supplier", "/suppliers", {"name": "Indus Mills"})
         supplier = {"name": "Chenab Mills", **table.OPENING_PAYABLE}
         self.create_record("supplier", "/suppliers", supplier)
-        self.name_first_item("opening_payable", "/suppliers/$supplier/entries")
+        self.store_first_item_id("opening_payable", "/suppliers/$supplier/entries")
         order = {**table.PURCHASE, "branchId": "$branch"}
         for name in ("draft_order", "partial_order"):
             self.create_record(name, "/purchase-orders", order)
@@ -148,4 +148,4 @@ class Shop:
         self.post("/transfers/$sent_transfer/send")
         self.create_record("stocktake", "/stocktakes", {"branchId": "$branch"})
         self.post("/stocktakes/$stocktake/counts", {"variantId": "$piece", "qty": "40"})
-        self.name_first_item("stocktake_count", "/stocktakes/$stocktake/counts")
+        self.store_first_item_id("stocktake_count", "/stocktakes/$stocktake/counts")

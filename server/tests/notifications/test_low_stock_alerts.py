@@ -2,9 +2,9 @@ from uuid import UUID
 
 import pytest
 
-from app.gateways.interfaces import Gateways
 from app.notifications.tasks import deliver_pending_notifications
-from dev.gateways import FakeMailGateway, FakePushGateway, SentPush
+from dev.gateways import FakePushGateway, SentPush
+from tests.support.jobs import run_job
 from tests.support.sales import (
     build_cut_line,
     build_piece_line,
@@ -86,12 +86,12 @@ def test_cut_that_becomes_remnant_does_not_alert(owner_client, create_roll):
     assert list_bodies(owner_client) == []
 
 
-def test_job_hands_alert_to_gateway_once(app, owner, sell_piece):
+def test_job_sends_alert_to_gateway_once(app, owner, sell_piece):
     push = FakePushGateway()
     sell_piece()
 
     for _ in range(2):
-        deliver_pending_notifications(app.state.engine, Gateways(FakeMailGateway(), push))
+        run_job(app, deliver_pending_notifications, push=push)
 
     assert push.sent.count(SentPush([UUID(owner["id"])], "Low stock: Kurta", "4 left at Main")) == 1
 

@@ -16,4 +16,4 @@ def test_list_slips_finds_number(cashier_client, create_roll):
     for _ in range(3):
         create_slip(cashier_client, [build_cut_line(roll, "1")])
 
-    assert [slip["number"] for slip in cashier_client.get("/slips", search="2")["items"]] == [2]
+    assert [slip["number"] for slip in cashier_client.list_items("/slips", search="2")] == [2]
