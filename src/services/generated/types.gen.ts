@@ -7624,6 +7624,8 @@ export type GetDashboardData = {
     query?: {
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
     };
@@ -10081,8 +10083,18 @@ export type ListSlipsData = {
         limit?: number;
         /**
          * Branchid
+         *
+         * Default: all of the member's.
          */
         branchId?: string | null;
+        /**
+         * Startdate
+         */
+        startDate?: string | null;
+        /**
+         * Enddate
+         */
+        endDate?: string | null;
         /**
          * Status
          */
@@ -10107,14 +10119,6 @@ export type ListSlipsData = {
          * Taxpercent
          */
         taxPercent?: string | null;
-        /**
-         * Startdate
-         */
-        startDate?: string | null;
-        /**
-         * Enddate
-         */
-        endDate?: string | null;
         /**
          * Search
          *
