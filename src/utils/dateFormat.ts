@@ -9,7 +9,7 @@ export interface DateFormatters {
   getToday: () => IsoDate;
   /** The business's date at `timestamp`. */
   getBusinessDate: (timestamp: string) => IsoDate;
-  /** 3 Jan, with the year unless it is this year. */
+  /** 3 Jan, with the year unless the date is recent or in this year. */
   formatDate: (date: IsoDate) => string;
   /** 3 Jan 2027 */
   formatFullDate: (date: IsoDate) => string;
@@ -27,6 +27,7 @@ export interface DateFormatters {
   formatFullDateTime: (timestamp: string) => string;
 }
 
+const RECENT_MONTH_COUNT = 3;
 const LOCALES: Record<Language, string> = { en: 'en-GB', ur: 'ur-PK', hi: 'hi-IN' };
 
 export function createDateFormatters(zoneName: string, language: Language): DateFormatters {
@@ -53,8 +54,11 @@ export function createDateFormatters(zoneName: string, language: Language): Date
   const formatTime = (timestamp: string): string => timeFormat.format(new Date(timestamp));
 
   function formatDate(date: IsoDate): string {
-    const isThisYear = moment(date).isSame(getToday(), 'year');
-    return isThisYear ? dayFormat.format(new Date(date)) : formatFullDate(date);
+    const today = moment(getToday());
+    const isRecent = Math.abs(today.diff(date, 'months')) < RECENT_MONTH_COUNT;
+    return isRecent || today.isSame(date, 'year')
+      ? dayFormat.format(new Date(date))
+      : formatFullDate(date);
   }
 
   function formatDay(date: IsoDate): string {

@@ -8,12 +8,10 @@ import { ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryScreen';
 import { ReceiptView } from '../../components/ReceiptView';
-import { ScannerInput } from '../../components/ScannerInput';
-import { ScannerModal } from '../../components/ScannerModal';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
-import { useShowToast } from '../../context/ToastContext';
+import type { Toast } from '../../context/ToastContext';
 import type { Symbology } from '../../domain/barcodes';
 import { buildLabels, getLabelId, type LabelEntry, listLabelEntries } from '../../domain/labels';
 import { useCatalogue } from '../../hooks/catalogue';
@@ -26,6 +24,9 @@ import { LabelActions } from './components/LabelActions';
 import { LabelKindSheet } from './components/LabelKindSheet';
 import { LabelRow } from './components/LabelRow';
 import { useCopyCounts } from './useCopyCounts';
+import { BatchScanner } from '../shared/BatchScanner';
+import { getItemName } from '../../domain/items';
+import { joinParts } from '../../utils/formatters';
 
 const SYMBOLOGIES: Symbology[] = ['code128', 'qr'];
 
@@ -39,8 +40,7 @@ type LabelsParams = {
 
 export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefined>): ReactNode {
   const { t } = useTranslation();
-  const showToast = useShowToast();
-  const { business, branch, getBranch, hasSeveralBranches } = useMember();
+  const { business, branch, getBranch } = useMember();
   const { rollIds = [], variantIds = [], branchId = branch.id } = route.params ?? {};
   const catalogue = useCatalogue(branchId);
   const lookUpCode = useCodeLookup(branchId);
@@ -61,15 +61,36 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
   const options = { business, language: getBranch(branchId).receiptLanguage, symbology };
   const [previewLabel] = buildLabels(entries.slice(0, 1), options);
 
-  async function addCode(code: string): Promise<void> {
+  async function addCode(code: string): Promise<Toast> {
     const lookup = await lookUpCode(code);
-    if (lookup.match) addCopies([getLabelId(lookup.match)]);
-    else showToast({ tone: 'danger', message: lookup.message });
+    if (!lookup.match) return { tone: 'danger', message: lookup.message };
+    addCopies([getLabelId(lookup.match)]);
+    const { item, roll } = lookup.match;
+    return { message: t('labels.added', { name: joinParts(getItemName(item), roll?.rollNo) }) };
   }
 
   function addItem(item: CatalogueItem): void {
     if (item.rolls.length > 0) setRolledItem(item);
     else addCopies([item.variantId]);
+  }
+
+  function renderSheet(): ReactNode {
+    if (editedEntry) {
+      return (
+        <CopiesSheet
+          entry={editedEntry}
+          onChange={copyCount => setCopyCount(editedEntry.id, copyCount)}
+          onClose={() => setEditedEntry(null)}
+        />
+      );
+    }
+    if (rolledItem) {
+      return (
+        <LabelKindSheet item={rolledItem} onPick={addCopies} onClose={() => setRolledItem(null)} />
+      );
+    }
+    if (sheet.name !== 'picker') return null;
+    return <ItemPickerSheet branchId={branchId} onPick={addItem} onClose={sheet.close} />;
   }
 
   const addAction = { label: t('labels.addItem'), onPress: () => sheet.open('picker') };
@@ -105,9 +126,9 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
   return (
     <Screen
       title={t('labels.title')}
-      subtitle={hasSeveralBranches ? getBranch(branchId).name : undefined}
+      subtitle={getBranch(branchId).name}
       actions={[
-        { icon: 'scan-outline', label: t('common.scan'), onPress: () => sheet.open('camera') },
+        { icon: 'barcode-outline', label: t('common.scan'), onPress: () => sheet.open('camera') },
       ]}
       footer={
         !isLoading &&
@@ -127,26 +148,13 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
         header={!isLoading && header}
         empty={isLoading ? <QueryFallback query={catalogue} /> : emptyState}
       />
-      <ScannerInput
-        isActive={!sheet.name && !editedEntry && !rolledItem}
-        onCode={code => void addCode(code)}
+      <BatchScanner
+        isCameraOpen={sheet.name === 'camera'}
+        isPaused={sheet.name === 'printer'}
+        sheet={renderSheet()}
+        onCode={addCode}
+        onCloseCamera={sheet.close}
       />
-      {sheet.name === 'camera' && (
-        <ScannerModal onCode={code => void addCode(code)} onClose={sheet.close} />
-      )}
-      {sheet.name === 'picker' && (
-        <ItemPickerSheet branchId={branchId} onPick={addItem} onClose={sheet.close} />
-      )}
-      {rolledItem && (
-        <LabelKindSheet item={rolledItem} onPick={addCopies} onClose={() => setRolledItem(null)} />
-      )}
-      {editedEntry && (
-        <CopiesSheet
-          entry={editedEntry}
-          onChange={copyCount => setCopyCount(editedEntry.id, copyCount)}
-          onClose={() => setEditedEntry(null)}
-        />
-      )}
     </Screen>
   );
 }

@@ -18,6 +18,10 @@ import type { PrinterSettings } from '../../services/printing/settings';
 import { PaperWidthField } from '../shared/PaperWidthField';
 import { PrinterSheet } from '../shared/PrinterSheet';
 import { TestPrintButton } from './components/TestPrintButton';
+import { FieldFrame } from '../../components/TextField';
+import { ReceiptView } from '../../components/ReceiptView';
+import { useMember } from '../../context/MemberContext';
+import { buildTestPage } from './sampleReceipts';
 
 export function PrinterSettingsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +34,7 @@ export function PrinterSettingsScreen(): ReactNode {
 
 function PrinterSettingsView({ printer, printsAutomatically }: PrinterSettings): ReactNode {
   const { t } = useTranslation();
+  const { business, branch } = useMember();
   const updateSettings = useUpdatePrinterSettings();
   const update = useAsyncAction(updateSettings);
   const sheet = useSheet<'pair' | 'forget'>();
@@ -67,6 +72,9 @@ function PrinterSettingsView({ printer, printsAutomatically }: PrinterSettings):
               label={t('printing.forget')}
               onPress={() => sheet.open('forget')}
             />
+            <FieldFrame label={t('printing.preview')}>
+              <ReceiptView receipt={buildTestPage(business, branch)} />
+            </FieldFrame>
           </>
         ) : (
           <EmptyState

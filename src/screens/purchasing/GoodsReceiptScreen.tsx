@@ -17,7 +17,7 @@ import { useGoodsReceipt } from '../../hooks/goodsReceipts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { GoodsReceiptLineRead, GoodsReceiptRead } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
-import { AmountCard } from './components/AmountCard';
+import { AmountCard } from '../shared/AmountCard';
 import { SupplierLinkRow, useReceiptBadge } from './components/DocumentRows';
 import { GroupCard, useQtySummary } from './components/GroupCard';
 import { groupReceiptLines } from './purchaseDraft';

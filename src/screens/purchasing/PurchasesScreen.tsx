@@ -14,7 +14,7 @@ import { useSavedEntry } from '../../hooks/useSavedEntry';
 import { isPositive } from '../../utils/decimal';
 import { joinParts } from '../../utils/formatters';
 import { convertToLatinDigits } from '../../utils/numberInput';
-import { AmountCard } from './components/AmountCard';
+import { AmountCard } from '../shared/AmountCard';
 import { OrderList, ReceiptList, SupplierList } from './components/PurchaseLists';
 import { SupplierFormSheet } from './components/SupplierFormSheet';
 import { getReceiptEntryName } from './usePurchaseDraft';
@@ -40,9 +40,8 @@ export function PurchasesScreen(): ReactNode {
     label: t(hasUnfinishedReceipt ? 'purchasing.continueReceiving' : 'purchasing.receiveGoods'),
     onPress: () => navigation.navigate('ReceiveGoods'),
   };
-  const header = (
+  const toolbar = (
     <>
-      <PayablesCard />
       <ChipGroup
         options={TABS.map(value => ({ value, label: t(`purchasing.tabs.${value}`) }))}
         value={tab}
@@ -60,18 +59,22 @@ export function PurchasesScreen(): ReactNode {
       title={t('purchasing.title')}
       subtitle={branch.name}
       actions={[{ ...addSupplier, icon: 'person-add-outline' }]}
+      toolbar={toolbar}
       footer={
-        <Row gap="sm">
-          <Button {...addOrder} fills variant="secondary" />
-          <Button {...addReceipt} fills icon="cube-outline" />
-        </Row>
+        // Above the keyboard, the bar would cover the results of a search.
+        searchText === '' && (
+          <Row gap="sm">
+            <Button {...addOrder} fills variant="secondary" />
+            <Button {...addReceipt} fills />
+          </Row>
+        )
       }
     >
       {tab === 'suppliers' && (
-        <SupplierList header={header} search={search} addAction={addSupplier} />
+        <SupplierList summary={<PayablesCard />} search={search} addAction={addSupplier} />
       )}
-      {tab === 'orders' && <OrderList header={header} search={search} addAction={addOrder} />}
-      {tab === 'receipts' && <ReceiptList header={header} search={search} addAction={addReceipt} />}
+      {tab === 'orders' && <OrderList search={search} addAction={addOrder} />}
+      {tab === 'receipts' && <ReceiptList search={search} addAction={addReceipt} />}
       {isAddingSupplier && <SupplierFormSheet onClose={() => setIsAddingSupplier(false)} />}
     </Screen>
   );

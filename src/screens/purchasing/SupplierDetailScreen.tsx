@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
-import { Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -17,12 +16,13 @@ import { useSupplier, useSupplierEntries } from '../../hooks/suppliers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { SupplierRead } from '../../services/generated';
-import { AmountCard } from './components/AmountCard';
+import { AmountCard } from '../shared/AmountCard';
 import { OrderRow } from './components/DocumentRows';
 import { EntryRow } from './components/EntryRow';
 import { OpeningPayableSheet } from './components/OpeningPayableSheets';
 import { PaySupplierSheet } from './components/PaySupplierSheet';
 import { SupplierFormSheet } from './components/SupplierFormSheet';
+import { ActionRow } from '../shared/ActionRow';
 
 export function SupplierDetailScreen({
   route,
@@ -92,30 +92,26 @@ function SupplierSummary({ supplier }: { supplier: SupplierRead }): ReactNode {
         amount={formatShortMoney(payable.abs())}
         caption={supplier.note}
       />
-      <Row gap="sm">
-        <Button
-          fills
-          isCompact
-          variant="neutral"
-          icon="document-text-outline"
-          label={t('purchasing.newOrder')}
-          onPress={() => navigation.navigate('NewOrder', { supplier })}
-        />
-        <Button
-          fills
-          isCompact
-          variant="neutral"
-          icon="cube-outline"
-          label={t('purchasing.receiveGoods')}
-          onPress={() => navigation.navigate('ReceiveGoods', { supplier })}
-        />
-      </Row>
+      <ActionRow
+        actions={[
+          {
+            icon: 'document-text-outline',
+            label: t('purchasing.newOrder'),
+            onPress: () => navigation.navigate('NewOrder', { supplier }),
+          },
+          {
+            icon: 'cube-outline',
+            label: t('purchasing.receiveGoods'),
+            onPress: () => navigation.navigate('ReceiveGoods', { supplier }),
+          },
+        ]}
+      />
       {orders.length > 0 && (
         <>
           <SectionTitle title={t('purchasing.openOrders')} />
           <RowGroup>
             {orders.map(order => (
-              <OrderRow key={order.id} order={order} />
+              <OrderRow key={order.id} order={order} hidesSupplier />
             ))}
           </RowGroup>
         </>

@@ -15,7 +15,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useSupplier, useSupplierEntry } from '../../hooks/suppliers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SupplierEntryRead } from '../../services/generated';
-import { AmountCard } from './components/AmountCard';
+import { AmountCard } from '../shared/AmountCard';
 import { CorrectPaymentSheet } from './components/CorrectPaymentSheet';
 import { useEntryTitle } from './components/EntryRow';
 import { CorrectOpeningPayableSheet } from './components/OpeningPayableSheets';

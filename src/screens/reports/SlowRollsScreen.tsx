@@ -70,17 +70,18 @@ function SlowRollRow({ roll, showsBranch }: { roll: SlowRoll; showsBranch: boole
   const navigation = useAppNavigation();
   const { getBranch } = useMember();
   const { formatDate, formatMeters, formatShortMoney } = useFormatters();
+  const location = joinParts(
+    t('common.roll', { rollNo: roll.rollNo }),
+    showsBranch && getBranch(roll.branchId).name,
+  );
+  const lastSale = roll.lastSaleDate
+    ? t('reports.lastSold', { date: formatDate(roll.lastSaleDate) })
+    : t('reports.neverSold');
   return (
     <ListRow
       leading={<Swatch item={roll.item} />}
       title={getItemName(roll.item)}
-      subtitle={joinParts(
-        t('common.roll', { rollNo: roll.rollNo }),
-        roll.lastSaleDate
-          ? t('reports.lastSold', { date: formatDate(roll.lastSaleDate) })
-          : t('reports.neverSold'),
-        showsBranch && getBranch(roll.branchId).name,
-      )}
+      subtitle={`${location}\n${lastSale}`}
       value={formatMeters(roll.remainingMeters)}
       valueCaption={formatShortMoney(computeRollCost(roll))}
       onPress={() => navigation.navigate('RollDetail', { rollId: roll.id })}

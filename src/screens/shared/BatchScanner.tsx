@@ -11,6 +11,8 @@ import { describeError } from '../../services/apiErrors';
 
 interface BatchScannerProps {
   isCameraOpen: boolean;
+  /** For a sheet that is open elsewhere on the screen. */
+  isPaused?: boolean;
   /** Returns what to tell the user about the code, if anything. */
   onCode: (code: string) => Promise<Toast | undefined> | Toast | undefined;
   onCloseCamera: () => void;
@@ -25,6 +27,7 @@ export function buildErrorToast(error: unknown): Toast {
 /** Reads one code after another, from a handheld scanner or the camera, and shows each result. */
 export function BatchScanner({
   isCameraOpen,
+  isPaused = false,
   onCode,
   onCloseCamera,
   sheet,
@@ -47,7 +50,10 @@ export function BatchScanner({
 
   return (
     <>
-      <ScannerInput isActive={!isCameraOpen && !sheet} onCode={code => void readCode(code)} />
+      <ScannerInput
+        isActive={!isCameraOpen && !sheet && !isPaused}
+        onCode={code => void readCode(code)}
+      />
       {isCameraOpen ? (
         <ScannerModal isContinuous onCode={code => void readCode(code)} onClose={closeCamera}>
           {cameraResult && (

@@ -9,6 +9,12 @@ import { computeTotalQty, getItemName } from '../../domain/items';
 import type { CatalogueItem } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 
+export function useStockBadge(item: CatalogueItem): BadgeProps | null {
+  const { t } = useTranslation();
+  if (computeTotalQty(item).eq(0)) return { label: t('common.outOfStock'), tone: 'danger' };
+  return item.isLow ? { label: t('common.lowStock'), tone: 'warning' } : null;
+}
+
 interface ItemRowProps {
   item: CatalogueItem;
   onPress: () => void;
@@ -18,13 +24,6 @@ interface ItemRowProps {
 export function ItemRow({ item, onPress }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatQty, formatShortMoney } = useFormatters();
-  const totalQty = computeTotalQty(item);
-
-  function getBadge(): BadgeProps | null {
-    if (totalQty.eq(0)) return { label: t('common.outOfStock'), tone: 'danger' };
-    return item.isLow ? { label: t('common.lowStock'), tone: 'warning' } : null;
-  }
-
   return (
     <ListRow
       leading={<Swatch item={item} />}
@@ -33,8 +32,8 @@ export function ItemRow({ item, onPress }: ItemRowProps): ReactNode {
         t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
         item.rolls.length > 0 && t('common.rollCount', { count: item.rolls.length }),
       )}
-      value={formatQty(totalQty, item.unit)}
-      badge={getBadge()}
+      value={formatQty(computeTotalQty(item), item.unit)}
+      badge={useStockBadge(item)}
       onPress={onPress}
     />
   );

@@ -5,7 +5,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { useMember } from '../../context/MemberContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
-export function NoProductsState(): ReactNode {
+/** `onNavigate` lets an enclosing sheet close before the product form opens. */
+export function NoProductsState({ onNavigate }: { onNavigate?: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const canAdd = useMember().hasPermission('manage_catalogue');
@@ -17,7 +18,10 @@ export function NoProductsState(): ReactNode {
         canAdd && {
           label: t('catalogue.addProduct'),
           icon: 'add',
-          onPress: () => navigation.navigate('NewProduct'),
+          onPress: () => {
+            onNavigate?.();
+            navigation.navigate('NewProduct');
+          },
         },
       ]}
     />

@@ -5,6 +5,8 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { useFormatters } from '../../context/MemberContext';
 import type { CodeMatch } from '../../domain/catalogue';
 import { joinParts } from '../../utils/formatters';
+import { IconTile } from '../../components/Icon';
+import { RollTile } from './RollTile';
 
 type RollRowProps = CodeMatch & Pick<ListRowProps, 'valueCaption' | 'badge' | 'onPress'>;
 
@@ -14,6 +16,7 @@ export function RollRow({ item, roll, ...rowProps }: RollRowProps): ReactNode {
   const { formatMeters } = useFormatters();
   return (
     <ListRow
+      leading={roll ? <RollTile roll={roll} /> : <IconTile name="layers-outline" />}
       title={roll ? t('common.roll', { rollNo: roll.rollNo }) : t('sales.notOnRoll')}
       subtitle={joinParts(
         roll?.dyeLot && t('common.dyeLot', { dyeLot: roll.dyeLot }),

@@ -14,7 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { RollRead } from '../../services/generated';
 import { EndPieceNotice } from '../shared/EndPieceNotice';
-import { ActionRow } from './components/ActionRow';
+import { ActionRow } from '../shared/ActionRow';
 import { AdjustmentSheet } from './components/AdjustmentSheet';
 import { MovementRow } from './components/MovementRow';
 import { RemeasureSheet } from './components/RemeasureSheet';

@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import { findItem } from '../../domain/catalogue';
-import { getItemName } from '../../domain/items';
 import { useCatalogue } from '../../hooks/catalogue';
 import { useCanManageStock, useVariantMovements } from '../../hooks/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -17,7 +16,7 @@ import { useSheet } from '../../hooks/useSheet';
 import type { CatalogueItem } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { BranchPriceSheet } from '../shared/BranchPriceSheet';
-import { ActionRow } from './components/ActionRow';
+import { ActionRow } from '../shared/ActionRow';
 import { AddStockSheet } from './components/AddStockSheet';
 import { AdjustmentSheet } from './components/AdjustmentSheet';
 import { BranchSection, ItemStockCard, RollSection } from './components/ItemSections';
@@ -81,7 +80,7 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
 
   return (
     <Screen
-      title={getItemName(item)}
+      title={item.productName}
       subtitle={getBranch(branchId).name}
       footer={
         canManage && (

@@ -2,11 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
-import { Card } from '../../components/Card';
-import { Row } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { useFormatters, useMember } from '../../context/MemberContext';
@@ -19,6 +15,7 @@ import { CountList } from './components/StocktakeLists';
 import { type StocktakeTab, StocktakeTabs } from './components/StocktakeTabs';
 import { UncountedBanner } from './components/UncountedBanner';
 import { STOCKTAKE_STATUS_TONES } from './stocktakeStatus';
+import { AmountCard } from '../shared/AmountCard';
 
 export function StocktakeDetailScreen({
   route,
@@ -50,27 +47,19 @@ function ClosedView({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
   const { id, number, status, uncountedCount } = stocktake;
   const { t } = useTranslation();
   const { getBranch } = useMember();
-  const { formatDateTime, formatMoney } = useFormatters();
+  const { formatDateTime, formatShortMoney } = useFormatters();
   const [tab, setTab] = useState<StocktakeTab>('differences');
   const header = (
     <>
-      <Card gap="xs">
-        <Row justify="space-between">
-          <AppText preset="label" color="textSecondary">
-            {t('stocktakes.differenceValue')}
-          </AppText>
-          <Badge tone={STOCKTAKE_STATUS_TONES[status]} label={t(`stocktakes.statuses.${status}`)} />
-        </Row>
-        <AppText preset="amount" shrinksToFit>
-          {formatMoney(stocktake.differenceValue)}
-        </AppText>
-        <AppText preset="caption" color="textSecondary">
-          {joinParts(
-            formatDateTime(stocktake.closedAt ?? stocktake.startedAt),
-            t('common.byName', { name: stocktake.closedByName }),
-          )}
-        </AppText>
-      </Card>
+      <AmountCard
+        label={t('stocktakes.differenceValue')}
+        amount={formatShortMoney(stocktake.differenceValue)}
+        badge={{ tone: STOCKTAKE_STATUS_TONES[status], label: t(`stocktakes.statuses.${status}`) }}
+        caption={joinParts(
+          formatDateTime(stocktake.closedAt ?? stocktake.startedAt),
+          t('common.byName', { name: stocktake.closedByName }),
+        )}
+      />
       {status === 'cancelled' && <Banner tone="neutral" title={t('stocktakes.nothingPosted')} />}
       {status === 'posted' && uncountedCount > 0 && <UncountedBanner count={uncountedCount} />}
       <StocktakeTabs stocktake={stocktake} value={tab} onChange={setTab} />

@@ -19,7 +19,7 @@ export function StocktakesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch } = useMember();
-  const { formatDateTime } = useFormatters();
+  const { formatDay, getBusinessDate } = useFormatters();
   const stocktakes = useStocktakes(branch.id);
   const startStocktake = useStartStocktake();
   const openStocktake = listPagedItems(stocktakes).find(({ status }) => status === 'open');
@@ -37,7 +37,7 @@ export function StocktakesScreen(): ReactNode {
         tone={tone}
         title={t('stocktakes.number', { number })}
         subtitle={joinParts(
-          formatDateTime(stocktake.closedAt ?? stocktake.startedAt),
+          formatDay(getBusinessDate(stocktake.closedAt ?? stocktake.startedAt)),
           differenceCount > 0 && t('stocktakes.differenceCount', { count: differenceCount }),
         )}
         value={t('common.itemCount', { count: countedCount })}

@@ -3,12 +3,9 @@ import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { CardList } from '../../components/CardList';
 import { Row } from '../../components/Layout';
-import { ProgressBar } from '../../components/ProgressBar';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { useDependencies } from '../../context/DependenciesContext';
@@ -23,6 +20,7 @@ import { BatchScanner } from '../shared/BatchScanner';
 import { ConfirmReceiptSheet, ReceivedQtySheet } from './components/ReceivingSheets';
 import { TransferLineRow } from './components/TransferLineRow';
 import { findLineByCode, listShortLines } from './receiving';
+import { ProgressCard } from '../shared/ProgressCard';
 
 export function ReceiveTransferScreen({
   route,
@@ -104,13 +102,12 @@ function ReceivingView({ transfer }: { transfer: TransferRead }): ReactNode {
   }
 
   const header = (
-    <Card gap="sm">
-      <AppText preset="section">{progress}</AppText>
-      <ProgressBar label={progress} fraction={checkedCount / lines.length} />
-      <AppText preset="caption" color="textSecondary">
-        {t('transfers.receiveHint')}
-      </AppText>
-    </Card>
+    <ProgressCard
+      title={progress}
+      completedCount={checkedCount}
+      totalCount={lines.length}
+      hint={t('transfers.receiveHint')}
+    />
   );
 
   return (

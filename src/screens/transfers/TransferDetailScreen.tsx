@@ -92,7 +92,7 @@ function TransferView({
   return (
     <Screen
       title={t('transfers.number', { number: transfer.number })}
-      subtitle={totals}
+
       footer={renderFooter()}
     >
       <CardList
@@ -103,7 +103,7 @@ function TransferView({
         )}
         header={
           <>
-            <TransferCard transfer={transfer} />
+            <TransferCard transfer={transfer} totals={totals} />
             <SectionTitle title={t('common.itemCount', { count: lines.length })} />
           </>
         }

@@ -24,7 +24,7 @@ export function TransfersScreen({
 }: StaticScreenProps<{ status: TransferStatus } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { branch, hasSeveralBranches } = useMember();
+  const { branch, hasSeveralBranches, hasPermission } = useMember();
   const [status, setStatus] = useState(route.params?.status);
   const { branchId, headerProps, picker } = useBranchFilter(route.params ? undefined : branch.id);
   const transfers = useTransfers(branchId, status);
@@ -33,6 +33,11 @@ export function TransfersScreen({
     icon: 'add',
     label: t('transfers.new'),
     onPress: () => navigation.navigate('NewTransfer', { fromBranch: branchId ?? branch.id }),
+  };
+  const addBranchButton: ButtonProps | false = hasPermission('manage_business') && {
+    icon: 'add',
+    label: t('business.addBranch'),
+    onPress: () => navigation.navigate('Branches'),
   };
   const statusOptions = STATUS_FILTERS.map(value => ({
     value,
@@ -55,7 +60,7 @@ export function TransfersScreen({
           icon: 'swap-horizontal-outline',
           title: t('transfers.emptyTitle'),
           message: t(hasSeveralBranches ? 'transfers.emptyMessage' : 'transfers.needsBranch'),
-          actions: [hasSeveralBranches && newTransferButton],
+          actions: [hasSeveralBranches ? newTransferButton : addBranchButton],
         }}
       />
       {picker}
@@ -73,7 +78,7 @@ function TransferRow({ transfer, branchId }: TransferRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch, getBranch } = useMember();
-  const { formatDateTime } = useFormatters();
+  const { formatDay, getBusinessDate } = useFormatters();
   const badge = useStatusBadge(transfer);
   const isIncoming = transfer.toBranch === (branchId ?? branch.id);
   const from = getBranch(transfer.fromBranch).name;
@@ -90,7 +95,7 @@ function TransferRow({ transfer, branchId }: TransferRowProps): ReactNode {
       title={title}
       subtitle={joinParts(
         t('transfers.number', { number: transfer.number }),
-        formatDateTime(transfer.closedAt ?? transfer.sentAt ?? transfer.createdAt),
+        formatDay(getBusinessDate(transfer.closedAt ?? transfer.sentAt ?? transfer.createdAt)),
       )}
       value={t('common.itemCount', { count: transfer.lineCount })}
       badge={badge}

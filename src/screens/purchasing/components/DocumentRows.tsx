@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../../components/Avatar';
 import type { BadgeProps } from '../../../components/Badge';
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { useFormatters } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type {
@@ -35,41 +35,71 @@ export function useReceiptBadge(receipt: GoodsReceiptSummary): BadgeProps | fals
   return receipt.revision > 0 && { label: t('corrections.replacement') };
 }
 
-export function OrderRow({ order }: { order: PurchaseOrderSummary }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+interface DocumentRowOptions {
+  /** For a screen that already names the supplier. */
+  hidesSupplier?: boolean;
+}
+
+interface DocumentRowProps extends DocumentRowOptions, ListRowProps {
+  summary: PurchaseOrderSummary | GoodsReceiptSummary;
+  timestamp: string;
+}
+
+function DocumentRow({
+  title,
+  summary,
+  timestamp,
+  hidesSupplier,
+  ...rowProps
+}: DocumentRowProps): ReactNode {
   const { formatDay, formatShortAmount, getBusinessDate } = useFormatters();
   return (
     <ListRow
-      icon="document-text-outline"
-      title={order.supplier.name}
-      subtitle={joinParts(
-        t('purchasing.orderNumber', { number: order.number }),
-        formatDay(getBusinessDate(order.createdAt)),
-      )}
-      value={formatShortAmount(order.total)}
-      badge={useOrderBadge(order)}
-      onPress={() => navigation.push('PurchaseOrder', { orderId: order.id })}
+      title={hidesSupplier ? title : summary.supplier.name}
+      subtitle={joinParts(!hidesSupplier && title, formatDay(getBusinessDate(timestamp)))}
+      value={formatShortAmount(summary.total)}
+      {...rowProps}
     />
   );
 }
 
-export function ReceiptRow({ receipt }: { receipt: GoodsReceiptSummary }): ReactNode {
+export function OrderRow({
+  order,
+  ...options
+}: DocumentRowOptions & { order: PurchaseOrderSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatDay, formatShortAmount, getBusinessDate } = useFormatters();
+  const badge = useOrderBadge(order);
   return (
-    <ListRow
+    <DocumentRow
+      icon="document-text-outline"
+      tone={badge.tone}
+      title={t('purchasing.orderNumber', { number: order.number })}
+      summary={order}
+      timestamp={order.createdAt}
+      badge={badge}
+      onPress={() => navigation.push('PurchaseOrder', { orderId: order.id })}
+      {...options}
+    />
+  );
+}
+
+export function ReceiptRow({
+  receipt,
+  ...options
+}: DocumentRowOptions & { receipt: GoodsReceiptSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <DocumentRow
       icon="cube-outline"
       tone={receipt.correction ? 'neutral' : 'success'}
-      title={receipt.supplier.name}
-      subtitle={joinParts(
-        t('purchasing.receiptNumber', { number: receipt.number }),
-        formatDay(getBusinessDate(receipt.at)),
-      )}
-      value={formatShortAmount(receipt.total)}
+      title={t('purchasing.receiptNumber', { number: receipt.number })}
+      summary={receipt}
+      timestamp={receipt.at}
       badge={useReceiptBadge(receipt)}
       onPress={() => navigation.push('GoodsReceipt', { receiptId: receipt.id })}
+      {...options}
     />
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { DraftGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
 import { GroupCard, useQtySummary } from './GroupCard';
+import { ScanOrFindButtons } from '../../shared/BatchScanner';
 
 interface DraftItemsProps {
   groups: DraftGroup[];
@@ -26,22 +25,10 @@ export function DraftItems({ groups, sheet }: DraftItemsProps): ReactNode {
           onEntryPress={(_entry, index) => sheet.open({ name: 'entry', group, index })}
         />
       ))}
-      <Row gap="sm">
-        <Button
-          fills
-          variant="secondary"
-          icon="add"
-          label={t('purchasing.addItem')}
-          onPress={() => sheet.open({ name: 'item' })}
-        />
-        <Button
-          fills
-          variant="secondary"
-          icon="barcode-outline"
-          label={t('common.scan')}
-          onPress={() => sheet.open({ name: 'camera' })}
-        />
-      </Row>
+      <ScanOrFindButtons
+        onScan={() => sheet.open({ name: 'camera' })}
+        onFind={() => sheet.open({ name: 'item' })}
+      />
     </>
   );
 }

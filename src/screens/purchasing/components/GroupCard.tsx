@@ -41,7 +41,7 @@ interface EntryChipProps {
 export function EntryChip({ entry: { count, qty, roll }, onPress }: EntryChipProps): ReactNode {
   const meters = useFormatters().formatMeters(qty);
   const label = joinParts(roll?.rollNo, count > 1 ? `${count} × ${meters}` : meters);
-  return <Chip label={label} fills={roll !== undefined} onPress={onPress} />;
+  return <Chip label={label} onPress={onPress} />;
 }
 
 interface GroupCardProps {
@@ -72,10 +72,11 @@ export function GroupCard({ group, onPress, onEntryPress }: GroupCardProps): Rea
   function getBadge(): BadgeProps | null {
     if (isCostMissing(group)) return { tone: 'danger', label: t('purchasing.addCost') };
     if (!outstandingQty || sumQty([group]).eq(outstandingQty)) return null;
-    const qty = formatQty(outstandingQty, item.unit);
+    const difference = sumQty([group]).minus(outstandingQty);
+    const qty = formatQty(difference.abs(), item.unit);
     return {
       tone: 'warning',
-      label: t(isEmpty ? 'purchasing.qtyDue' : 'purchasing.ofQtyDue', { qty }),
+      label: t(difference.lt(0) ? 'purchasing.qtyDue' : 'stock.difference.extra', { qty }),
     };
   }
 

@@ -7,6 +7,7 @@ import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { Row } from '../../../components/Layout';
+import { MoneyField } from '../../../components/MoneyField';
 import { Swatch } from '../../../components/Swatch';
 import { getItemName } from '../../../domain/items';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -70,13 +71,7 @@ export function QtySheet(props: GroupSheetProps & { onRemove: () => void }): Rea
           fills
           label={t(`purchasing.qty.${item.unit}`)}
         />
-        <FormField
-          form={form}
-          name="cost"
-          kind="decimal"
-          fills
-          label={t(`catalogue.cost.${item.unit}`)}
-        />
+        <MoneyField form={form} name="cost" fills label={t(`catalogue.cost.${item.unit}`)} />
       </Row>
     </FormSheet>
   );
@@ -98,14 +93,7 @@ export function RollCostSheet({ group, onChange, onClose }: GroupSheetProps): Re
       onClose={onClose}
     >
       <Row align="flex-start">
-        <FormField
-          form={form}
-          name="cost"
-          next="dyeLot"
-          kind="decimal"
-          fills
-          label={t('catalogue.cost.meter')}
-        />
+        <MoneyField form={form} name="cost" next="dyeLot" fills label={t('catalogue.cost.meter')} />
         <FormField
           form={form}
           name="dyeLot"

@@ -14,7 +14,7 @@ import { useGoodsReceipts } from '../../../hooks/goodsReceipts';
 import { listPagedItems } from '../../../hooks/paging';
 import type { PurchaseOrderLineRead, PurchaseOrderRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { AmountCard } from './AmountCard';
+import { AmountCard } from '../../shared/AmountCard';
 import { ReceiptRow, SupplierLinkRow, useOrderBadge } from './DocumentRows';
 
 export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode {
@@ -59,7 +59,7 @@ export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode
             <SectionTitle title={t('purchasing.tabs.receipts')} />
             <RowGroup>
               {receipts.map(receipt => (
-                <ReceiptRow key={receipt.id} receipt={receipt} />
+                <ReceiptRow key={receipt.id} receipt={receipt} hidesSupplier />
               ))}
             </RowGroup>
           </>

@@ -14,6 +14,7 @@ import {
   makeRequired,
   shortTextSchema,
 } from '../../../utils/validation';
+import { MoneyField } from '../../../components/MoneyField';
 
 const METHODS: SupplierPaymentMethod[] = ['cash', 'card', 'bank_transfer'];
 
@@ -40,13 +41,7 @@ export function PaymentFields({ amountHint }: { amountHint?: string }): ReactNod
   const fromDrawer = useController({ control: form.control, name: 'fromDrawer' }).field;
   return (
     <>
-      <FormField
-        form={form}
-        name="amount"
-        kind="decimal"
-        label={t('common.amount')}
-        hint={amountHint}
-      />
+      <MoneyField form={form} name="amount" label={t('common.amount')} hint={amountHint} />
       <ChipGroup
         options={METHODS.map(value => ({ value, label: t(`common.methods.${value}`) }))}
         value={method.value}

@@ -10,20 +10,25 @@ import { useSuppliers } from '../../../hooks/suppliers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { OrderRow, ReceiptRow } from './DocumentRows';
 import { SupplierRow } from './SupplierRow';
+import { isPagedListEmpty } from '../../../hooks/paging';
 
 interface PurchaseListProps {
-  header: ReactNode;
   search: string;
   addAction: ButtonProps;
 }
 
-export function SupplierList({ header, search, addAction }: PurchaseListProps): ReactNode {
+export function SupplierList({
+  summary,
+  search,
+  addAction,
+}: PurchaseListProps & { summary: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const suppliers = useSuppliers(search);
   return (
     <PagedList
-      query={useSuppliers(search)}
-      header={header}
+      query={suppliers}
+      header={search === '' && !isPagedListEmpty(suppliers) && summary}
       isFiltered={search !== ''}
       renderItem={supplier => (
         <SupplierRow
@@ -41,12 +46,12 @@ export function SupplierList({ header, search, addAction }: PurchaseListProps): 
   );
 }
 
-export function OrderList({ header, search, addAction }: PurchaseListProps): ReactNode {
+export function OrderList({ search, addAction }: PurchaseListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedList
       query={usePurchaseOrders({ branchId: useMember().branch.id, search })}
-      header={header}
+
       isFiltered={search !== ''}
       renderItem={order => <OrderRow order={order} />}
       empty={{
@@ -59,12 +64,12 @@ export function OrderList({ header, search, addAction }: PurchaseListProps): Rea
   );
 }
 
-export function ReceiptList({ header, search, addAction }: PurchaseListProps): ReactNode {
+export function ReceiptList({ search, addAction }: PurchaseListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <PagedList
       query={useGoodsReceipts({ branchId: useMember().branch.id, search })}
-      header={header}
+
       isFiltered={search !== ''}
       renderItem={receipt => <ReceiptRow receipt={receipt} />}
       empty={{

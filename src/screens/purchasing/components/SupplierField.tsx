@@ -53,7 +53,11 @@ export function SupplierPickerSheet({ onPick, onClose }: SupplierPickerSheetProp
       renderItem={supplier => (
         <SupplierRow supplier={supplier} onPress={() => pickSupplier(supplier)} />
       )}
-      empty={{ icon: 'business-outline', title: t('suppliers.empty') }}
+      empty={{
+        icon: 'business-outline',
+        title: t('suppliers.empty'),
+        message: t('suppliers.emptyHint'),
+      }}
       addAction={{ icon: 'add', label: t('suppliers.add'), onPress: () => setIsAdding(true) }}
       onClose={onClose}
     >

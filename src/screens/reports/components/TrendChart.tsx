@@ -68,6 +68,9 @@ export function TrendChart({
           accessible
           role="slider"
           aria-label={t('reports.trend.chart')}
+          aria-valuemin={0}
+          aria-valuemax={lastIndex}
+          aria-valuenow={cursorIndex}
           aria-valuetext={tooltip}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -18,6 +18,7 @@ import {
   piecesSchema,
   shortTextSchema,
 } from '../../../utils/validation';
+import { MoneyField } from '../../../components/MoneyField';
 
 const rollSchema = object({
   initialMeters: makePositive(makeRequired(metersSchema)),
@@ -109,10 +110,9 @@ function AddRollSheet({ item, branchId, onClose }: AddStockSheetProps): ReactNod
           placeholder={t('common.automatic')}
         />
       </Row>
-      <FormField
+      <MoneyField
         form={form}
         name="unitCost"
-        kind="decimal"
         label={t('catalogue.cost.meter')}
         placeholder={t('stock.productCost')}
       />

@@ -1,15 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
-import { Row, Stack } from '../../../components/Layout';
 import { QueryFallback } from '../../../components/QueryScreen';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { Skeleton } from '../../../components/Skeleton';
-import { Swatch } from '../../../components/Swatch';
 import { useFormatters } from '../../../context/MemberContext';
 import { computeTotalQty } from '../../../domain/items';
 import { useVariantStock } from '../../../hooks/stock';
@@ -19,36 +15,26 @@ import { isPositive } from '../../../utils/decimal';
 import { joinParts } from '../../../utils/formatters';
 import { BranchStockRow } from '../../shared/BranchStockRow';
 import { RollRow } from '../../shared/RollRow';
+import { useStockBadge } from '../../shared/ItemRow';
+import { ItemHeading } from './ItemHeading';
 
 const INITIAL_ROLL_COUNT = 10;
 
 export function ItemStockCard({ item }: { item: CatalogueItem }): ReactNode {
   const { t } = useTranslation();
   const { formatQty, formatShortMoney } = useFormatters();
-  const totalQty = computeTotalQty(item);
   return (
     <Card>
-      <Row>
-        <Swatch item={item} size={56} />
-        <Stack gap="none" fills>
-          <Row justify="space-between">
-            <AppText preset="label" color="textSecondary">
-              {t('stock.inStock')}
-            </AppText>
-            {totalQty.eq(0) && <Badge tone="danger" label={t('common.outOfStock')} />}
-            {totalQty.gt(0) && item.isLow && <Badge tone="warning" label={t('common.lowStock')} />}
-          </Row>
-          <AppText preset="amount" shrinksToFit>
-            {formatQty(totalQty, item.unit)}
-          </AppText>
-          <AppText preset="caption" color="textSecondary">
-            {joinParts(
-              t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
-              t('stock.lowAt', { qty: formatQty(item.lowStockThreshold, item.unit) }),
-            )}
-          </AppText>
-        </Stack>
-      </Row>
+      <ItemHeading
+        item={item}
+        caption={joinParts(
+          t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
+          t('stock.lowAt', { qty: formatQty(item.lowStockThreshold, item.unit) }),
+        )}
+        badge={useStockBadge(item)}
+        qty={formatQty(computeTotalQty(item), item.unit)}
+        qtyCaption={t('stock.inStock')}
+      />
     </Card>
   );
 }

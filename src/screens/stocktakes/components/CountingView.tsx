@@ -1,10 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters, useMember } from '../../../context/MemberContext';
@@ -24,6 +21,7 @@ import { CancelSheet, PostSheet } from './ClosingSheets';
 import { CountSheet } from './CountSheet';
 import { CountList, UncountedList } from './StocktakeLists';
 import { type StocktakeTab, StocktakeTabs } from './StocktakeTabs';
+import { ProgressCard } from '../../shared/ProgressCard';
 
 type OpenSheet =
   | { name: 'items' | 'post' | 'cancel' }
@@ -109,14 +107,10 @@ export function CountingView({
     }
   }
 
-  const header = (
-    <>
-      <ProgressCard stocktake={stocktake} />
-      <StocktakeTabs stocktake={stocktake} value={tab} onChange={setTab} />
-    </>
-  );
+  const header = <CountProgress stocktake={stocktake} />;
+  const hasCounts = stocktake.countedCount > 0;
   const footer =
-    tab === 'differences' ? (
+    hasCounts && tab === 'differences' ? (
       <>
         <TotalLine
           label={t('stocktakes.atCost')}
@@ -126,7 +120,15 @@ export function CountingView({
         <Button label={t('stocktakes.post')} onPress={() => setSheet({ name: 'post' })} />
       </>
     ) : (
-      <Button label={t('stocktakes.review')} onPress={() => setTab('differences')} />
+      <>
+        <ScanOrFindButtons
+          onScan={() => setIsCameraOpen(true)}
+          onFind={() => setSheet({ name: 'items' })}
+        />
+        {hasCounts && (
+          <Button label={t('stocktakes.review')} onPress={() => setTab('differences')} />
+        )}
+      </>
     );
 
   return (
@@ -140,13 +142,8 @@ export function CountingView({
           onPress: () => setSheet({ name: 'cancel' }),
         },
       ]}
-      toolbar={
-        <ScanOrFindButtons
-          onScan={() => setIsCameraOpen(true)}
-          onFind={() => setSheet({ name: 'items' })}
-        />
-      }
-      footer={stocktake.countedCount > 0 && footer}
+      toolbar={<StocktakeTabs stocktake={stocktake} value={tab} onChange={setTab} />}
+      footer={footer}
     >
       {tab === 'uncounted' ? (
         <UncountedList stocktakeId={id} header={header} onCount={askCount} />
@@ -170,7 +167,7 @@ export function CountingView({
   );
 }
 
-function ProgressCard({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
+function CountProgress({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
   const { countedCount, uncountedCount } = stocktake;
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -179,10 +176,5 @@ function ProgressCard({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
     counted: formatNumber(countedCount),
     total: formatNumber(totalCount),
   });
-  return (
-    <Card gap="sm">
-      <AppText preset="section">{progress}</AppText>
-      <ProgressBar label={progress} fraction={countedCount / Math.max(totalCount, 1)} />
-    </Card>
-  );
+  return <ProgressCard title={progress} completedCount={countedCount} totalCount={totalCount} />;
 }

@@ -10,8 +10,14 @@ import { useFormatters, useMember } from '../../../context/MemberContext';
 import type { TransferRead } from '../../../services/generated';
 import { useStatusBadge } from '../useStatusBadge';
 
+interface TransferCardProps {
+  transfer: TransferRead;
+  /** The formatted meters and pieces of its lines. */
+  totals: string;
+}
+
 /** A transfer's two branches, its status, and who took each step. */
-export function TransferCard({ transfer }: { transfer: TransferRead }): ReactNode {
+export function TransferCard({ transfer, totals }: TransferCardProps): ReactNode {
   const { t } = useTranslation();
   const { getBranch } = useMember();
   const { formatDateTime } = useFormatters();
@@ -23,26 +29,28 @@ export function TransferCard({ transfer }: { transfer: TransferRead }): ReactNod
     { step: closingStep, name: transfer.closedByName, at: transfer.closedAt },
   ] as const;
 
-  const renderBranch = (label: string, branchId: string, align: 'start' | 'end'): ReactNode => (
+  const renderBranch = (label: string, branchId: string): ReactNode => (
     <Stack gap="none" fills>
-      <AppText preset="label" color="textSecondary" align={align}>
+      <AppText preset="label" color="textSecondary">
         {label}
       </AppText>
-      <AppText preset="section" align={align}>
-        {getBranch(branchId).name}
-      </AppText>
+      <AppText preset="section">{getBranch(branchId).name}</AppText>
     </Stack>
   );
 
   return (
     <Card>
-      <Row>
+      <Row justify="space-between" gap="sm" wraps>
+        <AppText preset="metric">{totals}</AppText>
         <Badge {...badge} />
       </Row>
-      <Row align="flex-start">
-        {renderBranch(t('common.from'), transfer.fromBranch, 'start')}
-        <IconTile name="arrow-forward" tone={badge.tone} size={36} />
-        {renderBranch(t('common.to'), transfer.toBranch, 'end')}
+      <Row>
+        <IconTile name="storefront-outline" tone="neutral" />
+        {renderBranch(t('common.from'), transfer.fromBranch)}
+      </Row>
+      <Row>
+        <IconTile name="arrow-forward" tone={badge.tone} />
+        {renderBranch(t('common.to'), transfer.toBranch)}
       </Row>
       <Stack gap="xs">
         {steps.map(

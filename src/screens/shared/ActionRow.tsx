@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Button, type ButtonProps } from '../../../components/Button';
-import { Row } from '../../../components/Layout';
+import { Button, type ButtonProps } from '../../components/Button';
+import { Row } from '../../components/Layout';
 
 /** The secondary actions under a record's card. A `false` action is left out. */
 export function ActionRow({ actions }: { actions: (ButtonProps | false)[] }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../../../components/AppText';
-import { Badge, type BadgeProps } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
+import { AppText } from '../../components/AppText';
+import { Badge, type BadgeProps } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Row } from '../../components/Layout';
 
 interface AmountCardProps {
   label: string;
