@@ -42,7 +42,7 @@ test('an order is partly received, labelled, sold from and paid for', async ({ p
     await phone.tapButton('Share PDF');
     await phone.tapButton('Mark as sent');
     const [pdf] = await listSharedItems(phone);
-    expect(pdf.text).toContain('Raw silk · Maroon 200 m 600.00 120,000.00');
+    expect(pdf.text).toContain('Raw silk · Maroon 200\u00A0m 600.00 120,000.00');
   });
 
   const [label] = await test.step('receive and label two rolls', async () => {

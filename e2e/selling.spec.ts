@@ -127,7 +127,8 @@ test.describe('with a cut on the slip', () => {
 
     await phone.tapButton('Confirm payment');
 
-    await expect(phone.getText('3,500.00').locator('..')).toContainText('Stock changed');
+    const lineFigure = phone.getText('3,500.00').locator('../..');
+    await expect(lineFigure).toContainText('Stock changed');
   });
 
   test('a split payment stores each method with its reference', async ({ phone, shop }) => {

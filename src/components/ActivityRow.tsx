@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
+import { FigureRow } from './FigureRow';
 import { type IconName, IconTile } from './Icon';
 import { Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ interface ActivityRowProps {
   onPress: () => void;
 }
 
-/** A row about something that a person did. Unlike `ListRow`, it never truncates its text. */
+/** A row about something that a person did. Its lines run under `value`, at full width. */
 export function ActivityRow(props: ActivityRowProps): ReactNode {
   const { icon, tone, title, value, lines, caption, badge, onPress } = props;
   const label = [badge && badge.label, title, value, ...lines, caption].filter(Boolean).join(', ');
@@ -35,12 +36,9 @@ export function ActivityRow(props: ActivityRowProps): ReactNode {
               <Badge {...badge} />
             </Row>
           )}
-          <Row align="flex-start">
-            <AppText preset="rowTitle" style={styles.title}>
-              {title}
-            </AppText>
-            {value ? <AppText preset="rowTitle">{value}</AppText> : null}
-          </Row>
+          <FigureRow figure={value && <AppText preset="rowTitle">{value}</AppText>}>
+            <AppText preset="rowTitle">{title}</AppText>
+          </FigureRow>
           {lines.filter(Boolean).map((line, index) => (
             <AppText key={index} preset="caption">
               {line}
@@ -58,5 +56,4 @@ export function ActivityRow(props: ActivityRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   lines: { gap: 2 },
-  title: { flex: 1 },
 });

@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../theme';
 import { sumDecimals } from '../utils/decimal';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Row } from './Layout';
+import { FigureRow } from './FigureRow';
 import { ProgressBar } from './ProgressBar';
 import { Touchable } from './Touchable';
 
@@ -46,10 +46,9 @@ export function BreakdownCard({ totalLabel, parts }: BreakdownCardProps): ReactN
           onPress={() => onPress()}
           style={styles.part}
         >
-          <Row>
-            <AppText style={styles.label}>{label}</AppText>
-            <AppText preset="rowTitle">{formatShortAmount(amount)}</AppText>
-          </Row>
+          <FigureRow figure={<AppText preset="rowTitle">{formatShortAmount(amount)}</AppText>}>
+            <AppText>{label}</AppText>
+          </FigureRow>
           <ProgressBar label={label} fraction={maxAmount > 0 ? Number(amount) / maxAmount : 0} />
           {caption ? (
             <AppText preset="caption" color="textSecondary">
@@ -65,5 +64,4 @@ export function BreakdownCard({ totalLabel, parts }: BreakdownCardProps): ReactN
 const styles = StyleSheet.create({
   barsOnly: { paddingVertical: spacing.sm },
   part: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingVertical: spacing.sm },
-  label: { flex: 1 },
 });

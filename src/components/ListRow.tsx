@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { type ColorName, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
+import { FigureRow } from './FigureRow';
 import { Icon, type IconName, IconTile } from './Icon';
-import { Row, Stack } from './Layout';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -28,36 +29,32 @@ export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, tone, leading, value, valueColor, valueCaption, badge } = props;
   const { trailing, onPress } = props;
   const hasChevron = onPress && !value && trailing === undefined;
+  const figure = (value || badge) && (
+    <>
+      {value ? (
+        <AppText preset="rowTitle" color={valueColor} shrinksToFit>
+          {value}
+        </AppText>
+      ) : null}
+      {valueCaption ? (
+        <AppText preset="caption" color="textSecondary" shrinksToFit>
+          {valueCaption}
+        </AppText>
+      ) : null}
+      {badge && <Badge {...badge} />}
+    </>
+  );
   const content = (
     <Row style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <Row fills wraps style={styles.columns}>
-        <Stack style={[styles.lines, styles.label]}>
-          <AppText preset="rowTitle" numberOfLines={2}>
-            {title}
+      <FigureRow figure={figure} style={styles.text}>
+        <AppText preset="rowTitle">{title}</AppText>
+        {subtitle ? (
+          <AppText preset="caption" color="textSecondary">
+            {subtitle}
           </AppText>
-          {subtitle ? (
-            <AppText preset="caption" color="textSecondary" numberOfLines={3}>
-              {subtitle}
-            </AppText>
-          ) : null}
-        </Stack>
-        {value || badge ? (
-          <Stack align="flex-end" style={[styles.lines, styles.figure]}>
-            {value ? (
-              <AppText preset="rowTitle" color={valueColor} shrinksToFit>
-                {value}
-              </AppText>
-            ) : null}
-            {valueCaption ? (
-              <AppText preset="caption" color="textSecondary" shrinksToFit>
-                {valueCaption}
-              </AppText>
-            ) : null}
-            {badge && <Badge {...badge} />}
-          </Stack>
         ) : null}
-      </Row>
+      </FigureRow>
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
@@ -80,29 +77,20 @@ interface ValueRowProps {
 
 /** A line of a statement: a label and its figure. */
 export function ValueRow({ label, value, valueColor, isTotal = false }: ValueRowProps): ReactNode {
+  const figure = (
+    <AppText preset={isTotal ? 'section' : 'rowTitle'} color={valueColor} align="end">
+      {value}
+    </AppText>
+  );
   return (
-    <Row accessible wraps style={[styles.columns, styles.valueRow]}>
-      <AppText preset={isTotal ? 'section' : 'body'} style={styles.label}>
-        {label}
-      </AppText>
-      <AppText
-        preset={isTotal ? 'section' : 'rowTitle'}
-        color={valueColor}
-        align="end"
-        style={styles.figure}
-      >
-        {value}
-      </AppText>
-    </Row>
+    <FigureRow accessible figure={figure} style={styles.valueRow}>
+      <AppText preset={isTotal ? 'section' : 'body'}>{label}</AppText>
+    </FigureRow>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  lines: { gap: 2 },
-  columns: { justifyContent: 'flex-end', columnGap: spacing.sm, rowGap: 2 },
+  text: { flex: 1 },
   valueRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  // A figure that would leave the label less than its basis moves to a line of its own.
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
-  figure: { maxWidth: '100%' },
 });

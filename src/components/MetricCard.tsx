@@ -33,7 +33,7 @@ export function MetricCard({
       {icon && <IconTile name={icon} tone={tone} size={40} />}
       <Stack gap="none" fills>
         {label ? (
-          <AppText preset="label" color="textSecondary">
+          <AppText preset="label" color="textSecondary" shrinksToFit>
             {label}
           </AppText>
         ) : null}
@@ -41,7 +41,7 @@ export function MetricCard({
           {value}
         </AppText>
         {caption ? (
-          <AppText preset="caption" color="textSecondary">
+          <AppText preset="caption" color="textSecondary" shrinksToFit={!icon}>
             {caption}
           </AppText>
         ) : null}

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '../context/AppThemeContext';
 import { useEntrance } from '../hooks/useEntrance';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
 import { AppModal } from './AppModal';
 import { AppText } from './AppText';
@@ -43,6 +44,8 @@ export function Sheet(props: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On a short screen, a long title must leave room for a number pad.
+  const titleLineCount = useIsShortScreen() ? 2 : 4;
   const progress = useEntrance();
   const dragOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -91,7 +94,11 @@ export function Sheet(props: SheetProps): ReactNode {
               <Row>
                 {leading}
                 <Stack gap="none" fills>
-                  <AppText role="heading" preset={leading ? 'section' : 'title'} numberOfLines={2}>
+                  <AppText
+                    role="heading"
+                    preset={leading ? 'section' : 'title'}
+                    numberOfLines={titleLineCount}
+                  >
                     {title}
                   </AppText>
                   {subtitle ? (

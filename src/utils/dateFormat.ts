@@ -51,7 +51,9 @@ export function createDateFormatters(zoneName: string, language: Language): Date
     moment(numericFormat.format(new Date(timestamp)), 'M/D/YYYY').format(ISO_DATE_FORMAT);
   const getToday = (): IsoDate => getBusinessDate(Date.now());
   const formatFullDate = (date: IsoDate): string => yearFormat.format(new Date(date));
-  const formatTime = (timestamp: string): string => timeFormat.format(new Date(timestamp));
+  // A caption must not wrap between 4:12 and pm.
+  const formatTime = (timestamp: string): string =>
+    timeFormat.format(new Date(timestamp)).replace(/\s/g, '\u00A0');
 
   function formatDate(date: IsoDate): string {
     const today = moment(getToday());
@@ -67,11 +69,15 @@ export function createDateFormatters(zoneName: string, language: Language): Date
     return date === addDays(today, -1) ? t('common.yesterday') : formatDate(date);
   }
 
+  function formatDateRange({ startDate, endDate }: DateRange): string {
+    if (startDate === endDate) return formatDate(endDate);
+    const startFormat = moment(startDate).isSame(endDate, 'year') ? dayFormat : yearFormat;
+    return `${startFormat.format(new Date(startDate))} – ${formatDate(endDate)}`;
+  }
+
   function joinDateAndTime(timestamp: string, format: (date: IsoDate) => string): string {
     const date = format(getBusinessDate(timestamp));
-    // A caption must not wrap between 4:12 and pm.
-    const time = formatTime(timestamp).replace(/\s/g, '\u00A0');
-    return t('common.dateAndTime', { date, time });
+    return t('common.dateAndTime', { date, time: formatTime(timestamp) });
   }
 
   return {
@@ -82,10 +88,7 @@ export function createDateFormatters(zoneName: string, language: Language): Date
     formatDay,
     formatTime,
     formatWeekday: date => weekdayFormat.format(new Date(date)),
-    formatDateRange: ({ startDate, endDate }) =>
-      startDate === endDate
-        ? formatDate(endDate)
-        : `${formatDate(startDate)} – ${formatDate(endDate)}`,
+    formatDateRange,
     formatDateTime: timestamp => joinDateAndTime(timestamp, formatDay),
     formatFullDateTime: timestamp => joinDateAndTime(timestamp, formatFullDate),
   };

@@ -28,7 +28,7 @@ test.each([
 });
 
 test.each([
-  ['46.50', 'meter', '46.5 m'],
+  ['46.50', 'meter', '46.5\u00A0m'],
   ['1.00', 'piece', '1 piece'],
   ['2.00', 'piece', '2 pieces'],
 ])('formatQty shows %s of unit %s as %s', (value, unit, expected) => {
@@ -37,6 +37,13 @@ test.each([
 
 test('getBusinessDate uses the time zone of the business', () => {
   expect(pakistan.getBusinessDate('2026-03-19T21:00:00Z')).toBe('2026-03-20');
+});
+
+test.each([
+  ['2020-11-11', '2020-12-10', '11 Nov – 10 Dec 2020'],
+  ['2020-12-11', '2021-01-09', '11 Dec 2020 – 9 Jan 2021'],
+])('formatDateRange names each year of %s to %s once', (startDate, endDate, expected) => {
+  expect(pakistan.formatDateRange({ startDate, endDate })).toBe(expected);
 });
 
 test('formatTime shows noon as 12', () => {

@@ -1,4 +1,4 @@
-import { parseNumberInput } from './numberInput';
+import { formatMoneyInput, parseNumberInput } from './numberInput';
 
 test.each([
   ['125,000', '125000'],
@@ -20,3 +20,11 @@ test.each(['', 'abc', '1e3', '1.2.3', '1,2,3', '1.250,50', '3 5'])(
     expect(parseNumberInput(text)).toBeNull();
   },
 );
+
+test.each([
+  ['850.00', '850'],
+  ['850.50', '850.50'],
+  [null, ''],
+])('formatMoneyInput shows %s as "%s"', (value, expected) => {
+  expect(formatMoneyInput(value)).toBe(expected);
+});

@@ -31,3 +31,9 @@ export function formatNumberInput(value: string | null | undefined): string {
 export function parseTypedAmount(text: string): Big {
   return new Big(parseNumberInput(text) ?? 0);
 }
+
+/** Like `formatNumberInput`, but keeps both digits of any cents: 850.50, not 850.5. */
+export function formatMoneyInput(value: string | null | undefined): string {
+  const text = formatNumberInput(value);
+  return /\.\d$/.test(text) ? `${text}0` : text;
+}

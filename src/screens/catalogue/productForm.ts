@@ -4,7 +4,7 @@ import { array, boolean, type InferType, object, string } from 'yup';
 
 import { i18n } from '../../locales/i18n';
 import type { ProductCreate, ProductRead, Unit, VariantUpdate } from '../../services/generated';
-import { formatNumberInput } from '../../utils/numberInput';
+import { formatMoneyInput, formatNumberInput } from '../../utils/numberInput';
 import {
   amountSchema,
   makeRequired,
@@ -76,8 +76,8 @@ export function buildProductValues(product: ProductRead): ProductValues {
     taxRateId,
     fabricType,
     brand,
-    basePrice: formatNumberInput(product.basePrice),
-    costPrice: formatNumberInput(product.costPrice),
+    basePrice: formatMoneyInput(product.basePrice),
+    costPrice: formatMoneyInput(product.costPrice),
     variants: product.variants.map(variant => ({
       variantId: variant.id,
       color: variant.color ?? '',

@@ -21,7 +21,7 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AMOUNT_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
 import type { CustomerAccountRead, RepaymentMethod } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
-import { formatNumberInput } from '../../utils/numberInput';
+import { formatMoneyInput } from '../../utils/numberInput';
 import { AccountCard } from './components/AccountCard';
 import { MethodChips } from './components/MethodChips';
 import { formatBalance } from './ledgerText';
@@ -42,7 +42,7 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
   const { formatShortMoney, formatTypedMoney } = useFormatters();
   const isOnline = useIsOnline();
   const isShort = useIsShortScreen();
-  const owedText = isPositive(customer.balance) ? formatNumberInput(customer.balance) : '';
+  const owedText = isPositive(customer.balance) ? formatMoneyInput(customer.balance) : '';
   const amount = useNumberEntry(owedText, AMOUNT_LIMITS);
   const [method, setMethod] = useState<RepaymentMethod>('cash');
   const [reference, setReference] = useState('');
@@ -113,13 +113,13 @@ function AmountShortcuts({ customer, onPick }: AmountShortcutsProps): ReactNode 
       <Chip
         fills
         label={t('customers.wholeBalance', { amount: formatShortAmount(balance) })}
-        onPress={() => onPick(formatNumberInput(balance))}
+        onPress={() => onPick(formatMoneyInput(balance))}
       />
       {isPositive(overdueAmount) && overdueAmount !== balance && (
         <Chip
           fills
           label={t('customers.amountOverdue', { amount: formatShortAmount(overdueAmount) })}
-          onPress={() => onPick(formatNumberInput(overdueAmount))}
+          onPress={() => onPick(formatMoneyInput(overdueAmount))}
         />
       )}
     </ChipRow>

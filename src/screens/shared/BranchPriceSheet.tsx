@@ -12,7 +12,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useProduct, useSetBranchPrice } from '../../hooks/products';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { joinParts } from '../../utils/formatters';
-import { formatNumberInput } from '../../utils/numberInput';
+import { formatMoneyInput } from '../../utils/numberInput';
 import { amountSchema } from '../../utils/validation';
 
 const schema = object({ price: amountSchema });
@@ -36,7 +36,7 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
   const product = productQuery.data;
   const variant = product?.variants.find(({ id }) => id === variantId);
   const override = variant?.branchPrices.find(price => price.branchId === branchId);
-  const form = useRecordForm(schema, { price: formatNumberInput(override?.price) });
+  const form = useRecordForm(schema, { price: formatMoneyInput(override?.price) });
 
   async function savePrice({ price }: { price: string }): Promise<boolean> {
     // Until the product has loaded, the blank price would remove an override that was never shown.
@@ -61,7 +61,7 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
           form={form}
           name="price"
           label={t(`catalogue.price.${product.unit}`)}
-          placeholder={formatNumberInput(product.basePrice)}
+          placeholder={formatMoneyInput(product.basePrice)}
           hint={t('catalogue.branchPriceHint', { price: formatShortMoney(product.basePrice) })}
         />
       ) : (

@@ -10,7 +10,7 @@ import { useShowToast } from '../../context/ToastContext';
 import { useCreateCustomer, useUpdateCustomer } from '../../hooks/customers';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { CustomerAccountRead, CustomerRead } from '../../services/generated';
-import { convertToLatinDigits, formatNumberInput } from '../../utils/numberInput';
+import { convertToLatinDigits, formatMoneyInput } from '../../utils/numberInput';
 import { amountSchema, nameSchema, shortTextSchema } from '../../utils/validation';
 import {
   buildOpeningBalance,
@@ -47,7 +47,7 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
   const form = useValidatedForm(schema, {
     name: customer?.name ?? (isPhoneSearch ? '' : search),
     phone: customer?.phone ?? (isPhoneSearch ? search : ''),
-    creditLimit: formatNumberInput(customer?.creditLimit),
+    creditLimit: formatMoneyInput(customer?.creditLimit),
     amount: '',
     isAdvance: false,
     businessDate: getToday(),

@@ -8,7 +8,7 @@ import { useFormatters, useMember } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
 import { useCurrentShift, useOpenShift } from '../../hooks/shifts';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { formatNumberInput } from '../../utils/numberInput';
+import { formatMoneyInput } from '../../utils/numberInput';
 import { amountSchema, makeRequired } from '../../utils/validation';
 
 const schema = object({ openingFloat: makeRequired(amountSchema) });
@@ -26,7 +26,7 @@ export function OpenShiftSheet({ branchId, onOpened, onClose }: OpenShiftSheetPr
   const showToast = useShowToast();
   const openShift = useOpenShift();
   const expectedFloat = useCurrentShift(branchId).data?.expectedFloat;
-  const openingFloat = formatNumberInput(expectedFloat);
+  const openingFloat = formatMoneyInput(expectedFloat);
   const form = useValidatedForm(schema, { openingFloat });
 
   // The cached figure can be older than a closing on another phone.

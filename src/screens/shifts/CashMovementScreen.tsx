@@ -52,6 +52,7 @@ function CashMovementView({ movement }: { movement: CashMovementRead }): ReactNo
       footer={
         canCorrect && (
           <Button
+            variant="neutral"
             icon="create-outline"
             label={t('corrections.correct')}
             onPress={() => setIsCorrecting(true)}

@@ -22,7 +22,7 @@ import { useSaveExpense } from '../../../hooks/expenses';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ExpenseCategory, ExpenseRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { formatNumberInput } from '../../../utils/numberInput';
+import { formatMoneyInput } from '../../../utils/numberInput';
 import { amountSchema, makePositive, makeRequired, noteSchema } from '../../../utils/validation';
 import { CATEGORIES, CATEGORY_ICONS } from '../categories';
 import { DeleteExpenseSheet } from './DeleteExpenseSheet';
@@ -52,7 +52,7 @@ export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps):
   const [isDeleting, setIsDeleting] = useState(false);
   const form = useValidatedForm(schema, {
     branchId: expense?.branchId ?? branchId ?? branch.id,
-    amount: formatNumberInput(expense?.amount),
+    amount: formatMoneyInput(expense?.amount),
     category: expense?.category ?? 'other',
     date: expense?.date ?? today,
     note: expense?.note ?? '',

@@ -54,6 +54,17 @@ export function DiscountSheet({
   const isTooLarge = entry.value.gt(maxValue);
   const discount = entry.text ? { [kind]: entry.value.toFixed() } : {};
 
+  function describeEffect(): string {
+    if (isTooLarge) {
+      const max = isPercent ? formatPercent(maxValue) : formatMoney(maxValue);
+      return t('validation.tooLarge', { max });
+    }
+    const { total } = priceSlip(lines, discount);
+    return kind === 'targetTotal' && total.eq(entry.value)
+      ? t('sales.amountOff', { amount: formatMoney(before.total.minus(total)) })
+      : t('sales.comesTo', { amount: formatMoney(total) });
+  }
+
   function saveDiscount(saved: SlipDiscount): void {
     onChange(saved);
     onClose();
@@ -97,13 +108,7 @@ export function DiscountSheet({
         text={isPercent ? entry.text : formatTypedMoney(entry.text)}
         unit={isPercent ? '%' : undefined}
         isInvalid={isTooLarge}
-        message={
-          isTooLarge
-            ? t('validation.tooLarge', {
-                max: isPercent ? formatPercent(maxValue) : formatMoney(maxValue),
-              })
-            : t('sales.comesTo', { amount: formatMoney(priceSlip(lines, discount).total) })
-        }
+        message={describeEffect()}
       />
       <NumberPad onKeyPress={entry.pressKey} />
     </Sheet>

@@ -13,7 +13,7 @@ import { useCloseShift } from '../../../hooks/shifts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { AMOUNT_LIMITS, type NumberEntry, useNumberEntry } from '../../../hooks/useNumberEntry';
 import type { ShiftRead } from '../../../services/generated';
-import { formatNumberInput } from '../../../utils/numberInput';
+import { formatMoneyInput } from '../../../utils/numberInput';
 
 interface CloseShiftSheetProps {
   shift: ShiftRead;
@@ -39,7 +39,7 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
 
   function confirmCount(): void {
     const suggestion = counted.value.lt(shift.openingFloat) ? counted.text : shift.openingFloat;
-    retained.suggest(formatNumberInput(suggestion));
+    retained.suggest(formatMoneyInput(suggestion));
     setStep('retain');
   }
 
@@ -124,7 +124,7 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
             key={label}
             fills
             label={label}
-            onPress={() => retained.suggest(formatNumberInput(amount))}
+            onPress={() => retained.suggest(formatMoneyInput(amount))}
           />
         ))}
       </ChipRow>
