@@ -25,9 +25,7 @@ test('an imported roll is scanned and sold', async ({ phone, shop }) => {
   await phone.tapButton('Done');
   await phone.tapButton('Back');
 
-  await phone.addCut({ barcode: '007001' }, '3.5');
-  await phone.tapButton('Settle now');
-  await phone.tapButton('Confirm payment');
+  await phone.sellCut({ barcode: '007001' }, '3.5');
 
   await expect(phone.getButton('Next slip')).toBeVisible();
   const { items } = await shop.api.get('/rolls');

@@ -3,12 +3,6 @@ import UPNG from 'upng-js';
 import { expect, test } from './support/fixtures';
 import { listPrintouts, listSharedItems, pairPrinter, setPrinterPower } from './support/printer';
 
-async function sellCut(phone, roll) {
-  await phone.addCut(roll, '3.5');
-  await phone.tapButton('Settle now');
-  await phone.tapButton('Confirm payment');
-}
-
 async function waitForPrintouts(phone, expectedCount) {
   await expect.poll(async () => (await listPrintouts(phone)).length).toBe(expectedCount);
   return listPrintouts(phone);
@@ -29,7 +23,7 @@ test('acceptance check 12: with the printer off, the slip settles and offers Ret
   await phone.signIn(shop.owner);
   await setPrinterPower(phone, false);
 
-  await sellCut(phone, roll);
+  await phone.sellCut(roll, '3.5');
 
   await expect(phone.getText("Can't reach the printer")).toBeVisible();
   await expect(phone.getButton('Next slip')).toBeEnabled();
@@ -46,23 +40,31 @@ test('acceptance check 12: with the printer off, the slip settles and offers Ret
   expect((await listSharedItems(phone))[0].text).toContain('3,500.00');
 });
 
-test('Print pairs a printer at checkout, marks the second copy, and its code opens the slip', async ({
-  phone,
-  shop,
-}) => {
-  await phone.signIn(shop.owner);
-  await sellCut(phone, roll);
+test.describe('after Print has paired a printer at checkout', () => {
+  let receipt;
 
-  await phone.tapButton('Print');
-  await phone.tapButton('Counter printer');
-  await waitForPrintouts(phone, 1);
-  await phone.tapButton('Print');
-  const receipts = await waitForPrintouts(phone, 2);
-  await phone.tapButton('Done');
-  await phone.scanCode(receipts[0].codes[0]);
+  test.beforeEach(async ({ phone, shop }) => {
+    await phone.signIn(shop.owner);
+    await phone.sellCut(roll, '3.5');
+    await phone.tapButton('Print');
+    await phone.tapButton('Counter printer');
+    [receipt] = await waitForPrintouts(phone, 1);
+  });
 
-  expect(receipts.map(({ text }) => text.includes('REPRINT'))).toEqual([false, true]);
-  await expect(phone.getControl('heading', 'Slip 1')).toBeVisible();
+  test('only the second copy is marked as a reprint', async ({ phone }) => {
+    await phone.tapButton('Print');
+
+    const receipts = await waitForPrintouts(phone, 2);
+    expect(receipts.map(({ text }) => text.includes('REPRINT'))).toEqual([false, true]);
+  });
+
+  test("the receipt's code opens the slip", async ({ phone }) => {
+    await phone.tapButton('Done');
+
+    await phone.scanCode(receipt.codes[0]);
+
+    await expect(phone.getControl('heading', 'Slip 1')).toBeVisible();
+  });
 });
 
 test('an uploaded logo and an Urdu footer reach the preview, the paper and the PDF', async ({
@@ -87,7 +89,7 @@ test('an uploaded logo and an Urdu footer reach the preview, the paper and the P
   await expect(phone.getControl('heading', 'Settings')).toBeVisible();
   await phone.tapButton('Back');
 
-  await sellCut(phone, roll);
+  await phone.sellCut(roll, '3.5');
   await phone.tapButton('Share PDF');
 
   const [{ text, images }] = await waitForPrintouts(phone, 1);

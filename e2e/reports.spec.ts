@@ -9,7 +9,7 @@ async function sellCut(shop, productName, qty) {
   return shop.settleSlip(await shop.createCutSlip(roll, qty));
 }
 
-test('Reports shows the margins and shares the sales register as CSV', async ({ phone, shop }) => {
+test.beforeEach(async ({ phone, shop }) => {
   await shop.openShift();
   await sellCut(shop, '=1+1', '3.5');
   const voidedSlip = await sellCut(shop, 'سوتی کپڑا', '2');
@@ -17,7 +17,13 @@ test('Reports shows the margins and shares the sales register as CSV', async ({ 
   await phone.signIn(shop.owner);
 
   await phone.tapButton('Reports');
+});
+
+test('the gross margin leaves out a voided sale', async ({ phone }) => {
   await expect(phone.getButton(/^Gross margin 40% Rs\s1,400$/)).toBeVisible();
+});
+
+test('the sales register is shared as CSV', async ({ phone }) => {
   await phone.tapButton('Export CSV');
   await phone.tapButton(/^Sales register/);
 

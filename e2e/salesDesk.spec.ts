@@ -33,15 +33,6 @@ test('settling from the queue takes 2 taps', async ({ phone, shop }) => {
   expect(phone.tapCount).toBe(2);
 });
 
-test('a deactivated member is signed out without a tap', async ({ phone, shop }) => {
-  const cashier = await addMember(shop, 'cashier');
-  await phone.signIn(cashier);
-
-  await shop.api.patch(`/members/${cashier.id}`, { active: false });
-
-  await expect(phone.getText('You were signed out. Sign in again.')).toBeVisible();
-});
-
 test('acceptance check 7: a sale at the threshold notifies the manager', async ({
   phone,
   shop,

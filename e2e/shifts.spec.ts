@@ -26,9 +26,7 @@ test('acceptance check 9: a count of 2,450 shows −50 and asks for approval', a
   await phone.tapButton('No shift open');
   await phone.fillField('Opening float', '500');
   await phone.tapButton('Open shift');
-  await phone.addCut(roll, '2');
-  await phone.tapButton('Settle now');
-  await phone.tapButton('Confirm payment');
+  await phone.sellCut(roll, '2');
   await phone.tapButton('Done');
 
   await phone.tapButton(/^Shift open, Since .* · 1 slip$/);

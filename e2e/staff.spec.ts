@@ -32,7 +32,7 @@ test('invited staff land in their branch and role', async ({ phone, createPhone,
   await expect(cashierPhone.getText('Cashier · Anarkali')).toBeVisible();
 });
 
-test('a deactivated member is signed out', async ({ phone, createPhone, shop }) => {
+test('a deactivated member is signed out without a tap', async ({ phone, createPhone, shop }) => {
   const cashierPhone = await createPhone();
   await cashierPhone.signIn(await addMember(shop, 'cashier', { displayName: 'Hina' }));
   await openSetting(phone, shop.owner, 'Staff');

@@ -91,4 +91,11 @@ export class Phone {
     await this.typeDigits(meters);
     await this.tapButton(/^Add cut/);
   }
+
+  /** Sells a cut of `meters` for exact cash. */
+  async sellCut(roll, meters) {
+    await this.addCut(roll, meters);
+    await this.tapButton('Settle now');
+    await this.tapButton('Confirm payment');
+  }
 }
