@@ -29,6 +29,10 @@ HEARTBEAT_INTERVAL_SECONDS = 20
 router = APIRouter()
 
 
+class BinaryFrameError(Exception):
+    pass
+
+
 class SocketCredentials(ApiModel):
     access_token: str
 
@@ -40,6 +44,8 @@ async def serve_live_updates(websocket: WebSocket) -> None:
         await run_connection(websocket)
     except* (NotAuthenticatedError, ValidationError):
         await close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+    except* BinaryFrameError:
+        await close_socket(websocket, status.WS_1003_UNSUPPORTED_DATA)
     except* (ServiceUnavailableError, OperationalError, TimeoutError):
         await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)
     except* WebSocketDisconnect:
@@ -51,10 +57,18 @@ async def close_socket(websocket: WebSocket, code: int) -> None:
         await websocket.close(code)
 
 
+async def receive_text(websocket: WebSocket) -> str:
+    try:
+        return await websocket.receive_text()
+    except KeyError as error:
+        # Starlette reads the "text" key, which the message of a binary frame lacks.
+        raise BinaryFrameError("expected a text frame") from error
+
+
 async def run_connection(websocket: WebSocket) -> None:
     hub: ChangeHub = websocket.app.state.change_hub
     async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
-        credentials = SocketCredentials.model_validate_json(await websocket.receive_text())
+        credentials = SocketCredentials.model_validate_json(await receive_text(websocket))
         claims = decode_access_token(websocket.app.state.settings, credentials.access_token)
         await hub.is_listening.wait()
     with hub.subscribe(claims.business_id) as queue:
@@ -63,7 +77,7 @@ async def run_connection(websocket: WebSocket) -> None:
             tasks.create_task(send_heartbeats(websocket, claims))
             # The client sends nothing more; receiving raises when it disconnects.
             while True:
-                await websocket.receive_text()
+                await receive_text(websocket)
 
 
 async def send_changes(websocket: WebSocket, claims: AccessClaims, queue: ChangeQueue) -> None:

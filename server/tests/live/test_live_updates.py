@@ -80,6 +80,20 @@ def test_invalid_token_closes_socket(http_client):
             socket.receive_json()
 
 
+def test_binary_credentials_close_socket(http_client):
+    with http_client.websocket_connect("/live") as socket:
+        socket.send_bytes(b"{}")
+
+        assert socket.receive()["code"] == 1003
+
+
+def test_binary_frame_closes_ready_socket(http_client, owner_client):
+    with connect_socket(http_client, owner_client) as socket:
+        socket.send_bytes(b"{}")
+
+        assert socket.receive()["code"] == 1003
+
+
 def test_push_gateway_signals_only_its_recipient(
     app, http_client, owner, owner_client, manager_client
 ):
