@@ -7,7 +7,6 @@ from sqlmodel import CheckConstraint, Field, Index, UniqueConstraint
 
 from app.audit.models import AuditAction
 from app.core.models import (
-    AMOUNT,
     QUANTITY,
     BusinessRecord,
     build_enum_type,
@@ -76,8 +75,6 @@ class TransferLine(BusinessRecord, table=True):
     roll_id: UUID | None = None
     # For a roll, its length when the draft was saved, and then when it was sent.
     qty: Decimal = Field(sa_type=QUANTITY)
-    # The cost when the line was sent. A shortage is written off at it.
-    unit_cost: Decimal | None = Field(default=None, sa_type=AMOUNT)
     received_qty: Decimal | None = Field(default=None, sa_type=QUANTITY)
 
     @property

@@ -14,7 +14,7 @@ from app.core.context import Context
 from app.core.money import ZERO
 from app.stock.availability import StockChange, load_rolls, require_stock
 from app.stock.low_stock import refresh_branch_low_stock
-from app.stock.models import MovementKind, Roll, RollStatus, StockMovement
+from app.stock.models import MovementKind, Roll, RollStatus
 from app.stock.movements import apply_stock_changes
 from app.transfers.lines import load_lines
 from app.transfers.models import Transfer, TransferLine
@@ -31,7 +31,7 @@ class TransferRecord:
 
     def build_change(self, line: TransferLine, qty_change: Decimal) -> StockChange:
         item = self.items[line.variant_id]
-        return StockChange(item, qty_change, line.roll_id, line.unit_cost, line.id)
+        return StockChange(item, qty_change, line.roll_id, line_id=line.id)
 
     def build_relocation(self, line: TransferLine, qty_change: Decimal) -> StockChange:
         return self.build_change(line, ZERO if line.roll_id else qty_change)
@@ -59,9 +59,7 @@ def send_stock(context: Context, record: TransferRecord) -> None:
     require_stock(context, branch_id=record.transfer.from_branch, changes=decreases)
 
     changes = [record.build_relocation(line, -line.qty) for line in record.lines]
-    movements = apply_transfer_changes(context, record, MovementKind.TRANSFER_OUT, changes)
-    for line, movement in zip(record.lines, movements, strict=True):
-        line.unit_cost = movement.unit_cost
+    apply_transfer_changes(context, record, MovementKind.TRANSFER_OUT, changes)
 
 
 def return_stock(context: Context, record: TransferRecord) -> None:
@@ -94,9 +92,7 @@ def write_off_shortages(context: Context, record: TransferRecord) -> None:
 
 def apply_transfer_changes(
     context: Context, record: TransferRecord, kind: MovementKind, changes: Sequence[StockChange]
-) -> list[StockMovement]:
+) -> None:
     transfer = record.transfer
     branch_id = transfer.to_branch if kind is MovementKind.TRANSFER_IN else transfer.from_branch
-    return apply_stock_changes(
-        context, branch_id=branch_id, kind=kind, changes=changes, document=transfer
-    )
+    apply_stock_changes(context, branch_id=branch_id, kind=kind, changes=changes, document=transfer)

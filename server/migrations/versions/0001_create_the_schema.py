@@ -2255,7 +2255,6 @@ def upgrade() -> None:
         sa.Column("variant_id", sa.Uuid(), nullable=False),
         sa.Column("roll_id", sa.Uuid(), nullable=True),
         sa.Column("qty", sa.Numeric(precision=12, scale=2), nullable=False),
-        sa.Column("unit_cost", sa.Numeric(precision=16, scale=2), nullable=True),
         sa.Column("received_qty", sa.Numeric(precision=12, scale=2), nullable=True),
         sa.CheckConstraint(
             "received_qty BETWEEN 0 AND qty", name=op.f("ck_transfer_line_received_qty")

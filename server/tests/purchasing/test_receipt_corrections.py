@@ -5,6 +5,7 @@ import pytest
 from sqlmodel import func, select
 
 from app.sales.models import SoldLine
+from app.stock.models import MovementKind, StockMovement
 from tests.support.client import get_error, run_concurrently
 from tests.support.purchasing import (
     build_purchase_line,
@@ -22,7 +23,7 @@ from tests.support.sales import (
     make_sale,
 )
 from tests.support.stock import get_roll, get_stock_qty
-from tests.support.transfers import create_roll_transfer
+from tests.support.transfers import create_roll_transfer, receive_transfer
 
 
 @pytest.fixture
@@ -206,6 +207,17 @@ def test_roll_in_transit_keeps_its_length(owner_client, receipt):
     )
 
     assert get_error(response) == (409, "received_roll_in_transit")
+
+
+def test_shortage_is_written_off_at_cost_corrected_in_transit(
+    owner_client, session, receipt, sent_transfer
+):
+    correct_receipt(owner_client, receipt, build_replacement(receipt, cost="650"))
+
+    receive_transfer(owner_client, sent_transfer, "48")
+
+    statement = select(StockMovement.unit_cost).filter_by(kind=MovementKind.TRANSFER_SHORTAGE)
+    assert session.exec(statement).one() == 650
 
 
 def test_transferred_roll_is_corrected_in_its_branch(owner_client, receipt, roll, sent_transfer):
