@@ -53,10 +53,6 @@ const SHEET_CSS = `
   .row { display: flex; justify-content: space-between; gap: 2mm; font-weight: bold; }
   .value { flex-shrink: 0; }`;
 
-export function getLabelId({ item, roll }: CodeMatch): string {
-  return roll?.id ?? item.variantId;
-}
-
 /** Resolves the ids in `copyCounts`, leaving out rolls that are not in the branch's stock. */
 export function listLabelEntries(catalogue: Catalogue, copyCounts: CopyCounts): LabelEntry[] {
   const matchByRollId = new Map<string, CodeMatch>();

@@ -4,7 +4,9 @@ import Big from 'big.js';
 import type { PaymentMethod, Tender } from '../services/generated';
 import { clampToZero, sumDecimals } from '../utils/decimal';
 
-export const PAYMENT_METHODS: PaymentMethod[] = ['cash', 'card', 'bank_transfer', 'ledger'];
+/** The methods by which money changes hands. */
+export const DIRECT_METHODS = ['cash', 'card', 'bank_transfer'] as const;
+export const PAYMENT_METHODS: PaymentMethod[] = [...DIRECT_METHODS, 'ledger'];
 
 const NOTE_VALUES = [100, 500, 1000, 5000];
 const MAX_SUGGESTION_COUNT = 3;

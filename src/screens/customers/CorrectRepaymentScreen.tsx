@@ -9,9 +9,11 @@ import { Banner } from '../../components/Banner';
 import type { CorrectionEffect } from '../../components/Corrections';
 import { FormField } from '../../components/FormField';
 import { MoneyField } from '../../components/MoneyField';
+import { PaymentMethodChips } from '../../components/PaymentMethodChips';
 import { QueryScreen } from '../../components/QueryScreen';
 import { PickerField } from '../../components/TextField';
 import { useFormatters } from '../../context/MemberContext';
+import { DIRECT_METHODS } from '../../domain/payments';
 import { useCorrectRepayment, useLedgerEntry } from '../../hooks/ledger';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LedgerEntryDetailRead, RepaymentMethod } from '../../services/generated';
@@ -20,7 +22,6 @@ import { parseTypedAmount } from '../../utils/numberInput';
 import { shortTextSchema } from '../../utils/validation';
 import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 import { CorrectionForm } from './components/CorrectionForm';
-import { MethodChips } from './components/MethodChips';
 import { CORRECTION_FIELDS } from './correctionFields';
 import { useBalanceEffects } from './useBalanceEffects';
 
@@ -128,7 +129,11 @@ function ReplacementFields({ form }: { form: RepaymentForm }): ReactNode {
         onPress={() => setIsPicking(true)}
       />
       <MoneyField form={form} name="amount" next="reason" label={t('common.amount')} />
-      <MethodChips value={method.value} onChange={method.onChange} />
+      <PaymentMethodChips
+        methods={DIRECT_METHODS}
+        value={method.value}
+        onChange={method.onChange}
+      />
       {method.value !== 'cash' && (
         <FormField
           form={form}

@@ -10,11 +10,13 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { Stack } from '../../components/Layout';
 import { NumberDisplay } from '../../components/NumberDisplay';
 import { NumberPad } from '../../components/NumberPad';
+import { PaymentMethodChips } from '../../components/PaymentMethodChips';
 import { PaymentReferenceField } from '../../components/PaymentReferenceField';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useFormatters, useMember } from '../../context/MemberContext';
+import { DIRECT_METHODS } from '../../domain/payments';
 import { useCustomer } from '../../hooks/customers';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
@@ -23,7 +25,6 @@ import type { CustomerAccountRead, RepaymentMethod } from '../../services/genera
 import { isPositive } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
 import { AccountCard } from './components/AccountCard';
-import { MethodChips } from './components/MethodChips';
 import { formatBalance } from './ledgerText';
 import { useRepayment } from './useRepayment';
 
@@ -85,7 +86,7 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
             message={amount.value.gt(0) && !repayment.isRetry ? describeNewBalance() : undefined}
           />
         </Stack>
-        <MethodChips value={method} onChange={setMethod} />
+        <PaymentMethodChips methods={DIRECT_METHODS} value={method} onChange={setMethod} />
         {method === 'cash' ? (
           <AmountShortcuts customer={customer} onPick={amount.suggest} />
         ) : (

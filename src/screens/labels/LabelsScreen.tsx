@@ -13,7 +13,8 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import type { Toast } from '../../context/ToastContext';
 import type { Symbology } from '../../domain/barcodes';
-import { buildLabels, getLabelId, type LabelEntry, listLabelEntries } from '../../domain/labels';
+import { buildLabels, type LabelEntry, listLabelEntries } from '../../domain/labels';
+import { getTargetId } from '../../domain/stockTargets';
 import { useCatalogue } from '../../hooks/catalogue';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
 import { useSheet } from '../../hooks/useSheet';
@@ -64,7 +65,7 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
   async function addCode(code: string): Promise<Toast> {
     const lookup = await lookUpCode(code);
     if (!lookup.match) return { tone: 'danger', message: lookup.message };
-    addCopies([getLabelId(lookup.match)]);
+    addCopies([getTargetId(lookup.match)]);
     const { item, roll } = lookup.match;
     return { message: t('labels.added', { name: joinParts(getItemName(item), roll?.rollNo) }) };
   }

@@ -47,6 +47,7 @@ function CorrectionForm({ receipt, rollId }: CorrectionFormProps): ReactNode {
     review.close();
     state.clearStoredCopy();
     showToast({ message: t('corrections.saved') });
+    if (!navigation.isFocused()) return;
     if (rollId) navigation.goBack();
     else navigation.popTo('GoodsReceipt', { receiptId: saved.id });
   }

@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
 import { ScannerInput } from '../../components/ScannerInput';
 import { ScannerModal } from '../../components/ScannerModal';
 import { type Toast, useShowToast } from '../../context/ToastContext';
@@ -69,32 +66,5 @@ export function BatchScanner({
         sheet
       )}
     </>
-  );
-}
-
-interface ScanOrFindButtonsProps {
-  onScan: () => void;
-  onFind: () => void;
-}
-
-export function ScanOrFindButtons({ onScan, onFind }: ScanOrFindButtonsProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Row gap="sm">
-      <Button
-        fills
-        variant="secondary"
-        icon="barcode-outline"
-        label={t('common.scan')}
-        onPress={onScan}
-      />
-      <Button
-        fills
-        variant="secondary"
-        icon="search-outline"
-        label={t('stock.findItem')}
-        onPress={onFind}
-      />
-    </Row>
   );
 }

@@ -46,7 +46,7 @@ export function PrinterSheet({ onPaired, onClose }: PrinterSheetProps): ReactNod
 
   const footer = kind === 'network' && (
     <Button
-      label={t('printing.usePrinter')}
+      label={t('printing.confirmPrinter')}
       isLoading={pairing.isRunning}
       onPress={submission.run}
     />

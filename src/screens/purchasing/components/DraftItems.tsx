@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '../../../components/SectionTitle';
+import { ScanOrFindButtons } from '../../shared/ScanOrFindButtons';
 import type { DraftGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
 import { GroupCard, useQtySummary } from './GroupCard';
-import { ScanOrFindButtons } from '../../shared/BatchScanner';
 
 interface DraftItemsProps {
   groups: DraftGroup[];

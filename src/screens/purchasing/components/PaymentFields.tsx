@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { boolean, type InferType, mixed, object } from 'yup';
 
 import { RowGroup } from '../../../components/Card';
-import { ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
+import { PaymentMethodChips } from '../../../components/PaymentMethodChips';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { DIRECT_METHODS } from '../../../domain/payments';
 import type { SupplierPaymentCreate, SupplierPaymentMethod } from '../../../services/generated';
 import {
   amountSchema,
@@ -15,8 +16,6 @@ import {
   shortTextSchema,
 } from '../../../utils/validation';
 import { MoneyField } from '../../../components/MoneyField';
-
-const METHODS: SupplierPaymentMethod[] = ['cash', 'card', 'bank_transfer'];
 
 export const paymentSchema = object({
   amount: makePositive(makeRequired(amountSchema)),
@@ -42,8 +41,8 @@ export function PaymentFields({ amountHint }: { amountHint?: string }): ReactNod
   return (
     <>
       <MoneyField form={form} name="amount" label={t('common.amount')} hint={amountHint} />
-      <ChipGroup
-        options={METHODS.map(value => ({ value, label: t(`common.methods.${value}`) }))}
+      <PaymentMethodChips
+        methods={DIRECT_METHODS}
         value={method.value}
         onChange={method.onChange}
       />

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
+import { PaymentMethodChips } from '../../../components/PaymentMethodChips';
 import { FieldFrame } from '../../../components/TextField';
-import type { PaymentMethod } from '../../../services/generated';
+import { DIRECT_METHODS, PAYMENT_METHODS } from '../../../domain/payments';
 import type { ReturnValues } from '../returnForm';
-
-const REFUND_METHODS: PaymentMethod[] = ['cash', 'card', 'bank_transfer', 'ledger'];
 
 interface RefundFieldsProps {
   form: UseFormReturn<ReturnValues>;
@@ -20,7 +19,7 @@ export function RefundFields({ form, hasCustomer }: RefundFieldsProps): ReactNod
   const { t } = useTranslation();
   const isExchange = useController({ control: form.control, name: 'isExchange' }).field;
   const method = useController({ control: form.control, name: 'refundMethod' }).field;
-  const methods = REFUND_METHODS.filter(value => hasCustomer || value !== 'ledger');
+
   return (
     <>
       <ChipGroup
@@ -34,8 +33,8 @@ export function RefundFields({ form, hasCustomer }: RefundFieldsProps): ReactNod
       {!isExchange.value && (
         <>
           <FieldFrame label={t('returns.refundMethod')}>
-            <ChipGroup
-              options={methods.map(value => ({ value, label: t(`common.methods.${value}`) }))}
+            <PaymentMethodChips
+              methods={hasCustomer ? PAYMENT_METHODS : DIRECT_METHODS}
               value={method.value}
               onChange={method.onChange}
             />

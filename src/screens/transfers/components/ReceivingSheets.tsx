@@ -67,7 +67,7 @@ export function ConfirmReceiptSheet({
     await receipt.mutateAsync({ lines });
     onReceived();
     showToast({ message: t('transfers.received') });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
