@@ -10,8 +10,11 @@ import { rankSearchResults } from '../../domain/searchRanking';
 import { useCatalogue } from '../../hooks/catalogue';
 import type { CatalogueItem } from '../../services/generated';
 import { ItemRow } from './ItemRow';
+import { Button } from '../../components/Button';
+import { findByCode } from '../../domain/catalogue';
+import { NoProductsState } from './NoProductsState';
 
-const MAX_RESULT_COUNT = 30;
+const PAGE_SIZE = 30;
 
 interface ItemPickerSheetProps {
   /** Whose stock the rows show; by default the current branch's. */
@@ -24,24 +27,39 @@ export function ItemPickerSheet({ branchId, onPick, onClose }: ItemPickerSheetPr
   const { t } = useTranslation();
   const catalogue = useCatalogue(branchId);
   const [search, setSearch] = useState('');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  function pickItem(item: CatalogueItem): void {
+    onClose();
+    onPick(item);
+  }
+
+  // A handheld scanner types into the search field while that has the focus.
+  function submitSearch(text: string): void {
+    const match = catalogue.data && findByCode(catalogue.data, text);
+    if (match) pickItem(match.item);
+  }
 
   function renderResults(): ReactNode {
     if (!catalogue.data) return <QueryFallback query={catalogue} />;
-    const items = rankSearchResults(catalogue.data, search, MAX_RESULT_COUNT);
+    if (catalogue.data.items.length === 0) return <NoProductsState onNavigate={onClose} />;
+    const items = rankSearchResults(catalogue.data, search, visibleCount + 1);
     if (items.length === 0) return <NoMatchesState />;
     return (
-      <RowGroup>
-        {items.map(item => (
-          <ItemRow
-            key={item.variantId}
-            item={item}
-            onPress={() => {
-              onClose();
-              onPick(item);
-            }}
+      <>
+        <RowGroup>
+          {items.slice(0, visibleCount).map(item => (
+            <ItemRow key={item.variantId} item={item} onPress={() => pickItem(item)} />
+          ))}
+        </RowGroup>
+        {items.length > visibleCount && (
+          <Button
+            variant="text"
+            label={t('common.showMore')}
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
           />
-        ))}
-      </RowGroup>
+        )}
+      </>
     );
   }
 
@@ -53,6 +71,7 @@ export function ItemPickerSheet({ branchId, onPick, onClose }: ItemPickerSheetPr
           placeholder={t('common.searchItems')}
           value={search}
           onChangeText={setSearch}
+          onSubmitEditing={event => submitSearch(event.nativeEvent.text)}
         />
       }
       onClose={onClose}

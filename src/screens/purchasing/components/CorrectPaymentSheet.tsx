@@ -10,7 +10,7 @@ import { useCorrectSupplierPayment } from '../../../hooks/suppliers';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { SupplierRead } from '../../../services/generated';
 import { ZERO } from '../../../utils/decimal';
-import { parseTypedAmount } from '../../../utils/numberInput';
+import { parseTypedAmount, formatMoneyInput } from '../../../utils/numberInput';
 import { makeRequired, noteSchema } from '../../../utils/validation';
 import { usePayableEffects } from '../usePayableEffects';
 import type { CorrectEntrySheetProps } from './OpeningPayableSheets';
@@ -31,7 +31,7 @@ export function CorrectPaymentSheet(props: CorrectEntrySheetProps): ReactNode {
   const payee = pickedSupplier ?? supplier;
   const oldAmount = new Big(entry.payableChange).neg();
   const form = useValidatedForm(schema, {
-    amount: oldAmount.toFixed(),
+    amount: formatMoneyInput(oldAmount.toFixed()),
     method: entry.method ?? 'cash',
     reference: entry.reference,
     fromDrawer: entry.shiftId !== null,

@@ -11,7 +11,7 @@ import { MoneyField } from '../../../components/MoneyField';
 import { Swatch } from '../../../components/Swatch';
 import { getItemName } from '../../../domain/items';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { formatNumberInput } from '../../../utils/numberInput';
+import { formatNumberInput, formatMoneyInput } from '../../../utils/numberInput';
 import {
   amountSchema,
   makePositive,
@@ -45,7 +45,7 @@ export function QtySheet(props: GroupSheetProps & { onRemove: () => void }): Rea
   const { item, entries } = group;
   const form = useValidatedForm(QTY_SCHEMAS[item.unit], {
     qty: formatNumberInput(entries[0]?.qty),
-    cost: formatNumberInput(group.cost),
+    cost: formatMoneyInput(group.cost),
   });
   return (
     <FormSheet
@@ -80,7 +80,7 @@ export function QtySheet(props: GroupSheetProps & { onRemove: () => void }): Rea
 export function RollCostSheet({ group, onChange, onClose }: GroupSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useValidatedForm(rollCostSchema, {
-    cost: formatNumberInput(group.cost),
+    cost: formatMoneyInput(group.cost),
     dyeLot: group.dyeLot,
   });
   return (

@@ -16,7 +16,7 @@ import type {
   SupplierEntryRead,
   SupplierRead,
 } from '../../../services/generated';
-import { parseTypedAmount } from '../../../utils/numberInput';
+import { parseTypedAmount, formatMoneyInput } from '../../../utils/numberInput';
 import { amountSchema, makePositive, makeRequired, noteSchema } from '../../../utils/validation';
 import {
   buildOpeningBalance,
@@ -82,7 +82,7 @@ export function CorrectOpeningPayableSheet(props: CorrectEntrySheetProps): React
   const [isRemoval, setIsRemoval] = useState(false);
   const oldAmount = new Big(entry.payableChange);
   const form = useValidatedForm(correctionSchema, {
-    amount: oldAmount.abs().toFixed(),
+    amount: formatMoneyInput(oldAmount.abs().toFixed()),
     isAdvance: oldAmount.lt(0),
     businessDate: entry.businessDate,
     reason: '',

@@ -10,6 +10,7 @@ import type { SupplierRead } from '../../../services/generated';
 import { clampToZero } from '../../../utils/decimal';
 import { buildPayment, PaymentFields, paymentSchema } from './PaymentFields';
 import { PaymentFormSheet } from './PaymentFormSheet';
+import { formatMoneyInput } from '../../../utils/numberInput';
 
 interface PaySupplierSheetProps {
   supplier: SupplierRead;
@@ -24,7 +25,7 @@ export function PaySupplierSheet({ supplier, onClose }: PaySupplierSheetProps): 
   const paySupplier = usePaySupplier(supplier.id);
   const payable = clampToZero(new Big(supplier.payable));
   const form = useValidatedForm(paymentSchema, {
-    amount: payable.gt(0) ? payable.toFixed() : '',
+    amount: payable.gt(0) ? formatMoneyInput(payable.toFixed()) : '',
     method: 'cash',
     reference: '',
     fromDrawer: false,

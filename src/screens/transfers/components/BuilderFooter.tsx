@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
@@ -12,6 +11,7 @@ import { useSaveTransfer } from '../../../hooks/transfers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { TransferDraftState } from '../useTransferDraft';
+import { TotalLine } from '../../../components/TotalLine';
 
 interface BuilderFooterProps {
   fromBranch: string;
@@ -45,12 +45,10 @@ export function BuilderFooter({
   });
   return (
     <>
-      <Row justify="space-between">
-        <AppText preset="label" color="textSecondary">
-          {t('common.itemCount', { count: draft.lines.length })}
-        </AppText>
-        <AppText preset="section">{formatQtyTotals(listUnitQuantities(draft.lines))}</AppText>
-      </Row>
+      <TotalLine
+        label={t('common.itemCount', { count: draft.lines.length })}
+        value={formatQtyTotals(listUnitQuantities(draft.lines))}
+      />
       <ErrorBanner error={submission.error} />
       <Row gap="sm">
         <Button
