@@ -17,8 +17,8 @@ export function makeRequired(schema: TextSchema): TextSchema {
   return schema.required(() => i18n.t('validation.required'));
 }
 
-export function makePositive(schema: TextSchema): TextSchema {
-  return schema.notOneOf(['0'], () => i18n.t('validation.positive'));
+function makePositive(schema: TextSchema): TextSchema {
+  return makeRequired(schema).notOneOf(['0'], () => i18n.t('validation.positive'));
 }
 
 function buildTextSchema(max: number): TextSchema {
@@ -58,6 +58,9 @@ export const amountSchema = buildDecimalSchema('999999999.99', 2);
 export const metersSchema = buildDecimalSchema('999999.99', 2);
 export const piecesSchema = buildDecimalSchema('999999', 0);
 export const percentSchema = buildDecimalSchema('100', 3);
+export const positiveAmountSchema = makePositive(amountSchema);
+export const positiveMetersSchema = makePositive(metersSchema);
+export const positivePiecesSchema = makePositive(piecesSchema);
 
 export const emailSchema = nameSchema
   .lowercase()

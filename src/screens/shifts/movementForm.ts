@@ -3,14 +3,12 @@ import Big from 'big.js';
 import { mixed, object } from 'yup';
 
 import type { CashMovementContent, CashMovementKind } from '../../services/generated';
-import { amountSchema, makePositive, makeRequired, noteSchema } from '../../utils/validation';
+import { makeRequired, noteSchema, positiveAmountSchema } from '../../utils/validation';
 
 export type ManualKind = CashMovementContent['kind'];
 
 export const PAYOUT_KINDS: ManualKind[] = ['paid_out', 'bank_deposit'];
 export const MANUAL_KINDS: ManualKind[] = ['paid_in', ...PAYOUT_KINDS];
-
-const positiveAmountSchema = makePositive(makeRequired(amountSchema));
 
 export const movementSchema = object({
   kind: mixed<ManualKind>().defined(),

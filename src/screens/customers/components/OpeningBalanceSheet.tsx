@@ -8,14 +8,14 @@ import { useShowToast } from '../../../context/ToastContext';
 import { useSetOpeningBalance } from '../../../hooks/ledger';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { CustomerRead } from '../../../services/generated';
-import { amountSchema, makePositive, makeRequired } from '../../../utils/validation';
+import { positiveAmountSchema } from '../../../utils/validation';
 import {
   buildOpeningBalance,
   OpeningBalanceFields,
   openingBalanceSchema,
 } from '../../shared/OpeningBalanceFields';
 
-const schema = openingBalanceSchema.shape({ amount: makePositive(makeRequired(amountSchema)) });
+const schema = openingBalanceSchema.shape({ amount: positiveAmountSchema });
 
 interface OpeningBalanceSheetProps {
   customer: CustomerRead;

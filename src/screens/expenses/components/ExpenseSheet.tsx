@@ -23,13 +23,13 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ExpenseCategory, ExpenseRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { formatMoneyInput } from '../../../utils/numberInput';
-import { amountSchema, makePositive, makeRequired, noteSchema } from '../../../utils/validation';
+import { noteSchema, positiveAmountSchema } from '../../../utils/validation';
 import { CATEGORIES, CATEGORY_ICONS } from '../categories';
 import { DeleteExpenseSheet } from './DeleteExpenseSheet';
 
 const schema = object({
   branchId: string().defined(),
-  amount: makePositive(makeRequired(amountSchema)),
+  amount: positiveAmountSchema,
   category: mixed<ExpenseCategory>().defined(),
   date: string().defined(),
   note: noteSchema,

@@ -10,10 +10,10 @@ import { getItemName } from '../../../domain/items';
 import { type LabelEntry, MAX_LABEL_COUNT } from '../../../domain/labels';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { i18n } from '../../../locales/i18n';
-import { makePositive, makeRequired, piecesSchema } from '../../../utils/validation';
+import { positivePiecesSchema } from '../../../utils/validation';
 
 const copiesSchema = object({
-  copyCount: makePositive(makeRequired(piecesSchema)).test(
+  copyCount: positivePiecesSchema.test(
     'max',
     () => i18n.t('labels.tooMany', { max: MAX_LABEL_COUNT }),
     text => !(Number(text) > MAX_LABEL_COUNT),

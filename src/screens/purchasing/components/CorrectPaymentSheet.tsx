@@ -16,7 +16,8 @@ import { usePayableEffects } from '../usePayableEffects';
 import type { CorrectEntrySheetProps } from './OpeningPayableSheets';
 import { buildPayment, PaymentFields, paymentSchema } from './PaymentFields';
 import { PaymentFormSheet } from './PaymentFormSheet';
-import { SupplierField, SupplierPickerSheet } from './SupplierField';
+import { SupplierField } from './SupplierField';
+import { SupplierPickerSheet } from './SupplierPickerSheet';
 
 const schema = paymentSchema.shape({ reason: makeRequired(noteSchema) });
 

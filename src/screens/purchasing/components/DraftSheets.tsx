@@ -8,9 +8,9 @@ import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
 import { countLines, type DraftGroup, MAX_LINE_COUNT, upsertGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
 import type { DraftState } from '../usePurchaseDraft';
-import { QtySheet, RollLengthSheet } from './GroupSheets';
+import { GroupQtySheet, RollLengthSheet } from './GroupSheets';
 import { RollPadSheet } from './RollPadSheet';
-import { SupplierPickerSheet } from './SupplierField';
+import { SupplierPickerSheet } from './SupplierPickerSheet';
 
 interface DraftSheetsProps {
   state: DraftState;
@@ -32,7 +32,7 @@ export function DraftSheets({ state, sheet, branchId }: DraftSheetsProps): React
 
   function renderGroupSheet(group: DraftGroup): ReactNode {
     const props = { group, onChange: saveGroup, onClose: close };
-    if (!group.hasRolls) return <QtySheet {...props} onRemove={() => removeGroup(group)} />;
+    if (!group.hasRolls) return <GroupQtySheet {...props} onRemove={() => removeGroup(group)} />;
     return (
       <RollPadSheet
         {...props}

@@ -14,23 +14,21 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { formatNumberInput, formatMoneyInput } from '../../../utils/numberInput';
 import {
   amountSchema,
-  makePositive,
   makeRequired,
-  metersSchema,
-  piecesSchema,
+  positiveMetersSchema,
+  positivePiecesSchema,
   shortTextSchema,
 } from '../../../utils/validation';
 import { type DraftGroup, replaceEntry } from '../purchaseDraft';
 
 const costSchema = makeRequired(amountSchema);
-const lengthSchema = makePositive(makeRequired(metersSchema));
-const countSchema = makePositive(makeRequired(piecesSchema));
+
 const QTY_SCHEMAS = {
-  meter: object({ qty: lengthSchema, cost: costSchema }),
-  piece: object({ qty: countSchema, cost: costSchema }),
+  meter: object({ qty: positiveMetersSchema, cost: costSchema }),
+  piece: object({ qty: positivePiecesSchema, cost: costSchema }),
 };
 const rollCostSchema = object({ cost: costSchema, dyeLot: shortTextSchema });
-const rollLengthSchema = object({ count: countSchema, qty: lengthSchema });
+const rollLengthSchema = object({ count: positivePiecesSchema, qty: positiveMetersSchema });
 
 export interface GroupSheetProps {
   group: DraftGroup;
@@ -39,7 +37,7 @@ export interface GroupSheetProps {
 }
 
 /** Edits a group that has no rolls. */
-export function QtySheet(props: GroupSheetProps & { onRemove: () => void }): ReactNode {
+export function GroupQtySheet(props: GroupSheetProps & { onRemove: () => void }): ReactNode {
   const { group, onChange, onRemove, onClose } = props;
   const { t } = useTranslation();
   const { item, entries } = group;

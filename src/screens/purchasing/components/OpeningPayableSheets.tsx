@@ -17,7 +17,7 @@ import type {
   SupplierRead,
 } from '../../../services/generated';
 import { parseTypedAmount, formatMoneyInput } from '../../../utils/numberInput';
-import { amountSchema, makePositive, makeRequired, noteSchema } from '../../../utils/validation';
+import { makeRequired, noteSchema, positiveAmountSchema } from '../../../utils/validation';
 import {
   buildOpeningBalance,
   OpeningBalanceFields,
@@ -25,7 +25,7 @@ import {
 } from '../../shared/OpeningBalanceFields';
 import { usePayableEffects } from '../usePayableEffects';
 
-const schema = openingBalanceSchema.shape({ amount: makePositive(makeRequired(amountSchema)) });
+const schema = openingBalanceSchema.shape({ amount: positiveAmountSchema });
 const correctionSchema = schema.shape({ reason: makeRequired(noteSchema) });
 
 export function buildOpeningPayable(values: InferType<typeof schema>): OpeningPayable {

@@ -9,16 +9,11 @@ import { PaymentMethodChips } from '../../../components/PaymentMethodChips';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { DIRECT_METHODS } from '../../../domain/payments';
 import type { SupplierPaymentCreate, SupplierPaymentMethod } from '../../../services/generated';
-import {
-  amountSchema,
-  makePositive,
-  makeRequired,
-  shortTextSchema,
-} from '../../../utils/validation';
+import { positiveAmountSchema, shortTextSchema } from '../../../utils/validation';
 import { MoneyField } from '../../../components/MoneyField';
 
 export const paymentSchema = object({
-  amount: makePositive(makeRequired(amountSchema)),
+  amount: positiveAmountSchema,
   method: mixed<SupplierPaymentMethod>().defined(),
   reference: shortTextSchema,
   fromDrawer: boolean().defined(),

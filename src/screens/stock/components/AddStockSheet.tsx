@@ -12,22 +12,20 @@ import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ItemSummary } from '../../../services/generated';
 import {
   amountSchema,
-  makePositive,
-  makeRequired,
-  metersSchema,
-  piecesSchema,
+  positiveMetersSchema,
+  positivePiecesSchema,
   shortTextSchema,
 } from '../../../utils/validation';
 import { MoneyField } from '../../../components/MoneyField';
 
 const rollSchema = object({
-  initialMeters: makePositive(makeRequired(metersSchema)),
+  initialMeters: positiveMetersSchema,
   dyeLot: shortTextSchema,
   rollNo: shortTextSchema,
   barcode: shortTextSchema,
   unitCost: amountSchema,
 });
-const piecesFormSchema = object({ qtyChange: makePositive(makeRequired(piecesSchema)) });
+const piecesFormSchema = object({ qtyChange: positivePiecesSchema });
 
 interface AddStockSheetProps {
   item: ItemSummary;

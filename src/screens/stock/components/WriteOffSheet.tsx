@@ -12,13 +12,7 @@ import { useAdjustStock } from '../../../hooks/stock';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import { joinParts } from '../../../utils/formatters';
 import { formatNumberInput } from '../../../utils/numberInput';
-import {
-  makePositive,
-  makeRequired,
-  metersSchema,
-  noteSchema,
-  piecesSchema,
-} from '../../../utils/validation';
+import { noteSchema, positiveMetersSchema, positivePiecesSchema } from '../../../utils/validation';
 import { type AdjustmentSheetProps, buildAdjustmentTarget } from '../adjustments';
 
 interface WriteOffSheetProps extends AdjustmentSheetProps {
@@ -33,7 +27,7 @@ export function WriteOffSheet({ branchId, stock, reason, onClose }: WriteOffShee
   const { unit } = stock.item;
   const isFabric = unit === 'meter';
   const availableText = formatQty(stock.qty, unit);
-  const qtySchema = makePositive(makeRequired(isFabric ? metersSchema : piecesSchema));
+  const qtySchema = isFabric ? positiveMetersSchema : positivePiecesSchema;
   const form = useValidatedForm(object({ qty: qtySchema, note: noteSchema }), {
     qty: reason === 'end_piece' ? formatNumberInput(stock.qty) : '',
     note: '',
