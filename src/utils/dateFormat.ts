@@ -71,8 +71,9 @@ export function createDateFormatters(zoneName: string, language: Language): Date
 
   function formatDateRange({ startDate, endDate }: DateRange): string {
     if (startDate === endDate) return formatDate(endDate);
-    const startFormat = moment(startDate).isSame(endDate, 'year') ? dayFormat : yearFormat;
-    return `${startFormat.format(new Date(startDate))} – ${formatDate(endDate)}`;
+    const isSameYear = moment(startDate).isSame(endDate, 'year');
+    const startText = isSameYear ? dayFormat.format(new Date(startDate)) : formatDate(startDate);
+    return `${startText} – ${formatDate(endDate)}`;
   }
 
   function joinDateAndTime(timestamp: string, format: (date: IsoDate) => string): string {
