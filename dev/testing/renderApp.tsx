@@ -75,6 +75,7 @@ export async function findControl(role, name) {
 async function tapControl(role, name) {
   fireEvent.press(await findControl(role, name));
   await flushEffects();
+  await waitForSheets();
 }
 
 export const tapButton = name => tapControl('button', name);
