@@ -22,7 +22,13 @@ const LAYERS = [
   'theme',
 ];
 const SCREEN_AREAS = readdirSync(new URL('src/screens', import.meta.url));
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'dev/testing/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'benchmarks/**',
+  'dev/testing/**',
+  'e2e/**',
+  'playwright.config.ts',
+];
 const DEVICE_LIBRARIES = [
   '@env',
   '@dr.pogodin/react-native-fs',
