@@ -21,7 +21,7 @@ import { ReceiptActions } from '../shared/ReceiptActions';
 import { DifferenceCard } from './components/DifferenceCard';
 import { ShiftRow } from './components/ShiftRow';
 import { StatementSection } from './components/StatementSection';
-import { buildReconciliationReport } from './reports';
+import { buildReconciliationReport } from './shiftReceipts';
 import { listCashLines, listNonCashLines, sumRemovedCash } from './statement';
 
 type Props = StaticScreenProps<{ branchId: string } | undefined>;

@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import type { ShiftDetailRead } from '../../../services/generated';
 import { ReceiptActions } from '../../shared/ReceiptActions';
-import { buildShiftReport } from '../reports';
+import { buildShiftReport } from '../shiftReceipts';
 import { describeApproval, describeTimeSpan, listCashLines, sumRemovedCash } from '../statement';
 import { ApproveShiftAction } from './ApproveShiftAction';
 import { DifferenceCard } from './DifferenceCard';
