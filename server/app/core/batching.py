@@ -11,7 +11,7 @@ from functools import lru_cache
 from pydantic_core import to_json
 from sqlalchemy import JSON, Executable, String, bindparam, cast, column, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.orm import class_mapper
+from sqlalchemy.orm import class_mapper, make_transient_to_detached
 from sqlalchemy.orm.attributes import instance_state, set_committed_value
 from sqlmodel import Session, SQLModel
 
@@ -26,7 +26,7 @@ class TableWrite:
 
 
 def flush_as_batch(session: Session) -> None:
-    """Flush `session`. Its new records leave it, and do not receive their generated columns."""
+    """Flush `session`. Its new records do not receive their generated columns."""
     new_records = list(session.new)
     records_by_write = {
         TableWrite(model): records for model, records in group_by(new_records, type).items()
@@ -42,11 +42,18 @@ def flush_as_batch(session: Session) -> None:
         session.connection().execute(build_batch_statement(*records_by_write), parameters)
 
     for record in new_records:
-        session.expunge(record)
+        mark_as_stored(session, record)
     for write, records in records_by_write.items():
         for record in records:
             for field in write.changed_fields:
                 set_committed_value(record, field, getattr(record, field))
+
+
+def mark_as_stored(session: Session, record: SQLModel) -> None:
+    """Keep `record` in `session` as an existing row, so that a later change to it is an update."""
+    session.expunge(record)
+    make_transient_to_detached(record)
+    session.add(record)
 
 
 def find_changed_fields(records: Sequence[SQLModel]) -> frozenset[str]:

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import ColumnElement
+from sqlalchemy.orm import aliased
 from sqlmodel import and_, col, func, literal_column, select, true
 
 from app.catalogue.items import NAME_SEPARATOR
@@ -50,6 +51,10 @@ ITEM_NAME = (
 CUSTOMER_NAME = (
     select(Customer.name).where(Customer.id == LedgerEntry.customer_id).scalar_subquery()
 )
+REVERSING_MOVEMENT = aliased(CashMovement)
+IS_REVERSED = (
+    select(REVERSING_MOVEMENT.id).where(REVERSING_MOVEMENT.reversed_movement_id == CashMovement.id)
+).exists()
 
 EXCEPTION_SOURCES = {
     ExceptionKind.VOID: ExceptionSource(
@@ -119,7 +124,9 @@ EXCEPTION_SOURCES = {
     ),
     ExceptionKind.CASH_PAID_OUT: ExceptionSource(
         CashMovement,
-        and_(CashMovement.amount < 0, col(CashMovement.reversed_movement_id).is_(None)),
+        and_(
+            CashMovement.amount < 0, col(CashMovement.reversed_movement_id).is_(None), ~IS_REVERSED
+        ),
         {
             "at": CashMovement.at,
             "member_id": CashMovement.created_by,

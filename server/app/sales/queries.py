@@ -20,7 +20,7 @@ from app.customers.queries import match_name_or_phone
 from app.members.names import load_member_names
 from app.payments.models import Payment
 from app.payments.schemas import PaymentRead
-from app.sales.models import Slip, SlipLine, SlipStatus, SoldLine
+from app.sales.models import Slip, SlipLine, SlipStatus, SoldLine, SoldLineKind
 from app.sales.records import SlipRecord, load_slip_record, load_slip_records
 from app.sales.schemas import SlipLineRead, SlipQuery, SlipRead
 
@@ -97,6 +97,7 @@ def list_quick_picks(context: Context, *, branch_id: UUID) -> list[UUID]:
         select(SoldLine.variant_id)
         .where(
             SoldLine.branch_id == get_branch(context, branch_id).id,
+            SoldLine.kind == SoldLineKind.SALE,
             SoldLine.business_date > context.today - timedelta(days=QUICK_PICK_DAYS),
         )
         .group_by(col(SoldLine.variant_id))

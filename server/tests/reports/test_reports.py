@@ -6,7 +6,7 @@ import time_machine
 from tests.support.client import get_error, parse_success
 from tests.support.customers import create_customer, take_repayment
 from tests.support.sales import build_cut_line, create_slip, make_sale, settle_slip
-from tests.support.shifts import create_shift
+from tests.support.shifts import create_cash_movement, create_shift
 from tests.support.stock import request_adjustment
 
 # 02:00 on 20 March in Asia/Karachi.
@@ -195,3 +195,15 @@ def test_exceptions_list_float_that_differs_from_cash_left(
     create_shift(cashier_client, branch_id, "300")
 
     assert list_exceptions(owner_client, "amount") == [("float_difference", "Cashier", "-200.00")]
+
+
+def test_corrected_payout_counts_only_its_replacement(owner_client, open_shift, clock):
+    payout = create_cash_movement(owner_client, open_shift, "paid_out", "500")
+    replacement = {"kind": "paid_out", "amount": "50", "reason": "Tea"}
+
+    owner_client.post(
+        f"/cash-movements/{payout['id']}/correct", {"reason": "Typo", "replacement": replacement}
+    )
+
+    rows = get_report(owner_client, "exceptions", kind="cash_paid_out")["items"]
+    assert [row["amount"] for row in rows] == ["50.00"]
