@@ -18,7 +18,9 @@ def list_products(context: Context, *, query: ProductQuery) -> Page[ProductRead]
     statement = select(Product).where(Product.archived == query.archived)
     if query.search:
         matching_variants = select(Variant.id).where(
-            Variant.product_id == Product.id, match_words(query.search, *SEARCH_COLUMNS)
+            context.match_business(Variant),
+            Variant.product_id == Product.id,
+            match_words(query.search, *SEARCH_COLUMNS),
         )
         statement = statement.where(matching_variants.exists())
     products, next_cursor = fetch_page(

@@ -8,7 +8,8 @@ from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import Session, bindparam, select
+from sqlalchemy import ColumnElement
+from sqlmodel import Session, bindparam, col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.core.changes import ChangeEvent, Topic, queue_change
@@ -77,6 +78,10 @@ class Context:
         if record is None:
             raise NotFoundError(f"{model.__name__} with id={record_id} does not exist")
         return record
+
+    def match_business(self, model: type[BusinessRecord]) -> ColumnElement[bool]:
+        """Speed up a large scan. Given this constant, PostgreSQL evaluates the policy only once."""
+        return col(model.business_id) == self.business_id
 
     def filter_cost(self, cost: Decimal) -> Decimal | None:
         return cost if self.actor.has_permission(Permission.VIEW_COSTS) else None

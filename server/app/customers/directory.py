@@ -17,7 +17,8 @@ def list_contacts(context: Context) -> list[CustomerContact]:
         .order_by(col(Customer.credit_limit) == 0, Customer.name)
         .limit(MAX_CONTACT_COUNT)
     )
-    return [CustomerContact.model_validate(row) for row in context.session.exec(statement)]
+    rows = context.session.connection().execute(statement).all()
+    return [CustomerContact(id=id, name=name, phone=phone) for id, name, phone in rows]
 
 
 def compute_checksum(context: Context) -> str:

@@ -11,6 +11,7 @@ from app.reports.schemas import ReportQuery
 def match_period(context: Context, model: Any, query: ReportQuery) -> ColumnElement[bool]:
     """Limit `model`, which has `branch_id` and `business_date`, to those of `query`."""
     return and_(
+        context.match_business(model),
         filter_by_branch(context, model.branch_id, query.branch_id),
         col(model.business_date).between(query.start_date, query.end_date),
     )

@@ -48,11 +48,11 @@ def list_stock_values(context: Context, *, query: BranchFilter) -> list[StockVal
         )
         .join_from(StockLevel, Variant)
         .join_from(Variant, Product)
-        .where(StockLevel.qty > 0)
+        .where(context.match_business(StockLevel), StockLevel.qty > 0)
     )
     rolls = select(
         Roll.branch_id, literal(Unit.METER.value), col(Roll.remaining_meters), col(Roll.unit_cost)
-    ).where(Roll.status != RollStatus.DEPLETED)
+    ).where(context.match_business(Roll), Roll.status != RollStatus.DEPLETED)
     levels_in_transit = (
         select(
             Transfer.from_branch, col(Product.unit), col(TransferLine.qty), col(Product.cost_price)

@@ -16,9 +16,11 @@ from app.stock.schemas import RollSummary, StockLineRead
 from app.stocktakes.models import Stocktake, StocktakeCount
 
 
-def select_uncounted_lines(stocktake: Stocktake) -> Subquery:
+def select_uncounted_lines(context: Context, stocktake: Stocktake) -> Subquery:
     """Select `variant_id`, `roll_id` and `qty`."""
-    counts = select(StocktakeCount.id).where(StocktakeCount.stocktake_id == stocktake.id)
+    counts = select(StocktakeCount.id).where(
+        context.match_business(StocktakeCount), StocktakeCount.stocktake_id == stocktake.id
+    )
     roll_count = counts.where(
         StocktakeCount.variant_id == Roll.variant_id, StocktakeCount.roll_id == Roll.id
     )
@@ -28,15 +30,15 @@ def select_uncounted_lines(stocktake: Stocktake) -> Subquery:
     return union_all(
         select(StockLevel.variant_id, cast(null(), Uuid).label("roll_id"), col(StockLevel.qty))
         .where(StockLevel.branch_id == stocktake.branch_id, StockLevel.qty > 0)
-        .where(~level_count.exists()),
+        .where(context.match_business(StockLevel), ~level_count.exists()),
         select(Roll.variant_id, Roll.id, col(Roll.remaining_meters))
         .where(Roll.branch_id == stocktake.branch_id, Roll.status == RollStatus.ACTIVE)
-        .where(~roll_count.exists()),
+        .where(context.match_business(Roll), ~roll_count.exists()),
     ).subquery()
 
 
 def count_uncounted_lines(context: Context, stocktake: Stocktake) -> int:
-    lines = select_uncounted_lines(stocktake)
+    lines = select_uncounted_lines(context, stocktake)
     return context.session.exec(select(func.count()).select_from(lines)).one()
 
 
@@ -44,8 +46,12 @@ def list_uncounted_lines(
     context: Context, stocktake: Stocktake, *, query: PageQuery
 ) -> Page[StockLineRead]:
     """List the lines by product name. A page holds all the lines of `query.limit` products."""
-    lines = select_uncounted_lines(stocktake)
-    product_ids = select(Variant.product_id).join(lines, lines.c.variant_id == Variant.id)
+    lines = select_uncounted_lines(context, stocktake)
+    product_ids = (
+        select(Variant.product_id)
+        .join(lines, lines.c.variant_id == Variant.id)
+        .where(context.match_business(Variant))
+    )
     products, next_cursor = fetch_page(
         context.session,
         # An array is computed once. With IN, the planner expects early matches and rescans.
