@@ -1,6 +1,6 @@
 /** Stands in for `Text` in `AppText`, since react-native-web ignores `adjustsFontSizeToFit`. */
 import { type ReactNode, useLayoutEffect, useRef } from 'react';
-import { Text as WebText, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 
 const MIN_PERCENT = 30;
 const STEP_PERCENT = 2;
@@ -33,10 +33,10 @@ function FittingSpan({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function Text({ adjustsFontSizeToFit, children, ...props }: TextProps): ReactNode {
+export function FittingText({ adjustsFontSizeToFit, children, ...props }: TextProps): ReactNode {
   return (
-    <WebText {...props}>
+    <Text {...props}>
       {adjustsFontSizeToFit ? <FittingSpan>{children}</FittingSpan> : children}
-    </WebText>
+    </Text>
   );
 }

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { App } from '../../App';
+import { TextComponentContext } from '../../src/components/AppText';
+import { FittingText } from './FittingText';
 import { Workbench } from './panel/Workbench';
 import { PreviewPhone } from './PreviewPhone';
 
@@ -17,7 +19,9 @@ function PhoneScreen({ phone }: { phone: PreviewPhone }): ReactNode {
   document.body.dir = i18n.dir();
   return (
     <View style={{ flex: 1 }} {...{ dir: i18n.dir() }}>
-      <App {...phone.dependencies} />
+      <TextComponentContext value={FittingText}>
+        <App {...phone.dependencies} />
+      </TextComponentContext>
     </View>
   );
 }

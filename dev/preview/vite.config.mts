@@ -27,18 +27,6 @@ function transformWorklets(): Plugin {
   };
 }
 
-/** Gives `AppText` a `Text` that shrinks to fit, as a phone's does. */
-function resolveFittingText(): Plugin {
-  return {
-    name: 'fitting-text',
-    enforce: 'pre',
-    resolveId: (source, importer) =>
-      source === 'react-native-web' && importer?.endsWith('/AppText.tsx')
-        ? `${import.meta.dirname}/FittingText.tsx`
-        : null,
-  };
-}
-
 export default defineConfig(({ mode }) => {
   const define = { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') };
   const server = {
@@ -58,7 +46,7 @@ export default defineConfig(({ mode }) => {
     cacheDir: 'build/cache',
     clearScreen: false,
     define,
-    plugins: [react(), transformWorklets(), resolveFittingText()],
+    plugins: [react(), transformWorklets()],
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
     optimizeDeps: {
       rolldownOptions: {

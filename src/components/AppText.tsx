@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ComponentType, createContext, type ReactNode, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
@@ -10,6 +10,9 @@ import { markRightToLeft } from '../locales/bidi';
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
 export const MAX_FONT_SCALE = 1.4;
+
+/** The component that draws text. An entry point can provide another one. */
+export const TextComponentContext = createContext<ComponentType<TextProps>>(Text);
 
 export interface AppTextProps extends TextProps {
   preset?: TextPreset;
@@ -32,9 +35,10 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const theme = useAppTheme();
+  const TextComponent = useContext(TextComponentContext);
   const direction = language ? i18n.dir(language) : theme.direction;
   return (
-    <Text
+    <TextComponent
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       adjustsFontSizeToFit={shrinksToFit}
       numberOfLines={shrinksToFit ? 1 : undefined}
@@ -46,6 +50,6 @@ export function AppText({
       {...props}
     >
       {direction === 'rtl' && typeof children === 'string' ? markRightToLeft(children) : children}
-    </Text>
+    </TextComponent>
   );
 }
