@@ -1,5 +1,7 @@
 """The API with fake gateways."""
 
+from types import FrameType
+
 import uvicorn
 from fastapi import FastAPI
 
@@ -11,6 +13,12 @@ from dev.jobs import run_jobs_on_threads
 from dev.settings import build_dev_settings
 
 
+class DevServer(uvicorn.Server):
+    def handle_exit(self, _signal_number: int, _frame: FrameType | None) -> None:
+        """Always stop gracefully. One Ctrl-C arrives twice: from the terminal and from npm."""
+        self.should_exit = True
+
+
 def create_dev_app(database_url: str) -> FastAPI:
     gateways = Gateways(mail=FakeMailGateway(), push=FakePushGateway())
     return create_app(build_dev_settings(database_url), gateways)
@@ -18,5 +26,6 @@ def create_dev_app(database_url: str) -> FastAPI:
 
 def run_dev_server(database_url: str, *, host: str, port: int) -> None:
     app = create_dev_app(database_url)
+    config = uvicorn.Config(app, host, port, access_log=False, timeout_graceful_shutdown=2)
     with run_jobs_on_threads(app, PERIODIC_JOBS):
-        uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
+        DevServer(config).run()
