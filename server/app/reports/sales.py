@@ -5,6 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select as select_columns
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlmodel import col, select
 
 from app.branches.service import list_branches
@@ -87,11 +88,14 @@ def list_top_products(context: Context, *, query: TopItemsQuery) -> list[Product
 
 def load_first_items(context: Context, product_ids: list[UUID]) -> dict[UUID, Item]:
     """Map each product to its first variant, whose swatch represents it."""
-    statement = select(Variant, Product).join(Product).where(col(Product.id).in_(product_ids))
-    items: dict[UUID, Item] = {}
-    for variant, product in context.session.exec(statement.order_by(col(Variant.sequence))):
-        items.setdefault(product.id, Item(variant, product))
-    return items
+    rows = context.session.exec(
+        select(Variant, Product)
+        .join(Product)
+        .where(col(Variant.product_id).in_(product_ids))
+        .ext(distinct_on(col(Variant.product_id)))
+        .order_by(col(Variant.product_id), col(Variant.sequence))
+    )
+    return {product.id: Item(variant, product) for variant, product in rows}
 
 
 def rank_staff(context: Context, *, query: ReportQuery) -> list[RankedSales]:
