@@ -1,24 +1,29 @@
 """The names and phone numbers that a phone stores, to pick a slip's customer offline."""
 
-from sqlmodel import col, func, select
+from sqlmodel import Text, cast, col, func, null, select
 
 from app.core.context import Context
+from app.core.sql_json import build_json_array, build_json_object
 from app.customers.models import Customer
-from app.customers.schemas import CustomerContact
 
 # The app stores the directory as one value, and Android cannot read one above 2 MB.
 MAX_CONTACT_COUNT = 10_000
 
 
-def list_contacts(context: Context) -> list[CustomerContact]:
-    """List customers with credit first, so that `MAX_CONTACT_COUNT` drops them last."""
-    statement = (
+def read_contacts_json(context: Context) -> str:
+    """Return a page of `CustomerContact`. `MAX_CONTACT_COUNT` drops customers with credit last."""
+    contacts = (
         select(Customer.id, Customer.name, Customer.phone)
+        .where(context.match_business(Customer))
         .order_by(col(Customer.credit_limit) == 0, Customer.name)
         .limit(MAX_CONTACT_COUNT)
+        .subquery()
+        .columns
     )
-    rows = context.session.connection().execute(statement).all()
-    return [CustomerContact(id=id, name=name, phone=phone) for id, name, phone in rows]
+    contact = build_json_object(id=contacts.id, name=contacts.name, phone=contacts.phone)
+    items = build_json_array(contact, order_by=contacts.name)
+    page = build_json_object(items=items, next_cursor=null())
+    return context.session.exec(select(cast(page, Text))).one()
 
 
 def compute_checksum(context: Context) -> str:

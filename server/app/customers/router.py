@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from app.auth.dependencies import ReadContext, WriteContext, require_permission
 from app.core.changes import Topic
@@ -60,9 +60,11 @@ def get_customer_aging(
     return aging.compute_aging(context, basis=query.basis, customer_id=id)
 
 
-@router.get("/customer-directory", dependencies=CAN_BUILD_SLIPS)
-def list_customer_contacts(context: ReadContext) -> Page[CustomerContact]:
-    return Page(items=directory.list_contacts(context), next_cursor=None)
+@router.get(
+    "/customer-directory", response_model=Page[CustomerContact], dependencies=CAN_BUILD_SLIPS
+)
+def list_customer_contacts(context: ReadContext) -> Response:
+    return Response(directory.read_contacts_json(context), media_type="application/json")
 
 
 @router.get("/customer-directory/checksum", dependencies=CAN_BUILD_SLIPS)

@@ -1,13 +1,6 @@
-"""The catalogue as phones download it: all of it once, then only what changed.
+"""The catalogue as phones download it: all of it once, then only what changed."""
 
-PostgreSQL builds the JSON of `CatalogueChanges`, since a model for each item doubles the time.
-"""
-
-from itertools import chain
-from typing import Any
-
-from pydantic.alias_generators import to_camel
-from sqlalchemy import BigInteger, Boolean, ColumnElement, Numeric, Text, Uuid, cast, select
+from sqlalchemy import BigInteger, Boolean, Text, Uuid, cast, select
 from sqlmodel import and_, bindparam, col, func, not_
 
 from app.branches.models import Branch
@@ -15,25 +8,12 @@ from app.businesses.models import Business
 from app.catalogue.models import BranchPrice, Product, Variant
 from app.core.context import Context
 from app.core.money import ZERO
+from app.core.sql_json import build_json_array, build_json_object
 from app.stock.low_stock import IS_ON_SALE, THRESHOLD
 from app.stock.models import Roll, RollStatus, StockLevel
 from app.sync.schemas import CatalogueChangesQuery
 
 PAGE_SIZE = 1000
-
-
-def build_json_object(**columns: Any) -> ColumnElement[Any]:
-    """Follow the API's conventions: camelCase keys, and decimals as strings."""
-    pairs = (
-        (to_camel(name), cast(column, Text) if isinstance(column.type, Numeric) else column)
-        for name, column in columns.items()
-    )
-    return func.json_build_object(*chain.from_iterable(pairs))
-
-
-def build_json_array(element: ColumnElement[Any], *, order_by: Any) -> ColumnElement[Any]:
-    elements = func.json_agg(element).aggregate_order_by(order_by)
-    return func.coalesce(elements, func.json_build_array())
 
 
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
