@@ -19,7 +19,7 @@ import {
   getSlipQueryKey,
   listSlipsInfiniteOptions,
 } from '../services/queries';
-import { type PagedQuery, usePagedQuery } from './paging';
+import { MAX_PAGE_SIZE, type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useCacheRecord } from './useCacheRecord';
 
@@ -31,7 +31,8 @@ export function useSlips(query: SlipFilter): PagedQuery<SlipRead> {
 
 /** The current branch's settlement queue, the longest wait first. */
 export function usePendingSlips(): PagedQuery<SlipRead> {
-  return useSlips({ branchId: useMember().branch.id, status: 'pending', oldestFirst: true });
+  const branchId = useMember().branch.id;
+  return useSlips({ branchId, status: 'pending', oldestFirst: true, limit: MAX_PAGE_SIZE });
 }
 
 export function useSlip(id: string): UseQueryResult<SlipRead> {

@@ -10,7 +10,7 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormatters, useMember } from '../../context/MemberContext';
-import { listPagedItems } from '../../hooks/paging';
+import { listPagedItems, MAX_PAGE_SIZE } from '../../hooks/paging';
 import { usePurchaseOrders } from '../../hooks/purchaseOrders';
 import { useSupplier, useSupplierEntries } from '../../hooks/suppliers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -83,7 +83,9 @@ function SupplierSummary({ supplier }: { supplier: SupplierRead }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatShortMoney } = useFormatters();
-  const orders = listPagedItems(usePurchaseOrders({ supplierId: supplier.id, openOnly: true }));
+  const orders = listPagedItems(
+    usePurchaseOrders({ supplierId: supplier.id, openOnly: true, limit: MAX_PAGE_SIZE }),
+  );
   const payable = new Big(supplier.payable);
   return (
     <>

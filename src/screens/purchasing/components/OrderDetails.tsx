@@ -11,7 +11,7 @@ import { Swatch } from '../../../components/Swatch';
 import { useFormatters } from '../../../context/MemberContext';
 import { getItemName } from '../../../domain/items';
 import { useGoodsReceipts } from '../../../hooks/goodsReceipts';
-import { listPagedItems } from '../../../hooks/paging';
+import { listPagedItems, MAX_PAGE_SIZE } from '../../../hooks/paging';
 import type { PurchaseOrderLineRead, PurchaseOrderRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { AmountCard } from '../../shared/AmountCard';
@@ -20,7 +20,7 @@ import { ReceiptRow, SupplierLinkRow, useOrderBadge } from './DocumentRows';
 export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatShortMoney } = useFormatters();
-  const receipts = listPagedItems(useGoodsReceipts({ poId: order.id }));
+  const receipts = listPagedItems(useGoodsReceipts({ poId: order.id, limit: MAX_PAGE_SIZE }));
   const showsProgress = order.status === 'partial' || order.status === 'received';
   const header = (
     <>

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { useFormatters } from '../../../context/MemberContext';
 import { sumLineQty } from '../../../domain/draftPricing';
 import type { StockTarget } from '../../../domain/stockTargets';
-import { listPagedItems } from '../../../hooks/paging';
+import { listPagedItems, MAX_PAGE_SIZE } from '../../../hooks/paging';
 import { useSlips } from '../../../hooks/slips';
 import { useRecordCount, useRemoveCount, useStoredCount } from '../../../hooks/stocktakes';
 import { useExpectedQty } from '../../../hooks/useExpectedQty';
@@ -42,7 +42,7 @@ export function CountSheet({
   const expectedQty = useExpectedQty(recordedQty, recordCount.error);
   const [isAddition, setIsAddition] = useState(false);
   const pendingSlips = listPagedItems(
-    useSlips({ branchId: stocktake.branchId, status: 'pending' }),
+    useSlips({ branchId: stocktake.branchId, status: 'pending', limit: MAX_PAGE_SIZE }),
   );
   const pendingQty = sumLineQty(
     pendingSlips.flatMap(slip => slip.lines),
