@@ -23,7 +23,8 @@ def list_branches(context: ReadContext) -> Page[BranchRead]:
 
 @router.post("/branches", status_code=201, dependencies=CAN_MANAGE)
 def create_branch(write: IdempotentWriteDep, body: BranchCreate) -> BranchRead:
-    branch = service.create_branch(write.context, body=body)
+    context = write.begin()
+    branch = service.create_branch(context, body=body)
     return write.store_response(BranchRead.model_validate(branch))
 
 

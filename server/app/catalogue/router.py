@@ -35,7 +35,8 @@ def list_tax_rates(context: ReadContext) -> Page[TaxRateRead]:
 
 @router.post("/tax-rates", status_code=201, dependencies=CAN_MANAGE)
 def create_tax_rate(write: IdempotentWriteDep, body: TaxRateCreate) -> TaxRateRead:
-    tax_rate = tax_rates.create_tax_rate(write.context, body=body)
+    context = write.begin()
+    tax_rate = tax_rates.create_tax_rate(context, body=body)
     return write.store_response(TaxRateRead.model_validate(tax_rate))
 
 
@@ -53,8 +54,9 @@ def list_products(
 
 @router.post("/products", status_code=201, dependencies=CAN_MANAGE)
 def create_product(write: IdempotentWriteDep, body: ProductCreate) -> ProductRead:
-    product = service.create_product(write.context, body=body)
-    return write.store_response(queries.read_product(write.context, product))
+    context = write.begin()
+    product = service.create_product(context, body=body)
+    return write.store_response(queries.read_product(context, product))
 
 
 @router.get("/products/{id}", dependencies=CAN_READ)
@@ -64,8 +66,9 @@ def get_product(context: ReadContext, id: UUID) -> ProductRead:
 
 @router.patch("/products/{id}", dependencies=CAN_MANAGE)
 def update_product(write: IdempotentWriteDep, id: UUID, body: ProductUpdate) -> ProductRead:
-    product = service.update_product(write.context, product_id=id, body=body)
-    return write.store_response(queries.read_product(write.context, product))
+    context = write.begin()
+    product = service.update_product(context, product_id=id, body=body)
+    return write.store_response(queries.read_product(context, product))
 
 
 @router.put("/branch-prices", dependencies=[require_permission(Permission.SET_BRANCH_PRICES)])

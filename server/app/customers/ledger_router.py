@@ -53,29 +53,33 @@ def get_ledger_entry(context: ReadContext, id: UUID) -> LedgerEntryDetailRead:
 def take_repayment(
     write: IdempotentWriteDep, id: UUID, body: RepaymentCreate
 ) -> LedgerEntryDetailRead:
-    entry = repayments.take_repayment(write.context, customer_id=id, body=body)
-    return write.store_response(ledger_queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = repayments.take_repayment(context, customer_id=id, body=body)
+    return write.store_response(ledger_queries.read_entry(context, entry))
 
 
 @router.post("/repayments/{id}/correct", dependencies=CAN_CORRECT)
 def correct_repayment(
     write: IdempotentWriteDep, id: UUID, body: RepaymentCorrection
 ) -> CorrectionRead:
-    correction = repayments.correct_repayment(write.context, entry_id=id, body=body)
-    return write.store_response(read_corrections(write.context, [correction])[0])
+    context = write.begin()
+    correction = repayments.correct_repayment(context, entry_id=id, body=body)
+    return write.store_response(read_corrections(context, [correction])[0])
 
 
 @router.post("/customers/{id}/opening-balance", status_code=201, dependencies=CAN_MANAGE_CREDIT)
 def set_opening_balance(
     write: IdempotentWriteDep, id: UUID, body: OpeningBalanceCreate
 ) -> LedgerEntryDetailRead:
-    entry = opening_balances.set_opening_balance(write.context, customer_id=id, body=body)
-    return write.store_response(ledger_queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = opening_balances.set_opening_balance(context, customer_id=id, body=body)
+    return write.store_response(ledger_queries.read_entry(context, entry))
 
 
 @router.post("/opening-balances/{id}/correct", dependencies=CAN_MANAGE_CREDIT)
 def correct_opening_balance(
     write: IdempotentWriteDep, id: UUID, body: OpeningBalanceCorrection
 ) -> CorrectionRead:
-    correction = opening_balances.correct_opening_balance(write.context, entry_id=id, body=body)
-    return write.store_response(read_corrections(write.context, [correction])[0])
+    context = write.begin()
+    correction = opening_balances.correct_opening_balance(context, entry_id=id, body=body)
+    return write.store_response(read_corrections(context, [correction])[0])

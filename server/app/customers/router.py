@@ -38,8 +38,9 @@ def list_customers(
 
 @router.post("/customers", status_code=201, dependencies=CAN_BUILD_SLIPS)
 def create_customer(write: IdempotentWriteDep, body: CustomerCreate) -> CustomerRead:
-    customer = service.create_customer(write.context, body=body)
-    return write.store_response(queries.read_customers(write.context, [customer])[0])
+    context = write.begin()
+    customer = service.create_customer(context, body=body)
+    return write.store_response(queries.read_customers(context, [customer])[0])
 
 
 @router.get("/customers/{id}", dependencies=CAN_SEE_LEDGERS)

@@ -32,8 +32,9 @@ def list_expenses(
 
 @router.post("/expenses", status_code=201)
 def create_expense(write: IdempotentWriteDep, body: ExpenseCreate) -> ExpenseRead:
-    expense = service.create_expense(write.context, body=body)
-    return write.store_response(queries.read_expense(write.context, expense))
+    context = write.begin()
+    expense = service.create_expense(context, body=body)
+    return write.store_response(queries.read_expense(context, expense))
 
 
 @router.get("/expenses/summary")
@@ -50,11 +51,13 @@ def get_expense(context: ReadContext, id: UUID) -> ExpenseRead:
 
 @router.patch("/expenses/{id}")
 def update_expense(write: IdempotentWriteDep, id: UUID, body: ExpenseUpdate) -> ExpenseRead:
-    expense = service.update_expense(write.context, expense_id=id, body=body)
-    return write.store_response(queries.read_expense(write.context, expense))
+    context = write.begin()
+    expense = service.update_expense(context, expense_id=id, body=body)
+    return write.store_response(queries.read_expense(context, expense))
 
 
 @router.delete("/expenses/{id}")
 def delete_expense(write: IdempotentWriteDep, id: UUID) -> ExpenseRead:
-    expense = service.delete_expense(write.context, expense_id=id)
-    return write.store_response(queries.read_expense(write.context, expense))
+    context = write.begin()
+    expense = service.delete_expense(context, expense_id=id)
+    return write.store_response(queries.read_expense(context, expense))

@@ -33,8 +33,9 @@ def list_goods_receipts(
 
 @router.post("/goods-receipts", status_code=201, dependencies=CAN_PURCHASE)
 def receive_goods(write: IdempotentWriteDep, body: GoodsReceiptCreate) -> GoodsReceiptRead:
-    receipt = service.receive_goods(write.context, body=body)
-    return write.store_response(queries.read_receipt(write.context, receipt))
+    context = write.begin()
+    receipt = service.receive_goods(context, body=body)
+    return write.store_response(queries.read_receipt(context, receipt))
 
 
 @router.get("/goods-receipts/{id}", dependencies=CAN_PURCHASE)
@@ -46,8 +47,9 @@ def get_goods_receipt(context: ReadContext, id: UUID) -> GoodsReceiptRead:
 def correct_goods_receipt(
     write: IdempotentWriteDep, id: UUID, body: GoodsReceiptCorrection
 ) -> GoodsReceiptRead:
-    receipt = corrections.correct_receipt(write.context, receipt_id=id, body=body)
-    return write.store_response(queries.read_receipt(write.context, receipt))
+    context = write.begin()
+    receipt = corrections.correct_receipt(context, receipt_id=id, body=body)
+    return write.store_response(queries.read_receipt(context, receipt))
 
 
 @router.get("/variants/{id}/last-cost", dependencies=CAN_PURCHASE)

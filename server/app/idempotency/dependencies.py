@@ -37,23 +37,46 @@ class WriteRequest:
 
 @dataclass(frozen=True)
 class IdempotentWrite:
-    context: Context
+    """A write that locks and commits on the endpoint's thread, which keeps the lock short."""
+
+    read_context: Context
     request: WriteRequest
+
+    def begin(self) -> Context:
+        """Verify the body's manager PIN, lock the business, and replay a repeated request."""
+        context = self.read_context
+        if self.request.approval:
+            context = replace(context, approver=verify_approval(context, self.request.approval))
+        context = begin_write(context)
+        if self.request.key:
+            self.replay_stored_response(self.request.key)
+        return context
+
+    def replay_stored_response(self, key: str) -> None:
+        record = self.read_context.session.exec(SELECT_RECORD, params={"key": key}).first()
+        if record is None:
+            return
+        if record.request_hash != self.request.request_hash:
+            raise IdempotencyKeyReusedError(f"key={key} was used for another request")
+        raise RepeatedRequestError(
+            Response(record.response_body, record.status_code, media_type="application/json")
+        )
 
     def store_response(self, response: ResponseT) -> ResponseT:
         """Commit the write with its `response`, which releases the business lock at once."""
+        context = self.read_context
         if self.request.key:
             record = IdempotencyRecord(
                 key=self.request.key,
-                business_id=self.context.business_id,
+                business_id=context.business_id,
                 request_hash=self.request.request_hash,
                 status_code=self.request.status_code,
                 response_body=response.model_dump_json(),
-                created_at=self.context.now,
+                created_at=context.now,
             )
-            self.context.session.add(record)
-        flush_as_batch(self.context.session)
-        self.context.session.commit()
+            context.session.add(record)
+        flush_as_batch(context.session)
+        context.session.commit()
         return response
 
 
@@ -87,22 +110,10 @@ async def read_write_request(
     )
 
 
-def begin_idempotent_write(
+async def get_idempotent_write(
     context: ReadContext, request: Annotated[WriteRequest, Depends(read_write_request)]
 ) -> IdempotentWrite:
-    """Verify the body's manager PIN, lock the business, and replay a repeated request."""
-    if request.approval:
-        context = replace(context, approver=verify_approval(context, request.approval))
-    context = begin_write(context)
-    if request.key and (
-        record := context.session.exec(SELECT_RECORD, params={"key": request.key}).first()
-    ):
-        if record.request_hash != request.request_hash:
-            raise IdempotencyKeyReusedError(f"key={request.key} was used for another request")
-        raise RepeatedRequestError(
-            Response(record.response_body, record.status_code, media_type="application/json")
-        )
     return IdempotentWrite(context, request)
 
 
-IdempotentWriteDep = Annotated[IdempotentWrite, Depends(begin_idempotent_write)]
+IdempotentWriteDep = Annotated[IdempotentWrite, Depends(get_idempotent_write)]

@@ -33,8 +33,9 @@ def list_purchase_orders(
 def create_purchase_order(
     write: IdempotentWriteDep, body: PurchaseOrderCreate
 ) -> PurchaseOrderRead:
-    order = service.create_order(write.context, body=body)
-    return write.store_response(queries.read_order(write.context, order))
+    context = write.begin()
+    order = service.create_order(context, body=body)
+    return write.store_response(queries.read_order(context, order))
 
 
 @router.get("/purchase-orders/{id}")
@@ -46,23 +47,27 @@ def get_purchase_order(context: ReadContext, id: UUID) -> PurchaseOrderRead:
 def update_purchase_order(
     write: IdempotentWriteDep, id: UUID, body: PurchaseOrderContent
 ) -> PurchaseOrderRead:
-    order = service.update_order(write.context, order_id=id, body=body)
-    return write.store_response(queries.read_order(write.context, order))
+    context = write.begin()
+    order = service.update_order(context, order_id=id, body=body)
+    return write.store_response(queries.read_order(context, order))
 
 
 @router.post("/purchase-orders/{id}/send")
 def send_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
-    order = service.send_order(write.context, order_id=id)
-    return write.store_response(queries.read_order(write.context, order))
+    context = write.begin()
+    order = service.send_order(context, order_id=id)
+    return write.store_response(queries.read_order(context, order))
 
 
 @router.post("/purchase-orders/{id}/cancel")
 def cancel_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
-    order = service.cancel_order(write.context, order_id=id)
-    return write.store_response(queries.read_order(write.context, order))
+    context = write.begin()
+    order = service.cancel_order(context, order_id=id)
+    return write.store_response(queries.read_order(context, order))
 
 
 @router.post("/purchase-orders/{id}/close")
 def close_purchase_order(write: IdempotentWriteDep, id: UUID) -> PurchaseOrderRead:
-    order = service.close_order(write.context, order_id=id)
-    return write.store_response(queries.read_order(write.context, order))
+    context = write.begin()
+    order = service.close_order(context, order_id=id)
+    return write.store_response(queries.read_order(context, order))

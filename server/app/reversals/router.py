@@ -25,8 +25,9 @@ router = APIRouter(
 
 @router.post("/slips/{id}/void")
 def void_slip(write: IdempotentWriteDep, id: UUID, body: SlipVoid) -> VoidRead:
-    reversal = service.void_slip(write.context, slip_id=id, body=body)
-    return write.store_response(queries.read_void(write.context, reversal))
+    context = write.begin()
+    reversal = service.void_slip(context, slip_id=id, body=body)
+    return write.store_response(queries.read_void(context, reversal))
 
 
 @router.get("/slips/{id}/void/preview", tags=[Topic.CUSTOMERS])
@@ -36,8 +37,9 @@ def preview_void(context: ReadContext, id: UUID) -> ReversalPreview:
 
 @router.post("/slips/{id}/returns", status_code=201)
 def create_return(write: IdempotentWriteDep, id: UUID, body: ReturnCreate) -> ReversalRead:
-    reversal = service.create_return(write.context, slip_id=id, body=body)
-    return write.store_response(queries.read_reversal(write.context, reversal))
+    context = write.begin()
+    reversal = service.create_return(context, slip_id=id, body=body)
+    return write.store_response(queries.read_reversal(context, reversal))
 
 
 @router.post("/slips/{id}/returns/preview")

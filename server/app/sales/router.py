@@ -34,8 +34,9 @@ def list_slips(context: ReadContext, query: Annotated[SlipQuery, Query()]) -> Pa
 
 @router.post("/slips", status_code=201, tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def create_slip(write: IdempotentWriteDep, body: SlipCreate) -> SlipRead:
-    record = service.create_slip(write.context, body=body)
-    return write.store_response(queries.read_slip(write.context, record))
+    context = write.begin()
+    record = service.create_slip(context, body=body)
+    return write.store_response(queries.read_slip(context, record))
 
 
 @router.get("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
@@ -45,22 +46,25 @@ def get_slip(context: ReadContext, id: UUID) -> SlipRead:
 
 @router.put("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipUpdate) -> SlipRead:
-    record = service.save_slip(write.context, slip_id=id, content=body)
-    return write.store_response(queries.read_slip(write.context, record))
+    context = write.begin()
+    record = service.save_slip(context, slip_id=id, content=body)
+    return write.store_response(queries.read_slip(context, record))
 
 
 @router.post("/slips/{id}/cancel", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def cancel_slip(write: IdempotentWriteDep, id: UUID, body: SlipCancellation) -> CancelledSlipRead:
-    record, remnants = cancellation.cancel_slip(write.context, slip_id=id, body=body)
-    slip = queries.read_slip(write.context, record)
+    context = write.begin()
+    record, remnants = cancellation.cancel_slip(context, slip_id=id, body=body)
+    slip = queries.read_slip(context, record)
     remnant_ids = [remnant.id for remnant in remnants]
     return write.store_response(CancelledSlipRead(**dict(slip), remnant_ids=remnant_ids))
 
 
 @router.post("/slips/{id}/settle", tags=[Topic.SLIPS], dependencies=CAN_SETTLE)
 def settle_slip(write: IdempotentWriteDep, id: UUID, body: SlipSettlement) -> SlipRead:
-    record = settlement.settle_slip(write.context, slip_id=id, body=body)
-    return write.store_response(queries.read_slip(write.context, record))
+    context = write.begin()
+    record = settlement.settle_slip(context, slip_id=id, body=body)
+    return write.store_response(queries.read_slip(context, record))
 
 
 # Not tagged with the slips topic: a refetch after each sale would reorder the buttons.

@@ -40,8 +40,9 @@ def list_shifts(context: ReadContext, query: Annotated[ShiftQuery, Query()]) -> 
 
 @router.post("/shifts", status_code=201, dependencies=CAN_HANDLE_PAYMENTS)
 def open_shift(write: IdempotentWriteDep, body: ShiftCreate) -> ShiftRead:
-    shift = service.open_shift(write.context, body=body)
-    return write.store_response(queries.read_shift(write.context, shift))
+    context = write.begin()
+    shift = service.open_shift(context, body=body)
+    return write.store_response(queries.read_shift(context, shift))
 
 
 @router.get("/shifts/current", dependencies=CAN_HANDLE_PAYMENTS)
@@ -63,8 +64,9 @@ def get_shift(context: ReadContext, id: UUID) -> ShiftDetailRead:
 
 @router.post("/shifts/{id}/close", dependencies=CAN_HANDLE_PAYMENTS)
 def close_shift(write: IdempotentWriteDep, id: UUID, body: ShiftClosing) -> ShiftDetailRead:
-    shift = service.close_shift(write.context, shift_id=id, body=body)
-    return write.store_response(queries.read_shift_detail(write.context, shift))
+    context = write.begin()
+    shift = service.close_shift(context, shift_id=id, body=body)
+    return write.store_response(queries.read_shift_detail(context, shift))
 
 
 # `write` reads and verifies the PIN; `_body` declares it in the OpenAPI document.
@@ -72,16 +74,18 @@ def close_shift(write: IdempotentWriteDep, id: UUID, body: ShiftClosing) -> Shif
 def approve_shift(
     write: IdempotentWriteDep, id: UUID, _body: ShiftApproval | None = None
 ) -> ShiftDetailRead:
-    shift = service.approve_shift(write.context, shift_id=id)
-    return write.store_response(queries.read_shift_detail(write.context, shift))
+    context = write.begin()
+    shift = service.approve_shift(context, shift_id=id)
+    return write.store_response(queries.read_shift_detail(context, shift))
 
 
 @router.post("/shifts/{id}/cash-movements", status_code=201, dependencies=CAN_HANDLE_PAYMENTS)
 def create_cash_movement(
     write: IdempotentWriteDep, id: UUID, body: CashMovementCreate
 ) -> CashMovementRead:
-    movement = cash_movements.create_cash_movement(write.context, shift_id=id, content=body)
-    return write.store_response(read_cash_movement(write.context, movement))
+    context = write.begin()
+    movement = cash_movements.create_cash_movement(context, shift_id=id, content=body)
+    return write.store_response(read_cash_movement(context, movement))
 
 
 @router.get("/cash-movements/{id}", dependencies=CAN_HANDLE_PAYMENTS)
@@ -93,8 +97,9 @@ def get_cash_movement(context: ReadContext, id: UUID) -> CashMovementRead:
 def correct_cash_movement(
     write: IdempotentWriteDep, id: UUID, body: CashMovementCorrection
 ) -> CashMovementRead:
-    original = cash_movements.correct_cash_movement(write.context, movement_id=id, body=body)
-    return write.store_response(read_cash_movement(write.context, original))
+    context = write.begin()
+    original = cash_movements.correct_cash_movement(context, movement_id=id, body=body)
+    return write.store_response(read_cash_movement(context, original))
 
 
 @router.get("/reconciliation", dependencies=CAN_HANDLE_PAYMENTS)

@@ -49,8 +49,9 @@ def list_variant_movements(
 
 @router.post("/stock-adjustments", status_code=201, dependencies=CAN_MANAGE)
 def adjust_stock(write: IdempotentWriteDep, body: StockAdjustmentCreate) -> StockMovementRead:
-    movement = service.adjust_stock(write.context, body=body)
-    return write.store_response(queries.read_movements(write.context, [movement])[0])
+    context = write.begin()
+    movement = service.adjust_stock(context, body=body)
+    return write.store_response(queries.read_movements(context, [movement])[0])
 
 
 @router.get("/rolls", dependencies=CAN_READ)
@@ -60,8 +61,9 @@ def list_rolls(context: ReadContext, query: Annotated[RollQuery, Query()]) -> Pa
 
 @router.post("/rolls", status_code=201, dependencies=CAN_MANAGE)
 def create_roll(write: IdempotentWriteDep, body: RollCreate) -> RollRead:
-    rolls = service.add_rolls(write.context, branch_id=body.branch_id, bodies=[body])
-    return write.store_response(queries.read_rolls(write.context, rolls)[0])
+    context = write.begin()
+    rolls = service.add_rolls(context, branch_id=body.branch_id, bodies=[body])
+    return write.store_response(queries.read_rolls(context, rolls)[0])
 
 
 @router.get("/rolls/{id}", dependencies=CAN_READ)

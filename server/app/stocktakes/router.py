@@ -34,8 +34,9 @@ def list_stocktakes(
 
 @router.post("/stocktakes", status_code=201)
 def start_stocktake(write: IdempotentWriteDep, body: StocktakeCreate) -> StocktakeRead:
-    stocktake = service.start_stocktake(write.context, branch_id=body.branch_id)
-    return write.store_response(queries.read_stocktake(write.context, stocktake))
+    context = write.begin()
+    stocktake = service.start_stocktake(context, branch_id=body.branch_id)
+    return write.store_response(queries.read_stocktake(context, stocktake))
 
 
 @router.get("/stocktakes/{id}")
@@ -54,14 +55,16 @@ def list_stocktake_counts(
 def record_stocktake_count(
     write: IdempotentWriteDep, id: UUID, body: StocktakeCountCreate
 ) -> StocktakeCountRead:
-    count = counts.record_count(write.context, stocktake_id=id, body=body)
-    return write.store_response(queries.read_counts(write.context, [count])[0])
+    context = write.begin()
+    count = counts.record_count(context, stocktake_id=id, body=body)
+    return write.store_response(queries.read_counts(context, [count])[0])
 
 
 @router.delete("/stocktake-counts/{id}")
 def remove_stocktake_count(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
-    stocktake = counts.remove_count(write.context, count_id=id)
-    return write.store_response(queries.read_stocktake(write.context, stocktake))
+    context = write.begin()
+    stocktake = counts.remove_count(context, count_id=id)
+    return write.store_response(queries.read_stocktake(context, stocktake))
 
 
 @router.get("/stocktakes/{id}/uncounted", tags=[Topic.STOCK])
@@ -74,11 +77,13 @@ def list_uncounted_lines(
 
 @router.post("/stocktakes/{id}/post")
 def post_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
-    stocktake = service.post_stocktake(write.context, stocktake_id=id)
-    return write.store_response(queries.read_stocktake(write.context, stocktake))
+    context = write.begin()
+    stocktake = service.post_stocktake(context, stocktake_id=id)
+    return write.store_response(queries.read_stocktake(context, stocktake))
 
 
 @router.post("/stocktakes/{id}/cancel")
 def cancel_stocktake(write: IdempotentWriteDep, id: UUID) -> StocktakeRead:
-    stocktake = service.cancel_stocktake(write.context, stocktake_id=id)
-    return write.store_response(queries.read_stocktake(write.context, stocktake))
+    context = write.begin()
+    stocktake = service.cancel_stocktake(context, stocktake_id=id)
+    return write.store_response(queries.read_stocktake(context, stocktake))

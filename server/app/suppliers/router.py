@@ -44,7 +44,8 @@ def list_suppliers(
 
 @router.post("/suppliers", status_code=201, dependencies=CAN_PURCHASE)
 def create_supplier(write: IdempotentWriteDep, body: SupplierCreate) -> SupplierRead:
-    supplier = service.create_supplier(write.context, body=body)
+    context = write.begin()
+    supplier = service.create_supplier(context, body=body)
     return write.store_response(SupplierRead.model_validate(supplier))
 
 
@@ -74,29 +75,33 @@ def get_supplier_entry(context: ReadContext, id: UUID) -> SupplierEntryRead:
 def set_opening_payable(
     write: IdempotentWriteDep, id: UUID, body: OpeningPayableFields
 ) -> SupplierEntryRead:
-    entry = opening_payables.set_opening_payable(write.context, supplier_id=id, body=body)
-    return write.store_response(queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = opening_payables.set_opening_payable(context, supplier_id=id, body=body)
+    return write.store_response(queries.read_entry(context, entry))
 
 
 @router.post("/opening-payables/{id}/correct", dependencies=CAN_SET_OPENING)
 def correct_opening_payable(
     write: IdempotentWriteDep, id: UUID, body: OpeningPayableCorrection
 ) -> SupplierEntryRead:
-    entry = opening_payables.correct_opening_payable(write.context, entry_id=id, body=body)
-    return write.store_response(queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = opening_payables.correct_opening_payable(context, entry_id=id, body=body)
+    return write.store_response(queries.read_entry(context, entry))
 
 
 @router.post("/suppliers/{id}/payments", status_code=201, dependencies=CAN_PURCHASE)
 def pay_supplier(
     write: IdempotentWriteDep, id: UUID, body: SupplierPaymentCreate
 ) -> SupplierEntryRead:
-    entry = payments.pay_supplier(write.context, supplier_id=id, body=body)
-    return write.store_response(queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = payments.pay_supplier(context, supplier_id=id, body=body)
+    return write.store_response(queries.read_entry(context, entry))
 
 
 @router.post("/supplier-payments/{id}/correct", dependencies=CAN_CORRECT)
 def correct_supplier_payment(
     write: IdempotentWriteDep, id: UUID, body: SupplierPaymentCorrection
 ) -> SupplierEntryRead:
-    entry = payments.correct_payment(write.context, entry_id=id, body=body)
-    return write.store_response(queries.read_entry(write.context, entry))
+    context = write.begin()
+    entry = payments.correct_payment(context, entry_id=id, body=body)
+    return write.store_response(queries.read_entry(context, entry))

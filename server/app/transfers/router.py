@@ -46,8 +46,9 @@ def list_transfers(
 
 @router.post("/transfers", status_code=201, dependencies=CAN_MANAGE)
 def create_transfer(write: IdempotentWriteDep, body: TransferCreate) -> TransferRead:
-    transfer = service.create_transfer(write.context, body=body)
-    return write.store_response(queries.read_transfer(write.context, transfer))
+    context = write.begin()
+    transfer = service.create_transfer(context, body=body)
+    return write.store_response(queries.read_transfer(context, transfer))
 
 
 @router.get("/transfers/{id}", dependencies=CAN_MANAGE)
@@ -57,23 +58,27 @@ def get_transfer(context: ReadContext, id: UUID) -> TransferRead:
 
 @router.put("/transfers/{id}", dependencies=CAN_MANAGE)
 def update_transfer(write: IdempotentWriteDep, id: UUID, body: TransferContent) -> TransferRead:
-    transfer = service.update_transfer(write.context, transfer_id=id, body=body)
-    return write.store_response(queries.read_transfer(write.context, transfer))
+    context = write.begin()
+    transfer = service.update_transfer(context, transfer_id=id, body=body)
+    return write.store_response(queries.read_transfer(context, transfer))
 
 
 @router.post("/transfers/{id}/send", dependencies=CAN_MANAGE)
 def send_transfer(write: IdempotentWriteDep, id: UUID) -> TransferRead:
-    transfer = service.send_transfer(write.context, transfer_id=id)
-    return write.store_response(queries.read_transfer(write.context, transfer))
+    context = write.begin()
+    transfer = service.send_transfer(context, transfer_id=id)
+    return write.store_response(queries.read_transfer(context, transfer))
 
 
 @router.post("/transfers/{id}/receive", dependencies=CAN_MANAGE)
 def receive_transfer(write: IdempotentWriteDep, id: UUID, body: TransferReceipt) -> TransferRead:
-    transfer = service.receive_transfer(write.context, transfer_id=id, body=body)
-    return write.store_response(queries.read_transfer(write.context, transfer))
+    context = write.begin()
+    transfer = service.receive_transfer(context, transfer_id=id, body=body)
+    return write.store_response(queries.read_transfer(context, transfer))
 
 
 @router.post("/transfers/{id}/cancel", dependencies=CAN_MANAGE)
 def cancel_transfer(write: IdempotentWriteDep, id: UUID) -> TransferRead:
-    transfer = service.cancel_transfer(write.context, transfer_id=id)
-    return write.store_response(queries.read_transfer(write.context, transfer))
+    context = write.begin()
+    transfer = service.cancel_transfer(context, transfer_id=id)
+    return write.store_response(queries.read_transfer(context, transfer))
