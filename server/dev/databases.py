@@ -47,7 +47,14 @@ def create_database(database_url: str) -> None:
 def drop_database(database_url: str) -> None:
     name = sql.Identifier(str(make_url(database_url).database))
     with connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        # WITH (FORCE) fails on an autovacuum worker, which only a superuser may signal.
+        # A plain DROP stops that worker itself, and waits for the terminated connections.
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = %s AND usename = session_user",
+            [make_url(database_url).database],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(name))
 
 
 def build_alembic_config(database_url: str) -> Config:
