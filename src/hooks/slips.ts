@@ -19,7 +19,7 @@ import {
   getSlipQueryKey,
   listSlipsInfiniteOptions,
 } from '../services/queries';
-import { MAX_PAGE_SIZE, type PagedQuery, usePagedQuery } from './paging';
+import { type PagedQuery, useAllPages, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useCacheRecord } from './useCacheRecord';
 
@@ -29,10 +29,9 @@ export function useSlips(query: SlipFilter): PagedQuery<SlipRead> {
   return usePagedQuery(listSlipsInfiniteOptions({ query }));
 }
 
-/** The current branch's settlement queue, the longest wait first. */
-export function usePendingSlips(): PagedQuery<SlipRead> {
-  const branchId = useMember().branch.id;
-  return useSlips({ branchId, status: 'pending', oldestFirst: true, limit: MAX_PAGE_SIZE });
+/** The whole settlement queue of `branchId`, the longest wait first. */
+export function usePendingSlips(branchId: string): PagedQuery<SlipRead> {
+  return useAllPages(listSlipsInfiniteOptions, { branchId, status: 'pending', oldestFirst: true });
 }
 
 export function useSlip(id: string): UseQueryResult<SlipRead> {

@@ -1,3 +1,4 @@
+import { useMember } from '../context/MemberContext';
 import { useCatalogue } from '../hooks/catalogue';
 import { useCustomerDirectorySync } from '../hooks/customerDirectory';
 import { useOutboxReplay } from '../hooks/outbox';
@@ -10,7 +11,7 @@ export function BackgroundSync(): null {
   useCatalogue();
   useTaxRates();
   useCustomerDirectorySync();
-  usePendingSlips();
+  usePendingSlips(useMember().branch.id);
   useOutboxReplay();
   useLiveUpdates();
   return null;

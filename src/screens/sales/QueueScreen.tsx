@@ -24,7 +24,7 @@ export function QueueScreen(): ReactNode {
   const navigation = useAppNavigation();
   const { branch } = useMember();
   const isOnline = useIsOnline();
-  const slips = usePendingSlips();
+  const slips = usePendingSlips(branch.id);
   const outbox = useAppSelector(selectOwnOutbox);
   const count = listPagedItems(slips).length;
   const [now, setNow] = useState(Date.now);

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../../components/Chip';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
 import { RollGauge } from '../../../components/RollGauge';
-import { useFormatters } from '../../../context/MemberContext';
+import { useFormatters, useMember } from '../../../context/MemberContext';
 import { computeLongestCut, findQtyError } from '../../../domain/cuts';
 import { type StockSource, sumLineQty } from '../../../domain/draftPricing';
 import { listPagedItems } from '../../../hooks/paging';
@@ -29,7 +29,8 @@ export function QtyEntry({ item, source, entry, isOverDiscounted }: QtyEntryProp
   const { t } = useTranslation();
   const { formatQty } = useFormatters();
   const draftId = useSlipDrafts().draft?.id;
-  const otherSlips = listPagedItems(usePendingSlips()).filter(slip => slip.id !== draftId);
+  const pendingSlips = usePendingSlips(useMember().branch.id);
+  const otherSlips = listPagedItems(pendingSlips).filter(slip => slip.id !== draftId);
   const pendingQty = sumLineQty(
     otherSlips.flatMap(slip => slip.lines),
     item.variantId,
