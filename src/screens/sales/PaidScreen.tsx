@@ -2,8 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Row } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { ReceiptView } from '../../components/ReceiptView';
 import { ScannerInput } from '../../components/ScannerInput';
@@ -17,6 +15,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SlipRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { ReceiptActions } from '../shared/ReceiptActions';
+import { NextSlipButtons } from './components/NextSlipButtons';
 
 export function PaidScreen({
   route,
@@ -47,22 +46,7 @@ function PaidView({ slip, isFromQueue }: { slip: SlipRead; isFromQueue: boolean 
             fileName={`slip-${slip.number}`}
             onSheetToggle={setIsSheetOpen}
           />
-          <Row gap="sm">
-            <Button
-              fills
-              variant="secondary"
-              label={t('common.done')}
-              onPress={() => navigation.popToTop()}
-            />
-            <Button
-              fills
-              icon="add"
-              label={t('sales.nextSlip')}
-              onPress={() =>
-                isFromQueue ? navigation.goBack() : navigation.replace('SlipBuilder')
-              }
-            />
-          </Row>
+          <NextSlipButtons isFromQueue={isFromQueue} />
         </>
       }
     >

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Row, Stack } from '../../components/Layout';
+import { Stack } from '../../components/Layout';
 import { ScannerInput } from '../../components/ScannerInput';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SuccessMark } from '../../components/SuccessMark';
 import { useFormatters } from '../../context/MemberContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { NextSlipButtons } from './components/NextSlipButtons';
 
 type Props = StaticScreenProps<{
   quotedTotal: string;
@@ -26,24 +26,7 @@ export function SlipSentScreen({ route }: Props): ReactNode {
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
   return (
-    <Screen
-      footer={
-        <Row gap="sm">
-          <Button
-            fills
-            variant="secondary"
-            label={t('common.done')}
-            onPress={() => navigation.popToTop()}
-          />
-          <Button
-            fills
-            icon="add"
-            label={t('sales.nextSlip')}
-            onPress={() => navigation.replace('SlipBuilder')}
-          />
-        </Row>
-      }
-    >
+    <Screen footer={<NextSlipButtons />}>
       <ScrollContent>
         {stored ? (
           <Stack gap="lg" justify="center" fills>
