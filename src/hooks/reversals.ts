@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useMember } from '../context/MemberContext';
 import {
   createReturn,
   type PageReversalRead,
@@ -26,10 +25,7 @@ import { useCacheRecord } from './useCacheRecord';
 const UNCACHED = { gcTime: 0, persister: undefined };
 
 export function useSlipReversals(slipId: string): UseQueryResult<PageReversalRead> {
-  return useQuery({
-    ...listSlipReversalsOptions({ path: { id: slipId } }),
-    enabled: useMember().hasPermission('handle_payments'),
-  });
+  return useQuery(listSlipReversalsOptions({ path: { id: slipId } }));
 }
 
 export function useReversal(id: string): UseQueryResult<ReversalRead> {

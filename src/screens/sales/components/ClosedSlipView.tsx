@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { SlipRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { ReceiptActions } from '../../shared/ReceiptActions';
-import { ReversalList } from '../../shared/ReversalList';
+import { ReversalList } from './ReversalList';
 import { SlipHeaderCard } from './SlipHeaderCard';
 import { SlipSummary } from './SlipSummary';
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '../../components/Card';
-import { ListRow } from '../../components/ListRow';
-import { SectionTitle } from '../../components/SectionTitle';
-import { useFormatters, useMember } from '../../context/MemberContext';
-import { useSlipReversals } from '../../hooks/reversals';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { joinParts } from '../../utils/formatters';
+import { RowGroup } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { useFormatters, useMember } from '../../../context/MemberContext';
+import { useSlipReversals } from '../../../hooks/reversals';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { joinParts } from '../../../utils/formatters';
 
 /** The section that lists a slip's returns and its void. It draws nothing if there are none. */
 export function ReversalList({ slipId }: { slipId: string }): ReactNode {
