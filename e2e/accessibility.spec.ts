@@ -64,4 +64,10 @@ test('the main screens and sheets have no serious accessibility violation', asyn
     await phone.tapButton('Edit customer');
     await expectNoViolations(phone, 'Save customer');
   });
+
+  await test.step('a sheet above another', async () => {
+    await phone.fillField('Name', 'Ayesha Boutique');
+    await phone.tapButton('Close');
+    await expectNoViolations(phone, 'Keep editing');
+  });
 });

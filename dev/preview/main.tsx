@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { App } from '../../App';
+import { ModalComponentContext } from '../../src/components/AppModal';
 import { TextComponentContext } from '../../src/components/AppText';
+import { DialogModal } from './DialogModal';
 import { FittingText } from './FittingText';
 import { Workbench } from './panel/Workbench';
 import { PreviewPhone } from './PreviewPhone';
@@ -20,7 +22,9 @@ function PhoneScreen({ phone }: { phone: PreviewPhone }): ReactNode {
   return (
     <View style={{ flex: 1 }} {...{ dir: i18n.dir() }}>
       <TextComponentContext value={FittingText}>
-        <App {...phone.dependencies} />
+        <ModalComponentContext value={DialogModal}>
+          <App {...phone.dependencies} />
+        </ModalComponentContext>
       </TextComponentContext>
     </View>
   );

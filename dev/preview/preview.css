@@ -13,6 +13,25 @@ body,
   overflow: hidden;
 }
 
+/* A modal is transparent and fills the screen. */
+dialog[open] {
+  display: flex;
+  flex-direction: column;
+  width: 100%;
+  max-width: none;
+  height: 100%;
+  max-height: none;
+  padding: 0;
+  overflow: clip;
+  border: 0;
+  outline: none;
+  background: none;
+}
+
+dialog::backdrop {
+  background: none;
+}
+
 /* The app draws its own focus ring around a field. */
 input,
 textarea {

@@ -1,5 +1,12 @@
-import { createContext, type ReactNode, useContext, useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Platform } from 'react-native';
+import {
+  createContext,
+  type JSXElementConstructor,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, type ModalProps, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -10,6 +17,14 @@ import { useAppTheme } from '../context/AppThemeContext';
 const IOS_PRESENTATION_DELAY_MS = 60;
 
 const IsInModalContext = createContext(false);
+
+export interface ModalComponentProps extends ModalProps {
+  onRequestClose: () => void;
+}
+
+/** The component that presents a modal. An entry point can provide another one. */
+export const ModalComponentContext =
+  createContext<JSXElementConstructor<ModalComponentProps>>(Modal);
 
 interface AppModalProps {
   label: string;
@@ -22,6 +37,7 @@ interface AppModalProps {
 export function AppModal({ label, onRequestClose, children }: AppModalProps): ReactNode {
   const { direction } = useAppTheme();
   const isNested = useContext(IsInModalContext);
+  const ModalComponent = useContext(ModalComponentContext);
   const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
 
   useEffect(() => {
@@ -48,7 +64,7 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
   if (isNested && Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>;
 
   return (
-    <Modal
+    <ModalComponent
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -58,6 +74,6 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
       onRequestClose={onRequestClose}
     >
       {content}
-    </Modal>
+    </ModalComponent>
   );
 }
