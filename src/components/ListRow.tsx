@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { type ColorName, spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { FigureRow } from './FigureRow';
 import { Icon, type IconName, IconTile } from './Icon';
-import { Row } from './Layout';
+import { Row, Stack } from './Layout';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -22,13 +23,27 @@ export interface ListRowProps {
   badge?: BadgeProps | false | null;
   /** In place of the chevron. A row with a control here must have no `onPress`. */
   trailing?: ReactNode;
+  /** For a screen reader, on a row that is a choice. */
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
+/** On a narrow screen, the value and badge have a line of their own under the text. */
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, icon, tone, leading, value, valueColor, valueCaption, badge } = props;
-  const { trailing, onPress } = props;
+  const { trailing, isSelected, onPress } = props;
+  const isNarrow = useIsNarrowScreen();
   const hasChevron = onPress && !value && trailing === undefined;
+  const description = (
+    <>
+      <AppText preset="rowTitle">{title}</AppText>
+      {subtitle ? (
+        <AppText preset="caption" color="textSecondary">
+          {subtitle}
+        </AppText>
+      ) : null}
+    </>
+  );
   const figure = (value || badge) && (
     <>
       {value ? (
@@ -47,14 +62,20 @@ export function ListRow(props: ListRowProps): ReactNode {
   const content = (
     <Row style={styles.row}>
       {icon ? <IconTile name={icon} tone={tone} /> : leading}
-      <FigureRow figure={figure} style={styles.text}>
-        <AppText preset="rowTitle">{title}</AppText>
-        {subtitle ? (
-          <AppText preset="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </FigureRow>
+      {isNarrow ? (
+        <Stack fills style={styles.lines}>
+          {description}
+          {figure ? (
+            <Row wraps justify="space-between" style={styles.figureLine}>
+              {figure}
+            </Row>
+          ) : null}
+        </Stack>
+      ) : (
+        <FigureRow figure={figure} style={styles.text}>
+          {description}
+        </FigureRow>
+      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
@@ -62,7 +83,11 @@ export function ListRow(props: ListRowProps): ReactNode {
   if (!onPress) return content;
   const label = [title, subtitle, value, valueCaption, badge && badge.label].filter(Boolean);
   return (
-    <Touchable label={label.join(', ')} onPress={() => onPress()}>
+    <Touchable
+      label={label.join(', ')}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+    >
       {content}
     </Touchable>
   );
@@ -92,5 +117,7 @@ export function ValueRow({ label, value, valueColor, isTotal = false }: ValueRow
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   text: { flex: 1 },
+  lines: { gap: 2 },
+  figureLine: { columnGap: spacing.sm, rowGap: 2 },
   valueRow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -31,6 +31,7 @@ export function SelectSheet<Value>(props: SelectSheetProps<Value>): ReactNode {
             key={index}
             {...row}
             title={label}
+            isSelected={optionValue === value}
             trailing={optionValue === value && <Icon name="checkmark-circle" color="brandText" />}
             onPress={() => {
               onClose();
