@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { describeError, hasErrorCode } from '../services/apiErrors';
 import { spacing, type Tone } from '../theme';
 import { AppText } from './AppText';
@@ -29,12 +30,17 @@ export function EmptyState({
   tone,
   actions = [],
 }: EmptyStateProps): ReactNode {
+  const isShort = useIsShortScreen();
   return (
-    <Stack gap="xl" justify="center" style={styles.state}>
-      <Stack gap="lg" align="center">
-        {icon ? <IconTile name={icon} tone={tone} size={76} /> : <SwatchFan />}
-        <Stack gap="sm">
-          <AppText role="heading" preset="metric" align="center">
+    <Stack
+      gap={isShort ? 'lg' : 'xl'}
+      justify="center"
+      style={[styles.state, isShort && styles.shortState]}
+    >
+      <Stack gap={isShort ? 'md' : 'lg'} align="center">
+        {icon ? <IconTile name={icon} tone={tone} size={isShort ? 52 : 76} /> : <SwatchFan />}
+        <Stack gap={isShort ? 'xs' : 'sm'}>
+          <AppText role="heading" preset={isShort ? 'title' : 'metric'} align="center">
             {title}
           </AppText>
           {message ? (
@@ -115,6 +121,7 @@ function SwatchFan(): ReactNode {
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  shortState: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   fan: { marginBottom: spacing.sm },
   sideSwatch: { marginHorizontal: -20, marginTop: spacing.lg },
   frontSwatch: { zIndex: 1 },

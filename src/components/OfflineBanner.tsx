@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { selectUnsentSlips, useAppSelector } from '../features/store';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { joinParts } from '../utils/formatters';
 import { Banner } from './Banner';
 
+/** On a short screen it has no hint, which would take the content's space. */
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSignedIn = useAppSelector(state => state.session.memberId !== null);
   const count = useAppSelector(selectUnsentSlips).length;
+  const isShortScreen = useIsShortScreen();
   if (isOnline) return null;
+  const hint = t(isSignedIn ? 'states.offlineHint' : 'states.checkConnection');
   return (
     <Banner
       icon="cloud-offline-outline"
       title={joinParts(t('states.offline'), count > 0 && t('states.unsentSlips', { count }))}
-      message={t(isSignedIn ? 'states.offlineHint' : 'states.checkConnection')}
+      message={isShortScreen ? undefined : hint}
     />
   );
 }

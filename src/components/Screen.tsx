@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../context/AppThemeContext';
+import { hasErrorCode } from '../services/apiErrors';
 import { FLOATING_SHADOWS, GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
 import { Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
@@ -13,24 +14,28 @@ export interface ScreenProps extends ScreenHeaderProps {
   toolbar?: ReactNode;
   /** The floating bar with the screen's main action. It stays above the keyboard. */
   footer?: ReactNode;
+  /** The query of the screen's list. If it is not allowed, the screen offers no controls. */
+  query?: { error: unknown };
   /** A `ScrollContent` or a list, and any open sheets. */
   children: ReactNode;
 }
 
 /** The frame of every screen. Without a `title` it has no header. */
-export function Screen({ toolbar, footer, children, ...header }: ScreenProps): ReactNode {
+export function Screen({ toolbar, footer, query, children, ...header }: ScreenProps): ReactNode {
   const styles = useStyles();
   const hasHeader = header.title !== undefined;
+  const isAllowed = !hasErrorCode(query?.error, 'not_allowed');
+  const hasFooter = isAllowed && Boolean(footer);
   return (
     <SafeAreaView style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Stack style={[styles.top, !hasHeader && styles.withoutHeader]}>
-          {hasHeader && <ScreenHeader {...header} />}
+          {hasHeader && <ScreenHeader {...header} actions={isAllowed ? header.actions : []} />}
           <OfflineBanner />
-          {toolbar}
+          {isAllowed && toolbar}
         </Stack>
-        <View style={[styles.content, Boolean(footer) && styles.underFooter]}>{children}</View>
-        {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+        <View style={[styles.content, hasFooter && styles.underFooter]}>{children}</View>
+        {hasFooter && <Stack style={styles.footer}>{footer}</Stack>}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
