@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -54,13 +54,18 @@ export function Sheet(props: SheetProps): ReactNode {
     transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE + dragOffset.get() }],
   }));
 
+  // A late `onClose` would close the next sheet of the same screen.
+  const closeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(closeTimer.current), []);
+
   function dismissSheet(): void {
     if (canDismiss?.() === false) {
       dragOffset.set(withTiming(0));
       return;
     }
     progress.set(withTiming(0, { duration: EXIT_DURATION_MS }));
-    setTimeout(onClose, EXIT_DURATION_MS);
+    clearTimeout(closeTimer.current);
+    closeTimer.current = setTimeout(onClose, EXIT_DURATION_MS);
   }
 
   const dragGesture = usePanGesture({
