@@ -6,12 +6,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../context/AppThemeContext';
 import { type Toast, ToastContext } from '../context/ToastContext';
 import { useEntrance } from '../hooks/useEntrance';
-import { FLOATING_SHADOWS, GUTTER, MAX_CONTENT_WIDTH, radius } from '../theme';
+import {
+  FLOATING_SHADOWS,
+  GUTTER,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '../theme';
 import { Banner } from './Banner';
 
 const VISIBLE_DURATION_MS = 3000;
-// The toast stays clear of the screen's title and back button.
-const HEADER_HEIGHT = 68;
 const ACTION_DURATION_MS = 5000;
 
 /** Draws the toasts of `useShowToast` above `children`. */
@@ -54,7 +59,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       style={[
         styles.frame,
         !action && styles.untouchable,
-        { top: insets.top + HEADER_HEIGHT, direction },
+        { top: insets.top + spacing.sm, direction },
       ]}
     >
       <Animated.View style={[styles.toast, { boxShadow: FLOATING_SHADOWS[scheme] }, entranceStyle]}>
@@ -72,15 +77,16 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 const styles = StyleSheet.create({
   frame: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
-    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     pointerEvents: 'box-none',
   },
   untouchable: { pointerEvents: 'none' },
+  // It covers the screen's title, so that the back button and the changed content stay in view.
   toast: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    marginStart: GUTTER + MIN_TOUCH_SIZE + spacing.xs,
+    marginEnd: spacing.md,
     borderRadius: radius.button,
   },
 });
