@@ -53,7 +53,7 @@ export function PrivacyScreen(): ReactNode {
   );
 }
 
-/** Unlike a `ListRow`, it never truncates its text. */
+/** Unlike a `ListRow`, it keeps its icon beside the first line of a long text. */
 function TopicRow({ topic }: { topic: keyof typeof TOPIC_ICONS }): ReactNode {
   const { t } = useTranslation();
   return (

@@ -35,6 +35,7 @@ export function SettingsScreen(): ReactNode {
             leading={<Avatar name={member.displayName} />}
             title={joinParts(member.displayName, t(`common.roles.${member.role}`))}
             subtitle={member.email}
+            onPress={() => navigation.navigate('Account')}
           />
         </RowGroup>
         {groups.map(({ name, links }) => (

@@ -42,18 +42,22 @@ function StaffList({ members, invites }: StaffListProps): ReactNode {
   const navigation = useAppNavigation();
   const [selectedInvite, setSelectedInvite] = useState<InviteRead | null>(null);
   const activeMembers = members.filter(member => member.active);
+  const ownerCount = activeMembers.filter(member => member.role === 'owner').length;
   const isEmpty = members.length === 1 && invites.length === 0;
   const inviteAction: ButtonProps = {
     label: t('staff.invite'),
     icon: 'person-add-outline',
     onPress: () => navigation.navigate('InviteStaff'),
   };
+
+  function openMember({ id, role, active }: MemberRead): void {
+    // The last owner is the signed-in member, and can be neither demoted nor deactivated.
+    if (role === 'owner' && active && ownerCount === 1) navigation.navigate('Account');
+    else navigation.navigate('EditMember', { memberId: id });
+  }
+
   const renderMember = (member: MemberRead): ReactNode => (
-    <MemberRow
-      key={member.id}
-      member={member}
-      onPress={() => navigation.navigate('EditMember', { memberId: member.id })}
-    />
+    <MemberRow key={member.id} member={member} onPress={() => openMember(member)} />
   );
   return (
     <Screen

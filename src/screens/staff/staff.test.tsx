@@ -33,6 +33,14 @@ test('an invite code can be shared from the phone', async () => {
   expect(devices.sharing.items).toEqual([expectedItem]);
 });
 
+test("the last owner's row opens their account, not a choice of roles", async () => {
+  const { api } = await openSetting('Staff');
+
+  await tapButton(api.member.displayName);
+
+  expect(await screen.findByText('Change password')).toBeOnTheScreen();
+});
+
 test('a wrong password is explained and the new PIN is kept', async () => {
   const { api } = await openSetting('Account');
   api.refuse('PUT /members/me/pin', 403, 'wrong_password', { field: 'password' });

@@ -32,6 +32,7 @@ export function NewBranchSheet({ onClose }: { onClose: () => void }): ReactNode 
         form={form}
         name="name"
         kind="name"
+        autoFocus
         label={t('business.branchName')}
         placeholder={t('auth.branchNameExample')}
       />
