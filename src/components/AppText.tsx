@@ -2,10 +2,10 @@ import { type ComponentType, createContext, type ReactNode, useContext } from 'r
 import { Text, type TextProps } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
+import { markRightToLeft } from '../locales/bidi';
 import { i18n } from '../locales/i18n';
 import type { Language } from '../services/generated';
 import { buildTextStyle, type ColorName, type TextPreset } from '../theme';
-import { markRightToLeft } from '../locales/bidi';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const TEXT_ALIGNMENTS = { start: 'left', center: 'center', end: 'right' } as const;
