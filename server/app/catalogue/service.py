@@ -21,7 +21,7 @@ from app.core.changes import Topic
 from app.core.context import Context
 from app.core.errors import NotFoundError
 from app.stock.availability import StockChange
-from app.stock.low_stock import refresh_low_stock
+from app.stock.level_totals import refresh_variant_levels
 from app.stock.service import add_opening_stock
 
 
@@ -96,7 +96,7 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
         name = Item(variant, product).name
         record_event(context, CatalogueAction.VARIANT_CREATED, variant.id, name=name)
 
-    refresh_low_stock(context, variants.keys())
+    refresh_variant_levels(context, variants.keys())
     mark_variants_changed(context, variants.keys())
     context.publish_change(Topic.CATALOGUE)
     return product

@@ -18,6 +18,7 @@ from app.goods_receipts.revisions import (
     RECEIPT_KINDS,
     TRANSFER_KINDS,
 )
+from app.stock.level_totals import refresh_product_levels
 from app.stock.models import StockMovement
 
 CHANGES_AVERAGED_STOCK = and_(
@@ -56,6 +57,7 @@ def update_cost_prices(
         for line in product_lines:
             average.add_purchase(line.qty, line.cost)
         product.cost_price = average.cost
+    refresh_product_levels(context, lines_by_product.keys())
     context.publish_change(Topic.CATALOGUE)
 
 

@@ -14,6 +14,7 @@ from app.goods_receipts.average_corrections import correct_cost_prices
 from app.goods_receipts.revisions import CONSUMPTION_KINDS, CostDifference, ReceiptRevision
 from app.sales.models import SoldLine, SoldLineKind
 from app.sales.records import SELECT_LINES
+from app.stock.level_totals import refresh_product_levels
 from app.stock.models import MovementKind, Roll, StockMovement
 
 
@@ -21,6 +22,7 @@ def correct_costs(context: Context, revision: ReceiptRevision) -> None:
     differences = correct_roll_costs(context, revision) + correct_cost_prices(context, revision)
     post_cost_of_goods(context, differences)
     correct_slip_line_costs(context, differences)
+    refresh_product_levels(context, {item.product.id for item in revision.items.values()})
 
 
 def post_cost_of_goods(context: Context, differences: Sequence[CostDifference]) -> None:

@@ -23,7 +23,7 @@ from app.imports.outcomes import Change, Outcome
 from app.imports.product_matching import ItemMatcher
 from app.imports.product_rows import ProductRow
 from app.imports.taxes import TaxPlan
-from app.stock.low_stock import refresh_low_stock
+from app.stock.level_totals import refresh_variant_levels
 from app.stock.opening import OpeningQty, insert_opening_quantities, load_level_quantities
 
 SELECT_BRANCH_PRICES = select(
@@ -182,7 +182,7 @@ class ProductPlan:
             for variant in catalogue.variants
             if catalogue.get_product(variant) in self.products
         }
-        refresh_low_stock(context, stored_ids | {opening.variant_id for opening in openings})
+        refresh_variant_levels(context, stored_ids | {opening.variant_id for opening in openings})
         mark_variants_changed(context, stored_ids)
         context.publish_change(Topic.CATALOGUE)
 

@@ -20,7 +20,7 @@ from app.imports.models import ImportField as Field
 from app.imports.models import ProblemCode
 from app.imports.outcomes import Change, Outcome
 from app.imports.roll_rows import RollRow
-from app.stock.low_stock import refresh_low_stock
+from app.stock.level_totals import refresh_variant_levels
 from app.stock.models import MovementKind, Roll, StockMovement
 from app.stock.opening import OpeningRoll, insert_opening_rolls
 
@@ -165,7 +165,7 @@ class RollPlan:
         insert_opening_rolls(self.context, branch_id=self.branch_id, openings=self.openings)
         variant_ids = {opening.variant_id for opening in self.openings}
         variant_ids.update(roll.values["variant_id"] for roll in self.rolls if roll.is_changed)
-        refresh_low_stock(self.context, variant_ids)
+        refresh_variant_levels(self.context, variant_ids)
         mark_variants_changed(self.context, variant_ids)
 
 

@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import col, func, literal, select, union_all
+from sqlmodel import col, func, select, union_all
 
 from app.branches.access import filter_by_branch
 from app.branches.schemas import BranchFilter
@@ -42,33 +42,29 @@ def list_write_offs(context: Context, *, query: ReportQuery) -> list[WriteOffTot
 
 
 def list_stock_values(context: Context, *, query: BranchFilter) -> list[StockValue]:
-    levels = (
-        select(
-            StockLevel.branch_id, col(Product.unit), col(StockLevel.qty), col(Product.cost_price)
-        )
-        .join_from(StockLevel, Variant)
-        .join_from(Variant, Product)
-        .where(context.match_business(StockLevel), StockLevel.qty > 0)
-    )
-    rolls = select(
-        Roll.branch_id, literal(Unit.METER.value), col(Roll.remaining_meters), col(Roll.unit_cost)
-    ).where(context.match_business(Roll), Roll.status != RollStatus.DEPLETED)
-    levels_in_transit = (
-        select(
-            Transfer.from_branch, col(Product.unit), col(TransferLine.qty), col(Product.cost_price)
-        )
+    """Value each branch's stock at cost, with what it has sent and has not yet arrived."""
+    levels = select(
+        StockLevel.branch_id,
+        col(StockLevel.unit),
+        col(StockLevel.total_qty),
+        col(StockLevel.total_cost),
+    ).where(context.match_business(StockLevel))
+    line_cost = col(TransferLine.qty) * func.coalesce(Roll.unit_cost, Product.cost_price)
+    lines_in_transit = (
+        select(Transfer.from_branch, col(Product.unit), col(TransferLine.qty), line_cost)
         .join_from(Transfer, TransferLine)
         .join_from(TransferLine, Variant)
         .join_from(Variant, Product)
-        .where(Transfer.status == TransferStatus.SENT, col(TransferLine.roll_id).is_(None))
+        .outerjoin_from(TransferLine, Roll, col(Roll.id) == TransferLine.roll_id)
+        .where(Transfer.status == TransferStatus.SENT)
     )
-    stock = union_all(levels, rolls, levels_in_transit).subquery().columns
-    total_cost = build_sum(stock.qty * stock.cost_price)
+    stock = union_all(levels, lines_in_transit).subquery().columns
+    total_cost = build_sum(stock.total_cost)
     statement = (
         select(
             stock.branch_id,
-            build_sum(stock.qty, stock.unit == Unit.METER),
-            build_sum(stock.qty, stock.unit == Unit.PIECE),
+            build_sum(stock.total_qty, stock.unit == Unit.METER),
+            build_sum(stock.total_qty, stock.unit == Unit.PIECE),
             total_cost,
         )
         .where(filter_by_branch(context, stock.branch_id, query.branch_id))
@@ -78,6 +74,7 @@ def list_stock_values(context: Context, *, query: BranchFilter) -> list[StockVal
     return [
         StockValue(branch_id=branch_id, meters=meters, pieces=pieces, cost=cost)
         for branch_id, meters, pieces, cost in context.session.exec(statement)
+        if meters or pieces
     ]
 
 

@@ -3,9 +3,10 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlmodel import CheckConstraint, Field, Index, UniqueConstraint, text
+from sqlmodel import CheckConstraint, Field, Index, Numeric, UniqueConstraint, text
 
 from app.audit.models import AuditAction
+from app.catalogue.models import Unit
 from app.core.models import (
     AMOUNT,
     APPEND_ONLY,
@@ -66,7 +67,12 @@ class StockLevel(BusinessRecord, table=True):
     variant_id: UUID
     branch_id: UUID
     qty: Decimal = Field(default=ZERO, sa_type=QUANTITY)
-    # Whether `qty` plus the meters on active rolls is at or below the threshold.
+
+    # Derived in `stock/level_totals.py`. The totals cover `qty` and the branch's active rolls.
+    unit: Unit = Field(default=Unit.PIECE, sa_type=build_enum_type(Unit))
+    total_qty: Decimal = Field(default=ZERO, sa_type=Numeric)
+    total_cost: Decimal = Field(default=ZERO, sa_type=Numeric)
+    # Whether `total_qty` is at or below the threshold.
     is_low: bool = False
 
 

@@ -14,7 +14,7 @@ from app.core.changes import Topic
 from app.core.context import Context
 from app.notifications.alerts import raise_low_stock_alerts
 from app.stock.availability import BranchStock, StockChange, require_stock
-from app.stock.low_stock import refresh_branch_low_stock
+from app.stock.level_totals import refresh_branch_levels
 from app.stock.models import MovementKind, RollStatus, StockLevel, StockMovement
 
 
@@ -69,19 +69,19 @@ def apply_stock_changes(
     context.session.add_all(movements)
     flush_as_batch(context.session)
 
-    update_low_stock(context, branch_id=branch_id, kind=kind, changes=changes)
+    update_levels(context, branch_id=branch_id, kind=kind, changes=changes)
     mark_variants_changed(context, variant_ids)
     # Addressed to every branch, since all members see the quantities of all branches.
     context.publish_change(Topic.STOCK)
     return movements
 
 
-def update_low_stock(
+def update_levels(
     context: Context, *, branch_id: UUID, kind: MovementKind, changes: Sequence[StockChange]
 ) -> None:
-    """Refresh the low-stock flags, and alert for each decrease that ends low."""
+    """Refresh the levels' totals, and alert for each decrease that ends low."""
     variant_ids = {change.item.variant.id for change in changes}
-    low_quantities = refresh_branch_low_stock(context, branch_id=branch_id, variant_ids=variant_ids)
+    low_quantities = refresh_branch_levels(context, branch_id=branch_id, variant_ids=variant_ids)
     decreased = {
         change.item.variant.id: change.item for change in changes if is_decrease(kind, change)
     }

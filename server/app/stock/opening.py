@@ -42,7 +42,7 @@ def load_level_quantities(context: Context, branch_id: UUID) -> dict[UUID, Decim
 def insert_opening_quantities(
     context: Context, *, branch_id: UUID, openings: Sequence[OpeningQty]
 ) -> None:
-    """Stock variants that the branch has never stocked. The caller refreshes the low stock."""
+    """Stock variants that the branch has never stocked. The caller refreshes the levels."""
     insert_levels(context, branch_id, {opening.variant_id: opening.qty for opening in openings})
     movements = [build_movement(context, branch_id, opening, None) for opening in openings]
     insert_rows(context, StockMovement, movements)
@@ -51,7 +51,7 @@ def insert_opening_quantities(
 def insert_opening_rolls(
     context: Context, *, branch_id: UUID, openings: Sequence[OpeningRoll]
 ) -> None:
-    """Create rolls with their first movements. The caller refreshes the low stock."""
+    """Create rolls with their first movements. The caller refreshes the levels."""
     roll_numbers = assign_roll_numbers(context, [opening.roll_no for opening in openings])
     barcodes = assign_barcodes(context, [opening.barcode for opening in openings])
     rolls, movements = [], []

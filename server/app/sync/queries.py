@@ -9,12 +9,11 @@ from app.catalogue.models import BranchPrice, Product, Variant
 from app.core.context import Context
 from app.core.money import ZERO
 from app.core.sql_json import build_json_array, build_json_object
-from app.stock.low_stock import IS_ON_SALE, THRESHOLD
+from app.stock.level_totals import IS_ON_SALE, THRESHOLD
 from app.stock.models import Roll, RollStatus, StockLevel
 from app.sync.schemas import CatalogueChangesQuery
 
 PAGE_SIZE = 1000
-
 
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
 SINCE_REVISION = bindparam("since_revision", type_=BigInteger)
@@ -67,14 +66,15 @@ CHANGED_ITEMS = (
     .limit(PAGE_SIZE)
     .subquery()
 )
+LAST_REVISION = func.coalesce(func.max(CHANGED_ITEMS.c.revision), SINCE_REVISION)
+SELECT_LATEST_REVISION = select(func.coalesce(func.max(Variant.revision), 0))
 CHANGES_JSON = build_json_object(
     items=build_json_array(CHANGED_ITEMS.c.item, order_by=CHANGED_ITEMS.c.revision),
-    revision=func.coalesce(func.max(CHANGED_ITEMS.c.revision), SINCE_REVISION),
-    has_more=func.count() == PAGE_SIZE,
+    revision=LAST_REVISION,
+    has_more=SELECT_LATEST_REVISION.scalar_subquery() > LAST_REVISION,
     is_reset=bindparam("is_reset", type_=Boolean),
 )
 SELECT_CHANGES_JSON = select(cast(CHANGES_JSON, Text))
-SELECT_LATEST_REVISION = select(func.coalesce(func.max(Variant.revision), 0))
 
 
 def read_changes_json(context: Context, *, query: CatalogueChangesQuery) -> str:

@@ -13,7 +13,7 @@ from app.catalogue.items import Item, load_items
 from app.core.context import Context
 from app.core.money import ZERO
 from app.stock.availability import StockChange, load_rolls, require_stock
-from app.stock.low_stock import refresh_branch_low_stock
+from app.stock.level_totals import refresh_branch_levels
 from app.stock.models import MovementKind, Roll, RollStatus
 from app.stock.movements import apply_stock_changes
 from app.transfers.lines import load_lines
@@ -77,7 +77,7 @@ def receive_stock(context: Context, record: TransferRecord) -> None:
     changes = [record.build_relocation(line, qty) for line, qty in arrivals]
     apply_transfer_changes(context, record, MovementKind.TRANSFER_IN, changes)
     # A short roll counted as the sender's stock while its shortage was written off.
-    refresh_branch_low_stock(context, branch_id=transfer.from_branch, variant_ids=record.items)
+    refresh_branch_levels(context, branch_id=transfer.from_branch, variant_ids=record.items)
 
 
 def write_off_shortages(context: Context, record: TransferRecord) -> None:
