@@ -5,13 +5,14 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import any_, bindparam, select
+from sqlmodel import any_, bindparam, col, select
 
 from app.catalogue.errors import FractionalPieceError
 from app.catalogue.models import Product, Unit, Variant
 from app.catalogue.schemas import ItemSummary
 from app.core.context import Context
 from app.core.errors import NotFoundError
+from app.core.grouping import group_by
 from app.core.models import UUID_LIST
 
 NAME_SEPARATOR = " · "
@@ -20,6 +21,11 @@ SELECT_ITEMS = (
     select(Variant, Product)
     .join(Product)
     .where(Variant.id == any_(bindparam("variant_ids", type_=UUID_LIST)))
+)
+SELECT_PRODUCT_VARIANTS = (
+    select(Variant)
+    .where(Variant.product_id == any_(bindparam("product_ids", type_=UUID_LIST)))
+    .order_by(col(Variant.sequence))
 )
 
 
@@ -67,3 +73,12 @@ def load_items(context: Context, variant_ids: Iterable[UUID]) -> dict[UUID, Item
 
 def load_item(context: Context, variant_id: UUID) -> Item:
     return load_items(context, [variant_id])[variant_id]
+
+
+def load_product_variants(
+    context: Context, products: Iterable[Product]
+) -> dict[UUID, list[Variant]]:
+    """Map the id of each of `products` to its variants, in the order of their creation."""
+    parameters = {"product_ids": [product.id for product in products]}
+    variants = context.session.exec(SELECT_PRODUCT_VARIANTS, params=parameters)
+    return group_by(variants, lambda variant: variant.product_id)

@@ -14,6 +14,10 @@ from app.core.models import (
     build_foreign_key,
     build_sequence_field,
 )
+from app.core.search import WITHOUT_SEARCH_COLUMN, build_search_column
+
+PRODUCT_SEARCH_TEXT = build_search_column("name", "brand", "fabric_type")
+VARIANT_SEARCH_TEXT = build_search_column("color", "size", "barcode")
 
 
 class Unit(StrEnum):
@@ -44,7 +48,9 @@ class Product(BusinessRecord, table=True):
     __table_args__ = (
         Index(None, "business_id", "name", "id"),
         build_foreign_key("tax_rate_id", "tax_rate"),
+        PRODUCT_SEARCH_TEXT,
     )
+    __mapper_args__ = WITHOUT_SEARCH_COLUMN
 
     name: str
     fabric_type: str = ""
@@ -61,7 +67,9 @@ class Variant(BusinessRecord, table=True):
         UniqueConstraint("barcode", "business_id", deferrable=True, initially="DEFERRED"),
         Index(None, "business_id", "revision"),
         build_foreign_key("product_id", "product"),
+        VARIANT_SEARCH_TEXT,
     )
+    __mapper_args__ = WITHOUT_SEARCH_COLUMN
 
     sequence: int = build_sequence_field()
     # Renumbered whenever the variant's name, price or stock changes. Phones sync by it.

@@ -2,16 +2,28 @@
 
 from collections.abc import Sequence
 
-from sqlmodel import col, select
+from sqlmodel import any_, bindparam, select
 
-from app.catalogue.models import BranchPrice, Product, Variant
+from app.catalogue.items import load_product_variants
+from app.catalogue.models import (
+    PRODUCT_SEARCH_TEXT,
+    VARIANT_SEARCH_TEXT,
+    BranchPrice,
+    Product,
+    Variant,
+)
 from app.catalogue.schemas import BranchPriceRead, ProductQuery, ProductRead, VariantRead
 from app.core.context import Context
 from app.core.grouping import group_by
+from app.core.models import UUID_LIST
 from app.core.pagination import Page, fetch_page
-from app.core.search import match_words
+from app.core.search import match_lowercase_words
 
-SEARCH_COLUMNS = (Product.name, Product.brand, Product.fabric_type, Variant.color, Variant.barcode)
+SELECT_PRICES = (
+    select(BranchPrice)
+    .join(Variant)
+    .where(Variant.product_id == any_(bindparam("product_ids", type_=UUID_LIST)))
+)
 
 
 def list_products(context: Context, *, query: ProductQuery) -> Page[ProductRead]:
@@ -20,7 +32,7 @@ def list_products(context: Context, *, query: ProductQuery) -> Page[ProductRead]
         matching_variants = select(Variant.id).where(
             context.match_business(Variant),
             Variant.product_id == Product.id,
-            match_words(query.search, *SEARCH_COLUMNS),
+            match_lowercase_words(query.search, PRODUCT_SEARCH_TEXT, VARIANT_SEARCH_TEXT),
         )
         statement = statement.where(matching_variants.exists())
     products, next_cursor = fetch_page(
@@ -30,12 +42,8 @@ def list_products(context: Context, *, query: ProductQuery) -> Page[ProductRead]
 
 
 def read_products(context: Context, products: Sequence[Product]) -> list[ProductRead]:
-    is_listed = col(Variant.product_id).in_([product.id for product in products])
-    variants = context.session.exec(
-        select(Variant).where(is_listed).order_by(col(Variant.sequence))
-    )
-    variants_by_product = group_by(variants, lambda variant: variant.product_id)
-    prices = context.session.exec(select(BranchPrice).join(Variant).where(is_listed))
+    variants_by_product = load_product_variants(context, products)
+    prices = context.session.exec(SELECT_PRICES, params={"product_ids": list(variants_by_product)})
     prices_by_variant = group_by(
         map(BranchPriceRead.model_validate, prices), lambda price: price.variant_id
     )

@@ -3,15 +3,31 @@
 import re
 from typing import Any
 
-from sqlalchemy import ColumnElement
-from sqlmodel import String, and_, func, true
+from sqlalchemy import Column, ColumnElement, Computed
+from sqlmodel import String, and_, func, or_, true
+
+# The `__mapper_args__` of a model with a search column, which only queries read.
+WITHOUT_SEARCH_COLUMN = {"exclude_properties": ["search_text"]}
+
+
+def build_search_column(*column_names: str) -> Column[str]:
+    """Store the columns' lowercase text. In a large table, lowering it is most of a search."""
+    joined_text = " || ' ' || ".join(f"coalesce({name}, '')" for name in column_names)
+    return Column("search_text", String, Computed(f"lower({joined_text})", persisted=True))
 
 
 def match_words(search: str, *columns: Any) -> ColumnElement[bool]:
     """Match the rows in which each word of `search` occurs in one of `columns`."""
     # A word holds no space, so it cannot match across two columns.
-    joined_text = func.concat_ws(" ", *columns, type_=String)
-    return and_(true(), *(joined_text.icontains(word, autoescape=True) for word in search.split()))
+    return match_lowercase_words(search, func.lower(func.concat_ws(" ", *columns)))
+
+
+def match_lowercase_words(search: str, *texts: ColumnElement[str]) -> ColumnElement[bool]:
+    """Like `match_words`, for `texts` that are lowercase already."""
+    word_matches = (
+        or_(*(func.strpos(text, func.lower(word)) > 0 for text in texts)) for word in search.split()
+    )
+    return and_(true(), *word_matches)
 
 
 def parse_document_number(search: str) -> int | None:

@@ -64,6 +64,13 @@ def test_search_matches_name_and_colour_together(owner_client, create_product):
     assert list_names(owner_client, search="maroon SILK") == ["Raw silk"]
 
 
+def test_search_treats_percent_sign_as_text(owner_client, create_product):
+    create_product(name="100% cotton")
+    create_product(name="100 count cotton")
+
+    assert list_names(owner_client, search="100%") == ["100% cotton"]
+
+
 def test_cursor_continues_product_list(owner_client, create_product):
     for name in ("C", "A", "B"):
         create_product(name=name)
