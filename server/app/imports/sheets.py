@@ -9,8 +9,6 @@ from itertools import islice
 from typing import NamedTuple
 from zipfile import ZipFile
 
-from charset_normalizer import from_bytes
-
 from app.core.errors import ApiError
 from app.imports.cells import Cell, remove_text_marker
 from app.imports.errors import InvalidCsvError, UnreadableFileError
@@ -71,6 +69,9 @@ def read_sheet(content: bytes, score_header: HeaderScorer) -> Sheet:
 
 
 def read_csv(content: bytes, score_header: HeaderScorer) -> Sheet:
+    # It takes 3 MB, which most workers never need.
+    from charset_normalizer import from_bytes
+
     decoded = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
     if decoded is None:
         raise UnreadableFileError(f"file is not text in one of encodings={ENCODINGS}")
