@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from app.auth.dependencies import ReadContext, require_permission
 from app.core.changes import Topic
-from app.core.pagination import Page, PageQuery
+from app.core.pagination import Page
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
 from app.stock.schemas import StockLineRead
@@ -18,6 +18,7 @@ from app.stocktakes.schemas import (
     StocktakeQuery,
     StocktakeRead,
     StocktakeSummary,
+    UncountedQuery,
 )
 
 router = APIRouter(
@@ -69,9 +70,9 @@ def remove_stocktake_count(write: IdempotentWriteDep, id: UUID) -> StocktakeRead
 
 @router.get("/stocktakes/{id}/uncounted", tags=[Topic.STOCK])
 def list_uncounted_lines(
-    context: ReadContext, id: UUID, query: Annotated[PageQuery, Query()]
+    context: ReadContext, id: UUID, query: Annotated[UncountedQuery, Query()]
 ) -> Page[StockLineRead]:
-    """List the stock that has no count. `limit` is a number of products."""
+    """List the stock that has no count."""
     return uncounted.list_uncounted_lines(context, service.get_stocktake(context, id), query=query)
 
 

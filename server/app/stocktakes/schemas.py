@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from app.branches.schemas import BranchFilter
-from app.core.pagination import PageQuery
+from app.core.pagination import PageLimit, PageQuery
 from app.core.schemas import ApiModel, DecimalString, Quantity, RequestModel
 from app.stock.schemas import ExpectedQuantity, StockLineRead
 from app.stocktakes.models import StocktakeStatus
@@ -26,6 +26,10 @@ class StocktakeCountCreate(RequestModel):
 
 class StocktakeQuery(BranchFilter, PageQuery):
     pass
+
+
+class UncountedQuery(PageQuery):
+    limit: PageLimit = Field(default=15, description="A number of products, with all their lines.")
 
 
 class StocktakeCountQuery(PageQuery):

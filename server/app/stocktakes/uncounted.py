@@ -1,85 +1,91 @@
 """Finds the rolls and stock levels that hold stock and have no count in a stocktake."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
-from sqlalchemy import Subquery
-from sqlmodel import Uuid, any_, cast, col, func, null, select, union_all
+from sqlmodel import Uuid, any_, bindparam, cast, col, func, null, select, union_all
 
-from app.catalogue.items import Item
+from app.catalogue.items import Item, load_product_variants
 from app.catalogue.models import Product, Variant
 from app.core.context import Context
 from app.core.grouping import group_by
+from app.core.models import UUID_LIST
 from app.core.pagination import Page, PageQuery, fetch_page
 from app.stock.availability import load_rolls
 from app.stock.models import Roll, RollStatus, StockLevel
 from app.stock.schemas import RollSummary, StockLineRead
 from app.stocktakes.models import Stocktake, StocktakeCount
 
+# See `Context.match_business`.
+BUSINESS_ID = bindparam("business_id", type_=Uuid)
+BRANCH_ID = bindparam("branch_id", type_=Uuid)
 
-def select_uncounted_lines(context: Context, stocktake: Stocktake) -> Subquery:
-    """Select `variant_id`, `roll_id` and `qty`."""
-    counts = select(StocktakeCount.id).where(
-        context.match_business(StocktakeCount), StocktakeCount.stocktake_id == stocktake.id
-    )
-    roll_count = counts.where(
-        StocktakeCount.variant_id == Roll.variant_id, StocktakeCount.roll_id == Roll.id
-    )
-    level_count = counts.where(
-        StocktakeCount.variant_id == StockLevel.variant_id, col(StocktakeCount.roll_id).is_(None)
-    )
-    return union_all(
-        select(StockLevel.variant_id, cast(null(), Uuid).label("roll_id"), col(StockLevel.qty))
-        .where(StockLevel.branch_id == stocktake.branch_id, StockLevel.qty > 0)
-        .where(context.match_business(StockLevel), ~level_count.exists()),
-        select(Roll.variant_id, Roll.id, col(Roll.remaining_meters))
-        .where(Roll.branch_id == stocktake.branch_id, Roll.status == RollStatus.ACTIVE)
-        .where(context.match_business(Roll), ~roll_count.exists()),
-    ).subquery()
+COUNTS = select(StocktakeCount.id).filter_by(
+    business_id=BUSINESS_ID, stocktake_id=bindparam("stocktake_id")
+)
+LEVEL_COUNT = COUNTS.filter_by(variant_id=StockLevel.variant_id, roll_id=None)
+ROLL_COUNT = COUNTS.filter_by(variant_id=Roll.variant_id, roll_id=Roll.id)
+LINES = union_all(
+    select(StockLevel.variant_id, cast(null(), Uuid).label("roll_id"), col(StockLevel.qty))
+    .filter_by(business_id=BUSINESS_ID, branch_id=BRANCH_ID)
+    .where(StockLevel.qty > 0, ~LEVEL_COUNT.exists()),
+    select(Roll.variant_id, Roll.id, col(Roll.remaining_meters))
+    .filter_by(business_id=BUSINESS_ID, branch_id=BRANCH_ID)
+    .where(Roll.status == RollStatus.ACTIVE, ~ROLL_COUNT.exists()),
+).subquery()
+
+SELECT_LINE_COUNT = select(func.count()).select_from(LINES)
+SELECT_PRODUCT_IDS = (
+    select(Variant.product_id)
+    .filter_by(business_id=BUSINESS_ID)
+    .join(LINES, LINES.c.variant_id == Variant.id)
+    .distinct()
+)
+# An array is computed once. With IN, the planner expects early matches and rescans.
+SELECT_PRODUCTS = select(Product).where(
+    Product.id == any_(func.array(SELECT_PRODUCT_IDS.scalar_subquery()))
+)
+# PostgreSQL pushes a list of ids down into LINES, whereas a join would compute all of them.
+SELECT_VARIANT_LINES = (
+    select(LINES.c.variant_id, LINES.c.roll_id, LINES.c.qty)
+    .where(LINES.c.variant_id == any_(bindparam("variant_ids", type_=UUID_LIST)))
+    .order_by(LINES.c.qty)
+)
+
+
+def build_line_parameters(stocktake: Stocktake) -> dict[str, UUID]:
+    return {
+        "business_id": stocktake.business_id,
+        "branch_id": stocktake.branch_id,
+        "stocktake_id": stocktake.id,
+    }
 
 
 def count_uncounted_lines(context: Context, stocktake: Stocktake) -> int:
-    lines = select_uncounted_lines(context, stocktake)
-    return context.session.exec(select(func.count()).select_from(lines)).one()
+    return context.session.exec(SELECT_LINE_COUNT, params=build_line_parameters(stocktake)).one()
 
 
 def list_uncounted_lines(
     context: Context, stocktake: Stocktake, *, query: PageQuery
 ) -> Page[StockLineRead]:
     """List the lines by product name. A page holds all the lines of `query.limit` products."""
-    lines = select_uncounted_lines(context, stocktake)
-    product_ids = (
-        select(Variant.product_id)
-        .join(lines, lines.c.variant_id == Variant.id)
-        .where(context.match_business(Variant))
-    )
     products, next_cursor = fetch_page(
         context.session,
-        # An array is computed once. With IN, the planner expects early matches and rescans.
-        select(Product).where(
-            Product.id == any_(func.array(product_ids.distinct().scalar_subquery()))
-        ),
+        SELECT_PRODUCTS.params(build_line_parameters(stocktake)),
         page=query,
         order_by=[Product.name, Product.id],
     )
-    rows = context.session.exec(
-        select(Variant, Product)
-        .join(Product)
-        .where(col(Variant.product_id).in_([product.id for product in products]))
-        .order_by(col(Product.name), col(Product.id), col(Variant.sequence))
-    )
-    items = [Item(variant, product) for variant, product in rows]
-    return Page(items=read_item_lines(context, lines, items), next_cursor=next_cursor)
+    variants = load_product_variants(context, products)
+    items = [Item(variant, product) for product in products for variant in variants[product.id]]
+    return Page(items=read_item_lines(context, stocktake, items), next_cursor=next_cursor)
 
 
 def read_item_lines(
-    context: Context, lines: Subquery, items: Sequence[Item]
+    context: Context, stocktake: Stocktake, items: Sequence[Item]
 ) -> list[StockLineRead]:
-    # PostgreSQL pushes a list of ids down into `lines`, whereas a join would compute all of them.
-    rows = context.session.exec(
-        select(lines.c.variant_id, lines.c.roll_id, lines.c.qty)
-        .where(lines.c.variant_id.in_([item.variant.id for item in items]))
-        .order_by(lines.c.qty)
-    ).all()
+    variant_ids = [item.variant.id for item in items]
+    parameters = {**build_line_parameters(stocktake), "variant_ids": variant_ids}
+    rows = context.session.exec(SELECT_VARIANT_LINES, params=parameters).all()
     rolls = load_rolls(context, (roll_id for _, roll_id, _ in rows))
     rows_by_variant = group_by(rows, lambda row: row[0])
     return [
