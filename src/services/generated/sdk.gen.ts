@@ -1556,7 +1556,7 @@ export const removeStocktakeCount = <ThrowOnError extends boolean = true>(option
 /**
  * List Uncounted Lines
  *
- * List the stock that has no count. `limit` is a number of products.
+ * List the stock that has no count.
  */
 export const listUncountedLines = <ThrowOnError extends boolean = true>(options: Options<ListUncountedLinesData, ThrowOnError>) => (options.client ?? client).get<ListUncountedLinesResponses, ListUncountedLinesErrors, ThrowOnError>({
     responseType: 'json',

@@ -11360,6 +11360,8 @@ export type ListUncountedLinesData = {
         cursor?: string | null;
         /**
          * Limit
+         *
+         * A number of products, with all their lines.
          */
         limit?: number;
     };

@@ -1880,7 +1880,7 @@ export const listUncountedLinesQueryKey = (options: Options<ListUncountedLinesDa
 /**
  * List Uncounted Lines
  *
- * List the stock that has no count. `limit` is a number of products.
+ * List the stock that has no count.
  */
 export const listUncountedLinesOptions = (options: Options<ListUncountedLinesData>) => queryOptions<ListUncountedLinesResponse, AxiosError<ListUncountedLinesError>, ListUncountedLinesResponse, ReturnType<typeof listUncountedLinesQueryKey>>({
     queryFn: async ({ queryKey, signal }) => {
@@ -1900,7 +1900,7 @@ export const listUncountedLinesInfiniteQueryKey = (options: Options<ListUncounte
 /**
  * List Uncounted Lines
  *
- * List the stock that has no count. `limit` is a number of products.
+ * List the stock that has no count.
  */
 export const listUncountedLinesInfiniteOptions = (options: Options<ListUncountedLinesData>) => infiniteQueryOptions<ListUncountedLinesResponse, AxiosError<ListUncountedLinesError>, InfiniteData<ListUncountedLinesResponse>, QueryKey<Options<ListUncountedLinesData>>, string | null | Pick<QueryKey<Options<ListUncountedLinesData>>[0], 'body' | 'headers' | 'path' | 'query'>>(
 // @ts-ignore
