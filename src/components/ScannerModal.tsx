@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '../context/AppThemeContext';
 import { useDependencies } from '../context/DependenciesContext';
+import { useFieldFocus } from '../hooks/useFieldFocus';
 import { GUTTER, radius, spacing } from '../theme';
 import { AppModal } from './AppModal';
 import { EmptyState } from './EmptyState';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { ScannerInput } from './ScannerInput';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { TextField } from './TextField';
@@ -21,15 +23,18 @@ interface ScannerModalProps {
   onClose: () => void;
   /** Stays open for further codes, in place of closing after the first. */
   isContinuous?: boolean;
+  /** A sheet that is open above the camera. */
+  sheet?: ReactNode;
   /** Shown above the manual entry, such as the result of the last scan. */
   children?: ReactNode;
 }
 
-/** The camera scanner, with manual entry. It covers its caller while it is mounted. */
+/** The camera scanner, which also takes typed and handheld codes. It is open while it is mounted. */
 export function ScannerModal({
   onCode,
   onClose,
   isContinuous = false,
+  sheet,
   children,
 }: ScannerModalProps): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +43,7 @@ export function ScannerModal({
   const [isPermitted, setIsPermitted] = useState<boolean | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [typedCode, setTypedCode] = useState('');
+  const manualFocus = useFieldFocus();
   const lastSeenAt = useRef(new Map<string, number>());
 
   useEffect(() => {
@@ -62,6 +68,12 @@ export function ScannerModal({
     setTypedCode('');
   }
 
+  /** Closes the scanner, since it reads the permission only when it opens. */
+  function openSettings(): void {
+    onClose();
+    void camera.openSettings();
+  }
+
   const manualEntry = (
     <Row gap="sm">
       <TextField
@@ -75,6 +87,7 @@ export function ScannerModal({
         value={typedCode}
         onChangeText={setTypedCode}
         onSubmitEditing={event => submitTypedCode(event.nativeEvent.text)}
+        {...manualFocus.fieldProps}
       />
       <IconButton
         variant="primary"
@@ -89,7 +102,7 @@ export function ScannerModal({
     <AppModal label={t('scanner.title')} onRequestClose={onClose}>
       <Screen
         title={t('scanner.title')}
-        subtitle={t('scanner.hint')}
+        subtitle={isPermitted === false ? undefined : t('scanner.hint')}
         leading={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
         actions={[
           isPermitted === true && {
@@ -116,7 +129,7 @@ export function ScannerModal({
                 {
                   label: t('scanner.openSettings'),
                   variant: 'secondary',
-                  onPress: () => void camera.openSettings(),
+                  onPress: openSettings,
                 },
               ]}
             />
@@ -129,6 +142,8 @@ export function ScannerModal({
             <View style={styles.target} />
           </View>
         )}
+        <ScannerInput isActive={!manualFocus.isFocused && !sheet} onCode={deliverCode} />
+        {sheet}
       </Screen>
     </AppModal>
   );

@@ -52,7 +52,12 @@ export function BatchScanner({
         onCode={code => void readCode(code)}
       />
       {isCameraOpen ? (
-        <ScannerModal isContinuous onCode={code => void readCode(code)} onClose={closeCamera}>
+        <ScannerModal
+          isContinuous
+          sheet={sheet}
+          onCode={code => void readCode(code)}
+          onClose={closeCamera}
+        >
           {cameraResult && (
             <Banner
               title={cameraResult.message}
@@ -60,7 +65,6 @@ export function BatchScanner({
               icon={cameraResult.tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
             />
           )}
-          {sheet}
         </ScannerModal>
       ) : (
         sheet
