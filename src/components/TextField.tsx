@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useAppTheme } from '../context/AppThemeContext';
+import { markRightToLeft } from '../locales/bidi';
 import { buildTextStyle, CONTROL_HEIGHT, radius, spacing } from '../theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -73,6 +74,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           cursorColor={colors.brandText}
           keyboardAppearance={scheme}
           {...inputProps}
+          placeholder={inputProps.placeholder && markRightToLeft(inputProps.placeholder)}
           onFocus={event => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

@@ -19,6 +19,10 @@ export function isolateText(text: string): string {
   return FIRST_STRONG_ISOLATE + text + POP_ISOLATE;
 }
 
+export function isIsolated(text: string): boolean {
+  return text.startsWith(FIRST_STRONG_ISOLATE) && text.endsWith(POP_ISOLATE);
+}
+
 export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE;
 }

@@ -57,3 +57,7 @@ test('joinParts adds no direction controls to Latin parts', () => {
 test('joinParts isolates every part when one is in Urdu', () => {
   expect(joinParts('نور', '3 items')).toBe('\u2068نور\u2069 · \u20683 items\u2069');
 });
+
+test('joinParts gives the same result for nested and flat Urdu parts', () => {
+  expect(joinParts(joinParts('تھان', 'لاٹ'), 'باقی')).toBe(joinParts('تھان', 'لاٹ', 'باقی'));
+});

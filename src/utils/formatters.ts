@@ -1,5 +1,5 @@
+import { hasRightToLeftText, isIsolated, isolateText } from '../locales/bidi';
 import type { BusinessRead, Language } from '../services/generated';
-import { hasRightToLeftText, isolateText } from '../locales/bidi';
 import { createDateFormatters, type DateFormatters } from './dateFormat';
 import { createNumberFormatters, type NumberFormatters } from './numberFormat';
 
@@ -20,5 +20,8 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
   const texts = parts.flatMap(part => part || []);
   // Without isolation, digits and Latin words move across the dots into an Urdu part.
   const needsIsolation = texts.length > 1 && texts.some(hasRightToLeftText);
-  return (needsIsolation ? texts.map(isolateText) : texts).join(' · ');
+  // An isolate that holds only isolates has no first letter, and so would run left to right.
+  return texts
+    .map(text => (needsIsolation && !isIsolated(text) ? isolateText(text) : text))
+    .join(' · ');
 }
