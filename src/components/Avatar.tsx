@@ -7,16 +7,16 @@ import { AppText } from './AppText';
 
 /** A person's or a firm's initials, in place of an icon in a row. */
 export function Avatar({ name }: { name: string }): ReactNode {
+  // Two Urdu letters would join into a word.
+  const initialCount = hasRightToLeftText(name) ? 1 : 2;
   const initials = name
     .trim()
-    .split(/\s+/, 2)
+    .split(/\s+/, initialCount)
     .map(word => [...word][0]);
-  // Adjacent Urdu letters would join into a word.
-  const separator = hasRightToLeftText(name) ? ' ' : '';
   return (
     <View aria-hidden style={useStyles().circle}>
-      <AppText preset="rowTitle" color="brandText">
-        {initials.join(separator).toUpperCase()}
+      <AppText preset="rowTitle" color="brandText" allowFontScaling={false}>
+        {initials.join('').toUpperCase()}
       </AppText>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { describeError } from '../services/apiErrors';
 import { radius, spacing, type Tone, TONE_COLORS } from '../theme';
 import { AppText } from './AppText';
@@ -26,6 +27,19 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useAppTheme();
   const { text, tint } = TONE_COLORS[tone];
+  const isActionBelow = useIsNarrowScreen() || Boolean(message);
+  const actionLink = action && (
+    <Touchable
+      label={action.label}
+      hitSlop={spacing.lg}
+      onPress={action.onPress}
+      style={isActionBelow && styles.actionBelow}
+    >
+      <AppText preset="control" color={text} style={styles.action}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
   return (
     <Row role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[tint] }]}>
       <Icon name={icon} size={24} color={text} />
@@ -38,14 +52,9 @@ export function Banner({
             {message}
           </AppText>
         ) : null}
+        {isActionBelow && actionLink}
       </Stack>
-      {action && (
-        <Touchable label={action.label} hitSlop={spacing.lg} onPress={action.onPress}>
-          <AppText preset="control" color={text} style={styles.action}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      {!isActionBelow && actionLink}
     </Row>
   );
 }
@@ -61,5 +70,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.button,
   },
+  actionBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
   action: { textDecorationLine: 'underline' },
 });

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { type ReactNode, type Ref, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from 'react-native';
 
 import { createThemedStyles } from '../context/AppThemeContext';
-import { GUTTER, radius, spacing } from '../theme';
+import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const HIT_SLOP = 4;
+/** Leaves room on a small phone for the edge of the next chip. */
+const MAX_LABEL_WIDTH = 250;
 
 interface ChipProps {
   label: string;
@@ -22,6 +24,7 @@ interface ChipProps {
   trailingIcon?: IconName;
   hidesLabel?: boolean;
   fills?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function Chip({
@@ -34,6 +37,7 @@ export function Chip({
   trailingIcon,
   hidesLabel = false,
   fills = false,
+  onLayout,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onBrand' : 'textPrimary';
@@ -44,12 +48,13 @@ export function Chip({
       role={isSelected === undefined ? 'button' : choiceRole}
       aria-checked={isSelected}
       hitSlop={HIT_SLOP}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected, fills && styles.fills]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       {!hidesLabel && (
-        <AppText preset="control" color={color} numberOfLines={1}>
+        <AppText preset="control" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       )}
@@ -59,10 +64,17 @@ export function Chip({
 }
 
 /** One line of chips that scrolls to the screen's edges when they do not fit. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+export function ChipRow({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -86,14 +98,23 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactNode {
+  const rowRef = useRef<ScrollView>(null);
+  const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+
+  function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const overflow = layout.x + layout.width + GUTTER - rowWidth;
+    rowRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
+  }
+
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {options.map(option => (
         <Chip
           key={option.label}
           fills
           label={option.label}
           isSelected={option.value === value}
+          onLayout={option.value === value ? scrollToChip : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -113,6 +134,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.chip,
     backgroundColor: colors.surfaceRaised,
   },
+  label: { maxWidth: MAX_LABEL_WIDTH },
   selected: { backgroundColor: colors.brand },
   fills: { flexGrow: 1, paddingHorizontal: 10 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER, marginVertical: -HIT_SLOP },

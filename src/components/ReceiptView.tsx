@@ -17,7 +17,9 @@ export function ReceiptView({ receipt }: { receipt: Receipt }): ReactNode {
 
 const styles = StyleSheet.create({
   paper: {
-    marginHorizontal: spacing.lg,
+    width: '92%',
+    maxWidth: 380,
+    alignSelf: 'center',
     padding: spacing.lg,
     borderRadius: 6,
     backgroundColor: PAPER_COLOR,

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,11 +13,15 @@ import {
   MIN_TOUCH_SIZE,
   radius,
   spacing,
+  TONE_COLORS,
 } from '../theme';
+import { MAX_FONT_SCALE } from './AppText';
 import { Banner } from './Banner';
 
 const VISIBLE_DURATION_MS = 3000;
 const ACTION_DURATION_MS = 5000;
+/** At the default font scale. */
+const HEADER_HEIGHT = 56;
 
 /** Draws the toasts of `useShowToast` above `children`. */
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
@@ -41,13 +45,19 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
 
 function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
   const { message, tone = 'success', action } = toast;
-  const { direction, scheme } = useAppTheme();
+  const { colors, direction, scheme } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const progress = useEntrance();
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (progress.get() - 1) * 24 }],
   }));
+  const surfaceStyle = {
+    minHeight: HEADER_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE),
+    backgroundColor: colors[TONE_COLORS[tone].tint],
+    boxShadow: FLOATING_SHADOWS[scheme],
+  };
 
   function runAction(): void {
     onDismiss();
@@ -62,7 +72,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
         { top: insets.top + spacing.sm, direction },
       ]}
     >
-      <Animated.View style={[styles.toast, { boxShadow: FLOATING_SHADOWS[scheme] }, entranceStyle]}>
+      <Animated.View style={[styles.toast, surfaceStyle, entranceStyle]}>
         <Banner
           title={message}
           tone={tone}
@@ -85,6 +95,7 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   // It covers the screen's title, so that the back button and the changed content stay in view.
   toast: {
+    justifyContent: 'center',
     marginStart: GUTTER + MIN_TOUCH_SIZE + spacing.xs,
     marginEnd: spacing.md,
     borderRadius: radius.button,
