@@ -50,6 +50,15 @@ export function MemberGate({ children }: { children: ReactNode }): ReactNode {
             icon="storefront-outline"
             title={t('auth.noBranch')}
             message={t('auth.noBranchHint')}
+            actions={[
+              {
+                label: t('common.retry'),
+                icon: 'refresh',
+                variant: 'secondary',
+                isLoading: query.isFetching,
+                onPress: () => void query.refetch(),
+              },
+            ]}
           />
         ) : (
           <QueryFallback

@@ -48,7 +48,7 @@ export function SignInScreen(): ReactNode {
               <AppText role="heading" preset="amount">
                 {t('common.appName')}
               </AppText>
-              <AppText color="textSecondary">{t('auth.tagline')}</AppText>
+              {!isShortScreen && <AppText color="textSecondary">{t('auth.tagline')}</AppText>}
             </Stack>
             {hasExpired && <Banner title={t('errors.not_authenticated')} />}
             <FormField

@@ -66,3 +66,21 @@ test('a 403 shows Not allowed', async () => {
 
   expect(await screen.findByText('Not allowed')).toBeOnTheScreen();
 });
+
+test('a list that is not allowed offers no main action', async () => {
+  const { api } = await renderApp();
+  api.refuse('GET /products', 403, 'not_allowed');
+
+  await tapButton('Catalogue');
+
+  await screen.findByText('Not allowed');
+  expect(screen.queryByText('Add product')).toBeNull();
+});
+
+test('the language sheet tells a screen reader which language is selected', async () => {
+  await startApp();
+
+  await tapButton('English');
+
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('English');
+});

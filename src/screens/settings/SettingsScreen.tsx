@@ -23,6 +23,7 @@ export function SettingsScreen(): ReactNode {
   const { member, business, hasPermission } = useMember();
   const signOut = useSignOut();
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const context = hasPermission('approve') ? 'approver' : undefined;
   const groups = GROUPS.map(name => ({
     name,
     links: [...SETTINGS_LINKS[name]].filter(link => hasPermission(link.permission)),
@@ -47,7 +48,7 @@ export function SettingsScreen(): ReactNode {
                   key={route}
                   icon={icon}
                   title={t(`settings.links.${route}`)}
-                  subtitle={t(`settings.links.${route}Hint`)}
+                  subtitle={t(`settings.links.${route}Hint`, { context })}
                   onPress={() => navigation.navigate(route)}
                 />
               ))}

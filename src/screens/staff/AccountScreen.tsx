@@ -9,9 +9,9 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import { useSheet } from '../../hooks/useSheet';
+import { SetPinSheet } from '../shared/SetPinSheet';
 import { useAssignmentCaption } from './assignment';
 import { ChangePasswordSheet } from './components/ChangePasswordSheet';
-import { SetPinSheet } from './components/SetPinSheet';
 
 export function AccountScreen(): ReactNode {
   const { t } = useTranslation();

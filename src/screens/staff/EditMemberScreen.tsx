@@ -37,6 +37,14 @@ function MemberForm({ member }: { member: MemberRead }): ReactNode {
   const updateMember = useUpdateMember(member.id);
   const form = useRecordForm(schema, { assignment: { role, branchIds } });
   const { field, fieldState } = useController({ control: form.control, name: 'assignment' });
+  const activationButton = !isCurrentMember && (
+    <ActivationButton
+      name={name}
+      isActive={member.active}
+      message={t(member.active ? 'staff.deactivateHint' : 'staff.reactivateHint')}
+      onChange={active => updateMember.mutateAsync({ active })}
+    />
+  );
   return (
     <FormScreen
       title={name}
@@ -58,15 +66,9 @@ function MemberForm({ member }: { member: MemberRead }): ReactNode {
           message={t('staff.deactivatedHint')}
         />
       )}
+      {!member.active && activationButton}
       <AssignmentFields value={field.value} onChange={field.onChange} />
-      {!isCurrentMember && (
-        <ActivationButton
-          name={name}
-          isActive={member.active}
-          message={t(member.active ? 'staff.deactivateHint' : 'staff.reactivateHint')}
-          onChange={active => updateMember.mutateAsync({ active })}
-        />
-      )}
+      {member.active && activationButton}
     </FormScreen>
   );
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
-import { FormField } from '../../../components/FormField';
-import { FormSheet } from '../../../components/FormSheet';
-import { useShowToast } from '../../../context/ToastContext';
-import { useSetPin } from '../../../hooks/members';
-import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { passwordSchema, pinSchema } from '../../../utils/validation';
+import { FormField } from '../../components/FormField';
+import { FormSheet } from '../../components/FormSheet';
+import { useShowToast } from '../../context/ToastContext';
+import { useSetPin } from '../../hooks/members';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { passwordSchema, pinSchema } from '../../utils/validation';
 
 const schema = object({ pin: pinSchema, password: passwordSchema });
 
