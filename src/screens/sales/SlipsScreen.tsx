@@ -18,10 +18,11 @@ import type { SlipStatus } from '../../services/generated';
 import { buildDateRange, type DateRange } from '../../utils/dates';
 import { convertToLatinDigits } from '../../utils/numberInput';
 import { SlipRow } from '../shared/SlipRow';
+import { useBranchFilter } from '../shared/useBranchFilter';
 
 const STATUSES: SlipStatus[] = ['settled', 'pending', 'voided', 'cancelled'];
 
-/** Without params it lists the current branch. With them, the slips behind a figure. */
+/** Without params it starts at the current branch. With them, the slips behind a figure. */
 type Props = StaticScreenProps<
   { subtitle: string; filter: SlipFilter; range?: DateRange } | undefined
 >;
@@ -29,7 +30,7 @@ type Props = StaticScreenProps<
 export function SlipsScreen({ route: { params } }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { branch } = useMember();
+  const { branch, ownBranches } = useMember();
   const { getToday } = useFormatters();
   const showToast = useShowToast();
   const [searchText, setSearchText] = useState('');
@@ -37,12 +38,10 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
   const [range, setRange] = useState(params?.range);
   const [isScanning, setIsScanning] = useState(false);
   const search = useDebouncedValue(convertToLatinDigits(searchText.trim()));
-  const slips = useSlips({
-    ...(params?.filter ?? { branchId: branch.id }),
-    ...range,
-    status,
-    search,
-  });
+  const { branchId, headerProps, picker } = useBranchFilter(branch.id);
+  const filter = params?.filter ?? { branchId };
+  const showsBranch = !filter.branchId && ownBranches.length > 1;
+  const slips = useSlips({ ...filter, ...range, status, search });
 
   function openReceiptCode(code: string): void {
     const slipId = parseSlipCode(code);
@@ -53,7 +52,8 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
   return (
     <Screen
       title={t('sales.slips')}
-      subtitle={params?.subtitle ?? branch.name}
+      {...(params ? { subtitle: params.subtitle } : headerProps)}
+      query={slips}
       actions={[
         {
           icon: range ? 'calendar' : 'calendar-outline',
@@ -88,7 +88,7 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
       <PagedList
         query={slips}
         isFiltered={Boolean(search || status || range)}
-        renderItem={slip => <SlipRow slip={slip} />}
+        renderItem={slip => <SlipRow slip={slip} showsBranch={showsBranch} />}
         empty={{
           icon: 'receipt-outline',
           title: t('sales.noSlips'),
@@ -103,6 +103,7 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
         }}
       />
       {isScanning && <ScannerModal onCode={openReceiptCode} onClose={() => setIsScanning(false)} />}
+      {picker}
     </Screen>
   );
 }

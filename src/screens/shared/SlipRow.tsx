@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { Swatch } from '../../components/Swatch';
-import { useFormatters } from '../../context/MemberContext';
+import { useFormatters, useMember } from '../../context/MemberContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { SlipRead, SlipStatus } from '../../services/generated';
-import type { Tone } from '../../theme';
+import type { SlipRead } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
+import { useSlipBadge } from './useSlipBadge';
 
-export const SLIP_STATUS_TONES: Record<SlipStatus, Tone> = {
-  pending: 'warning',
-  settled: 'success',
-  voided: 'danger',
-  cancelled: 'neutral',
-};
+interface SlipRowProps {
+  slip: SlipRead;
+  /** For a list of several branches, each of which numbers its own slips. */
+  showsBranch?: boolean;
+}
 
-export function SlipRow({ slip }: { slip: SlipRead }): ReactNode {
+export function SlipRow({ slip, showsBranch = false }: SlipRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { getBranch } = useMember();
   const { formatAmount, formatDateTime } = useFormatters();
   return (
     <ListRow
@@ -26,10 +26,12 @@ export function SlipRow({ slip }: { slip: SlipRead }): ReactNode {
       title={joinParts(t('sales.slipNumber', { number: slip.number }), slip.customerName)}
       subtitle={joinParts(
         formatDateTime(slip.settledAt ?? slip.createdAt),
-        t('common.itemCount', { count: slip.lines.length }),
+        showsBranch
+          ? getBranch(slip.branchId).name
+          : t('common.itemCount', { count: slip.lines.length }),
       )}
       value={formatAmount(slip.total)}
-      badge={{ tone: SLIP_STATUS_TONES[slip.status], label: t(`sales.statuses.${slip.status}`) }}
+      badge={useSlipBadge(slip)}
       onPress={() => navigation.navigate('SlipDetail', { slipId: slip.id })}
     />
   );

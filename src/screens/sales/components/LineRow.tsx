@@ -41,6 +41,7 @@ export function LineRow({ line, isShort = false, badge, note, onPress }: LineRow
   const { formatAmount, formatMeters, formatNumber, formatShortAmount } = useFormatters();
   const discountLabel = useDiscountLabel(line);
   const qty = line.unit === 'meter' ? formatMeters(line.qty) : formatNumber(line.qty);
+  const details = joinParts(`${qty} × ${formatShortAmount(line.unitPrice)}`, line.rollNo);
 
   function getBadge(): BadgeProps | undefined {
     if (isShort) return { tone: 'danger', label: t('errors.stock_changed') };
@@ -52,7 +53,7 @@ export function LineRow({ line, isShort = false, badge, note, onPress }: LineRow
       <ListRow
         leading={<Swatch item={line} />}
         title={getItemName(line)}
-        subtitle={joinParts(`${qty} × ${formatShortAmount(line.unitPrice)}`, line.rollNo, note)}
+        subtitle={note ? `${details}\n${note}` : details}
         value={formatAmount(line.lineTotal)}
         badge={getBadge()}
         onPress={onPress}

@@ -6,7 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useFormatters } from '../../../context/MemberContext';
 import type { SlipRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { SLIP_STATUS_TONES } from '../../shared/SlipRow';
+import { useSlipBadge } from '../../shared/useSlipBadge';
 
 export function SlipHeaderCard({ slip }: { slip: SlipRead }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function SlipHeaderCard({ slip }: { slip: SlipRead }): ReactNode {
           formatDateTime(slip.createdAt),
           t('common.byName', { name: slip.createdByName }),
         ].join('\n')}
-        badge={{ tone: SLIP_STATUS_TONES[slip.status], label: t(`sales.statuses.${slip.status}`) }}
+        badge={useSlipBadge(slip)}
       />
       {slip.cancelledAt && (
         <ListRow
