@@ -45,6 +45,10 @@ function ReturnView({ slip }: { slip: SlipRead }): ReactNode {
   const isExchange = useWatch({ control: form.control, name: 'isExchange' });
   const content = useWatch({ control: form.control, compute: buildReturnContent });
   const preview = useReturnPreview(slip.id, content);
+  const onlyReducesDebt =
+    content.refundMethod !== 'ledger' &&
+    !preview.isPlaceholderData &&
+    Boolean(preview.data?.refunds.every(({ method }) => method === 'ledger'));
   return (
     <ReversalForm
       kind="return"
@@ -78,7 +82,11 @@ function ReturnView({ slip }: { slip: SlipRead }): ReactNode {
       {content.lines.length > 0 && (
         <>
           <SectionTitle title={t('returns.refundOrExchange')} />
-          <RefundFields form={form} hasCustomer={slip.customerId !== null} />
+          <RefundFields
+            form={form}
+            hasCustomer={slip.customerId !== null}
+            onlyReducesDebt={onlyReducesDebt}
+          />
           <RefundBreakdown preview={preview} isExchange={isExchange} />
           <FormField
             form={form}

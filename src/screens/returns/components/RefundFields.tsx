@@ -12,10 +12,12 @@ import type { ReturnValues } from '../returnForm';
 interface RefundFieldsProps {
   form: UseFormReturn<ReturnValues>;
   hasCustomer: boolean;
+  /** Whether the whole refund comes off the customer's debt, so that no method applies. */
+  onlyReducesDebt: boolean;
 }
 
 /** Asks whether a return is a refund or an exchange, and for a refund's method. */
-export function RefundFields({ form, hasCustomer }: RefundFieldsProps): ReactNode {
+export function RefundFields({ form, hasCustomer, onlyReducesDebt }: RefundFieldsProps): ReactNode {
   const { t } = useTranslation();
   const isExchange = useController({ control: form.control, name: 'isExchange' }).field;
   const method = useController({ control: form.control, name: 'refundMethod' }).field;
@@ -30,7 +32,7 @@ export function RefundFields({ form, hasCustomer }: RefundFieldsProps): ReactNod
         value={isExchange.value}
         onChange={isExchange.onChange}
       />
-      {!isExchange.value && (
+      {!isExchange.value && !onlyReducesDebt && (
         <>
           <FieldFrame label={t('returns.refundMethod')}>
             <PaymentMethodChips

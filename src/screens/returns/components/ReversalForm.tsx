@@ -42,7 +42,7 @@ export function ReversalForm<Values extends FieldValues, Body>(
 ): ReactNode {
   const { kind, slip, branchId, preview, form, buildBody, mutation, submitLabel, children } = props;
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortAmount } = useFormatters();
   const { isDirty } = useFormState({ control: form.control });
   const [blocked, setBlocked] = useState<{ body: Body; error: unknown } | null>(null);
   const submission = useFormSubmit(form, async values => {
@@ -66,6 +66,7 @@ export function ReversalForm<Values extends FieldValues, Body>(
   const isRetry = isOutcomeUnknown(submission.error);
   const total = isRefusal(preview.error) && !isRetry ? undefined : preview.data?.total;
   const amount = formatMoney(total ?? 0);
+  const ledgerRefund = total && preview.data?.refunds.find(({ method }) => method === 'ledger');
 
   return (
     <Screen
@@ -74,7 +75,14 @@ export function ReversalForm<Values extends FieldValues, Body>(
       footer={
         <>
           <ErrorBanner error={submission.error} />
-          <TotalLine label={t('returns.toRefund')} value={amount} />
+          <TotalLine
+            label={t('returns.toRefund')}
+            caption={
+              ledgerRefund &&
+              t('returns.offLedger', { amount: formatShortAmount(ledgerRefund.amount) })
+            }
+            value={amount}
+          />
           <Button
             variant={isVoid ? 'danger' : 'primary'}
             label={isRetry ? t('common.retry') : submitLabel}
