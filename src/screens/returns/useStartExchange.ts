@@ -16,6 +16,9 @@ export function useStartExchange(slip: SlipRead): (reversal: ReversalRead) => vo
   return reversal => {
     drafts.start({ exchangeCredit: findCashRefund(reversal), customer: getSlipCustomer(slip) });
     navigation.replace('SlipBuilder');
-    showRemnantToast(t('returns.returnSaved'), listRemnantIds(reversal));
+    showRemnantToast(t('returns.returnSaved'), {
+      rollIds: listRemnantIds(reversal),
+      branchId: reversal.branchId,
+    });
   };
 }

@@ -44,7 +44,10 @@ export function CancelSlipSheet({ slip, onClose }: CancelSlipSheetProps): ReactN
           ...buildFabricFlags(fabricState),
         });
         drafts.remove(slip.id);
-        showRemnantToast(t('sales.slipCancelled'), remnantIds);
+        showRemnantToast(t('sales.slipCancelled'), {
+          rollIds: remnantIds,
+          branchId: slip.branchId,
+        });
       }}
     >
       {slip.lines.some(line => line.unit === 'meter') && (
