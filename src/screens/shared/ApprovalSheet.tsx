@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
@@ -46,10 +48,10 @@ export function ApprovalSheet({
   const approvers = query.data?.filter(canApprove) ?? [];
   const [selectedId, setSelectedId] = useState(useMember().member.id);
   const [pin, setPin] = useState('');
-  const memberId = (approvers.find(({ id }) => id === selectedId) ?? approvers[0])?.id;
-  const approval = useAsyncAction(async (approverId: string) => {
+  const approver = approvers.find(({ id }) => id === selectedId) ?? approvers[0];
+  const approval = useAsyncAction(async (memberId: string) => {
     setPin('');
-    await onApprove({ memberId: approverId, pin });
+    await onApprove({ memberId, pin });
     onClose();
   });
 
@@ -60,7 +62,7 @@ export function ApprovalSheet({
   }
 
   const sheetProps = { title: t('approval.title'), subtitle: reason, onClose };
-  if (!memberId) {
+  if (!approver) {
     return (
       <Sheet {...sheetProps}>
         {query.data ? (
@@ -79,20 +81,32 @@ export function ApprovalSheet({
     <Sheet
       {...sheetProps}
       footer={
-        <Button
-          label={t('approval.approve')}
-          icon="shield-checkmark-outline"
-          isLoading={approval.isRunning}
-          isDisabled={pin.length < MIN_PIN_LENGTH && !approval.isRunning}
-          onPress={() => approval.run(memberId)}
-        />
+        <>
+          <NumberPad hasDecimalPoint={false} onKeyPress={pressKey} />
+          <Button
+            label={t('approval.approve')}
+            icon="shield-checkmark-outline"
+            isLoading={approval.isRunning}
+            isDisabled={pin.length < MIN_PIN_LENGTH && !approval.isRunning}
+            onPress={() => approval.run(approver.id)}
+          />
+        </>
       }
     >
-      <ChipGroup
-        options={approvers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-        value={memberId}
-        onChange={setSelectedId}
-      />
+      {approvers.length > 1 ? (
+        <ChipGroup
+          options={approvers.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          value={approver.id}
+          onChange={setSelectedId}
+        />
+      ) : (
+        <Row justify="center">
+          <Avatar name={approver.displayName} />
+          <AppText preset="rowTitle" numberOfLines={1}>
+            {approver.displayName}
+          </AppText>
+        </Row>
+      )}
       <ErrorBanner error={approval.error} />
       <Row
         accessible
@@ -105,13 +119,12 @@ export function ApprovalSheet({
           <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
         ))}
       </Row>
-      <NumberPad hasDecimalPoint={false} onKeyPress={pressKey} />
     </Sheet>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  dots: { paddingVertical: spacing.lg },
+  dots: { direction: 'ltr', paddingVertical: spacing.sm },
   dot: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: colors.fieldBorder },
   filledDot: { borderColor: colors.brand, backgroundColor: colors.brand },
 }));

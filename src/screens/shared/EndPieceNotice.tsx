@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { ErrorBanner } from '../../components/Banner';
+import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useFormatters } from '../../context/MemberContext';
 import { useShowToast } from '../../context/ToastContext';
@@ -37,9 +36,7 @@ export function EndPieceNotice({ roll, onWrittenOff }: EndPieceNoticeProps): Rea
   });
   return (
     <>
-      <AppText preset="caption" color="textSecondary" align="center">
-        {t('stock.tooShortToSell')}
-      </AppText>
+      <Banner icon="cut-outline" title={t('stock.tooShortToSell')} />
       <ErrorBanner error={writeOff.error} />
       {canWriteOff && (
         <Button

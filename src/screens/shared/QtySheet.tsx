@@ -11,7 +11,9 @@ import { NumberPad } from '../../components/NumberPad';
 import { ScannerInput } from '../../components/ScannerInput';
 import { Sheet } from '../../components/Sheet';
 import { Swatch } from '../../components/Swatch';
+import { useDependencies } from '../../context/DependenciesContext';
 import { useFormatters } from '../../context/MemberContext';
+import { useShowToast } from '../../context/ToastContext';
 import { getItemName } from '../../domain/items';
 import type { StockTarget } from '../../domain/stockTargets';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -48,6 +50,8 @@ export function QtySheet(props: QtySheetProps): ReactNode {
   const { item, roll } = target;
   const { t } = useTranslation();
   const { formatQty } = useFormatters();
+  const { haptics } = useDependencies();
+  const showToast = useShowToast();
   const { text, value, pressKey } = useNumberEntry(formatNumberInput(props.initialQty), QTY_LIMITS);
   const submission = useAsyncAction(async (action: () => unknown, nextCode?: string) => {
     await action();
@@ -64,8 +68,15 @@ export function QtySheet(props: QtySheetProps): ReactNode {
     return props.tooLargeMessage ?? t('validation.tooLarge', { max: formatQty(maxQty, item.unit) });
   }
 
+  function handleCode(code: string): void {
+    if (isValid && !submission.isRunning) return submission.run(submitQty, code);
+    haptics.signalFailure();
+    showToast({ tone: 'danger', message: t('sales.scanIgnored') });
+  }
+
   const footer = (
     <>
+      <NumberPad hasDecimalPoint={isFabric} onKeyPress={pressKey} />
       <ErrorBanner error={submission.error} />
       <Row gap="sm">
         {onRemove && (
@@ -101,10 +112,7 @@ export function QtySheet(props: QtySheetProps): ReactNode {
         message={getMessage()}
       />
       {props.children}
-      <NumberPad hasDecimalPoint={isFabric} onKeyPress={pressKey} />
-      {onNextCode && (
-        <ScannerInput isActive onCode={code => isValid && submission.run(submitQty, code)} />
-      )}
+      {onNextCode && <ScannerInput isActive onCode={handleCode} />}
     </Sheet>
   );
 }

@@ -80,17 +80,24 @@ export function DiscountSheet({
       }
       onClose={onClose}
       footer={
-        <Row gap="sm">
-          {savedKind && (
-            <Button variant="neutral" label={t('common.remove')} onPress={() => saveDiscount({})} />
-          )}
-          <Button
-            fills
-            label={t('common.apply')}
-            isDisabled={isTooLarge}
-            onPress={() => saveDiscount(discount)}
-          />
-        </Row>
+        <>
+          <NumberPad onKeyPress={entry.pressKey} />
+          <Row gap="sm">
+            {savedKind && (
+              <Button
+                variant="neutral"
+                label={t('common.remove')}
+                onPress={() => saveDiscount({})}
+              />
+            )}
+            <Button
+              fills
+              label={t('common.apply')}
+              isDisabled={isTooLarge}
+              onPress={() => saveDiscount(discount)}
+            />
+          </Row>
+        </>
       }
     >
       <ChipGroup
@@ -110,7 +117,6 @@ export function DiscountSheet({
         isInvalid={isTooLarge}
         message={describeEffect()}
       />
-      <NumberPad onKeyPress={entry.pressKey} />
     </Sheet>
   );
 }

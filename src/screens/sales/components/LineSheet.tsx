@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
+import { NumberPad } from '../../../components/NumberPad';
 import { ScannerInput } from '../../../components/ScannerInput';
 import { SelectSheet } from '../../../components/SelectField';
 import { Sheet } from '../../../components/Sheet';
@@ -123,32 +124,35 @@ export function LineSheet(props: LineSheetProps): ReactNode {
   }
 
   const footer = (
-    <Row gap="sm">
-      {line && (
-        <IconButton
-          icon="trash-outline"
-          label={t('sales.removeLine')}
-          onPress={() => {
-            removeLine(line);
-            onClose();
-          }}
-        />
-      )}
-      <IconButton
-        icon={discountLabel ? 'pricetag' : 'pricetag-outline'}
-        label={t('sales.lineDiscount')}
-        onPress={() => sheet.open('discount')}
-      />
-      <Button
-        fills
-        label={joinParts(
-          t(line ? 'common.save' : `sales.add.${item.unit}`),
-          isValid && formatMoney(lineTotal),
+    <>
+      <NumberPad hasDecimalPoint={item.unit === 'meter'} onKeyPress={entry.pressKey} />
+      <Row gap="sm">
+        {line && (
+          <IconButton
+            icon="trash-outline"
+            label={t('sales.removeLine')}
+            onPress={() => {
+              removeLine(line);
+              onClose();
+            }}
+          />
         )}
-        isDisabled={!isValid}
-        onPress={saveLine}
-      />
-    </Row>
+        <IconButton
+          icon={discountLabel ? 'pricetag' : 'pricetag-outline'}
+          label={t('sales.lineDiscount')}
+          onPress={() => sheet.open('discount')}
+        />
+        <Button
+          fills
+          label={joinParts(
+            t(line ? 'common.save' : `sales.add.${item.unit}`),
+            isValid && formatMoney(lineTotal),
+          )}
+          isDisabled={!isValid}
+          onPress={saveLine}
+        />
+      </Row>
+    </>
   );
 
   return (

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ChipGroup } from '../../../components/Chip';
 import { NumberDisplay } from '../../../components/NumberDisplay';
-import { NumberPad } from '../../../components/NumberPad';
 import { RollGauge } from '../../../components/RollGauge';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { computeLongestCut, findQtyError } from '../../../domain/cuts';
@@ -12,10 +11,12 @@ import { type StockSource, sumLineQty } from '../../../domain/draftPricing';
 import { listPagedItems } from '../../../hooks/paging';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import { usePendingSlips } from '../../../hooks/slips';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import type { NumberEntry } from '../../../hooks/useNumberEntry';
 import type { CatalogueItem } from '../../../services/generated';
 
 const COMMON_QUANTITIES = { meter: ['1', '2.5', '3.5', '5'], piece: ['1', '2', '3', '4', '5'] };
+const HEIGHT_WITH_GAUGE = 620;
 
 interface QtyEntryProps {
   item: CatalogueItem;
@@ -24,10 +25,12 @@ interface QtyEntryProps {
   isOverDiscounted: boolean;
 }
 
+/** The typed quantity with what it leaves, and shortcuts to common quantities. */
 export function QtyEntry({ item, source, entry, isOverDiscounted }: QtyEntryProps): ReactNode {
   const { roll, available } = source;
   const { t } = useTranslation();
   const { formatQty } = useFormatters();
+  const hasRoomForGauge = !useIsShortScreen(HEIGHT_WITH_GAUGE);
   const draftId = useSlipDrafts().draft?.id;
   const pendingSlips = usePendingSlips(useMember().branch.id);
   const otherSlips = listPagedItems(pendingSlips).filter(slip => slip.id !== draftId);
@@ -36,7 +39,6 @@ export function QtyEntry({ item, source, entry, isOverDiscounted }: QtyEntryProp
     item.variantId,
     roll?.id ?? null,
   );
-  const isFabric = item.unit === 'meter';
   const options = COMMON_QUANTITIES[item.unit].map(value => ({ value, label: value }));
   if (roll)
     options.push({ value: computeLongestCut(available).toFixed(), label: t('sales.restOfRoll') });
@@ -58,14 +60,14 @@ export function QtyEntry({ item, source, entry, isOverDiscounted }: QtyEntryProp
     <>
       <NumberDisplay
         text={entry.text}
-        unit={isFabric ? t('common.meterSymbol') : undefined}
+        unit={item.unit === 'meter' ? t('common.meterSymbol') : undefined}
         isInvalid={errorMessage !== null}
         message={
           errorMessage ??
           t('sales.leaves', { qty: formatQty(available.minus(entry.value), item.unit) })
         }
       />
-      {roll && (
+      {roll && hasRoomForGauge && (
         <RollGauge
           initialMeters={Number(roll.initialMeters)}
           remainingMeters={available.toNumber()}
@@ -78,7 +80,6 @@ export function QtyEntry({ item, source, entry, isOverDiscounted }: QtyEntryProp
         </AppText>
       )}
       <ChipGroup options={options} value={entry.text} onChange={entry.suggest} />
-      <NumberPad hasDecimalPoint={isFabric} onKeyPress={entry.pressKey} />
     </>
   );
 }
