@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import vectors from '../../test-data/pricing_vectors.json';
-import { priceSlip } from './pricing';
+import { exceedsDiscountCap, priceSlip } from './pricing';
 
 const SEEDED = { seed: 1, numRuns: 200 };
 
@@ -50,4 +50,24 @@ test('a target total is never exceeded', () => {
   });
 
   fc.assert(property, SEEDED);
+});
+
+test('a line or slip discount of exactly the cap never exceeds it', () => {
+  fc.assert(
+    fc.property(pricingLines, generatedLines => {
+      const lines = generatedLines.map(({ qty, unitPrice }) => ({ qty, unitPrice }));
+      const discount = { discountPercent: '12.5' };
+      const slips = [
+        priceSlip(lines, discount),
+        priceSlip(lines.map(line => ({ ...line, ...discount }))),
+      ];
+
+      expect(slips.some(slip => exceedsDiscountCap(slip.lines, '12.5'))).toBe(false);
+    }),
+    SEEDED,
+  );
+});
+
+test('a discount one cent above the cap exceeds it', () => {
+  expect(exceedsDiscountCap([{ lineTotal: '899.99', discount: '100.01' }], '10')).toBe(true);
 });

@@ -1,5 +1,5 @@
 /** Slip arithmetic for drafts. The server prices each slip; the same vectors check both. */
-import Big from 'big.js';
+import Big, { type BigSource } from 'big.js';
 
 import { computePercentage, roundAmount, sumDecimals, ZERO } from '../utils/decimal';
 
@@ -36,6 +36,8 @@ export interface PricedSlip {
   total: Big;
 }
 
+export type DiscountedLine = Record<'lineTotal' | 'discount', BigSource>;
+
 export function priceSlip(lines: PricingLine[], slipDiscount: SlipDiscount = {}): PricedSlip {
   const lineTotals = lines.map(line => priceLine(line).lineTotal);
   const discount = slipDiscount.targetTotal
@@ -55,6 +57,16 @@ export function priceLine(line: PricingLine, allocatedDiscount: Big = ZERO): Pri
   }
   const tax = computePercentage(lineTotal, taxPercent);
   return { amount, discount, lineTotal, tax, totalWithTax: lineTotal.plus(tax) };
+}
+
+/** The cap is `capPercent` taken per line or per slip, whichever rounds higher. */
+export function exceedsDiscountCap(lines: DiscountedLine[], capPercent: string): boolean {
+  const amounts = lines.map(line => new Big(line.lineTotal).plus(line.discount));
+  const discountTotal = sumDecimals(lines.map(line => line.discount));
+  return (
+    discountTotal.gt(sumDecimals(amounts.map(amount => computePercentage(amount, capPercent)))) &&
+    discountTotal.gt(computePercentage(sumDecimals(amounts), capPercent))
+  );
 }
 
 function computeDiscount(amount: Big, entered: LineDiscount): Big {

@@ -68,6 +68,7 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   const [openedLine, setOpenedLine] = useState<{ lineId: string; target: LineTarget } | null>(null);
   const [search, setSearch] = useState('');
   const searchFocus = useFieldFocus();
+  const isSearching = search.trim() !== '';
   const lineCount = priced.rows.length;
 
   function openLine(target: LineTarget): void {
@@ -138,9 +139,9 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         },
       ]}
       toolbar={toolbar}
-      footer={!search && renderFooter()}
+      footer={!isSearching && renderFooter()}
     >
-      {search.trim() ? (
+      {isSearching ? (
         <SearchResults catalogue={catalogue} search={search} onPick={openLine} />
       ) : (
         <ScrollContent>

@@ -12,6 +12,7 @@ import { getItemName } from '../../../domain/items';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import { sumDecimals } from '../../../utils/decimal';
 import { NoProductsState } from '../../shared/NoProductsState';
+import { DiscountCapBanner } from './DiscountCapBanner';
 import { DraftLineRow } from './DraftLineRow';
 import type { DraftSheetName } from './DraftSheets';
 import { ExchangeBanner } from './ExchangeBanner';
@@ -69,6 +70,7 @@ function DraftLines({
   return (
     <>
       <SectionTitle title={t('sales.onThisSlip')} />
+      <DiscountCapBanner lines={priced.lines} />
       {findMixedDyeLots(priced.rows).map(item => (
         <Banner
           key={item.variantId}

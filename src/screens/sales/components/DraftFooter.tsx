@@ -17,17 +17,24 @@ interface DraftFooterProps {
 
 export function DraftFooter({ priced, submission }: DraftFooterProps): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatShortAmount } = useFormatters();
   const exchangeCredit = useSlipDrafts().draft?.exchangeCredit;
   const canSettle = useMember().hasPermission('handle_payments');
   // An exchange's refund is known only to this phone, so the slip is settled here.
   const canSend = !canSettle || !exchangeCredit;
+
+  function describeTax(): string | undefined {
+    const addedTax = priced.total.minus(priced.subtotal).plus(priced.discountTotal);
+    if (addedTax.gt(0)) return t('sales.withAddedTax', { amount: formatShortAmount(addedTax) });
+    return priced.taxTotal.gt(0) ? t('sales.taxIncluded') : undefined;
+  }
+
   return (
     <>
       <ErrorBanner error={submission.error} />
       <TotalLine
         label={t('common.total')}
-        caption={priced.taxTotal.gt(0) ? t('sales.taxIncluded') : undefined}
+        caption={describeTax()}
         value={formatMoney(priced.total)}
       />
       <Row gap="sm">

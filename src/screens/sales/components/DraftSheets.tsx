@@ -7,11 +7,11 @@ import { Swatch } from '../../../components/Swatch';
 import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import type { PricedDraft } from '../../../domain/draftPricing';
-import { getItemName } from '../../../domain/items';
 import type { SlipDraft } from '../../../domain/slipDraft';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
 import { useStoredSlip } from '../../../hooks/slips';
 import type { SheetState } from '../../../hooks/useSheet';
+import { joinParts } from '../../../utils/formatters';
 import { CustomerPickerSheet } from '../../shared/CustomerPickerSheet';
 import { CancelSlipSheet } from './CancelSlipSheet';
 import { DiscountSheet } from './DiscountSheet';
@@ -27,7 +27,7 @@ interface DraftSheetsProps {
 /** The sheets that act on the whole draft. */
 export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
+  const { formatMoney, formatShortMoney } = useFormatters();
   const showToast = useShowToast();
   const drafts = useSlipDrafts();
   const { draft } = drafts;
@@ -38,10 +38,20 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
     return {
       leading: <Swatch item={rows[0]?.item ?? {}} />,
       title: held.customer?.name ?? t('sales.walkIn'),
-      subtitle: rows.map(row => getItemName(row.item)).join(', '),
+      subtitle: joinParts(
+        held.exchangeCredit && t('sales.exchange'),
+        t('common.itemCount', { count: rows.length }),
+        rows[0]?.item.productName,
+      ),
       value: formatShortMoney(total),
       onPress: () => drafts.open(held),
     };
+  }
+
+  function describeDiscard({ number, exchangeCredit }: SlipDraft): string {
+    if (exchangeCredit)
+      return t('sales.discardExchangeHint', { amount: formatMoney(exchangeCredit) });
+    return t(number ? 'sales.discardEditsHint' : 'sales.discardDraftHint');
   }
 
   function holdDraft(draftId: string): void {
@@ -104,7 +114,7 @@ export function DraftSheets({ sheet, priced, priceDraft }: DraftSheetsProps): Re
         <ConfirmSheet
           isDestructive
           title={t(draft.number ? 'sales.discardEdits' : 'sales.discardDraft')}
-          message={t(draft.number ? 'sales.discardEditsHint' : 'sales.discardDraftHint')}
+          message={describeDiscard(draft)}
           confirmLabel={t('common.discard')}
           onConfirm={() => drafts.remove(draft.id)}
           onClose={sheet.close}

@@ -64,7 +64,7 @@ export function QuickPicks({ catalogue, onPick }: QuickPicksProps): ReactNode {
               <AppText preset="control" numberOfLines={1}>
                 {joinParts(item.productName, item.size)}
               </AppText>
-              <AppText preset="caption" color="textSecondary" numberOfLines={1}>
+              <AppText preset="caption" color="textSecondary" shrinksToFit>
                 {t(`common.pricePer.${item.unit}`, { price: formatShortAmount(item.price) })}
               </AppText>
             </Stack>
