@@ -34,11 +34,16 @@ export function createPaymentEntry(exchangeCredit?: string | null): PaymentEntry
   };
 }
 
+/** Returns what is left of `total` after the exchange credit. */
+export function computeAmountDue(entry: PaymentEntry, total: string): Big {
+  return clampToZero(new Big(total).minus(entry.exchangeCredit));
+}
+
 /** Returns what is left of `total` for the active method after the other methods. */
 export function computeRemainder(entry: PaymentEntry, total: string): Big {
   const others = PAYMENT_METHODS.filter(method => method !== entry.activeMethod);
   const paid = sumDecimals(others.map(method => entry.typedAmounts[method] || 0));
-  return clampToZero(new Big(total).minus(entry.exchangeCredit).minus(paid));
+  return clampToZero(computeAmountDue(entry, total).minus(paid));
 }
 
 /** Until an amount is typed for it, the active method pays the remainder. */

@@ -2,37 +2,34 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Row, Stack } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Sheet } from '../../components/Sheet';
-import { TextLink } from '../../components/TextLink';
 import { useFormatters } from '../../context/MemberContext';
 import {
+  computeAmountDue,
   computePaymentBalance,
   createPaymentEntry,
   getMethodAmount,
   listTenders,
 } from '../../domain/payments';
-import { convertSlipToDraft, getSlipCustomer, type SlipCustomer } from '../../domain/slipDraft';
+import { getSlipCustomer, type SlipCustomer } from '../../domain/slipDraft';
 import { useSlip } from '../../hooks/slips';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { getApiError, hasErrorCode, isOutcomeUnknown } from '../../services/apiErrors';
+import { isOutcomeUnknown } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
-import { isPositive } from '../../utils/decimal';
 import { joinParts } from '../../utils/formatters';
+import { AmountDue } from './components/AmountDue';
 import { ClosedSlipView } from './components/ClosedSlipView';
-import { ExchangeBanner } from './components/ExchangeBanner';
 import { LedgerCustomerRow } from './components/LedgerCustomerRow';
 import { PaymentBalanceLine } from './components/PaymentBalanceLine';
 import { SettlementError } from './components/SettlementError';
 import { SlipSummary } from './components/SlipSummary';
+import { StockChangedView } from './components/StockChangedView';
 import { TenderPad } from './components/TenderPad';
-import { useEditSlip } from './useEditSlip';
 import { useSettlement } from './useSettlement';
 
 type Props = StaticScreenProps<{ slipId: string; exchangeCredit?: string | null }>;
@@ -54,17 +51,23 @@ interface PaymentViewProps {
 
 function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
   const { t } = useTranslation();
-  const editSlip = useEditSlip();
+  const { formatMoney, formatShortAmount } = useFormatters();
+  const isShort = useIsShortScreen();
   const settlement = useSettlement(slip);
   const [entry, setEntry] = useState(() => createPaymentEntry(exchangeCredit));
   const [pickedCustomer, setPickedCustomer] = useState<SlipCustomer | null>(null);
+  const [showsLines, setShowsLines] = useState(false);
   const customer = pickedCustomer ?? getSlipCustomer(slip);
   const payments = listTenders(entry, slip.total);
   const balance = computePaymentBalance(payments, slip.total);
-  const header = {
-    title: t('sales.takePayment'),
-    subtitle: joinParts(t('sales.slipNumber', { number: slip.number }), customer?.name),
-  };
+  const amountDue = formatMoney(computeAmountDue(entry, slip.total));
+  const exchangeNote =
+    exchangeCredit &&
+    t('sales.lessExchange', {
+      total: formatShortAmount(slip.total),
+      credit: formatShortAmount(exchangeCredit),
+    });
+  const slipName = t('sales.slipNumber', { number: slip.number });
 
   if (settlement.isClosedElsewhere) {
     return (
@@ -73,30 +76,26 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
       </ClosedSlipView>
     );
   }
-  if (hasErrorCode(settlement.error, 'stock_changed')) {
+  if (settlement.shortLineIds) {
     return (
-      <Screen
-        {...header}
-        footer={
-          <Button
-            icon="create-outline"
-            label={t('sales.editSlip')}
-            onPress={() => editSlip({ ...convertSlipToDraft(slip), exchangeCredit })}
-          />
-        }
-      >
-        <ScrollContent>
-          <SettlementError error={settlement.error} />
-          <SlipSummary slip={slip} shortLineIds={getApiError(settlement.error)?.lineIds} />
-        </ScrollContent>
-      </Screen>
+      <StockChangedView
+        slip={slip}
+        shortLineIds={settlement.shortLineIds}
+        exchangeCredit={exchangeCredit}
+      />
     );
   }
 
   const isRetry = isOutcomeUnknown(settlement.error);
+  const openLines = (): void => setShowsLines(true);
   return (
     <Screen
-      {...header}
+      // A short screen shows the amount in its header, which leaves room for the number pad.
+      title={isShort ? amountDue : t('sales.takePayment')}
+      subtitle={isShort && exchangeNote ? exchangeNote : joinParts(slipName, customer?.name)}
+      actions={[
+        isShort && { icon: 'list-outline', label: t('sales.viewLines'), onPress: openLines },
+      ]}
       footer={
         <>
           <SettlementError error={settlement.error} />
@@ -117,8 +116,9 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
       }
     >
       <ScrollContent>
-        <AmountDue slip={slip} />
-        {exchangeCredit && <ExchangeBanner credit={exchangeCredit} />}
+        {!isShort && (
+          <AmountDue slip={slip} amount={amountDue} note={exchangeNote} onViewLines={openLines} />
+        )}
         <TenderPad
           total={slip.total}
           entry={entry}
@@ -133,52 +133,11 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
         />
       </ScrollContent>
       {settlement.prompt}
-    </Screen>
-  );
-}
-
-function AmountDue({ slip }: { slip: SlipRead }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const [showsLines, setShowsLines] = useState(false);
-  const linesLink = <TextLink label={t('sales.viewLines')} onPress={() => setShowsLines(true)} />;
-  return (
-    <>
-      {useIsShortScreen() ? (
-        <Row justify="space-between">
-          <AppText preset="total" shrinksToFit>
-            {formatMoney(slip.total)}
-          </AppText>
-          {linesLink}
-        </Row>
-      ) : (
-        <Stack gap="none" align="center">
-          <AppText preset="label" color="textSecondary">
-            {t('sales.toPay')}
-          </AppText>
-          <AppText preset="amount" shrinksToFit>
-            {formatMoney(slip.total)}
-          </AppText>
-          <Row gap="sm" justify="center" wraps>
-            <AppText preset="caption" color="textSecondary">
-              {joinParts(
-                t('common.itemCount', { count: slip.lines.length }),
-                isPositive(slip.taxTotal) &&
-                  t('sales.includesTax', { amount: formatMoney(slip.taxTotal) }),
-              )}
-            </AppText>
-            {linesLink}
-          </Row>
-        </Stack>
-      )}
       {showsLines && (
-        <Sheet
-          title={t('sales.slipNumber', { number: slip.number })}
-          onClose={() => setShowsLines(false)}
-        >
+        <Sheet title={slipName} onClose={() => setShowsLines(false)}>
           <SlipSummary slip={slip} />
         </Sheet>
       )}
-    </>
+    </Screen>
   );
 }

@@ -13,13 +13,14 @@ import { createPaymentEntry, listTenders } from '../../domain/payments';
 import { convertSlipToDraft } from '../../domain/slipDraft';
 import { useSlip } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { getApiError } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
 import { CancelSlipSheet } from './components/CancelSlipSheet';
 import { ClosedSlipView } from './components/ClosedSlipView';
+import { DiscountCapBanner } from './components/DiscountCapBanner';
 import { SettlementError } from './components/SettlementError';
 import { SlipHeaderCard } from './components/SlipHeaderCard';
 import { SlipSummary } from './components/SlipSummary';
+import { StockChangedView } from './components/StockChangedView';
 import { useEditSlip } from './useEditSlip';
 import { useSettlement } from './useSettlement';
 
@@ -41,6 +42,9 @@ function SlipView({ slip }: { slip: SlipRead }): ReactNode {
   const settlement = useSettlement(slip);
   const [isCancelling, setIsCancelling] = useState(false);
   if (slip.status !== 'pending') return <ClosedSlipView slip={slip} />;
+  if (settlement.shortLineIds) {
+    return <StockChangedView slip={slip} shortLineIds={settlement.shortLineIds} />;
+  }
 
   const canSettle = hasPermission('handle_payments');
   const canEdit = canSettle || slip.createdBy === member.id;
@@ -87,8 +91,9 @@ function SlipView({ slip }: { slip: SlipRead }): ReactNode {
       footer={canSettle && footer}
     >
       <ScrollContent isRefreshable>
+        <DiscountCapBanner lines={slip.lines} />
         <SlipHeaderCard slip={slip} />
-        <SlipSummary slip={slip} shortLineIds={getApiError(settlement.error)?.lineIds} />
+        <SlipSummary slip={slip} />
       </ScrollContent>
       {settlement.prompt}
       {isCancelling && <CancelSlipSheet slip={slip} onClose={() => setIsCancelling(false)} />}

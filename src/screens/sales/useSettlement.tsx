@@ -9,7 +9,7 @@ import { useSettleSlip } from '../../hooks/slips';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { describeError, hasErrorCode } from '../../services/apiErrors';
+import { describeError, getApiError, hasErrorCode } from '../../services/apiErrors';
 import type { SlipRead, SlipSettlement } from '../../services/generated';
 import { needsShiftOrApproval, ShiftOrApprovalSheet } from '../shared/ShiftOrApprovalSheet';
 
@@ -17,6 +17,8 @@ export interface Settlement {
   settle: (body: SlipSettlement) => void;
   isRunning: boolean;
   error: unknown;
+  /** The lines that the stock no longer covers. It is null again once the slip is edited. */
+  shortLineIds: string[] | null;
   /** Whether another phone has paid or cancelled the slip. */
   isClosedElsewhere: boolean;
   /** The sheet that asks for a shift or a manager PIN, while one is needed. Render it. */
@@ -34,14 +36,16 @@ export function useSettlement(slip: SlipRead): Settlement {
   const drafts = useSlipDrafts();
   const mutation = useSettleSlip(slip.id);
   const [blocked, setBlocked] = useState<{ body: SlipSettlement; error: unknown } | null>(null);
+  const [shortage, setShortage] = useState<{ revision: number; lineIds: string[] } | null>(null);
 
   const action = useAsyncAction(async (body: SlipSettlement) => {
     if (!isOnline) return showToast({ tone: 'danger', message: t('sales.paymentNeedsConnection') });
     try {
       await mutation.mutateAsync(body);
     } catch (error) {
-      if (!needsShiftOrApproval(error)) throw error;
-      setBlocked({ body, error });
+      if (needsShiftOrApproval(error)) return setBlocked({ body, error });
+      if (!hasErrorCode(error, 'stock_changed')) throw error;
+      setShortage({ revision: slip.revision, lineIds: getApiError(error)?.lineIds ?? [] });
     }
   });
 
@@ -77,6 +81,7 @@ export function useSettlement(slip: SlipRead): Settlement {
     settle: action.run,
     isRunning: action.isRunning,
     error: action.error,
+    shortLineIds: shortage?.revision === slip.revision ? shortage.lineIds : null,
     isClosedElsewhere: slip.status !== 'pending' && !isPaidHere && !action.isRunning,
     prompt: blocked && (
       <ShiftOrApprovalSheet

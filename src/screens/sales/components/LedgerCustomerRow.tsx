@@ -2,13 +2,16 @@ import Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BadgeProps } from '../../../components/Badge';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { RowGroup } from '../../../components/Card';
-import { ListRow } from '../../../components/ListRow';
+import { Icon } from '../../../components/Icon';
+import { Stack } from '../../../components/Layout';
+import { Touchable } from '../../../components/Touchable';
+import { createThemedStyles } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
 import type { SlipCustomer } from '../../../domain/slipDraft';
 import { useCustomer } from '../../../hooks/customers';
+import { type ColorName, CONTROL_HEIGHT, radius, spacing } from '../../../theme';
 import { CustomerPickerSheet } from '../../shared/CustomerPickerSheet';
 
 interface LedgerCustomerRowProps {
@@ -51,26 +54,51 @@ interface CreditRowProps {
   onPress: () => void;
 }
 
+/** Two lines at most, so that the number pad below stays in place. */
 function CreditRow({ customer, amount, onPress }: CreditRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
+  const styles = useStyles();
   const account = useCustomer(customer.id).data;
 
-  function getBadge(): BadgeProps | null {
-    if (!account) return null;
+  function describeCredit(): { text: string; color: ColorName } {
+    if (!account) return { text: t('sales.changeCustomer'), color: 'textSecondary' };
     const available = new Big(account.creditLimit).minus(account.balance);
     const excess = amount.minus(available);
     return excess.gt(0)
-      ? { tone: 'danger', label: t('customers.overLimit', { amount: formatShortMoney(excess) }) }
+      ? { text: t('customers.overLimit', { amount: formatShortMoney(excess) }), color: 'danger' }
       : {
-          tone: 'success',
-          label: t('customers.available', { amount: formatShortMoney(available) }),
+          text: t('customers.available', { amount: formatShortMoney(available) }),
+          color: 'success',
         };
   }
 
+  const credit = describeCredit();
   return (
-    <RowGroup>
-      <ListRow title={customer.name} badge={getBadge()} trailing={null} onPress={onPress} />
-    </RowGroup>
+    <Touchable label={`${customer.name}, ${credit.text}`} onPress={onPress} style={styles.row}>
+      <Stack gap="none" fills>
+        <AppText preset="control" numberOfLines={1}>
+          {customer.name}
+        </AppText>
+        <AppText preset="badge" color={credit.color} shrinksToFit>
+          {credit.text}
+        </AppText>
+      </Stack>
+      <Icon name="chevron-down" size={18} color="textSecondary" />
+    </Touchable>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -11,7 +11,7 @@ import { LineRow } from './LineRow';
 
 interface SlipSummaryProps {
   slip: SlipRead;
-  shortLineIds?: string[] | null;
+  shortLineIds?: string[];
 }
 
 /** A stored slip's lines, tax and total. */

@@ -1,0 +1,48 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { InMemoryApi } from '../../../dev/api/InMemoryApi';
+import { buildSlip, buildSlipLine } from '../../../dev/api/records';
+import { renderApp, tapButton } from '../../../dev/testing/renderApp';
+
+let api;
+
+async function openFromQueue(slip) {
+  api.slips.set(slip.id, slip);
+  await renderApp(api);
+  await tapButton(/Slips waiting/);
+  await tapButton('Slip 1');
+}
+
+beforeEach(() => {
+  api = new InMemoryApi({ role: 'cashier' });
+});
+
+test('a discount above the cap is flagged before the payment', async () => {
+  api.member.business.discountCapPercent = '10.000';
+  const line = buildSlipLine({ discount: '500.00', lineTotal: '3000.00' });
+
+  await openFromQueue(buildSlip({ lines: [line] }));
+
+  expect(screen.getByText("This discount needs a manager's PIN")).toBeOnTheScreen();
+});
+
+describe('after a settlement fails with stock_changed', () => {
+  const slip = buildSlip();
+
+  beforeEach(async () => {
+    api.refuse('POST /slips/{id}/settle', 409, 'stock_changed', { lineIds: [slip.lines[0].id] });
+    await openFromQueue(slip);
+    await tapButton('Exact cash');
+  });
+
+  test('the slip offers no payment', () => {
+    expect(screen.queryByRole('button', { name: 'Exact cash' })).toBeNull();
+  });
+
+  test('an edit of the slip offers the payment again', async () => {
+    api.slips.set(slip.id, { ...slip, revision: 2 });
+    act(() => api.sockets.publishChange('slips'));
+
+    expect(await screen.findByRole('button', { name: 'Exact cash' })).toBeOnTheScreen();
+  });
+});
