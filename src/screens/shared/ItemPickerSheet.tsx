@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { NoMatchesState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryScreen';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { findByCode } from '../../domain/catalogue';
 import { rankSearchResults } from '../../domain/searchRanking';
 import { useCatalogue } from '../../hooks/catalogue';
 import type { CatalogueItem } from '../../services/generated';
 import { ItemRow } from './ItemRow';
-import { Button } from '../../components/Button';
-import { findByCode } from '../../domain/catalogue';
 import { NoProductsState } from './NoProductsState';
 
 const PAGE_SIZE = 30;
@@ -19,11 +19,18 @@ const PAGE_SIZE = 30;
 interface ItemPickerSheetProps {
   /** Whose stock the rows show; by default the current branch's. */
   branchId?: string;
+  /** For a screen about costs, where the selling price would be read as one. */
+  hidesPrice?: boolean;
   onPick: (item: CatalogueItem) => void;
   onClose: () => void;
 }
 
-export function ItemPickerSheet({ branchId, onPick, onClose }: ItemPickerSheetProps): ReactNode {
+export function ItemPickerSheet({
+  branchId,
+  hidesPrice,
+  onPick,
+  onClose,
+}: ItemPickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const catalogue = useCatalogue(branchId);
   const [search, setSearch] = useState('');
@@ -49,7 +56,12 @@ export function ItemPickerSheet({ branchId, onPick, onClose }: ItemPickerSheetPr
       <>
         <RowGroup>
           {items.slice(0, visibleCount).map(item => (
-            <ItemRow key={item.variantId} item={item} onPress={() => pickItem(item)} />
+            <ItemRow
+              key={item.variantId}
+              item={item}
+              hidesPrice={hidesPrice}
+              onPress={() => pickItem(item)}
+            />
           ))}
         </RowGroup>
         {items.length > visibleCount && (

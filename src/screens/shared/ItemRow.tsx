@@ -17,11 +17,12 @@ export function useStockBadge(item: CatalogueItem): BadgeProps | null {
 
 interface ItemRowProps {
   item: CatalogueItem;
+  hidesPrice?: boolean;
   onPress: () => void;
 }
 
 /** A variant with its price and what the branch has of it. */
-export function ItemRow({ item, onPress }: ItemRowProps): ReactNode {
+export function ItemRow({ item, hidesPrice = false, onPress }: ItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatQty, formatShortMoney } = useFormatters();
   return (
@@ -29,7 +30,7 @@ export function ItemRow({ item, onPress }: ItemRowProps): ReactNode {
       leading={<Swatch item={item} />}
       title={getItemName(item)}
       subtitle={joinParts(
-        t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
+        !hidesPrice && t(`common.pricePer.${item.unit}`, { price: formatShortMoney(item.price) }),
         item.rolls.length > 0 && t('common.rollCount', { count: item.rolls.length }),
       )}
       value={formatQty(computeTotalQty(item), item.unit)}
