@@ -21,6 +21,7 @@ export function NotificationsScreen(): ReactNode {
   const { language } = useAppTheme();
   const { formatDateTime } = useFormatters();
   const isOwner = useMember().member.role === 'owner';
+  const notifications = useNotifications();
   const openAlert = useOpenAlert();
   const markRead = useMarkNotificationsRead();
   const hasUnread = useNewestUnreadId() !== undefined;
@@ -40,10 +41,11 @@ export function NotificationsScreen(): ReactNode {
     <Screen
       title={t('notifications.title')}
       subtitle={t('notifications.subtitle')}
+      query={notifications}
       footer={hasUnread && footer}
     >
       <PagedList
-        query={useNotifications()}
+        query={notifications}
         renderItem={notification => (
           <ListRow
             icon="alert-circle-outline"

@@ -41,6 +41,7 @@ export function QueueScreen(): ReactNode {
         branch.name,
         count > 0 && !slips.hasNextPage && t('sales.slipCount', { count }),
       )}
+      query={slips}
       footer={
         <Button
           icon="add"

@@ -49,6 +49,7 @@ export function Dashboard({
       <Skeleton cardHeights={hasPermission('handle_payments') ? [196, 72] : [72]} rowCount={0} />
     );
   }
+  const waitingCount = (dashboard?.pendingSlipCount ?? 0) + unsentCount;
   const isFirstRun = dashboard?.hasSold === false && hasPermission('manage_catalogue');
   return (
     <>
@@ -67,7 +68,7 @@ export function Dashboard({
       <Row align="stretch">
         <MetricCard
           icon="receipt-outline"
-          value={formatNumber((dashboard?.pendingSlipCount ?? 0) + unsentCount)}
+          value={dashboard || waitingCount > 0 ? formatNumber(waitingCount) : '–'}
           caption={t('home.slipsWaiting')}
           onPress={() =>
             showsAllBranches

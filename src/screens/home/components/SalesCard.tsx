@@ -40,7 +40,7 @@ export function SalesCard({ sales }: { sales: TodaySales }): ReactNode {
         {methods.map(({ method, amount }) => (
           <Stack key={method} gap="none" style={styles.method}>
             <AppText preset="caption" color="onBrand">
-              {t(method === 'bank_transfer' ? 'home.bank' : `common.methods.${method}`)}
+              {t(`sales.shortMethods.${method}`)}
             </AppText>
             <AppText preset="rowTitle" color="onBrand">
               {formatShortAmount(amount)}

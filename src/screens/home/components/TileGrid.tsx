@@ -8,6 +8,7 @@ import { IconTile } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing } from '../../../theme';
 import { TILES } from '../tiles';
 
@@ -26,7 +27,8 @@ export function TileGrid(): ReactNode {
     ({ route, permission }) =>
       hasPermission(permission) && (route !== 'Transfers' || hasSeveralBranches),
   );
-  const width = `${Math.floor(100 / computeColumnCount(tiles.length))}%` as const;
+  const columnCount = useIsNarrowScreen() ? 3 : computeColumnCount(tiles.length);
+  const width = `${Math.floor(100 / columnCount)}%` as const;
   return (
     <Card gap="none" wraps style={styles.grid}>
       {tiles.map(({ route, icon }) => (

@@ -51,17 +51,17 @@ export function SlipCard({
             {formatShortMoney(total)}
           </AppText>
         </Row>
-        <Row gap="sm">
-          <Row gap="xs">
-            {lines.slice(0, MAX_SWATCH_COUNT).map((line, index) => (
-              <Swatch key={index} item={line} size={28} />
-            ))}
-          </Row>
-          <Stack fills>
+        <Row gap="sm" justify="space-between" wraps>
+          <Row gap="sm" style={styles.contents}>
+            <Row gap="xs">
+              {lines.slice(0, MAX_SWATCH_COUNT).map((line, index) => (
+                <Swatch key={index} item={line} size={28} />
+              ))}
+            </Row>
             <AppText preset="caption" color="textSecondary">
               {formatQtyTotals(lines)}
             </AppText>
-          </Stack>
+          </Row>
           <Badge {...badge} />
         </Row>
         {children}
@@ -70,4 +70,4 @@ export function SlipCard({
   );
 }
 
-const styles = StyleSheet.create({ total: { maxWidth: '62%' } });
+const styles = StyleSheet.create({ total: { maxWidth: '55%' }, contents: { flexShrink: 1 } });
