@@ -27,6 +27,17 @@ ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
 # Formatted as text, so that a spreadsheet keeps every digit that is typed into them.
 CODE_FIELDS = {Field.BARCODE, Field.PRODUCT_BARCODE, Field.ROLL_BARCODE, Field.ROLL_NO, Field.PHONE}
 COLUMN_WIDTH = 18
+# A control character, such as a GS1 barcode's separator, or a "_" that would start an escape.
+ESCAPED_CHARACTER = re.compile(rf"{ILLEGAL_CHARACTERS_RE.pattern}|_(?=x[0-9A-Fa-f]{{4}}_)")
+
+
+def escape_text(text: str) -> str:
+    return ESCAPED_CHARACTER.sub(lambda match: f"_x{ord(match[0]):04X}_", text)
+
+
+def unescape_text(text: str) -> str:
+    """An escape is one UTF-16 code unit, so join surrogate pairs and replace lone surrogates."""
+    return unescape(text).encode("utf-16", "surrogatepass").decode("utf-16", "replace")
 
 
 @contextmanager
@@ -51,7 +62,7 @@ def convert_workbook_cell(cell: Any) -> Cell:
     if isinstance(value, datetime):
         return value.date()
     if cell.data_type != "n":
-        return unescape(str(value))
+        return unescape_text(str(value))
     # Spreadsheets show 15 significant digits; the rest is floating-point noise.
     number = Decimal(f"{value:.15g}")
     number_format = cell.number_format
@@ -87,9 +98,7 @@ def build_cell(worksheet: Any, field: Field, value: object) -> object:
         return value
     if not value and field not in CODE_FIELDS:
         return None
-    # XML cannot hold a control character, such as a GS1 barcode's separator, so XLSX escapes it.
-    text = ILLEGAL_CHARACTERS_RE.sub(lambda match: f"_x{ord(match[0]):04X}_", value)
-    cell = WriteOnlyCell(worksheet, text)
+    cell = WriteOnlyCell(worksheet, escape_text(value))
     # openpyxl would store text that starts with "=" as a formula.
     cell.data_type = "s"
     if field in CODE_FIELDS:

@@ -65,6 +65,15 @@ def test_workbook_export_stores_a_formula_as_text(owner_client, stocked_shop):
     assert (cell.value, cell.data_type) == ("=1+1", "s")
 
 
+def test_workbook_export_keeps_text_that_resembles_an_escape(owner_client, other_business_client):
+    owner_client.post("/customers", {"name": "Shop_x2024_A"})
+    content = download_file(owner_client, "/imports/customers/export", format="xlsx")
+
+    report = import_file(other_business_client, "customers", content)
+
+    assert report["created"][0]["name"] == "Shop_x2024_A"
+
+
 @pytest.mark.parametrize("file_format", FORMATS)
 def test_templates_import_without_problems(owner_client, file_format):
     templates = {

@@ -84,6 +84,15 @@ def test_workbook_number_keeps_the_zeros_of_its_format(owner_client):
     assert owner_client.list_items("/customers")[0]["phone"] == "03001234567"
 
 
+@pytest.mark.parametrize(
+    ("text", "expected_name"), [("Hina _xD83C__xDF38_", "Hina 🌸"), ("Hina _xD83C_", "Hina \ufffd")]
+)
+def test_workbook_surrogate_escapes_are_decoded(preview_customers, text, expected_name):
+    report = preview_customers(save_workbook(build_workbook([["Name", "Phone"], [text, "042"]])))
+
+    assert report["created"][0]["name"] == expected_name
+
+
 def test_workbook_barcode_that_lost_digits_is_an_error(owner_client):
     rows = [["Name", "Price", "Barcode"], ["Kurta", 1, 8964000000011], ["Shawl", 1, 4.687e11]]
 
