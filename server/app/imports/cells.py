@@ -23,7 +23,10 @@ def format_cell(cell: Cell) -> str:
 
 
 def clean_line(text: str) -> str:
-    """Return `text` on one line, with plain spaces and composed accents."""
+    """Return `text` on one line, with plain spaces and composed accents.
+
+    Limit the length of `text` first: normalizing a run of accents takes quadratic time.
+    """
     return unicodedata.normalize("NFC", SPACE_LIKE_CHARACTERS.sub(" ", text)).strip()
 
 

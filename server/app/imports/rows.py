@@ -52,7 +52,8 @@ class Row:
         self.table.outcome.warnings.append(problem)
 
     def require_value(self, field: Field) -> None:
-        if clean_line(self.get_raw_text(field)) in BLANK_VALUES:
+        text = self.get_raw_text(field)
+        if len(text) <= MAX_NAME_LENGTH and clean_line(text) in BLANK_VALUES:
             self.add_error(ProblemCode.MISSING_VALUE, field)
 
     def require_unique(
@@ -74,7 +75,12 @@ class Row:
         return ""
 
     def read_line(self, field: Field) -> str:
-        return clean_line(self.read_text(field)) if field in self.table.mapping else ""
+        line = clean_line(self.read_text(field)) if field in self.table.mapping else ""
+        # Normalization can lengthen a text.
+        if len(line) > MAX_NAME_LENGTH:
+            self.add_error(ProblemCode.TEXT_TOO_LONG, field)
+            return ""
+        return line
 
     def read_code(self, field: Field) -> str:
         """Read a barcode, roll number or phone number, in which every digit counts."""

@@ -1,11 +1,13 @@
+import unicodedata
 from io import BytesIO
+from unittest.mock import patch
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
 from app.imports.limits import MAX_FILE_BYTES, MAX_ROW_COUNT
 from tests.support.client import get_error
-from tests.support.imports import request_import
+from tests.support.imports import import_file, request_import, summarize_problems
 
 
 def build_archive(sheet_xml):
@@ -42,3 +44,13 @@ def test_unusable_file_is_refused_with_its_cause(
     assert get_error(response) == expected_error
     assert expected_text in response.json()["message"]
     assert owner_client.list_items("/customers") == []
+
+
+def test_name_above_length_limit_is_not_normalized(owner_client):
+    name = "a" + "\u0301" * 200
+
+    with patch("app.imports.cells.unicodedata", wraps=unicodedata) as spy:
+        report = import_file(owner_client, "customers", f"Name,Phone\n{name},042")
+
+    assert summarize_problems(report["errors"]) == [(2, "Name", "text_too_long")]
+    assert name not in [call.args[1] for call in spy.normalize.call_args_list]

@@ -146,6 +146,8 @@ def test_added_variant_never_reprices_its_product(owner_client, import_products)
         (",,10,1,", "Name", "missing_value"),
         ("Shawl,,,1,", "Price", "missing_value"),
         (f"{'x' * 201},,10,1,", "Name", "text_too_long"),
+        # Normalization splits U+0958 into two characters.
+        ("\u0958" * 101 + ",,10,1,", "Name", "text_too_long"),
         ("#REF!,,10,1,", "Name", "formula_error"),
         ("Shawl,,NaN,1,", "Price", "invalid_number"),
         ("Shawl,,-10,1,", "Price", "negative_number"),
