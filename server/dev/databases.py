@@ -11,14 +11,15 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
+from app.core.database import build_libpq_url
 from dev.settings import DATABASE_URL
 
 ALEMBIC_INI_PATH = Path(__file__).parents[1] / "alembic.ini"
 
 
 def replace_database_name(database_url: str, name: str) -> str:
-    url = make_url(database_url).set(drivername="postgresql", database=name)
-    return url.render_as_string(hide_password=False)
+    url = make_url(database_url).set(database=name)
+    return build_libpq_url(url.render_as_string(hide_password=False))
 
 
 def connect_to_server(database_url: str) -> psycopg.Connection:
