@@ -34,7 +34,7 @@ export function BreakdownCard({ totalLabel, parts }: BreakdownCardProps): ReactN
           <AppText preset="label" color="textSecondary">
             {totalLabel}
           </AppText>
-          <AppText preset="amount" shrinksToFit>
+          <AppText preset="amount" shrinksToFit style={styles.total}>
             {formatShortMoney(sumDecimals(parts.map(part => part.amount)))}
           </AppText>
         </>
@@ -63,5 +63,6 @@ export function BreakdownCard({ totalLabel, parts }: BreakdownCardProps): ReactN
 
 const styles = StyleSheet.create({
   barsOnly: { paddingVertical: spacing.sm },
+  total: { marginBottom: spacing.sm },
   part: { minHeight: MIN_TOUCH_SIZE, gap: spacing.xs, paddingVertical: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../context/MemberContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { buildDateRange, type DateRange } from '../utils/dates';
 import { Button } from './Button';
 import { Chip, ChipRow } from './Chip';
@@ -30,17 +31,21 @@ export function PeriodChips({ value, onChange }: PeriodChipsProps): ReactNode {
     ({ dayCount }) =>
       value.endDate === today && value.startDate === buildDateRange(today, dayCount).startDate,
   );
+  // A row that overflows would hide its last chip.
+  const isCalendarFirst = useIsNarrowScreen() || !selected;
+  const calendarChip = (
+    <Chip
+      icon="calendar-outline"
+      label={selected ? t('common.chooseDates') : formatDateRange(value)}
+      hidesLabel={Boolean(selected)}
+      isSelected={selected ? undefined : true}
+      onPress={() => setCustomRange(value)}
+    />
+  );
   return (
     <>
       <ChipRow>
-        {!selected && (
-          <Chip
-            isSelected
-            icon="calendar-outline"
-            label={formatDateRange(value)}
-            onPress={() => setCustomRange(value)}
-          />
-        )}
+        {isCalendarFirst && calendarChip}
         {PERIODS.map(period => (
           <Chip
             key={period.name}
@@ -50,14 +55,7 @@ export function PeriodChips({ value, onChange }: PeriodChipsProps): ReactNode {
             onPress={() => onChange(buildDateRange(today, period.dayCount))}
           />
         ))}
-        {selected && (
-          <Chip
-            hidesLabel
-            icon="calendar-outline"
-            label={t('common.chooseDates')}
-            onPress={() => setCustomRange(value)}
-          />
-        )}
+        {!isCalendarFirst && calendarChip}
       </ChipRow>
       {customRange && (
         <Sheet

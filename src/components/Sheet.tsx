@@ -15,6 +15,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 
+const MAX_LARGE_LENGTH = 40;
 const EXIT_DURATION_MS = 140;
 const SLIDE_DISTANCE = 280;
 const DRAG_START_DISTANCE = 8;
@@ -44,8 +45,8 @@ export function Sheet(props: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // On a short screen, a long title must leave room for a number pad.
-  const titleLineCount = useIsShortScreen() ? 2 : 4;
+  // On a short screen, an item's long name must leave room for a number pad.
+  const titleLineCount = useIsShortScreen() && leading ? 2 : 4;
   const progress = useEntrance();
   const dragOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -101,7 +102,7 @@ export function Sheet(props: SheetProps): ReactNode {
                 <Stack gap="none" fills>
                   <AppText
                     role="heading"
-                    preset={leading ? 'section' : 'title'}
+                    preset={leading || title.length > MAX_LARGE_LENGTH ? 'section' : 'title'}
                     numberOfLines={titleLineCount}
                   >
                     {title}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
-import { ListRow, ValueRow } from '../../components/ListRow';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -26,7 +26,11 @@ export function AccountScreen(): ReactNode {
             title={member.displayName}
             subtitle={member.email}
           />
-          <ValueRow label={t('staff.role')} value={useAssignmentCaption(member)} />
+          <ListRow
+            icon="briefcase-outline"
+            title={t('staff.role')}
+            subtitle={useAssignmentCaption(member)}
+          />
         </RowGroup>
         <SectionTitle title={t('staff.security')} />
         <RowGroup>
