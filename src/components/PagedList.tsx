@@ -23,12 +23,13 @@ export function PagedList<Item extends { id: string }>({
   query,
   empty,
   isFiltered = false,
+  header,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const isAllowed = !hasErrorCode(query.error, 'not_allowed');
   // Offline, the rows of the previous filter must not pass for those of the current one.
-  const isUnavailable =
-    (query.isPlaceholderData && query.isPaused) || hasErrorCode(query.error, 'not_allowed');
+  const isUnavailable = (query.isPlaceholderData && query.isPaused) || !isAllowed;
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
@@ -43,6 +44,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <CardList
       {...listProps}
+      header={isAllowed && header}
       items={isUnavailable ? [] : listPagedItems(query)}
       getKey={item => item.id}
       empty={renderEmpty()}
