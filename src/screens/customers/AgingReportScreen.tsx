@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';
-import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -18,7 +17,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { AgingBasis, AgingRowRead } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
-import { joinParts } from '../../utils/formatters';
+import { CustomerRow } from '../shared/CustomerRow';
 import { AGING_BUCKETS } from './agingBuckets';
 import { AgingTiles } from './components/AgingTiles';
 import { TotalOwedCard } from './components/TotalOwedCard';
@@ -36,6 +35,7 @@ export function AgingReportScreen(): ReactNode {
     <Screen
       title={t('customers.aging.report')}
       subtitle={t(`customers.aging.basisHints.${basis}`)}
+      query={rows}
       toolbar={
         <ChipGroup
           options={BASES.map(value => ({ value, label: t(`customers.aging.bases.${value}`) }))}
@@ -76,11 +76,9 @@ function AgingRow({ row }: { row: AgingRowRead }): ReactNode {
       }),
     );
   return (
-    <ListRow
-      title={row.name}
-      subtitle={joinParts(...bucketTexts)}
-      value={formatShortAmount(row.total)}
-      badge={isPositive(row.overdueAmount) && { tone: 'danger', label: t('customers.overdue') }}
+    <CustomerRow
+      customer={{ ...row, balance: row.total }}
+      subtitle={bucketTexts.join('\n')}
       onPress={() => navigation.navigate('CustomerDetail', { customerId: row.id })}
     />
   );

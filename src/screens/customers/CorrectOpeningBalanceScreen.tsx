@@ -10,7 +10,7 @@ import { useCorrectOpeningBalance, useLedgerEntry } from '../../hooks/ledger';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LedgerEntryDetailRead } from '../../services/generated';
 import { ZERO } from '../../utils/decimal';
-import { parseTypedAmount } from '../../utils/numberInput';
+import { formatMoneyInput, parseTypedAmount } from '../../utils/numberInput';
 import {
   buildOpeningBalance,
   OpeningBalanceFields,
@@ -42,7 +42,7 @@ function CorrectOpeningBalanceView({ entry }: { entry: LedgerEntryDetailRead }):
   const form = useValidatedForm(schema, {
     isRemoval: false,
     reason: '',
-    amount: oldAmount.abs().toFixed(),
+    amount: formatMoneyInput(oldAmount.abs().toFixed()),
     isAdvance: oldAmount.lt(0),
     businessDate: entry.businessDate,
   });

@@ -5,7 +5,6 @@ import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type InferType, object, string } from 'yup';
 
-import { Banner } from '../../components/Banner';
 import type { CorrectionEffect } from '../../components/Corrections';
 import { FormField } from '../../components/FormField';
 import { MoneyField } from '../../components/MoneyField';
@@ -18,8 +17,9 @@ import { useCorrectRepayment, useLedgerEntry } from '../../hooks/ledger';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { LedgerEntryDetailRead, RepaymentMethod } from '../../services/generated';
 import { ZERO } from '../../utils/decimal';
-import { parseTypedAmount } from '../../utils/numberInput';
+import { formatMoneyInput, parseTypedAmount } from '../../utils/numberInput';
 import { shortTextSchema } from '../../utils/validation';
+import { ClosedShiftNotice } from '../shared/ClosedShiftNotice';
 import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 import { CorrectionForm } from './components/CorrectionForm';
 import { CORRECTION_FIELDS } from './correctionFields';
@@ -53,7 +53,7 @@ function CorrectRepaymentView({ entry }: { entry: LedgerEntryDetailRead }): Reac
     reason: '',
     customer: { id: entry.customerId, name: entry.customerName },
     method: entry.method ?? 'cash',
-    amount: new Big(entry.amount).toFixed(),
+    amount: formatMoneyInput(entry.amount),
     cardRef: entry.cardRef ?? '',
   });
   return (
@@ -62,16 +62,7 @@ function CorrectRepaymentView({ entry }: { entry: LedgerEntryDetailRead }): Reac
       subtitle={t('customers.receiptNumber', { number: entry.receiptNumber })}
       form={form}
       effects={useRepaymentEffects(entry, form)}
-      notice={
-        !entry.isShiftOpen && (
-          <Banner
-            tone="neutral"
-            icon="lock-closed-outline"
-            title={t('customers.shiftClosed')}
-            message={t('customers.shiftClosedHint')}
-          />
-        )
-      }
+      notice={!entry.isShiftOpen && <ClosedShiftNotice />}
       onSubmit={({ isRemoval, reason, customer, method, amount, cardRef }) =>
         correctRepayment.mutateAsync({
           reason,

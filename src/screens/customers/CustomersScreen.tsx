@@ -36,13 +36,19 @@ export function CustomersScreen(): ReactNode {
     label: t('customers.addCustomer'),
     onPress: () => setIsAdding(true),
   };
+  const importButton: ButtonProps = {
+    variant: 'secondary',
+    icon: 'document-text-outline',
+    label: t('imports.importSpreadsheet'),
+    onPress: () => navigation.navigate('Import', { kind: 'customers' }),
+  };
   const empty: EmptyStateProps = balanceFilter
     ? { icon: 'checkmark', tone: 'success', title: t(`customers.noneMatching.${balanceFilter}`) }
     : {
         icon: 'people-outline',
         title: t('customers.empty'),
         message: t('customers.emptyHint'),
-        actions: [addButton],
+        actions: [addButton, hasPermission('manage_catalogue') && importButton],
       };
 
   function openCustomer(customer: CustomerRead): void {
@@ -76,6 +82,7 @@ export function CustomersScreen(): ReactNode {
           onPress: () => navigation.navigate('AgingReport'),
         },
       ]}
+      query={customers}
       toolbar={!hasNoCustomers && toolbar}
       footer={!hasNoCustomers && <Button {...addButton} />}
     >

@@ -59,6 +59,7 @@ function RepaymentDetail({ entry }: EntryProps): ReactNode {
     >
       <ScrollContent isRefreshable>
         <CorrectionBanners entry={entry} />
+        <BalanceCard label={t('customers.amountReceived')} amount={entry.amount} />
         <ReceiptView receipt={receipt} />
       </ScrollContent>
     </Screen>

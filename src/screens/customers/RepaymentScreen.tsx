@@ -4,10 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { Stack } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
 import { NumberDisplay } from '../../components/NumberDisplay';
 import { NumberPad } from '../../components/NumberPad';
 import { PaymentMethodChips } from '../../components/PaymentMethodChips';
@@ -24,7 +27,6 @@ import { AMOUNT_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
 import type { CustomerAccountRead, RepaymentMethod } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
-import { AccountCard } from './components/AccountCard';
 import { formatBalance } from './ledgerText';
 import { useRepayment } from './useRepayment';
 
@@ -79,8 +81,13 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
   return (
     <Screen title={t('customers.takePayment')} subtitle={customer.name} footer={footer}>
       <ScrollContent>
-        {!isShort && <AccountCard customer={customer} />}
-        <Stack justify="center" style={styles.display}>
+        {!isShort && <BalanceRow customer={customer} />}
+        <Stack gap="none" justify="center" style={styles.display}>
+          {!isShort && (
+            <AppText preset="label" color="textSecondary">
+              {t('customers.amountReceived')}
+            </AppText>
+          )}
           <NumberDisplay
             text={formatTypedMoney(amount.text)}
             message={amount.value.gt(0) && !repayment.isRetry ? describeNewBalance() : undefined}
@@ -96,6 +103,25 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
       </ScrollContent>
       {repayment.prompt}
     </Screen>
+  );
+}
+
+function BalanceRow({ customer }: { customer: CustomerAccountRead }): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
+  const balance = new Big(customer.balance);
+  const overdueLabel = t('customers.amountOverdue', {
+    amount: formatShortMoney(customer.overdueAmount),
+  });
+  return (
+    <RowGroup>
+      <ListRow
+        icon="book-outline"
+        title={t(balance.lt(0) ? 'customers.paidInAdvance' : 'customers.owesYou')}
+        value={formatShortMoney(balance.abs())}
+        badge={isPositive(customer.overdueAmount) && { tone: 'danger', label: overdueLabel }}
+      />
+    </RowGroup>
   );
 }
 

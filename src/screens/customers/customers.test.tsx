@@ -96,3 +96,32 @@ test('a customer is added from the searched phone number without leaving the sli
   expect(api.listRequests('POST /customers')).toMatchObject([{ body: { phone: '0300 1234567' } }]);
   expect(await screen.findByText('Bushra')).toBeOnTheScreen();
 });
+
+test("a number searched in Urdu digits becomes the new customer's phone", async () => {
+  await renderApp(createApi());
+  await tapButton('Customers');
+  await fillField('Name or phone', '۰۳۰۰');
+
+  await tapButton('Add customer');
+
+  expect(screen.getByLabelText('Phone')).toHaveDisplayValue('۰۳۰۰');
+});
+
+test('the aging report names the overdue part of a balance', async () => {
+  const aging = {
+    basis: 'charge_date',
+    days0To30: '700.00',
+    days31To60: '300.00',
+    days61To90: '0.00',
+    daysOver90: '0.00',
+    overdueAmount: '300.00',
+    total: '1000.00',
+  };
+  const { api } = await renderApp(createApi());
+  api.handle('GET /aging/customers', () => buildPage([{ ...CUSTOMER, ...aging }]));
+  await tapButton('Customers');
+
+  await tapButton('Aging report');
+
+  expect(await screen.findByText('300 overdue')).toBeOnTheScreen();
+});

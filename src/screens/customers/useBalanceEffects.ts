@@ -14,7 +14,7 @@ export function useBalanceEffects(customerId: string, balanceChange: Big): Corre
   if (!customer) return [];
   return [
     {
-      label: customer.name,
+      label: t('customers.ledgerOf', { name: customer.name }),
       before: formatBalance(customer.balance, t, formatShortMoney),
       after: formatBalance(balanceChange.plus(customer.balance), t, formatShortMoney),
     },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { ContactFields } from '../../components/ContactFields';
 import { FormSheet } from '../../components/FormSheet';
 import { MoneyField } from '../../components/MoneyField';
@@ -43,7 +44,7 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
   const showToast = useShowToast();
   const createCustomer = useCreateCustomer();
   const updateCustomer = useUpdateCustomer();
-  const isPhoneSearch = PHONE_PATTERN.test(search);
+  const isPhoneSearch = PHONE_PATTERN.test(convertToLatinDigits(search));
   const form = useValidatedForm(schema, {
     name: customer?.name ?? (isPhoneSearch ? '' : search),
     phone: customer?.phone ?? (isPhoneSearch ? search : ''),
@@ -87,6 +88,11 @@ export function CustomerFormSheet(props: CustomerFormSheetProps): ReactNode {
         )}
         {canManageCredit && !customer && <OpeningBalanceFields />}
       </FormProvider>
+      {!canManageCredit && !customer && (
+        <AppText preset="caption" color="textSecondary">
+          {t('customers.ownerSetsLimit')}
+        </AppText>
+      )}
     </FormSheet>
   );
 }

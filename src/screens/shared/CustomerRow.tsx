@@ -10,10 +10,12 @@ import type { CustomerRead } from '../../services/generated';
 
 interface CustomerRowProps {
   customer: CustomerRead;
+  /** In place of the phone number. */
+  subtitle?: string;
   onPress: () => void;
 }
 
-export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode {
+export function CustomerRow({ customer, subtitle, onPress }: CustomerRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortAmount } = useFormatters();
   const balance = new Big(customer.balance ?? 0);
@@ -32,7 +34,7 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactNode 
     <ListRow
       leading={<Avatar name={customer.name} />}
       title={customer.name}
-      subtitle={customer.phone}
+      subtitle={subtitle ?? customer.phone}
       value={balance.eq(0) ? undefined : formatShortAmount(balance.abs())}
       badge={getBadge()}
       onPress={onPress}

@@ -28,10 +28,12 @@ export function buildOpeningBalance(values: OpeningBalanceValues): OpeningBalanc
 interface OpeningBalanceFieldsProps {
   hint?: string;
   owedLabel?: string;
+  autoFocus?: boolean;
 }
 
 /** Edits the fields of `openingBalanceSchema` in the enclosing `FormProvider`. */
-export function OpeningBalanceFields({ hint, owedLabel }: OpeningBalanceFieldsProps): ReactNode {
+export function OpeningBalanceFields(props: OpeningBalanceFieldsProps): ReactNode {
+  const { hint, owedLabel, autoFocus } = props;
   const { t } = useTranslation();
   const { getToday } = useFormatters();
   const form = useFormContext<OpeningBalanceValues>();
@@ -44,6 +46,7 @@ export function OpeningBalanceFields({ hint, owedLabel }: OpeningBalanceFieldsPr
       <MoneyField
         form={form}
         name="amount"
+        autoFocus={autoFocus}
         placeholder="0"
         label={t('customers.openingBalance')}
         hint={hint ?? t('customers.openingBalanceHint')}

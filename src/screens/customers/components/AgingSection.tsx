@@ -18,7 +18,7 @@ export function AgingSection({ customerId }: { customerId: string }): ReactNode 
       <SectionTitle
         title={t(`customers.aging.titles.${basis}`)}
         action={{
-          label: t(`customers.aging.bases.${otherBasis}`),
+          label: t(`customers.aging.show.${otherBasis}`),
           onPress: () => setBasis(otherBasis),
         }}
       />

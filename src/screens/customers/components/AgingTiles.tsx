@@ -8,41 +8,39 @@ import { useFormatters } from '../../../context/MemberContext';
 import type { AgingRead } from '../../../services/generated';
 import { radius, spacing, type Tone, TONE_COLORS } from '../../../theme';
 import { isPositive } from '../../../utils/decimal';
-import { AGING_BUCKETS } from '../agingBuckets';
+import { AGING_BUCKETS, type AgingBucket } from '../agingBuckets';
 
 /** The tones of the first buckets. All later ones are `danger`. */
 const LEADING_TONES: Tone[] = ['success', 'warning'];
 
 export function AgingTiles({ aging }: { aging: AgingRead }): ReactNode {
-  const { t } = useTranslation();
+  const styles = useStyles();
+  // The day buckets wrap in pairs, so that long amounts leave no tile alone on a line.
   return (
-    <Row gap="sm" align="stretch" wraps>
-      {AGING_BUCKETS[aging.basis].map((bucket, index) => (
-        <AgingTile
-          key={bucket}
-          label={t(`customers.aging.buckets.${bucket}`)}
-          amount={aging[bucket]}
-          tone={LEADING_TONES[index] ?? 'danger'}
-          isFullWidth={bucket === 'notYetDue'}
-        />
-      ))}
-    </Row>
+    <Stack gap="sm">
+      {aging.basis === 'due_date' && <AgingTile aging={aging} bucket="notYetDue" />}
+      <Row gap="sm" wraps>
+        <Row gap="sm" style={styles.pair}>
+          <AgingTile aging={aging} bucket="days0To30" />
+          <AgingTile aging={aging} bucket="days31To60" />
+        </Row>
+        <Row gap="sm" style={styles.pair}>
+          <AgingTile aging={aging} bucket="days61To90" />
+          <AgingTile aging={aging} bucket="daysOver90" />
+        </Row>
+      </Row>
+    </Stack>
   );
 }
 
-interface AgingTileProps {
-  label: string;
-  amount: string;
-  tone: Tone;
-  isFullWidth: boolean;
-}
-
-function AgingTile({ label, amount, tone, isFullWidth }: AgingTileProps): ReactNode {
+function AgingTile({ aging, bucket }: { aging: AgingRead; bucket: AgingBucket }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const styles = useStyles();
-  const amountText = useFormatters().formatShortAmount(amount);
-  const toneColors = isPositive(amount) ? TONE_COLORS[tone] : undefined;
+  const label = t(`customers.aging.buckets.${bucket}`);
+  const amountText = useFormatters().formatShortAmount(aging[bucket]);
+  const tone = LEADING_TONES[AGING_BUCKETS[aging.basis].indexOf(bucket)] ?? 'danger';
+  const toneColors = isPositive(aging[bucket]) ? TONE_COLORS[tone] : undefined;
   const tint = toneColors && colors[toneColors.tint];
   return (
     <Stack
@@ -50,16 +48,12 @@ function AgingTile({ label, amount, tone, isFullWidth }: AgingTileProps): ReactN
       role="group"
       aria-label={t('customers.aging.bucketAmount', { bucket: label, amount: amountText })}
       gap="none"
-      style={[
-        styles.tile,
-        isFullWidth && styles.fullWidth,
-        toneColors && { backgroundColor: tint, borderColor: tint },
-      ]}
+      style={[styles.tile, toneColors && { backgroundColor: tint, borderColor: tint }]}
     >
       <AppText preset="badge" color={toneColors?.text ?? 'textSecondary'}>
         {label}
       </AppText>
-      <AppText preset="rowTitle" color={toneColors?.text}>
+      <AppText preset="rowTitle" color={toneColors?.text} shrinksToFit>
         {amountText}
       </AppText>
     </Stack>
@@ -67,15 +61,14 @@ function AgingTile({ label, amount, tone, isFullWidth }: AgingTileProps): ReactN
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  // A tile is as wide as its amount needs, so long amounts move to a second line uncut.
+  pair: { flexGrow: 1, flexShrink: 1 },
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
+    flexShrink: 1,
     padding: spacing.sm,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
-  fullWidth: { width: '100%' },
 }));

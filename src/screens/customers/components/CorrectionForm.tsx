@@ -58,9 +58,9 @@ function CorrectionFields({ children }: { children: ReactNode }): ReactNode {
   const isRemoval = useController({ control: form.control, name: 'isRemoval' }).field;
   return (
     <>
-      <RemoveOnlySwitch value={isRemoval.value} onChange={isRemoval.onChange} />
       {!isRemoval.value && children}
       <FormField form={form} name="reason" label={t('corrections.reason')} />
+      <RemoveOnlySwitch value={isRemoval.value} onChange={isRemoval.onChange} />
     </>
   );
 }

@@ -41,7 +41,7 @@ export function OpeningBalanceSheet({ customer, onClose }: OpeningBalanceSheetPr
       }}
     >
       <FormProvider {...form}>
-        <OpeningBalanceFields />
+        <OpeningBalanceFields autoFocus />
       </FormProvider>
     </FormSheet>
   );
