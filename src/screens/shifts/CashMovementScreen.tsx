@@ -2,12 +2,9 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../components/AppText';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { CorrectionBanner } from '../../components/Corrections';
-import { Row } from '../../components/Layout';
 import { ListRow, ValueRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -17,6 +14,7 @@ import { useCashMovement } from '../../hooks/shifts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { CashMovementRead } from '../../services/generated';
 import { buildDateRange } from '../../utils/dates';
+import { AmountCard } from '../shared/AmountCard';
 import { CorrectCashMovementSheet } from './components/CorrectCashMovementSheet';
 import { isManualKind } from './movementForm';
 import { describeMovementState } from './statement';
@@ -67,18 +65,12 @@ function CashMovementView({ movement }: { movement: CashMovementRead }): ReactNo
             onOpenReplacement={movementId => navigation.push('CashMovement', { movementId })}
           />
         )}
-        <Card gap="xs">
-          <Row justify="space-between">
-            <AppText preset="label" color="textSecondary">
-              {t('common.amount')}
-            </AppText>
-            {stateLabel ? <Badge tone="warning" label={stateLabel} /> : null}
-          </Row>
-          <AppText preset="amount" shrinksToFit>
-            {formatMoney(movement.amount)}
-          </AppText>
-          {movement.reason ? <AppText color="textSecondary">{movement.reason}</AppText> : null}
-        </Card>
+        <AmountCard
+          label={t('common.amount')}
+          amount={formatMoney(movement.amount)}
+          caption={movement.reason}
+          badge={stateLabel !== null && { tone: 'warning', label: stateLabel }}
+        />
         <RowGroup>
           <ValueRow label={t('common.date')} value={formatDateTime(movement.at)} />
           <ValueRow label={t('shifts.movements.recordedBy')} value={movement.createdByName} />

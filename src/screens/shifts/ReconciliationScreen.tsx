@@ -31,6 +31,9 @@ export function ReconciliationScreen({ route: { params } }: Props): ReactNode {
   const { business, branch: currentBranch, getBranch } = useMember();
   const today = useFormatters().getToday();
   const [businessDate, setBusinessDate] = useState(today);
+  const yesterday = addDays(today, -1);
+  const isEarlier = businessDate < yesterday;
+  const earlierDate = isEarlier ? businessDate : addDays(yesterday, -1);
   const branch = params ? getBranch(params.branchId) : currentBranch;
   const query = useReconciliation({ branchId: branch.id, businessDate });
   const report = hasErrorCode(query.error, 'not_allowed') ? undefined : query.data;
@@ -38,11 +41,13 @@ export function ReconciliationScreen({ route: { params } }: Props): ReactNode {
     <Screen
       title={t('shifts.reconciliation.title')}
       subtitle={branch.name}
+      query={query}
       toolbar={
         <ChipGroup
           options={[
             { value: today, label: t('common.today') },
-            { value: addDays(today, -1), label: t('common.yesterday') },
+            { value: yesterday, label: t('common.yesterday') },
+            { value: earlierDate, label: t('shifts.reconciliation.earlier') },
           ]}
           value={businessDate}
           onChange={setBusinessDate}
@@ -59,13 +64,15 @@ export function ReconciliationScreen({ route: { params } }: Props): ReactNode {
       }
     >
       <ScrollContent isRefreshable>
-        <DateField
-          hidesLabel
-          label={t('common.date')}
-          value={businessDate}
-          maxDate={today}
-          onChange={setBusinessDate}
-        />
+        {isEarlier && (
+          <DateField
+            hidesLabel
+            label={t('common.date')}
+            value={businessDate}
+            maxDate={today}
+            onChange={setBusinessDate}
+          />
+        )}
         {report ? <ReconciliationContent report={report} /> : <QueryFallback query={query} />}
       </ScrollContent>
     </Screen>
@@ -93,24 +100,33 @@ function ReconciliationContent({ report }: { report: ReconciliationRead }): Reac
   const removedCashLine = { label: t('shifts.removedCash'), amount: sumRemovedCash(shifts) };
   return (
     <>
+      {closedCount > 0 && (
+        <DifferenceCard
+          cashDifference={report.cashDifference}
+          message={joinParts(
+            t('shifts.reconciliation.closedCount', { count: closedCount }),
+            t('shifts.slipCount', { count: report.slipCount }),
+            unapprovedCount > 0 &&
+              t('shifts.reconciliation.unapprovedCount', { count: unapprovedCount }),
+          )}
+        />
+      )}
       {openCount > 0 && (
         <Banner
+          tone="brand"
           icon="time-outline"
           title={t('shifts.reconciliation.openCount', { count: openCount })}
           message={t('shifts.reconciliation.openHint')}
         />
       )}
+      <SectionTitle title={t('shifts.title')} />
+      <RowGroup>
+        {shifts.map(shift => (
+          <ShiftRow key={shift.id} shift={shift} />
+        ))}
+      </RowGroup>
       {closedCount > 0 && (
         <>
-          <DifferenceCard
-            cashDifference={report.cashDifference}
-            message={joinParts(
-              t('shifts.reconciliation.closedCount', { count: closedCount }),
-              t('shifts.slipCount', { count: report.slipCount }),
-              unapprovedCount > 0 &&
-                t('shifts.reconciliation.unapprovedCount', { count: unapprovedCount }),
-            )}
-          />
           <StatementSection
             title={t('shifts.reconciliation.cashOfAllShifts')}
             lines={[...listCashLines(report, t), removedCashLine]}
@@ -121,12 +137,6 @@ function ReconciliationContent({ report }: { report: ReconciliationRead }): Reac
           />
         </>
       )}
-      <SectionTitle title={t('shifts.title')} />
-      <RowGroup>
-        {shifts.map(shift => (
-          <ShiftRow key={shift.id} shift={shift} />
-        ))}
-      </RowGroup>
     </>
   );
 }

@@ -32,7 +32,8 @@ export function ShiftsScreen({ route: { params } }: Props): ReactNode {
   const [isOpening, setIsOpening] = useState(false);
   const shifts = useShifts({ branchId: branchFilter.branchId, status });
   const branchId = branchFilter.branchId ?? branch.id;
-  const canOpenShift = useCurrentShift(branchId).data?.shift === null;
+  const currentShift = useCurrentShift(branchId).data;
+  const ownShift = currentShift?.shift;
   const hasNoShifts = !status && isPagedListEmpty(shifts);
 
   const openAction: ButtonProps = {
@@ -40,6 +41,13 @@ export function ShiftsScreen({ route: { params } }: Props): ReactNode {
     label: t('shifts.openOne'),
     onPress: () => setIsOpening(true),
   };
+  const mainAction: ButtonProps = ownShift
+    ? {
+        icon: 'time-outline',
+        label: t('shifts.viewOwn'),
+        onPress: () => navigation.navigate('ShiftDetail', { shiftId: ownShift.id }),
+      }
+    : openAction;
   const emptyText: EmptyStateProps = status
     ? { title: t(`shifts.noneWithStatus.${status}`) }
     : { title: t('shifts.noShifts'), message: t('shifts.noShiftsHint'), actions: [openAction] };
@@ -57,17 +65,20 @@ export function ShiftsScreen({ route: { params } }: Props): ReactNode {
     <Screen
       title={t('shifts.title')}
       {...branchFilter.headerProps}
+      query={shifts}
       toolbar={
-        <ChipGroup
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...STATUSES.map(value => ({ value, label: t(`shifts.statuses.${value}`) })),
-          ]}
-          value={status}
-          onChange={setStatus}
-        />
+        !hasNoShifts && (
+          <ChipGroup
+            options={[
+              { value: undefined, label: t('common.all') },
+              ...STATUSES.map(value => ({ value, label: t(`shifts.statuses.${value}`) })),
+            ]}
+            value={status}
+            onChange={setStatus}
+          />
+        )
       }
-      footer={canOpenShift && !hasNoShifts && <Button {...openAction} />}
+      footer={currentShift && !hasNoShifts && <Button {...mainAction} />}
     >
       <PagedList
         query={shifts}

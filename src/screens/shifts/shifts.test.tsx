@@ -64,6 +64,12 @@ test('the opening float is prefilled with the cash left in the drawer', async ()
   expect(screen.getByLabelText('Opening float')).toHaveDisplayValue('500');
 });
 
+test('the list says in words that a drawer was short', async () => {
+  await showShiftList([SHORT_SHIFT]);
+
+  expect(await screen.findByText('50 short')).toBeOnTheScreen();
+});
+
 test('a refetched float does not replace the typed one', async () => {
   api.refuse('POST /shifts', 409, 'branch_inactive');
   await showShiftList([]);
@@ -84,6 +90,13 @@ test('a shift cannot close with more left in the drawer than was counted', async
 
   expect(screen.getByText('More than you counted')).toBeOnTheScreen();
   expect(await findControl('button', 'Close shift')).toBeDisabled();
+});
+
+test('the float is not offered as the cash to leave when less was counted', async () => {
+  await enterCount('300');
+
+  expect(screen.getByText('All of it')).toBeOnTheScreen();
+  expect(screen.queryByText('The float')).toBeNull();
 });
 
 test('a failed closing keeps the count for the retry', async () => {

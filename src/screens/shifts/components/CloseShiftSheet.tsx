@@ -11,9 +11,13 @@ import { Sheet } from '../../../components/Sheet';
 import { useFormatters } from '../../../context/MemberContext';
 import { useCloseShift } from '../../../hooks/shifts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AMOUNT_LIMITS, type NumberEntry, useNumberEntry } from '../../../hooks/useNumberEntry';
 import type { ShiftRead } from '../../../services/generated';
 import { formatMoneyInput } from '../../../utils/numberInput';
+
+/** On a shorter screen the shortcuts would push the number pad under the buttons. */
+const HEIGHT_WITH_SHORTCUTS = 620;
 
 interface CloseShiftSheetProps {
   shift: ShiftRead;
@@ -101,12 +105,13 @@ interface RetainedCashEntryProps {
 function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntryProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortMoney, formatTypedMoney } = useFormatters();
+  const isShort = useIsShortScreen(HEIGHT_WITH_SHORTCUTS);
   const removedCash = counted.value.minus(retained.value);
   const shortcuts = [
     { label: t('shifts.closing.retainFloat'), amount: openingFloat },
     { label: t('shifts.closing.retainAll'), amount: counted.text },
     { label: t('shifts.closing.retainNothing'), amount: '0' },
-  ];
+  ].filter(({ amount }) => counted.value.gte(amount));
   return (
     <>
       <NumberDisplay
@@ -118,16 +123,18 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
             : t('shifts.closing.takeOut', { amount: formatShortMoney(removedCash) })
         }
       />
-      <ChipRow>
-        {shortcuts.map(({ label, amount }) => (
-          <Chip
-            key={label}
-            fills
-            label={label}
-            onPress={() => retained.suggest(formatMoneyInput(amount))}
-          />
-        ))}
-      </ChipRow>
+      {!isShort && (
+        <ChipRow>
+          {shortcuts.map(({ label, amount }) => (
+            <Chip
+              key={label}
+              fills
+              label={label}
+              onPress={() => retained.suggest(formatMoneyInput(amount))}
+            />
+          ))}
+        </ChipRow>
+      )}
       <NumberPad onKeyPress={retained.pressKey} />
     </>
   );

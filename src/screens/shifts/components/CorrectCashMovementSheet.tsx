@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
 import {
   type CorrectionEffect,
   CorrectionEffects,
@@ -18,7 +17,9 @@ import { useCorrectCashMovement, useShift } from '../../../hooks/shifts';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { CashMovementRead } from '../../../services/generated';
 import { ZERO } from '../../../utils/decimal';
+import { formatMoneyInput } from '../../../utils/numberInput';
 import { makeRequired, noteSchema } from '../../../utils/validation';
+import { ClosedShiftNotice } from '../../shared/ClosedShiftNotice';
 import { MANUAL_KINDS, type ManualKind, movementSchema, parseSignedAmount } from '../movementForm';
 import { MovementKindChips } from './MovementKindChips';
 
@@ -39,7 +40,7 @@ export function CorrectCashMovementSheet({
   const [isRemoveOnly, setIsRemoveOnly] = useState(false);
   const form = useValidatedForm(schema, {
     kind: movement.kind,
-    amount: new Big(movement.amount).abs().toFixed(),
+    amount: formatMoneyInput(new Big(movement.amount).abs().toFixed()),
     reason: movement.reason,
     correctionReason: '',
   });
@@ -73,8 +74,8 @@ export function CorrectCashMovementSheet({
           <FormField form={form} name="reason" next="correctionReason" label={t('common.reason')} />
         </>
       )}
-      <RemoveOnlySwitch value={isRemoveOnly} onChange={changeRemoveOnly} />
       <FormField form={form} name="correctionReason" label={t('corrections.reason')} />
+      <RemoveOnlySwitch value={isRemoveOnly} onChange={changeRemoveOnly} />
       {newAmount && <MovementEffects movement={movement} newAmount={newAmount} />}
     </FormSheet>
   );
@@ -107,14 +108,7 @@ function MovementEffects({ movement, newAmount }: MovementEffectsProps): ReactNo
   return (
     <>
       <CorrectionEffects effects={effects} />
-      {!isShiftOpen && (
-        <Banner
-          tone="neutral"
-          icon="lock-closed-outline"
-          title={t('shifts.movements.shiftClosed')}
-          message={t('shifts.movements.shiftClosedHint')}
-        />
-      )}
+      {!isShiftOpen && <ClosedShiftNotice />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,16 +6,10 @@ import { Avatar } from '../../../components/Avatar';
 import { ListRow } from '../../../components/ListRow';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import type { ShiftRead, ShiftStatus } from '../../../services/generated';
-import type { Tone } from '../../../theme';
-import { joinParts } from '../../../utils/formatters';
+import type { ShiftRead } from '../../../services/generated';
 import { describeTimeSpan, getCountOutcome, OUTCOME_TONES } from '../statement';
 
-const STATUS_TONES: Record<ShiftStatus, Tone> = {
-  open: 'success',
-  closed: 'warning',
-  approved: 'neutral',
-};
+const STATUS_TONES = { open: 'success', closed: 'warning' } as const;
 
 interface ShiftRowProps {
   shift: ShiftRead;
@@ -26,18 +21,26 @@ export function ShiftRow({ shift, showsBranch = false }: ShiftRowProps): ReactNo
   const navigation = useAppNavigation();
   const { getBranch } = useMember();
   const format = useFormatters();
-  const { cashDifference, status } = shift;
-  const outcome = getCountOutcome(cashDifference ?? 0);
-  const differenceText =
-    outcome === 'balanced' ? t('shifts.matches') : format.formatAmountChange(cashDifference ?? 0);
+  const { status } = shift;
+  const difference = new Big(shift.cashDifference ?? 0);
+  const outcome = getCountOutcome(difference);
+  const amount = format.formatShortAmount(difference.abs());
+  const slipCountText = t('shifts.slipCount', { count: shift.slipCount });
+  const timeSpan = describeTimeSpan(shift, t, format);
   return (
     <ListRow
       leading={<Avatar name={shift.cashierName} />}
-      title={joinParts(shift.cashierName, showsBranch && getBranch(shift.branchId).name)}
-      subtitle={describeTimeSpan(shift, t, format)}
-      value={status === 'open' ? t('shifts.slipCount', { count: shift.slipCount }) : differenceText}
+      title={shift.cashierName}
+      subtitle={showsBranch ? `${getBranch(shift.branchId).name}\n${timeSpan}` : timeSpan}
+      value={status === 'open' ? slipCountText : t(`shifts.differences.${outcome}`, { amount })}
       valueColor={status === 'open' ? 'textPrimary' : OUTCOME_TONES[outcome]}
-      badge={{ tone: STATUS_TONES[status], label: t(`shifts.statuses.${status}`) }}
+      valueCaption={status === 'approved' ? slipCountText : undefined}
+      badge={
+        status !== 'approved' && {
+          tone: STATUS_TONES[status],
+          label: t(`shifts.statuses.${status}`),
+        }
+      }
       onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
     />
   );
