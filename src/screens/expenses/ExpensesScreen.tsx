@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BreakdownCard } from '../../components/BreakdownCard';
 import { Button, type ButtonProps } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { PeriodChips } from '../../components/PeriodChips';
@@ -14,10 +13,10 @@ import { useExpenses, useExpenseSummary } from '../../hooks/expenses';
 import { isPagedListEmpty } from '../../hooks/paging';
 import type { ExpenseCategory, ExpenseRead } from '../../services/generated';
 import { buildDateRange, type DateRange } from '../../utils/dates';
-import { listExpenseParts } from '../shared/expenseParts';
 import { useBranchFilter } from '../shared/useBranchFilter';
 import { ExpenseRow } from './components/ExpenseRow';
 import { ExpenseSheet } from './components/ExpenseSheet';
+import { SpendingCard } from './components/SpendingCard';
 
 const DEFAULT_RANGE_DAYS = 30;
 
@@ -38,7 +37,7 @@ export function ExpensesScreen({ route: { params } }: Props): ReactNode {
   const [editor, setEditor] = useState<{ expense?: ExpenseRead } | null>(null);
   const expenses = useExpenses({ ...range, branchId, category });
   const summary = useExpenseSummary({ ...range, branchId });
-  const isPeriodEmpty = !category && isPagedListEmpty(expenses);
+  const isEmpty = isPagedListEmpty(expenses);
 
   const addAction: ButtonProps = {
     icon: 'add',
@@ -49,28 +48,29 @@ export function ExpensesScreen({ route: { params } }: Props): ReactNode {
     <>
       {summary.isLoading && <Skeleton cardHeights={[180]} rowCount={0} />}
       {summary.data && (
-        <BreakdownCard
-          totalLabel={t('expenses.spent')}
-          parts={listExpenseParts(summary.data, t, setCategory)}
+        <SpendingCard summary={summary.data} category={category} onSelect={setCategory} />
+      )}
+      {(expenses.data || category) && (
+        <SectionTitle
+          title={t('common.history')}
+          action={
+            category && { label: t('expenses.showAll'), onPress: () => setCategory(undefined) }
+          }
         />
       )}
-      <SectionTitle
-        title={t(category ? `expenses.categories.${category}` : 'common.history')}
-        action={category && { label: t('expenses.showAll'), onPress: () => setCategory(undefined) }}
-      />
     </>
   );
   return (
     <Screen
       title={t('expenses.title')}
       {...headerProps}
+      query={expenses}
       toolbar={<PeriodChips value={range} onChange={setRange} />}
-      footer={!isPeriodEmpty && <Button {...addAction} />}
+      footer={!isEmpty && <Button {...addAction} />}
     >
       <PagedList
         query={expenses}
-        header={!isPeriodEmpty && header}
-        isFiltered={Boolean(category)}
+        header={(!isEmpty || category) && header}
         renderItem={expense => (
           <ExpenseRow
             expense={expense}
@@ -90,6 +90,7 @@ export function ExpensesScreen({ route: { params } }: Props): ReactNode {
         <ExpenseSheet
           expense={editor.expense}
           branchId={branchId}
+          category={category}
           onClose={() => setEditor(null)}
         />
       )}

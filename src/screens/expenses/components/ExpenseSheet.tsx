@@ -1,31 +1,29 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { boolean, mixed, object, string } from 'yup';
 
-import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
-import { RowGroup } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
 import { DateField } from '../../../components/DateField';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
-import { Row } from '../../../components/Layout';
 import { MoneyField } from '../../../components/MoneyField';
 import { SelectField } from '../../../components/SelectField';
-import { SwitchRow } from '../../../components/SwitchRow';
-import { FieldFrame } from '../../../components/TextField';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { listBranchOptions } from '../../../domain/branches';
 import { useSaveExpense } from '../../../hooks/expenses';
+import { useSheet } from '../../../hooks/useSheet';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import type { ExpenseCategory, ExpenseRead } from '../../../services/generated';
+import { hasErrorCode } from '../../../services/apiErrors';
+import type { ExpenseCategory, ExpenseCreate, ExpenseRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { formatMoneyInput } from '../../../utils/numberInput';
 import { noteSchema, positiveAmountSchema } from '../../../utils/validation';
-import { CATEGORIES, CATEGORY_ICONS } from '../categories';
+import { OpenShiftSheet } from '../../shared/OpenShiftSheet';
+import { CategoryField } from './CategoryField';
 import { DeleteExpenseSheet } from './DeleteExpenseSheet';
+import { DrawerField } from './DrawerField';
 
 const schema = object({
   branchId: string().defined(),
@@ -40,53 +38,60 @@ interface ExpenseSheetProps {
   expense?: ExpenseRead;
   /** The branch of a new expense. Without it, a member of several branches chooses one. */
   branchId?: string;
+  /** Preselected for a new expense. */
+  category?: ExpenseCategory;
   onClose: () => void;
 }
 
-export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps): ReactNode {
+export function ExpenseSheet(props: ExpenseSheetProps): ReactNode {
+  const { expense, branchId, category = 'other', onClose } = props;
   const { t } = useTranslation();
   const { branch, ownBranches, getBranch } = useMember();
   const today = useFormatters().getToday();
   const showToast = useShowToast();
   const saveExpense = useSaveExpense(expense?.id);
-  const [isDeleting, setIsDeleting] = useState(false);
+  const sheet = useSheet<'delete' | 'shift'>();
   const form = useValidatedForm(schema, {
     branchId: expense?.branchId ?? branchId ?? branch.id,
     amount: formatMoneyInput(expense?.amount),
-    category: expense?.category ?? 'other',
+    category: expense?.category ?? category,
     date: expense?.date ?? today,
     note: expense?.note ?? '',
     paidFromDrawer: expense?.paidFromDrawer ?? false,
   });
   const { control } = form;
   const branchField = useController({ control, name: 'branchId' }).field;
-  const category = useController({ control, name: 'category' }).field;
+  const categoryField = useController({ control, name: 'category' }).field;
   const date = useController({ control, name: 'date' });
   const paidFromDrawer = useController({ control, name: 'paidFromDrawer' }).field;
+  const hasBranchField = !expense && !branchId && ownBranches.length > 1;
+
+  /** Returns whether the expense was saved. Without an open drawer it asks for a shift instead. */
+  async function submitExpense(values: ExpenseCreate): Promise<boolean> {
+    try {
+      await saveExpense.mutateAsync(values);
+    } catch (error) {
+      if (!hasErrorCode(error, 'no_open_shift')) throw error;
+      sheet.open('shift');
+      return false;
+    }
+    showToast({ message: t('expenses.saved') });
+    return true;
+  }
+
   return (
     <FormSheet
       title={t(expense ? 'expenses.edit' : 'expenses.add')}
       subtitle={joinParts(
-        getBranch(branchField.value).name,
+        !hasBranchField && getBranch(branchField.value).name,
         expense && t('common.byName', { name: expense.createdByName }),
       )}
       form={form}
       submitLabel={t('expenses.save')}
       onClose={onClose}
-      onSubmit={async values => {
-        await saveExpense.mutateAsync(values);
-        showToast({ message: t('expenses.saved') });
-      }}
+      onSubmit={submitExpense}
     >
-      {expense?.isShiftClosed && (
-        <Banner
-          tone="neutral"
-          icon="lock-closed-outline"
-          title={t('expenses.shiftClosed')}
-          message={t('expenses.shiftClosedHint')}
-        />
-      )}
-      {!expense && !branchId && ownBranches.length > 1 && (
+      {hasBranchField && (
         <SelectField
           label={t('common.branch')}
           options={listBranchOptions(ownBranches)}
@@ -101,7 +106,7 @@ export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps):
         autoFocus={!expense}
         label={t('common.amount')}
       />
-      <CategoryField value={category.value} onChange={category.onChange} />
+      <CategoryField value={categoryField.value} onChange={categoryField.onChange} />
       <FormField
         form={form}
         name="note"
@@ -115,54 +120,25 @@ export function ExpenseSheet({ expense, branchId, onClose }: ExpenseSheetProps):
         error={date.fieldState.error?.message}
         onChange={date.field.onChange}
       />
-      <RowGroup>
-        <SwitchRow
-          title={t('expenses.paidFromDrawer')}
-          subtitle={expense?.isShiftClosed ? undefined : t('expenses.paidFromDrawerHint')}
-          value={paidFromDrawer.value}
-          onChange={paidFromDrawer.onChange}
-        />
-      </RowGroup>
+      <DrawerField
+        isShiftClosed={expense?.isShiftClosed}
+        value={paidFromDrawer.value}
+        onChange={paidFromDrawer.onChange}
+      />
       {expense && (
         <Button
           variant="danger"
           icon="trash-outline"
           label={t('expenses.delete')}
-          onPress={() => setIsDeleting(true)}
+          onPress={() => sheet.open('delete')}
         />
       )}
-      {expense && isDeleting && (
-        <DeleteExpenseSheet
-          expense={expense}
-          onDeleted={onClose}
-          onClose={() => setIsDeleting(false)}
-        />
+      {expense && sheet.name === 'delete' && (
+        <DeleteExpenseSheet expense={expense} onDeleted={onClose} onClose={sheet.close} />
+      )}
+      {sheet.name === 'shift' && (
+        <OpenShiftSheet branchId={branchField.value} onClose={sheet.close} />
       )}
     </FormSheet>
-  );
-}
-
-interface CategoryFieldProps {
-  value: ExpenseCategory;
-  onChange: (category: ExpenseCategory) => void;
-}
-
-function CategoryField({ value, onChange }: CategoryFieldProps): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <FieldFrame label={t('expenses.category')}>
-      <Row gap="sm" wraps>
-        {CATEGORIES.map(category => (
-          <Chip
-            key={category}
-            fills
-            icon={CATEGORY_ICONS[category]}
-            label={t(`expenses.categories.${category}`)}
-            isSelected={category === value}
-            onPress={() => onChange(category)}
-          />
-        ))}
-      </Row>
-    </FieldFrame>
   );
 }
