@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../components/Card';
+import type { EmptyStateProps } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { QueryFallback } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
@@ -23,6 +24,19 @@ export function AuditLogScreen(): ReactNode {
   const events = useAuditEvents({ actor, entity: kind && listEntities(kind), ...range });
   const verification = useChainVerification();
   const invalidEventId = verification.data?.firstInvalidEventId;
+  // When both requests fail, the list's error state speaks for both.
+  const showsVerification = Boolean(events.data) || !verification.error;
+  const empty: EmptyStateProps =
+    (actor ?? kind ?? range)
+      ? {
+          icon: 'funnel-outline',
+          tone: 'neutral',
+          title: t('states.noMatches'),
+          actions: [
+            { variant: 'secondary', label: t('audit.clearFilters'), onPress: () => setFilter({}) },
+          ],
+        }
+      : { icon: 'shield-checkmark-outline', title: t('audit.none'), message: t('audit.noneHint') };
 
   function verifyAgain(): void {
     void verification.refetch();
@@ -33,14 +47,16 @@ export function AuditLogScreen(): ReactNode {
     <Screen
       title={t('audit.title')}
       subtitle={t('audit.subtitle')}
+      query={events}
       toolbar={<EventFilters filter={filter} onChange={setFilter} />}
     >
       <PagedList
         query={events}
-        isFiltered={Boolean(actor ?? kind ?? range)}
         header={
           <>
-            <VerificationBadge verification={verification} onVerify={verifyAgain} />
+            {showsVerification && (
+              <VerificationBadge verification={verification} onVerify={verifyAgain} />
+            )}
             {invalidEventId && <FirstInvalidEvent eventId={invalidEventId} onOpen={setOpenEvent} />}
           </>
         }
@@ -51,13 +67,15 @@ export function AuditLogScreen(): ReactNode {
             onOpen={setOpenEvent}
           />
         )}
-        empty={{
-          icon: 'shield-checkmark-outline',
-          title: t('audit.none'),
-          message: t('audit.noneHint'),
-        }}
+        empty={empty}
       />
-      {openEvent && <EventSheet event={openEvent} onClose={() => setOpenEvent(null)} />}
+      {openEvent && (
+        <EventSheet
+          event={openEvent}
+          isFirstInvalid={openEvent.id === invalidEventId}
+          onClose={() => setOpenEvent(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -38,6 +38,23 @@ test('checking again marks the event whose payload was changed', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the sheet of the changed event warns about it', async () => {
+  settledEvent.payload = { number: 7, total: '35.00' };
+  await tapButton('Check again');
+
+  await tapButton('First bad entry');
+
+  expect(screen.getByText("Don't rely on what this entry says.")).toBeOnTheScreen();
+});
+
+test('an event opens its record', async () => {
+  await tapButton(/opened a shift/);
+
+  await tapButton('Open the record');
+
+  expect(api.listRequests(`GET /shifts/${api.auditEvents[0].entityId}`)).toHaveLength(1);
+});
+
 test('resuming the app refetches the list without verifying again', async () => {
   const listRequestCount = api.listRequests('GET /audit/events').length;
 

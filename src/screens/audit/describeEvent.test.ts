@@ -58,6 +58,14 @@ test('a correction to another customer names both', () => {
   ]);
 });
 
+test.each([
+  ['paid_in', '500.00', 'Sana put ₹500 into the drawer'],
+  ['paid_out', '-500.00', 'Sana took ₹500 out of the drawer'],
+  ['bank_deposit', '-500.00', 'Sana took ₹500 out of the drawer for the bank'],
+])('a %s movement gives its direction in words', (kind, amount, expectedSentence) => {
+  expect(describeAction('cash_movement.created', { kind, amount }).sentence).toBe(expectedSentence);
+});
+
 test('a shift approved by PIN is credited to the approver', () => {
   const payload = { cashierName: 'Sana', approverName: 'Imran' };
 

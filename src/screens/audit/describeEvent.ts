@@ -4,7 +4,7 @@ import { en } from '../../locales/en';
 import type { AuditEventRead } from '../../services/generated';
 import type { Formatters } from '../../utils/formatters';
 import { FIELD_FORMATS, FIELD_NAMES, type FieldName } from './payloadFields';
-import { type FormatContext, readObject } from './valueFormats';
+import { type FormatContext, formatText, readObject } from './valueFormats';
 
 type FieldTexts = Partial<Record<FieldName, string>>;
 
@@ -41,6 +41,8 @@ export function describeEvent(
   return {
     // An action without a sentence in `audit.actions` is a type error here.
     sentence: t(isKnown ? `audit.actions.${event.action}` : 'audit.unknownAction', {
+      // Selects a sentence such as `created_paid_in`, where there is one.
+      context: formatText(payload.kind, context),
       replace: { ...formatFields(fieldNames), actor: approverName ?? event.actorName },
       missingInterpolationHandler: () => unreadableText,
     }),
@@ -49,11 +51,11 @@ export function describeEvent(
   };
 }
 
-/** A correction that moves an entry to another customer or supplier counts as a change of name. */
+/** A correction's subject is the reason of a cash movement, and otherwise a name. */
 function readChanges(payload: Record<string, unknown>): Record<string, unknown> {
-  const { changes, oldSubject, newSubject } = payload;
-  const hasNewSubject = Boolean(newSubject) && newSubject !== oldSubject;
-  return hasNewSubject ? { name: { old: oldSubject, new: newSubject } } : readObject(changes);
+  const { changes, kind, oldSubject, newSubject } = payload;
+  if (!newSubject || newSubject === oldSubject) return readObject(changes);
+  return { [kind === 'cash_movement' ? 'reason' : 'name']: { old: oldSubject, new: newSubject } };
 }
 
 function describeChanges(changes: Record<string, unknown>, context: FormatContext): string[] {

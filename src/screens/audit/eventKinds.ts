@@ -46,6 +46,17 @@ const KINDS_BY_ENTITY: Record<EntityOf<AuditEventRead['action']>, EventKind> = {
   variant: 'catalogue',
 };
 
+/** The actions that undo a record or pass a limit, which the log highlights. */
+export const EXCEPTION_ACTIONS: AuditEventRead['action'][] = [
+  'correction.created',
+  'customer.credit_limit_overridden',
+  'expense.deleted',
+  'slip.cancelled',
+  'slip.discount_approved',
+  'slip.returned',
+  'slip.voided',
+];
+
 export function listEntities(kind: EventKind): string[] {
   return Object.entries(KINDS_BY_ENTITY)
     .filter(([, entityKind]) => entityKind === kind)

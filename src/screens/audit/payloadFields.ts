@@ -1,6 +1,7 @@
 import { LANGUAGE_NAMES } from '../../locales/languages';
 import {
   createEnumFormat,
+  formatAmount,
   formatBoolean,
   formatDate,
   formatMethod,
@@ -36,7 +37,6 @@ export const FIELD_FORMATS = {
   category: createEnumFormat(t => t('expenses.categories', { returnObjects: true })),
   date: formatDate,
   oldSubject: formatText,
-  newSubject: formatText,
   oldAmount: formatMoney,
   newAmount: formatMoney,
   oldPrice: formatMoney,
@@ -46,7 +46,7 @@ export const FIELD_FORMATS = {
   oldQty: formatQty,
   newQty: formatQty,
   meters: formatQty,
-  amount: formatMoney,
+  amount: formatAmount,
   total: formatMoney,
   discountTotal: formatMoney,
   capPercent: formatPercent,

@@ -1,4 +1,5 @@
 /** Formats for the values of an audit payload. After tampering, a value can be any JSON. */
+import Big from 'big.js';
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
@@ -57,6 +58,11 @@ export const formatDate: ValueFormat = (value, { formatFullDate }) =>
 export const formatNumber = createDecimalFormat((value, context) => context.formatNumber(value));
 export const formatMoney = createDecimalFormat((value, context) => context.formatShortMoney(value));
 export const formatPercent = createDecimalFormat((value, context) => context.formatPercent(value));
+
+/** A cash movement's sentence and kind give its direction, so its `amount` is shown unsigned. */
+export const formatAmount = createDecimalFormat((value, { entity, formatShortMoney }) =>
+  formatShortMoney(entity === 'cash_movement' ? new Big(value).abs() : value),
+);
 
 export const formatQty = createDecimalFormat((value, context) =>
   context.formatQty(value, context.payload.unit === 'piece' ? 'piece' : 'meter'),

@@ -6,7 +6,7 @@ import { useFormatters, useMember } from '../../../context/MemberContext';
 import type { AuditEventRead } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { describeEvent } from '../describeEvent';
-import { getEntityIcon } from '../eventKinds';
+import { EXCEPTION_ACTIONS, getEntityIcon } from '../eventKinds';
 
 interface EventRowProps {
   event: AuditEventRead;
@@ -19,10 +19,11 @@ export function EventRow({ event, isFirstInvalid, onOpen }: EventRowProps): Reac
   const { hasSeveralBranches } = useMember();
   const formatters = useFormatters();
   const { sentence, changes, details } = describeEvent(event, t, formatters);
+  const tone = EXCEPTION_ACTIONS.includes(event.action) ? 'warning' : 'brand';
   return (
     <ActivityRow
       icon={getEntityIcon(event.entity)}
-      tone={isFirstInvalid ? 'danger' : 'brand'}
+      tone={isFirstInvalid ? 'danger' : tone}
       badge={isFirstInvalid && { tone: 'danger', label: t('audit.verification.firstInvalid') }}
       title={sentence}
       lines={[...changes, details.reason]}

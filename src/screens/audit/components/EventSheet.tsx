@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Button } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
 import { ValueRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
@@ -9,15 +11,18 @@ import { useFormatters } from '../../../context/MemberContext';
 import type { AuditEventRead } from '../../../services/generated';
 import { describeEvent } from '../describeEvent';
 import { FIELD_NAMES } from '../payloadFields';
+import { useOpenRecord } from '../useOpenRecord';
 
 interface EventSheetProps {
   event: AuditEventRead;
+  isFirstInvalid: boolean;
   onClose: () => void;
 }
 
-export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
+export function EventSheet({ event, isFirstInvalid, onClose }: EventSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const openRecord = useOpenRecord(event);
   const { sentence, changes, details } = describeEvent(event, t, formatters);
   const detailRows = FIELD_NAMES.flatMap(name =>
     details[name]
@@ -28,8 +33,28 @@ export function EventSheet({ event, onClose }: EventSheetProps): ReactNode {
     <Sheet
       title={t('audit.entry', { number: event.sequence })}
       subtitle={formatters.formatFullDateTime(event.at)}
+      footer={
+        openRecord && (
+          <Button
+            variant="secondary"
+            label={t('audit.openRecord')}
+            onPress={() => {
+              onClose();
+              openRecord();
+            }}
+          />
+        )
+      }
       onClose={onClose}
     >
+      {isFirstInvalid && (
+        <Banner
+          tone="danger"
+          icon="warning-outline"
+          title={t('audit.verification.firstInvalid')}
+          message={t('audit.verification.firstInvalidHint')}
+        />
+      )}
       <AppText preset="rowTitle">{sentence}</AppText>
       {changes.length > 0 && (
         <Card gap="sm">

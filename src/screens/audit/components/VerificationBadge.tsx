@@ -51,6 +51,7 @@ export function VerificationBadge({ verification, onVerify }: VerificationBadgeP
         icon="warning-outline"
         title={t('audit.verification.tampered')}
         message={t(`audit.verification.faults.${fault}`, { number: verifiedCount + 1 })}
+        action={action}
       />
     );
   }
