@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorBanner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { QueryScreen } from '../../components/QueryScreen';
+import { ReceiptView } from '../../components/ReceiptView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SwitchRow } from '../../components/SwitchRow';
+import { FieldFrame } from '../../components/TextField';
+import { useMember } from '../../context/MemberContext';
 import { usePrinterSettings, useUpdatePrinterSettings } from '../../hooks/printerSettings';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSheet } from '../../hooks/useSheet';
@@ -18,9 +20,6 @@ import type { PrinterSettings } from '../../services/printing/settings';
 import { PaperWidthField } from '../shared/PaperWidthField';
 import { PrinterSheet } from '../shared/PrinterSheet';
 import { TestPrintButton } from './components/TestPrintButton';
-import { FieldFrame } from '../../components/TextField';
-import { ReceiptView } from '../../components/ReceiptView';
-import { useMember } from '../../context/MemberContext';
 import { buildTestPage } from './sampleReceipts';
 
 export function PrinterSettingsScreen(): ReactNode {
@@ -65,13 +64,15 @@ function PrinterSettingsView({ printer, printsAutomatically }: PrinterSettings):
                 value={printsAutomatically}
                 onChange={value => update.run({ printsAutomatically: value })}
               />
+              <ListRow
+                icon="trash-outline"
+                tone="danger"
+                title={t('printing.forget')}
+                trailing={null}
+                onPress={() => sheet.open('forget')}
+              />
             </RowGroup>
             <PaperWidthField />
-            <Button
-              variant="text"
-              label={t('printing.forget')}
-              onPress={() => sheet.open('forget')}
-            />
             <FieldFrame label={t('printing.preview')}>
               <ReceiptView receipt={buildTestPage(business, branch)} />
             </FieldFrame>

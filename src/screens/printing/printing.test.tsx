@@ -62,6 +62,18 @@ test('the printer sheet says when Bluetooth is off', async () => {
   expect(await screen.findByText('Bluetooth is off')).toBeOnTheScreen();
 });
 
+test("the printer sheet offers the phone's settings when Bluetooth is denied", async () => {
+  const { devices } = await renderApp();
+  devices.printerTransport.bluetoothListing = { status: 'denied' };
+  const openSettings = jest.spyOn(devices.camera, 'openSettings');
+  await openPrinterSettings();
+  await tapButton('Choose a printer');
+
+  await tapButton('Open phone settings');
+
+  expect(openSettings).toHaveBeenCalled();
+});
+
 test('a job that fails after its screen has closed can be retried from a toast', async () => {
   const { devices } = await renderPairedApp();
   let rejectJob;

@@ -18,7 +18,7 @@ interface BluetoothPrinterListProps {
 /** The Bluetooth devices that are paired with the phone, or why there are none. */
 export function BluetoothPrinterList({ onPick }: BluetoothPrinterListProps): ReactNode {
   const { t } = useTranslation();
-  const { printerTransport } = useDependencies();
+  const { camera, printerTransport } = useDependencies();
   const query = useQuery({
     queryKey: [{ _id: 'bluetoothPrinters' }],
     queryFn: () => printerTransport.listBluetoothPrinters(),
@@ -32,6 +32,11 @@ export function BluetoothPrinterList({ onPick }: BluetoothPrinterListProps): Rea
   if (query.isPending) return <Skeleton rowCount={2} />;
 
   const listing = query.data ?? { status: 'off' };
+  // One page of the phone's settings holds all of the app's permissions.
+  const settingsAction = {
+    label: t('scanner.openSettings'),
+    onPress: () => void camera.openSettings(),
+  };
   return (
     <>
       {listing.status === 'ready' && listing.printers.length > 0 ? (
@@ -56,6 +61,7 @@ export function BluetoothPrinterList({ onPick }: BluetoothPrinterListProps): Rea
           icon="bluetooth"
           title={t(`printing.bluetoothStatus.${listing.status}.title`)}
           message={t(`printing.bluetoothStatus.${listing.status}.hint`)}
+          action={listing.status === 'denied' ? settingsAction : undefined}
         />
       )}
       <Button

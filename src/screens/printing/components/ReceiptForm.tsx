@@ -55,6 +55,7 @@ export function ReceiptForm({ branch }: { branch: BranchRead }): ReactNode {
       <FieldFrame label={t('printing.preview')}>
         <ReceiptView receipt={buildPreviewReceipt(business, editedBranch)} />
       </FieldFrame>
+      <LogoField branch={branch} />
       <FormField
         multiline
         form={form}
@@ -83,7 +84,6 @@ export function ReceiptForm({ branch }: { branch: BranchRead }): ReactNode {
           onChange={language => form.setValue('receiptLanguage', language, { shouldDirty: true })}
         />
       </FieldFrame>
-      <LogoField branch={branch} />
     </FormScreen>
   );
 }
