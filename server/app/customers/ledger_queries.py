@@ -14,7 +14,7 @@ from app.core.money import ZERO
 from app.core.pagination import Page, PageQuery, fetch_page
 from app.corrections.service import load_corrections
 from app.customers.models import Customer, LedgerEntry, UnpaidCharge
-from app.customers.queries import get_account
+from app.customers.queries import read_account
 from app.customers.schemas import (
     CustomerStatementQuery,
     CustomerStatementRead,
@@ -46,7 +46,7 @@ def list_ledger(context: Context, *, customer_id: UUID, query: PageQuery) -> Pag
     return Page(items=rows[::-1], next_cursor=next_cursor)
 
 
-def get_statement(
+def read_statement(
     context: Context, *, customer_id: UUID, query: CustomerStatementQuery
 ) -> CustomerStatementRead:
     if query.start_date > query.end_date:
@@ -63,7 +63,7 @@ def get_statement(
     start_balance = sum_balance_changes(context, customer, business_date < query.start_date)
     rows = read_rows(context, customer, context.session.exec(statement).all(), start_balance)
     return CustomerStatementRead(
-        customer=get_account(context, customer.id),
+        customer=read_account(context, customer.id),
         start_date=query.start_date,
         end_date=query.end_date,
         start_balance=start_balance,

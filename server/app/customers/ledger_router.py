@@ -41,7 +41,7 @@ def list_ledger_entries(
 def get_customer_statement(
     context: ReadContext, id: UUID, query: Annotated[CustomerStatementQuery, Query()]
 ) -> CustomerStatementRead:
-    return ledger_queries.get_statement(context, customer_id=id, query=query)
+    return ledger_queries.read_statement(context, customer_id=id, query=query)
 
 
 @router.get("/ledger-entries/{id}", dependencies=CAN_HANDLE_PAYMENTS)

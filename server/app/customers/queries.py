@@ -57,7 +57,7 @@ def read_customers(context: Context, customers: Sequence[Customer]) -> list[Cust
     ]
 
 
-def get_account(context: Context, customer_id: UUID) -> CustomerAccountRead:
+def read_account(context: Context, customer_id: UUID) -> CustomerAccountRead:
     return CustomerAccountRead(
         **context.get_record(Customer, customer_id).model_dump(),
         overdue_amount=load_overdue_amounts(context, [customer_id])[customer_id],

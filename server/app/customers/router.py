@@ -45,13 +45,13 @@ def create_customer(write: IdempotentWriteDep, body: CustomerCreate) -> Customer
 
 @router.get("/customers/{id}", dependencies=CAN_SEE_LEDGERS)
 def get_customer(context: ReadContext, id: UUID) -> CustomerAccountRead:
-    return queries.get_account(context, id)
+    return queries.read_account(context, id)
 
 
 @router.patch("/customers/{id}", dependencies=CAN_SEE_LEDGERS)
 def update_customer(context: WriteContext, id: UUID, body: CustomerUpdate) -> CustomerAccountRead:
     customer = service.update_customer(context, customer_id=id, body=body)
-    return queries.get_account(context, customer.id)
+    return queries.read_account(context, customer.id)
 
 
 @router.get("/customers/{id}/aging", dependencies=CAN_SEE_LEDGERS)

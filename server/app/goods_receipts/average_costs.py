@@ -14,10 +14,7 @@ from app.core.context import Context
 from app.core.grouping import group_by
 from app.core.money import ZERO, round_amount
 from app.goods_receipts.models import GoodsReceipt, GoodsReceiptLine
-from app.goods_receipts.revisions import (
-    RECEIPT_KINDS,
-    TRANSFER_KINDS,
-)
+from app.goods_receipts.revisions import RECEIPT_KINDS, TRANSFER_KINDS
 from app.stock.level_totals import refresh_product_levels
 from app.stock.models import StockMovement
 

@@ -42,7 +42,7 @@ def build_account_key(name: str, phone: str) -> RecordKey:
 
 def read_account_rows(table: Table, ledger: Ledger, *, today: date) -> list[AccountRow]:
     """Return the rows that are valid whatever accounts exist."""
-    if not table.require_column(Field.ACCOUNT_NAME):
+    if not table.check_column(Field.ACCOUNT_NAME):
         return []
     rows = (read_account_row(source, ledger, today) for source in iterate_rows(table))
     return [row for row in rows if row.source.is_valid]
@@ -51,7 +51,7 @@ def read_account_rows(table: Table, ledger: Ledger, *, today: date) -> list[Acco
 def read_account_row(source: Row, ledger: Ledger, today: date) -> AccountRow:
     name = f"{source.read_line(Field.ACCOUNT_NAME)} {source.read_line(Field.LAST_NAME)}".strip()
     if not name:
-        source.require_value(Field.ACCOUNT_NAME)
+        source.check_not_blank(Field.ACCOUNT_NAME)
     elif len(name) > MAX_NAME_LENGTH:
         source.add_error(ProblemCode.TEXT_TOO_LONG, Field.ACCOUNT_NAME)
     phone = source.read_code(Field.PHONE)

@@ -134,8 +134,8 @@ EXPORTED_FIELDS = {
         Field.BALANCE_DATE,
     ],
 }
-# Fields that only other products' files have.
-FOREIGN_FIELDS = {
+# Fields that only third-party exports have.
+THIRD_PARTY_FIELDS = {
     ImportKind.PRODUCTS: [
         Field.HANDLE,
         Field.VARIATION,
@@ -168,7 +168,7 @@ def get_export_header(field: Field) -> str:
 
 
 def list_fields(kind: ImportKind) -> list[Field]:
-    return [*EXPORTED_FIELDS[kind], *FOREIGN_FIELDS.get(kind, [])]
+    return [*EXPORTED_FIELDS[kind], *THIRD_PARTY_FIELDS.get(kind, [])]
 
 
 def match_columns(kind: ImportKind, headers: Sequence[str]) -> dict[Field, list[int]]:

@@ -32,8 +32,9 @@ def require_workbook_within_limits(archive: ZipFile, *, file_bytes: int) -> None
     max_bytes = min(MAX_EXPANDED_BYTES, MAX_EXPANSION_RATIO * file_bytes)
     if expanded_bytes > max_bytes:
         raise WorkbookTooLargeError(
-            f"workbook has expanded_bytes={expanded_bytes}; the limit is 64 MB and "
-            f"{MAX_EXPANSION_RATIO} times the file's size (max_bytes={max_bytes})"
+            f"workbook has expanded_bytes={expanded_bytes}; the limit is "
+            f"{MAX_EXPANDED_BYTES // 1024**2} MB and {MAX_EXPANSION_RATIO} times the file's size "
+            f"(max_bytes={max_bytes})"
         )
     for name in archive.namelist():
         if name.startswith("xl/worksheets/"):

@@ -72,7 +72,7 @@ class ProductRow:
 
 def read_product_rows(table: Table) -> list[ProductRow]:
     """Return the rows that are valid whatever the catalogue holds."""
-    if not table.require_column(Field.NAME):
+    if not table.check_column(Field.NAME):
         return []
     tax_columns = find_tax_columns(table.headers)
     option_names: OptionNames = {}
@@ -86,9 +86,9 @@ def read_product_rows(table: Table) -> list[ProductRow]:
         if row.handle:
             inherit_product_fields(row, first_rows.setdefault(row.handle, row))
         if not row.name:
-            source.require_value(Field.NAME)
+            source.check_not_blank(Field.NAME)
         barcode = normalize_barcode(row.barcode)
-        source.require_unique(barcode_rows, barcode, ProblemCode.DUPLICATE_BARCODE, Field.BARCODE)
+        source.check_unique(barcode_rows, barcode, ProblemCode.DUPLICATE_BARCODE, Field.BARCODE)
         if source.is_valid:
             rows.append(row)
     return rows

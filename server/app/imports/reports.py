@@ -23,7 +23,7 @@ def build_report_fields(table: Table) -> dict[str, Any]:
         "created_count": len(outcome.created),
         "updated_count": len(outcome.updated),
         "unchanged_count": outcome.unchanged_count,
-        "invalid_row_count": len(table.rows) - outcome.valid_count,
+        "invalid_row_count": table.invalid_row_count,
         "created": [change._asdict() for change in outcome.created[:MAX_LISTED_CHANGES]],
         "updated": [change._asdict() for change in outcome.updated[:MAX_LISTED_CHANGES]],
         "error_count": len(outcome.errors),

@@ -29,8 +29,8 @@ class RollRow:
 
 def read_roll_rows(table: Table) -> list[RollRow]:
     """Return the rows that are valid whatever the catalogue holds."""
-    has_product = table.require_column(Field.NAME, Field.PRODUCT_BARCODE)
-    has_meters = table.require_column(Field.METERS)
+    has_product = table.check_column(Field.NAME, Field.PRODUCT_BARCODE)
+    has_meters = table.check_column(Field.METERS)
     if not (has_product and has_meters):
         return []
     number_rows: dict[Hashable, int] = {}
@@ -39,8 +39,8 @@ def read_roll_rows(table: Table) -> list[RollRow]:
     for source in iterate_rows(table):
         row = read_roll_row(source)
         barcode = normalize_barcode(row.barcode)
-        source.require_unique(number_rows, row.roll_no, ProblemCode.DUPLICATE_ROW, Field.ROLL_NO)
-        source.require_unique(
+        source.check_unique(number_rows, row.roll_no, ProblemCode.DUPLICATE_ROW, Field.ROLL_NO)
+        source.check_unique(
             barcode_rows, barcode, ProblemCode.DUPLICATE_BARCODE, Field.ROLL_BARCODE
         )
         if source.is_valid:
@@ -50,8 +50,8 @@ def read_roll_rows(table: Table) -> list[RollRow]:
 
 def read_roll_row(source: Row) -> RollRow:
     if not source.get_raw_text(Field.PRODUCT_BARCODE):
-        source.require_value(Field.NAME)
-    source.require_value(Field.METERS)
+        source.check_not_blank(Field.NAME)
+    source.check_not_blank(Field.METERS)
     meters = source.read_number(Field.METERS)
     initial_meters = source.read_number(Field.INITIAL_METERS)
     if meters == 0:

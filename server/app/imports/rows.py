@@ -51,12 +51,12 @@ class Row:
         problem = Problem(self.number, code, field, self.get_raw_text(field))
         self.table.outcome.warnings.append(problem)
 
-    def require_value(self, field: Field) -> None:
+    def check_not_blank(self, field: Field) -> None:
         text = self.get_raw_text(field)
         if len(text) <= MAX_NAME_LENGTH and clean_line(text) in BLANK_VALUES:
             self.add_error(ProblemCode.MISSING_VALUE, field)
 
-    def require_unique(
+    def check_unique(
         self, first_rows: dict[Hashable, int], key: Hashable, code: ProblemCode, field: Field
     ) -> None:
         """Note this row as the first with `key`, or report that an earlier one has it."""

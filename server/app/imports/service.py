@@ -110,6 +110,6 @@ def store_import(
         kind=table.kind,
         created_count=len(outcome.created),
         updated_count=len(outcome.updated),
-        invalid_row_count=len(table.rows) - outcome.valid_count,
+        invalid_row_count=table.invalid_row_count,
         **payload,
     )

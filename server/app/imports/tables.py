@@ -50,6 +50,10 @@ class Table:
         dates = (format_cell(self.get_cell(row, Field.BALANCE_DATE)) for row in self.rows)
         self.dates = Notation(dates, parse_date, options.date_order)
 
+    @property
+    def invalid_row_count(self) -> int:
+        return len(self.rows) - self.outcome.valid_count
+
     def is_data_row(self, row: SheetRow) -> bool:
         """A printed report repeats its header on each page."""
         return row.number > self.header.number and row.cells != self.header.cells
@@ -85,7 +89,7 @@ class Table:
         default = DecimalSeparator.POINT if has_group_commas else None
         return Notation(texts, parse_number, chosen, default)
 
-    def require_column(self, field: Field, *alternatives: Field) -> bool:
+    def check_column(self, field: Field, *alternatives: Field) -> bool:
         """Return whether one of the fields has a column. Without one, no row is valid."""
         if self.mapping.keys() & {field, *alternatives}:
             return True

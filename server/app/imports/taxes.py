@@ -75,7 +75,10 @@ class TaxPlan:
             if rate.percent == tax.percent and tax.inclusive in (None, rate.inclusive)
         ]
         if rates:
-            return max(rates, key=lambda rate: build_key(rate.name) == build_key(tax.name)).id
+            same_name_rates = [
+                rate for rate in rates if build_key(rate.name) == build_key(tax.name)
+            ]
+            return (same_name_rates or rates)[0].id
         if tax.percent == 0:
             return None
         if len(self.new_rates) == MAX_NEW_RATE_COUNT:

@@ -14,11 +14,7 @@ from app.core.money import ZERO, sum_amounts
 from app.customers.models import Customer
 from app.payments.models import Payment, PaymentMethod
 from app.reversals.amounts import LineShare, compute_line_share, split_refund
-from app.reversals.errors import (
-    ReturnExceedsSaleError,
-    SlipFullyReturnedError,
-    SlipNotSettledError,
-)
+from app.reversals.errors import ReturnExceedsSaleError, SlipFullyReturnedError, SlipNotSettledError
 from app.reversals.schemas import ReturnContent
 from app.sales.errors import CustomerRequiredError
 from app.sales.models import Slip, SlipStatus

@@ -34,10 +34,6 @@ def list_slip_reversals(context: Context, slip_id: UUID) -> Page[ReversalRead]:
     return Page(items=read_reversals(context, slip, reversals), next_cursor=None)
 
 
-def get_reversal(context: Context, reversal_id: UUID) -> ReversalRead:
-    return read_reversal(context, context.get_record(Reversal, reversal_id))
-
-
 def read_reversal(context: Context, reversal: Reversal) -> ReversalRead:
     return read_reversals(context, context.get_record(Slip, reversal.slip_id), [reversal])[0]
 
@@ -52,7 +48,7 @@ def read_reversals(
 ) -> list[ReversalRead]:
     if not reversals:
         return []
-    lines_by_reversal = load_lines(context, reversals)
+    lines_by_reversal = read_lines(context, reversals)
     payments = context.session.exec(
         select(Payment).where(Payment.slip_id == slip.id).order_by(col(Payment.sequence))
     )
@@ -83,7 +79,7 @@ def read_reversals(
     ]
 
 
-def load_lines(
+def read_lines(
     context: Context, reversals: Sequence[Reversal]
 ) -> dict[UUID, list[ReversalLineRead]]:
     """Map each reversal's id to its lines, in the slip's order."""

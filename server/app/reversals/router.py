@@ -8,6 +8,7 @@ from app.core.pagination import Page
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
 from app.reversals import plans, queries, service
+from app.reversals.models import Reversal
 from app.reversals.schemas import (
     ReturnContent,
     ReturnCreate,
@@ -55,4 +56,4 @@ def list_slip_reversals(context: ReadContext, id: UUID) -> Page[ReversalRead]:
 
 @router.get("/reversals/{id}")
 def get_reversal(context: ReadContext, id: UUID) -> ReversalRead:
-    return queries.get_reversal(context, id)
+    return queries.read_reversal(context, context.get_record(Reversal, id))

@@ -9,9 +9,7 @@ from app.core.context import Context
 from app.corrections.service import load_corrections
 from app.members.names import load_member_names
 from app.shifts.models import CashMovement, Shift
-from app.shifts.schemas import (
-    CashMovementRead,
-)
+from app.shifts.schemas import CashMovementRead
 
 # A closed shift shows its expenses and supplier payments as they were when it closed.
 IS_SHOWN_IN_SHIFT = or_(~col(CashMovement.is_after_close), col(CashMovement.source_id).is_(None))

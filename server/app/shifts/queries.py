@@ -36,7 +36,7 @@ def list_shifts(context: Context, *, query: ShiftQuery) -> Page[ShiftRead]:
     return Page(items=read_shifts(context, shifts), next_cursor=next_cursor)
 
 
-def get_reconciliation(context: Context, *, query: ReconciliationQuery) -> ReconciliationRead:
+def read_reconciliation(context: Context, *, query: ReconciliationQuery) -> ReconciliationRead:
     branch = get_branch(context, query.branch_id)
     business_date = query.business_date or context.today
     statement = select(Shift).filter_by(branch_id=branch.id, business_date=business_date)

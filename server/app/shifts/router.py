@@ -106,4 +106,4 @@ def correct_cash_movement(
 def get_reconciliation(
     context: ReadContext, query: Annotated[ReconciliationQuery, Query()]
 ) -> ReconciliationRead:
-    return queries.get_reconciliation(context, query=query)
+    return queries.read_reconciliation(context, query=query)

@@ -13,10 +13,7 @@ from app.corrections.service import EntrySummary, load_corrections, record_corre
 from app.suppliers.entries import get_correctable_entry, post_entry, reverse_entry
 from app.suppliers.errors import OpeningPayableExistsError
 from app.suppliers.models import Supplier, SupplierAction, SupplierEntry, SupplierEntryType
-from app.suppliers.schemas import (
-    OpeningPayableCorrection,
-    OpeningPayableFields,
-)
+from app.suppliers.schemas import OpeningPayableCorrection, OpeningPayableFields
 
 
 def set_opening_payable(

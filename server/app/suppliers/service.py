@@ -8,10 +8,7 @@ from app.core.context import Context
 from app.core.permissions import Permission
 from app.suppliers.models import Supplier, SupplierAction
 from app.suppliers.opening_payables import post_opening_payable
-from app.suppliers.schemas import (
-    SupplierCreate,
-    SupplierUpdate,
-)
+from app.suppliers.schemas import SupplierCreate, SupplierUpdate
 
 
 def create_supplier(context: Context, *, body: SupplierCreate) -> Supplier:

@@ -11,7 +11,6 @@ from app.core.context import Context
 from app.core.pagination import Page, fetch_page
 from app.core.search import match_words
 from app.members.names import load_member_names
-from app.stock.availability import load_rolls
 from app.stock.lines import describe_stock_lines
 from app.stock.models import Roll
 from app.transfers.lines import load_lines
@@ -28,11 +27,11 @@ from app.transfers.schemas import (
 SEARCH_COLUMNS = (Product.name, Variant.color, Variant.size, Roll.roll_no)
 
 
-def get_transfer(context: Context, transfer_id: UUID) -> TransferRead:
+def get_transfer(context: Context, transfer_id: UUID) -> Transfer:
     transfer = context.get_record(Transfer, transfer_id)
     if not context.actor.has_branch(transfer.to_branch):
         context.actor.require_branch(transfer.from_branch)
-    return read_transfer(context, transfer)
+    return transfer
 
 
 def read_transfer(context: Context, transfer: Transfer) -> TransferRead:
@@ -40,10 +39,9 @@ def read_transfer(context: Context, transfer: Transfer) -> TransferRead:
     line_reads = [TransferLineRead(**fields) for fields in describe_stock_lines(context, lines)]
     if transfer.status is TransferStatus.DRAFT:
         # A drafted roll can still be cut, so its line shows what would be sent now.
-        rolls = load_rolls(context, (line.roll_id for line in lines))
         for line_read in line_reads:
-            if line_read.roll_id:
-                line_read.qty = rolls[line_read.roll_id].remaining_meters
+            if line_read.roll:
+                line_read.qty = line_read.roll.remaining_meters
     names = load_member_names(context, [transfer.created_by, transfer.sent_by, transfer.closed_by])
     return TransferRead(
         **transfer.model_dump(),

@@ -53,7 +53,7 @@ def create_transfer(write: IdempotentWriteDep, body: TransferCreate) -> Transfer
 
 @router.get("/transfers/{id}", dependencies=CAN_MANAGE)
 def get_transfer(context: ReadContext, id: UUID) -> TransferRead:
-    return queries.get_transfer(context, id)
+    return queries.read_transfer(context, queries.get_transfer(context, id))
 
 
 @router.put("/transfers/{id}", dependencies=CAN_MANAGE)

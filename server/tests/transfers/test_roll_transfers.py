@@ -108,6 +108,14 @@ def test_cancelling_returns_roll_to_sender(
     assert list_branch_values(roll["variantId"], "isLow") == [False, False]
 
 
+def test_draft_shows_remaining_meters_of_cut_roll(
+    owner_client, cashier_client, open_shift, roll, draft
+):
+    make_sale(cashier_client, [build_cut_line(roll, "3.5")])
+
+    assert owner_client.get(f"/transfers/{draft['id']}")["lines"][0]["qty"] == "46.50"
+
+
 def test_roll_cut_after_drafting_is_sent_with_its_rest(
     owner_client, cashier_client, open_shift, roll, draft
 ):
