@@ -30,7 +30,7 @@ class Shop:
         self.http_client = http_client
         self.owner_client = sign_up(http_client)
         self.clients = {"owner": self.owner_client}
-        self.record_ids = {"branch": self.owner_client.get("/members/me")["branchIds"][0]}
+        self.record_ids = {"branch": self.owner_client.get_first_branch_id()}
         self.create_staff()
         self.create_catalogue()
         self.create_customers()

@@ -10,8 +10,14 @@ from tests.access.route_table import ALL_CASES
 
 EXTREME_DATES = ["0001-01-01", "9999-12-31", 1e300]
 EXTREME_NUMBERS = [
-    *["0", "999999.99", "999999999.99", "NaN", float("inf")],
-    *["1e9999999", "1e-9999999", "0e9999999"],
+    "0",
+    "999999.99",
+    "999999999.99",
+    "NaN",
+    float("inf"),
+    "1e9999999",
+    "1e-9999999",
+    "0e9999999",
 ]
 EXTREME_TEXTS = ["\ud800" * 8, "\0" * 8]
 

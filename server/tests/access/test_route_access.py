@@ -93,8 +93,13 @@ def test_manager_of_other_branch_is_refused(shop, case):
 @pytest.mark.parametrize(
     "path",
     [
-        *["/slips", "/shifts", "/expenses", "/stocktakes"],
-        *["/transfers", "/purchase-orders", "/goods-receipts"],
+        "/slips",
+        "/shifts",
+        "/expenses",
+        "/stocktakes",
+        "/transfers",
+        "/purchase-orders",
+        "/goods-receipts",
     ],
 )
 def test_unfiltered_list_holds_nothing_of_other_branch(shop, path):

@@ -4,12 +4,7 @@ from app.imports.product_rows import read_product_rows
 from tests.support.audit_events import get_last_event
 from tests.support.catalogue import create_tax_rate
 from tests.support.client import get_error, run_concurrently
-from tests.support.imports import (
-    get_counts,
-    import_file,
-    request_import,
-    summarize_problems,
-)
+from tests.support.imports import get_counts, import_file, request_import, summarize_problems
 from tests.support.sales import build_piece_line, create_slip, make_sale
 from tests.support.stock import get_stock_qty
 

@@ -21,7 +21,10 @@ def connect_socket(http_client, member_client):
 def receive_topics(socket, owner_client):
     """Return the topics sent so far, by reading up to a change that every member receives."""
     owner_client.patch("/business", {"name": "Renamed"})
-    return list(iter(lambda: socket.receive_json()["topic"], "business"))
+    topics = []
+    while (topic := socket.receive_json()["topic"]) != "business":
+        topics.append(topic)
+    return topics
 
 
 def test_slip_reaches_socket_of_another_worker(

@@ -16,6 +16,12 @@ def encode_image(image, image_format="PNG", **options):
 PNG = encode_image(Image.linear_gradient("L"))
 
 
+def build_rotated_photo():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Noor"})
+    return encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+
+
 def send_logo(client, branch_id, content=PNG):
     return client.request("PUT", f"/branches/{branch_id}/logo", files={"file": ("logo", content)})
 
@@ -55,14 +61,16 @@ def test_transparency_becomes_white(owner_client, branch_id):
     assert logo.getpixel((0, 0)) == (255, 255, 255)
 
 
-def test_photo_is_turned_upright_and_loses_metadata(owner_client, branch_id):
-    exif = Image.Exif()
-    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Noor"})
-    content = encode_image(Image.new("RGB", (40, 20)), "JPEG", exif=exif)
+def test_photo_is_turned_upright(owner_client, branch_id):
+    logo = download_logo(owner_client, upload_logo(owner_client, branch_id, build_rotated_photo()))
 
-    logo = download_logo(owner_client, upload_logo(owner_client, branch_id, content))
+    assert logo.size == (20, 40)
 
-    assert (logo.size, dict(logo.getexif())) == ((20, 40), {})
+
+def test_photo_loses_metadata(owner_client, branch_id):
+    logo = download_logo(owner_client, upload_logo(owner_client, branch_id, build_rotated_photo()))
+
+    assert dict(logo.getexif()) == {}
 
 
 def test_file_at_size_limit_is_accepted(owner_client, branch_id):

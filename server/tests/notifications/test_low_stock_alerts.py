@@ -5,12 +5,7 @@ import pytest
 from app.notifications.tasks import deliver_pending_notifications
 from dev.gateways import FakePushGateway, SentPush
 from tests.support.jobs import run_job
-from tests.support.sales import (
-    build_cut_line,
-    build_piece_line,
-    create_slip,
-    make_sale,
-)
+from tests.support.sales import build_cut_line, build_piece_line, create_slip, make_sale
 
 
 @pytest.fixture

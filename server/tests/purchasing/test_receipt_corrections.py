@@ -16,12 +16,7 @@ from tests.support.purchasing import (
     receive_goods,
     request_receipt_correction,
 )
-from tests.support.sales import (
-    build_cut_line,
-    build_piece_line,
-    create_slip,
-    make_sale,
-)
+from tests.support.sales import build_cut_line, build_piece_line, create_slip, make_sale
 from tests.support.stock import get_roll, get_stock_qty
 from tests.support.transfers import create_roll_transfer, receive_transfer
 

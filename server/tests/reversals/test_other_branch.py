@@ -8,6 +8,7 @@ from app.sales.models import SoldLine, SoldLineKind
 from tests.support.accounts import build_approval
 from tests.support.client import get_error
 from tests.support.reversals import create_return, get_remnant, request_return
+from tests.support.shifts import create_shift
 
 
 @pytest.fixture
@@ -17,8 +18,7 @@ def other_manager_client(create_member_client, other_branch_id):
 
 @pytest.fixture(autouse=True)
 def other_shift(other_manager_client, other_branch_id):
-    body = {"branchId": other_branch_id, "openingFloat": "5000"}
-    return other_manager_client.post("/shifts", body)
+    return create_shift(other_manager_client, other_branch_id, "5000")
 
 
 def test_cash_and_stock_move_in_returning_branch(

@@ -21,6 +21,7 @@ from tests.support.processes import (
 )
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
+UVICORN_COMMAND = [sys.executable, "-m", "uvicorn", "app.main:app"]
 CELERY_COMMAND = [sys.executable, "-m", "celery", "--quiet", "--app=app.worker"]
 
 
@@ -51,8 +52,10 @@ class ApiProcess(ServerProcess):
             trust_env=False,
         )
         command = [
-            *[sys.executable, "-m", "uvicorn", "app.main:app"],
-            *[f"--host={LOOPBACK_HOST}", f"--port={port}", f"--workers={worker_count}"],
+            *UVICORN_COMMAND,
+            f"--host={LOOPBACK_HOST}",
+            f"--port={port}",
+            f"--workers={worker_count}",
             f"--timeout-worker-healthcheck={TIMEOUT_SECONDS}",
         ]
         super().__init__(

@@ -1,13 +1,8 @@
-"""Files in the shape of other products' exports."""
+"""Files in the shape of Shopify, Loyverse, Square and Vyapar exports."""
 
 from pathlib import Path
 
-from tests.support.imports import (
-    build_workbook,
-    import_file,
-    save_workbook,
-    summarize_problems,
-)
+from tests.support.imports import build_workbook, import_file, save_workbook, summarize_problems
 from tests.support.stock import get_stock_qty
 
 FIXTURE_DIRECTORY = Path(__file__).parent / "fixtures"
