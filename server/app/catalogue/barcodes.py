@@ -55,7 +55,8 @@ def assign_barcodes(context: Context, requested: Sequence[str]) -> list[str]:
     seen: set[str] = set()
     for barcode in given:
         if barcode in used or normalize_barcode(barcode) in seen:
-            raise BarcodeTakenError(f"barcode={barcode} is already in use", barcode=barcode)
+            message = f"barcode={barcode} is already in use"
+            raise BarcodeTakenError(message, barcode=barcode, field="barcode")
         seen.add(normalize_barcode(barcode))
     generated = generate_unused_codes(
         context,

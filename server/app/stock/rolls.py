@@ -89,7 +89,8 @@ def assign_roll_numbers(context: Context, requested: Sequence[str]) -> list[str]
     used = find_used_roll_numbers(context, given)
     for roll_no in given:
         if roll_no in used:
-            raise RollNumberTakenError(f"roll_no={roll_no} is already in use", roll_no=roll_no)
+            message = f"roll_no={roll_no} is already in use"
+            raise RollNumberTakenError(message, roll_no=roll_no, field="rollNo")
         used.add(roll_no)
     generated = generate_unused_codes(
         context,

@@ -1,4 +1,4 @@
-from tests.support.client import get_error
+from tests.support.client import get_error, get_field_error
 from tests.support.stock import get_stock_qty
 
 
@@ -19,6 +19,14 @@ def test_used_roll_number_is_refused(owner_client, branch_id, create_roll):
     response = request_roll(owner_client, branch_id, roll["variantId"], rollNo=roll["rollNo"])
 
     assert get_error(response) == (409, "roll_number_taken")
+
+
+def test_used_barcode_is_refused_with_its_field(owner_client, branch_id, create_roll):
+    roll = create_roll()
+
+    response = request_roll(owner_client, branch_id, roll["variantId"], barcode=roll["barcode"])
+
+    assert get_field_error(response) == (409, "barcode")
 
 
 def test_roll_cost_defaults_to_product_cost(create_product, create_roll):
