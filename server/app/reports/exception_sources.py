@@ -41,6 +41,7 @@ SETTLEMENT_COLUMNS = {
     "at": Slip.settled_at,
     "approver_id": Slip.approved_by,
     "slip_number": Slip.number,
+    "subject": select(Customer.name).where(Customer.id == Slip.customer_id).scalar_subquery(),
 }
 ITEM_NAME = (
     select(func.concat_ws(NAME_SEPARATOR, Product.name, Variant.color, Variant.size))

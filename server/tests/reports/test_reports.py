@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
+from tests.support.accounts import build_approval
 from tests.support.client import get_error, parse_success
 from tests.support.customers import create_customer, take_repayment
 from tests.support.sales import build_cut_line, create_slip, make_sale, settle_slip
@@ -130,6 +131,17 @@ def test_exceptions_list_only_large_discount(owner_client, cashier_client, roll)
     sell_meter(cashier_client, roll, discountPercent="15")
 
     assert list_exceptions(owner_client, "amount") == [("large_discount", "Cashier", "150.00")]
+
+
+def test_exceptions_name_customer_of_pin_override(
+    manager_client, owner_client, cashier_client, roll
+):
+    customer = create_customer(owner_client, name="Ayesha", creditLimit="500")
+    slip = create_slip(cashier_client, [build_cut_line(roll, "1")], customerId=customer["id"])
+
+    settle_slip(cashier_client, slip, ledger="1000", approval=build_approval(manager_client))
+
+    assert list_exceptions(owner_client, "subject") == [("pin_override", "Cashier", "Ayesha")]
 
 
 def test_exceptions_list_cancelled_slip(owner_client, cashier_client, roll):
