@@ -1,22 +1,25 @@
 """Checks and prices a slip's lines."""
 
 from collections.abc import Iterable
-from dataclasses import asdict
+from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
 from sqlmodel import any_, bindparam, col, select
 
+from app.branches.access import get_active_branch
 from app.branches.models import Branch
 from app.catalogue.errors import ProductArchivedError
 from app.catalogue.items import Item, load_items
 from app.catalogue.models import BranchPrice, TaxRate, Unit
 from app.core.context import Context
+from app.core.errors import ApiError
 from app.core.models import UUID_LIST
 from app.core.money import ZERO, require_amount_within_limit, sum_amounts
+from app.customers.models import Customer
 from app.sales.cuts import CUT_STEP_METERS, MIN_CUT_METERS, is_valid_cut
 from app.sales.errors import InvalidCutError
-from app.sales.models import Slip, SlipLine
+from app.sales.models import SlipLine
 from app.sales.pricing import PricedSlip, PricingLine, SlipDiscount, price_slip
 from app.sales.schemas import SlipContent, SlipLineCreate
 from app.stock.availability import StockChange, require_stock
@@ -55,10 +58,31 @@ class PriceList:
         )
 
 
-def build_slip_lines(
-    context: Context, *, slip: Slip, branch: Branch, content: SlipContent
-) -> tuple[list[SlipLine], PricedSlip]:
+@dataclass(frozen=True)
+class PricedContent:
+    branch: Branch
+    lines: list[SlipLine]
+    totals: PricedSlip
+
+
+def try_price_content(
+    context: Context, *, slip_id: UUID, content: SlipContent
+) -> PricedContent | None:
+    """Price `content` before the business lock, which a slip that reserves no stock can do.
+
+    None leaves a refusal until after the lock, since the request may repeat one that succeeded.
+    """
+    try:
+        return price_content(context, slip_id=slip_id, content=content)
+    except ApiError:
+        return None
+
+
+def price_content(context: Context, *, slip_id: UUID, content: SlipContent) -> PricedContent:
     """Check the cuts and stock of `content`, and price it at the branch's current prices."""
+    branch = get_active_branch(context, content.branch_id)
+    if content.customer_id:
+        context.get_record(Customer, content.customer_id)
     items = load_items(context, (line.variant_id for line in content.lines))
     changes = [
         StockChange(items[line.variant_id], -line.qty, line.roll_id, line_id=line.id)
@@ -85,7 +109,7 @@ def build_slip_lines(
         slip_line = SlipLine(
             id=line.id,
             business_id=context.business_id,
-            slip_id=slip.id,
+            slip_id=slip_id,
             position=position,
             variant_id=line.variant_id,
             roll_id=line.roll_id,
@@ -103,10 +127,10 @@ def build_slip_lines(
             tax_name=tax_rate.name if tax_rate else None,
             tax_percent=inputs[position].tax_percent,
             tax_inclusive=inputs[position].tax_inclusive,
-            **asdict(priced.lines[position]),
+            **vars(priced.lines[position]),
         )
         lines.append(slip_line)
-    return lines, priced
+    return PricedContent(branch, lines, priced)
 
 
 def require_sellable(item: Item, line: SlipLineCreate) -> None:

@@ -142,6 +142,6 @@ def build_slip_read(context: Context, record: SlipRecord, names: dict[UUID, str]
             )
             for line in record.lines
         ],
-        payments=[PaymentRead.model_validate(payment) for payment in record.payments],
+        payments=[PaymentRead(**payment.model_dump()) for payment in record.payments],
         change_due=sum_amounts(payment.tendered - payment.amount for payment in record.payments),
     )

@@ -10,6 +10,7 @@ from app.core.pagination import Page
 from app.core.permissions import Permission
 from app.idempotency.dependencies import IdempotentWriteDep
 from app.sales import cancellation, queries, service, settlement
+from app.sales.lines import try_price_content
 from app.sales.schemas import (
     CancelledSlipRead,
     QuickPicksRead,
@@ -34,8 +35,9 @@ def list_slips(context: ReadContext, query: Annotated[SlipQuery, Query()]) -> Pa
 
 @router.post("/slips", status_code=201, tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def create_slip(write: IdempotentWriteDep, body: SlipCreate) -> SlipRead:
+    priced = try_price_content(write.read_context, slip_id=body.id, content=body)
     context = write.begin()
-    record = service.create_slip(context, body=body)
+    record = service.create_slip(context, body=body, priced=priced)
     return write.store_response(queries.read_slip(context, record))
 
 
@@ -46,8 +48,9 @@ def get_slip(context: ReadContext, id: UUID) -> SlipRead:
 
 @router.put("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def save_slip(write: IdempotentWriteDep, id: UUID, body: SlipUpdate) -> SlipRead:
+    priced = try_price_content(write.read_context, slip_id=id, content=body)
     context = write.begin()
-    record = service.save_slip(context, slip_id=id, content=body)
+    record = service.save_slip(context, slip_id=id, content=body, priced=priced)
     return write.store_response(queries.read_slip(context, record))
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.catalogue import create_tax_rate
-from tests.support.client import get_error
+from tests.support.client import get_error, run_concurrently
 from tests.support.sales import (
     build_cut_line,
     build_piece_line,
@@ -9,6 +9,7 @@ from tests.support.sales import (
     create_slip,
     make_sale,
     request_slip,
+    settle_slip,
 )
 
 
@@ -56,6 +57,23 @@ def test_slip_sent_twice_is_stored_once(salesperson_client, create_roll):
     salesperson_client.post("/slips", body)
 
     assert len(salesperson_client.list_items("/slips")) == 1
+
+
+def test_slip_sent_again_after_its_stock_sold_out_is_returned(
+    cashier_client, open_shift, create_roll
+):
+    body = build_slip(cashier_client, [build_cut_line(create_roll("3"), "3")])
+    settle_slip(cashier_client, cashier_client.post("/slips", body))
+
+    assert cashier_client.post("/slips", body)["status"] == "settled"
+
+
+def test_concurrent_slips_get_distinct_numbers(cashier_client, create_roll):
+    roll = create_roll()
+
+    slips = run_concurrently([lambda: create_slip(cashier_client, [build_cut_line(roll, "1")])] * 6)
+
+    assert sorted(slip["number"] for slip in slips) == [1, 2, 3, 4, 5, 6]
 
 
 def test_create_slip_rejects_known_id_with_other_lines(cashier_client, create_roll):
