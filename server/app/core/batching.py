@@ -7,14 +7,16 @@ parameter, so a slip of 300 lines takes as many statements as a slip of 3.
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import chain
 
 from pydantic_core import to_json
 from sqlalchemy import JSON, Executable, String, bindparam, cast, column, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.orm import class_mapper, make_transient_to_detached
-from sqlalchemy.orm.attributes import instance_state, set_committed_value
+from sqlalchemy.orm import class_mapper, make_transient, make_transient_to_detached
+from sqlalchemy.orm.attributes import instance_state
 from sqlmodel import Session, SQLModel
 
+from app.core.changes import NOTIFY_CHANGES, pop_change_payloads
 from app.core.grouping import group_by
 
 
@@ -26,32 +28,28 @@ class TableWrite:
 
 
 def flush_as_batch(session: Session) -> None:
-    """Flush `session`. Its new records do not receive their generated columns."""
-    new_records = list(session.new)
+    """Flush `session` with its change events. New records do not receive generated columns."""
     records_by_write = {
-        TableWrite(model): records for model, records in group_by(new_records, type).items()
+        TableWrite(model): records for model, records in group_by(session.new, type).items()
     }
     for model, records in group_by(session.dirty, type).items():
         if changed_fields := find_changed_fields(records):
             records_by_write[TableWrite(model, changed_fields)] = records
-    parameters = {
+    if not records_by_write:
+        return
+    rows_by_parameter = {
         f"rows_{index}": to_json(records).decode()
         for index, records in enumerate(records_by_write.values())
     }
-    if parameters:
-        session.connection().execute(build_batch_statement(*records_by_write), parameters)
-
-    for record in new_records:
+    parameters = {**rows_by_parameter, "payloads": pop_change_payloads(session)}
+    session.connection().execute(build_batch_statement(*records_by_write), parameters)
+    for record in chain.from_iterable(records_by_write.values()):
         mark_as_stored(session, record)
-    for write, records in records_by_write.items():
-        for record in records:
-            for field in write.changed_fields:
-                set_committed_value(record, field, getattr(record, field))
 
 
 def mark_as_stored(session: Session, record: SQLModel) -> None:
-    """Keep `record` in `session` as an existing row, so that a later change to it is an update."""
-    session.expunge(record)
+    """Keep `record` in `session` as an unchanged row, so that a later change to it is an update."""
+    make_transient(record)
     make_transient_to_detached(record)
     session.add(record)
 
@@ -67,7 +65,7 @@ def find_changed_fields(records: Sequence[SQLModel]) -> frozenset[str]:
 @lru_cache(maxsize=256)
 def build_batch_statement(*writes: TableWrite) -> Executable:
     statements = [build_table_write(write, f"rows_{index}") for index, write in enumerate(writes)]
-    return select(1).add_cte(*(statement.cte() for statement in statements))
+    return NOTIFY_CHANGES.add_cte(*(statement.cte() for statement in statements))
 
 
 def build_table_write(write: TableWrite, parameter_name: str) -> Insert:

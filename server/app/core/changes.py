@@ -4,14 +4,15 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import ConfigDict
-from sqlalchemy import event, text
+from sqlalchemy import bindparam, event, func, select
 from sqlmodel import Session
 
+from app.core.models import TEXT_LIST
 from app.core.schemas import ApiModel
 
 CHANGE_CHANNEL = "thaan_changes"
-NOTIFY_CHANGES = text(
-    "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
+NOTIFY_CHANGES = select(
+    func.pg_notify(CHANGE_CHANNEL, func.unnest(bindparam("payloads", type_=TEXT_LIST)))
 )
 
 
@@ -49,9 +50,11 @@ def queue_change(session: Session, change: ChangeEvent) -> None:
     session.info.setdefault("changes", set()).add(change)
 
 
+def pop_change_payloads(session: Session) -> list[str]:
+    return [change.model_dump_json() for change in session.info.pop("changes", ())]
+
+
 @event.listens_for(Session, "before_commit")
 def notify_changes(session: Session) -> None:
-    if changes := session.info.pop("changes", None):
-        payloads = [change.model_dump_json() for change in changes]
-        parameters = {"channel": CHANGE_CHANNEL, "payloads": payloads}
-        session.connection().execute(NOTIFY_CHANGES, parameters)
+    if payloads := pop_change_payloads(session):
+        session.connection().execute(NOTIFY_CHANGES, {"payloads": payloads})
