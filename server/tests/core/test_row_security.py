@@ -1,11 +1,11 @@
 from uuid import UUID
 
 import pytest
-from sqlalchemy.exc import ProgrammingError
-from sqlmodel import delete, select
+from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlmodel import delete, func, select
 
 from app.branches.models import Branch
-from app.core.database import open_session
+from app.core.database import bypass_row_security, open_session
 from app.stock.models import StockMovement
 from tests.support.client import get_error
 
@@ -51,3 +51,15 @@ def test_record_of_other_business_is_not_found(other_business_client, create_rol
     response = other_business_client.request("GET", f"/rolls/{create_roll()['id']}")
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_session_is_confined_after_error_in_bypass(session, branch_id, other_business_client):
+    with pytest.raises(LookupError), bypass_row_security(session):
+        raise LookupError
+
+    assert session.exec(select(Branch.id)).all() == [UUID(branch_id)]
+
+
+def test_connection_lost_in_bypass_raises_operational_error(session):
+    with pytest.raises(OperationalError), bypass_row_security(session):
+        session.exec(select(func.pg_terminate_backend(func.pg_backend_pid())))
