@@ -54,7 +54,8 @@ def settle_slip(context: Context, *, slip_id: UUID, body: SlipSettlement) -> Sli
     slip.settled_by = context.actor.id
     slip.settled_at = context.now
     slip.business_date = context.today
-    slip.approved_by = context.approver.id if context.approver else None
+    approver = context.find_approver(branch.id)
+    slip.approved_by = approver.id if approver else None
     payments = [
         build_payment(context, slip, tender, applied)
         for tender, applied in zip(body.payments, applied_amounts, strict=True)

@@ -70,6 +70,7 @@ def post_movement(
 ) -> CashMovement:
     """Append `entry` to `shift`, with the opposite sign if `reversed_movement_id` is given."""
     amount = entry.amount if entry.kind is CashMovementKind.PAID_IN else -entry.amount
+    approver = context.find_approver(shift.branch_id)
     movement = CashMovement(
         business_id=context.business_id,
         kind=entry.kind,
@@ -81,7 +82,7 @@ def post_movement(
         branch_id=shift.branch_id,
         shift_id=shift.id,
         created_by=context.actor.id,
-        approved_by=context.approver.id if context.approver else None,
+        approved_by=approver.id if approver else None,
         at=context.now,
         business_date=context.today,
     )

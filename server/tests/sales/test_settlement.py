@@ -198,3 +198,13 @@ class TestDiscountCap:
         response = request_settlement(cashier_client, slip, approval=approval)
 
         assert get_error(response) == (403, "not_allowed")
+
+
+def test_settlement_refuses_pin_of_other_branch(
+    cashier_client, create_member_client, other_branch_id, slip
+):
+    approval = build_approval(create_member_client("manager", [other_branch_id]))
+
+    response = request_settlement(cashier_client, slip, approval=approval)
+
+    assert get_error(response) == (403, "not_allowed")
