@@ -26,7 +26,7 @@ def get_active_branch(context: Context, branch_id: UUID) -> Branch:
     return branch
 
 
-def filter_by_branch(context: Context, column: Any, branch_id: UUID | None) -> ColumnElement[bool]:
+def match_branch(context: Context, column: Any, branch_id: UUID | None) -> ColumnElement[bool]:
     """Limit `column` to `branch_id` or, without one, to all branches of the actor."""
     if branch_id:
         # The session drops a record that nothing references, and the next filter would reload it.

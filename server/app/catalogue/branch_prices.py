@@ -5,9 +5,7 @@ from app.branches.access import get_branch
 from app.catalogue.items import load_item
 from app.catalogue.models import BranchPrice, CatalogueAction, Product
 from app.catalogue.revisions import mark_variants_changed
-from app.catalogue.schemas import (
-    BranchPriceUpdate,
-)
+from app.catalogue.schemas import BranchPriceUpdate
 from app.core.changes import Topic
 from app.core.context import Context
 

@@ -11,12 +11,7 @@ from app.catalogue.barcodes import assign_barcodes, normalize_barcode
 from app.catalogue.items import Item
 from app.catalogue.models import CatalogueAction, Product, TaxRate, Variant
 from app.catalogue.revisions import mark_variants_changed
-from app.catalogue.schemas import (
-    ProductCreate,
-    ProductUpdate,
-    VariantCreate,
-    VariantUpdate,
-)
+from app.catalogue.schemas import ProductCreate, ProductUpdate, VariantCreate, VariantUpdate
 from app.core.changes import Topic
 from app.core.context import Context
 from app.core.errors import NotFoundError

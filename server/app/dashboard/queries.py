@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, select, true
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.branches.models import Branch
 from app.core.context import Context
 from app.core.permissions import Permission, Role
@@ -23,12 +23,12 @@ def read_dashboard(context: Context, *, branch_id: UUID | None) -> DashboardRead
         has_sold=first_sale_date is not None,
         pending_slip_count=count_rows(
             context,
-            filter_by_branch(context, Slip.branch_id, branch_id),
+            match_branch(context, Slip.branch_id, branch_id),
             col(Slip.status) == SlipStatus.PENDING,
         ),
         low_stock_count=count_rows(
             context,
-            filter_by_branch(context, StockLevel.branch_id, branch_id),
+            match_branch(context, StockLevel.branch_id, branch_id),
             col(StockLevel.branch_id).in_(select(Branch.id).where(col(Branch.active))),
             col(StockLevel.is_low) == true(),
         ),
@@ -44,7 +44,7 @@ def count_rows(context: Context, *conditions: ColumnElement[bool]) -> int:
 
 def list_open_shift_branch_ids(context: Context, branch_id: UUID | None) -> list[UUID]:
     statement = select(Shift.branch_id).where(
-        filter_by_branch(context, Shift.branch_id, branch_id), Shift.status == ShiftStatus.OPEN
+        match_branch(context, Shift.branch_id, branch_id), Shift.status == ShiftStatus.OPEN
     )
     return list(context.session.exec(statement.distinct()))
 
@@ -54,7 +54,7 @@ def count_shifts_to_approve(context: Context) -> int:
     if not actor.has_permission(Permission.APPROVE):
         return 0
     conditions = [
-        filter_by_branch(context, Shift.branch_id, None),
+        match_branch(context, Shift.branch_id, None),
         col(Shift.status) == ShiftStatus.CLOSED,
     ]
     if actor.role is not Role.OWNER:
@@ -67,6 +67,6 @@ def count_incoming_transfers(context: Context) -> int:
         return 0
     return count_rows(
         context,
-        filter_by_branch(context, Transfer.to_branch, None),
+        match_branch(context, Transfer.to_branch, None),
         col(Transfer.status) == TransferStatus.SENT,
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import Integer, and_, cast, col, extract, func, select
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.core.aggregates import build_sum
 from app.core.context import Context
 from app.core.money import ZERO, sum_amounts
@@ -23,7 +23,7 @@ GROSS_SALES = build_sum(col(SoldLine.net_amount) + col(SoldLine.tax))
 
 def read_today_sales(context: Context, branch_id: UUID | None) -> TodaySales:
     def match_day(day: date) -> ColumnElement[bool]:
-        in_branch = filter_by_branch(context, SoldLine.branch_id, branch_id)
+        in_branch = match_branch(context, SoldLine.branch_id, branch_id)
         return and_(in_branch, SoldLine.business_date == day)
 
     rows = context.session.exec(

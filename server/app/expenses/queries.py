@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, func, select
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.core.context import Context
 from app.core.dates import match_dates
 from app.core.money import sum_amounts
@@ -55,7 +55,7 @@ def summarize_expenses(context: Context, *, query: ExpenseSummaryQuery) -> Expen
 def match_expenses(context: Context, query: ExpenseSummaryQuery) -> ColumnElement[bool]:
     return and_(
         col(Expense.deleted_at).is_(None),
-        filter_by_branch(context, Expense.branch_id, query.branch_id),
+        match_branch(context, Expense.branch_id, query.branch_id),
         match_dates(Expense.date, query),
     )
 

@@ -1,4 +1,4 @@
-"""Raises low-stock alerts, once per variant, branch and day."""
+"""Creates low-stock alerts, once per variant, branch and day."""
 
 from collections.abc import Sequence
 from decimal import Decimal
@@ -16,7 +16,7 @@ from app.members.models import Member
 from app.notifications.models import Notification
 
 
-def raise_low_stock_alerts(
+def create_low_stock_alerts(
     context: Context, *, branch_id: UUID, low_items: Sequence[tuple[Item, Decimal]]
 ) -> None:
     """Alert for each of `low_items`, given with its remaining quantity."""

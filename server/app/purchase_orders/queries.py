@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.catalogue.items import load_items
 from app.core.context import Context
 from app.core.pagination import Page, fetch_page
@@ -34,7 +34,7 @@ def load_order_lines(context: Context, order: PurchaseOrder) -> Sequence[Purchas
 
 def list_orders(context: Context, *, query: PurchaseOrderQuery) -> Page[PurchaseOrderSummary]:
     statement = select(PurchaseOrder).where(
-        filter_by_branch(context, PurchaseOrder.branch_id, query.branch_id)
+        match_branch(context, PurchaseOrder.branch_id, query.branch_id)
     )
     if query.supplier_id:
         statement = statement.filter_by(supplier_id=query.supplier_id)

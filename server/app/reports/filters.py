@@ -3,7 +3,7 @@ from typing import Any
 from sqlalchemy import ColumnElement
 from sqlmodel import and_, col
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.core.context import Context
 from app.reports.schemas import ReportQuery
 
@@ -12,6 +12,6 @@ def match_period(context: Context, model: Any, query: ReportQuery) -> ColumnElem
     """Limit `model`, which has `branch_id` and `business_date`, to those of `query`."""
     return and_(
         context.match_business(model),
-        filter_by_branch(context, model.branch_id, query.branch_id),
+        match_branch(context, model.branch_id, query.branch_id),
         col(model.business_date).between(query.start_date, query.end_date),
     )

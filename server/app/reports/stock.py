@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlmodel import col, func, select, union_all
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.branches.schemas import BranchFilter
 from app.catalogue.models import Product, Unit, Variant
 from app.core.aggregates import build_sum
@@ -67,7 +67,7 @@ def list_stock_values(context: Context, *, query: BranchFilter) -> list[StockVal
             build_sum(stock.total_qty, stock.unit == Unit.PIECE),
             total_cost,
         )
-        .where(filter_by_branch(context, stock.branch_id, query.branch_id))
+        .where(match_branch(context, stock.branch_id, query.branch_id))
         .group_by(stock.branch_id)
         .order_by(total_cost.desc())
     )
@@ -88,7 +88,7 @@ def list_slow_rolls(context: Context, *, query: SlowRollsQuery) -> Page[SlowRoll
         StockMovement.business_date > context.today - idle_time,
     )
     statement = select(Roll).where(
-        filter_by_branch(context, Roll.branch_id, query.branch_id),
+        match_branch(context, Roll.branch_id, query.branch_id),
         Roll.status == RollStatus.ACTIVE,
         Roll.created_at <= context.now - idle_time,
         ~recent_sales.exists(),

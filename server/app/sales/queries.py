@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import col, func, or_, select
 
-from app.branches.access import filter_by_branch, get_branch
+from app.branches.access import get_branch, match_branch
 from app.catalogue.models import Variant
 from app.core.context import Context
 from app.core.dates import match_dates
@@ -28,7 +28,7 @@ QUICK_PICK_COUNT = 12
 QUICK_PICK_DAYS = 7
 
 
-def get_slip(context: Context, slip_id: UUID) -> SlipRead:
+def get_slip(context: Context, slip_id: UUID) -> SlipRecord:
     """Return a slip of the actor's branches. A salesperson sees pending slips and their own.
 
     A paid slip also opens at the tills of other branches, since any of them may take its return.
@@ -38,7 +38,7 @@ def get_slip(context: Context, slip_id: UUID) -> SlipRead:
         context.actor.require_branch(slip.branch_id)
     if slip.status is not SlipStatus.PENDING and slip.created_by != context.actor.id:
         context.actor.require_permission(Permission.HANDLE_PAYMENTS)
-    return read_slip(context, load_slip_record(context, slip))
+    return load_slip_record(context, slip)
 
 
 def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
@@ -48,7 +48,7 @@ def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
     statement = (
         select(Slip)
         .filter_by(**equal_values)
-        .where(filter_by_branch(context, Slip.branch_id, query.branch_id))
+        .where(match_branch(context, Slip.branch_id, query.branch_id))
         .where(match_dates(Slip.business_date, query))
     )
     if not context.actor.has_permission(Permission.HANDLE_PAYMENTS):

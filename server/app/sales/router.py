@@ -43,7 +43,7 @@ def create_slip(write: IdempotentWriteDep, body: SlipCreate) -> SlipRead:
 
 @router.get("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)
 def get_slip(context: ReadContext, id: UUID) -> SlipRead:
-    return queries.get_slip(context, id)
+    return queries.read_slip(context, queries.get_slip(context, id))
 
 
 @router.put("/slips/{id}", tags=[Topic.SLIPS], dependencies=CAN_BUILD)

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from app.branches.access import filter_by_branch, get_branch
+from app.branches.access import get_branch, match_branch
 from app.core.context import Context
 from app.core.money import ZERO, sum_amounts
 from app.core.pagination import Page, fetch_page
@@ -27,7 +27,7 @@ from app.shifts.totals import compute_expected_cash, load_shift_totals, sum_shif
 
 
 def list_shifts(context: Context, *, query: ShiftQuery) -> Page[ShiftRead]:
-    statement = select(Shift).where(filter_by_branch(context, Shift.branch_id, query.branch_id))
+    statement = select(Shift).where(match_branch(context, Shift.branch_id, query.branch_id))
     if query.status:
         statement = statement.filter_by(status=query.status)
     shifts, next_cursor = fetch_page(

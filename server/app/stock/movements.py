@@ -12,7 +12,7 @@ from app.catalogue.revisions import mark_variants_changed
 from app.core.batching import flush_as_batch
 from app.core.changes import Topic
 from app.core.context import Context
-from app.notifications.alerts import raise_low_stock_alerts
+from app.notifications.alerts import create_low_stock_alerts
 from app.stock.availability import BranchStock, StockChange, require_stock
 from app.stock.level_totals import refresh_branch_levels
 from app.stock.models import MovementKind, RollStatus, StockLevel, StockMovement
@@ -90,7 +90,7 @@ def update_levels(
         for variant_id, qty in low_quantities.items()
         if variant_id in decreased
     ]
-    raise_low_stock_alerts(context, branch_id=branch_id, low_items=low_items)
+    create_low_stock_alerts(context, branch_id=branch_id, low_items=low_items)
 
 
 def is_decrease(kind: MovementKind, change: StockChange) -> bool:

@@ -37,7 +37,7 @@ def list_stock_levels(
 
 @router.get("/variants/{id}/stock", dependencies=CAN_READ)
 def get_variant_stock(context: ReadContext, id: UUID) -> VariantStockRead:
-    return variant_stock.get_variant_stock(context, id)
+    return variant_stock.read_variant_stock(context, id)
 
 
 @router.get("/stock-movements", dependencies=CAN_READ)

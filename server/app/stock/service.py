@@ -19,10 +19,7 @@ from app.stock.availability import (
 from app.stock.models import MovementKind, Roll, StockAction, StockMovement
 from app.stock.movements import apply_stock_changes
 from app.stock.rolls import NewRoll, create_rolls
-from app.stock.schemas import (
-    RollFields,
-    StockAdjustmentCreate,
-)
+from app.stock.schemas import RollFields, StockAdjustmentCreate
 
 
 def add_rolls(context: Context, *, branch_id: UUID, bodies: Sequence[RollFields]) -> list[Roll]:

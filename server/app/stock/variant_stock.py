@@ -14,7 +14,7 @@ from app.stock.schemas import BranchStockRead, RollSummary, VariantStockRead
 from app.transfers.models import Transfer, TransferLine, TransferStatus
 
 
-def get_variant_stock(context: Context, variant_id: UUID) -> VariantStockRead:
+def read_variant_stock(context: Context, variant_id: UUID) -> VariantStockRead:
     """List the active branches, and any deactivated one that still holds the variant."""
     session = context.session
     variant = context.get_record(Variant, variant_id)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlmodel import select
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.core.context import Context
 from app.core.pagination import Page, fetch_page
 from app.members.names import load_member_names
@@ -22,9 +22,7 @@ from app.stocktakes.uncounted import count_uncounted_lines
 
 
 def list_stocktakes(context: Context, *, query: StocktakeQuery) -> Page[StocktakeSummary]:
-    statement = select(Stocktake).where(
-        filter_by_branch(context, Stocktake.branch_id, query.branch_id)
-    )
+    statement = select(Stocktake).where(match_branch(context, Stocktake.branch_id, query.branch_id))
     stocktakes, next_cursor = fetch_page(
         context.session, statement, page=query, order_by=[Stocktake.number], descending=True
     )

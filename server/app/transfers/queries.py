@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlmodel import and_, col, func, or_, select
 
-from app.branches.access import filter_by_branch
+from app.branches.access import match_branch
 from app.branches.models import Branch
 from app.catalogue.models import Product, Variant
 from app.core.context import Context
@@ -56,8 +56,8 @@ def read_transfer(context: Context, transfer: Transfer) -> TransferRead:
 
 def list_transfers(context: Context, *, query: TransferQuery) -> Page[TransferSummary]:
     """List a branch's transfers. The receiver's list holds a transfer only once it was sent."""
-    is_outgoing = filter_by_branch(context, Transfer.from_branch, query.branch_id)
-    is_incoming = filter_by_branch(context, Transfer.to_branch, query.branch_id)
+    is_outgoing = match_branch(context, Transfer.from_branch, query.branch_id)
+    is_incoming = match_branch(context, Transfer.to_branch, query.branch_id)
     statement = select(Transfer).where(
         or_(is_outgoing, and_(is_incoming, col(Transfer.sent_at).is_not(None)))
     )

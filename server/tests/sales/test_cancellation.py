@@ -1,8 +1,5 @@
 from tests.support.client import get_error
-from tests.support.sales import (
-    build_cut_line,
-    create_slip,
-)
+from tests.support.sales import build_cut_line, create_slip
 from tests.support.stock import get_roll
 
 
