@@ -10,13 +10,20 @@ interface AmountCardProps {
   amount: string;
   caption?: string;
   badge?: BadgeProps | false;
+  children?: ReactNode;
 }
 
-/** The figure that heads a purchasing screen. */
-export function AmountCard({ label, amount, caption, badge }: AmountCardProps): ReactNode {
+/** The figure that heads a screen. */
+export function AmountCard({
+  label,
+  amount,
+  caption,
+  badge,
+  children,
+}: AmountCardProps): ReactNode {
   return (
     <Card gap="xs">
-      <Row justify="space-between">
+      <Row gap="xs" justify="space-between" wraps>
         <AppText preset="label" color="textSecondary">
           {label}
         </AppText>
@@ -30,6 +37,7 @@ export function AmountCard({ label, amount, caption, badge }: AmountCardProps): 
           {caption}
         </AppText>
       ) : null}
+      {children}
     </Card>
   );
 }
