@@ -17,7 +17,7 @@ import {
   listGoodsReceiptsInfiniteOptions,
   listGoodsReceiptsOptions,
 } from '../services/queries';
-import { type PagedQuery, usePagedQuery } from './paging';
+import { type PagedQuery, useAllPages, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useCacheRecord } from './useCacheRecord';
 
@@ -27,6 +27,10 @@ export function useGoodsReceipts(
   query: ListGoodsReceiptsData['query'],
 ): PagedQuery<GoodsReceiptSummary> {
   return usePagedQuery(listGoodsReceiptsInfiniteOptions({ query }));
+}
+
+export function useOrderReceipts(poId: string): PagedQuery<GoodsReceiptSummary> {
+  return useAllPages(listGoodsReceiptsInfiniteOptions, { poId });
 }
 
 export function useGoodsReceipt(id: string): UseQueryResult<GoodsReceiptRead> {

@@ -17,7 +17,7 @@ import {
   getPurchaseOrderQueryKey,
   listPurchaseOrdersInfiniteOptions,
 } from '../services/queries';
-import { type PagedQuery, usePagedQuery } from './paging';
+import { type PagedQuery, useAllPages, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useCacheRecord } from './useCacheRecord';
 
@@ -31,6 +31,10 @@ export function usePurchaseOrders(
   query: ListPurchaseOrdersData['query'],
 ): PagedQuery<PurchaseOrderSummary> {
   return usePagedQuery(listPurchaseOrdersInfiniteOptions({ query }));
+}
+
+export function useOpenOrders(supplierId: string): PagedQuery<PurchaseOrderSummary> {
+  return useAllPages(listPurchaseOrdersInfiniteOptions, { supplierId, openOnly: true });
 }
 
 export function usePurchaseOrder(id: string): UseQueryResult<PurchaseOrderRead> {

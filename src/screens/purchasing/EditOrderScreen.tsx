@@ -25,7 +25,8 @@ function OrderEditor({ order }: { order: PurchaseOrderRead }): ReactNode {
   const updateOrder = useUpdateOrder(order.id);
   return (
     <OrderForm
-      title={t('purchasing.orderNumber', { number: order.number })}
+      title={t('purchasing.editOrder')}
+      subtitle={t('purchasing.orderNumber', { number: order.number })}
       branchId={order.branchId}
       state={usePurchaseDraft(`purchaseOrder:${order.id}`, createOrderDraft(order))}
       onSave={async content => {

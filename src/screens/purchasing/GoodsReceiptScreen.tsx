@@ -19,8 +19,9 @@ import type { GoodsReceiptLineRead, GoodsReceiptRead } from '../../services/gene
 import { joinParts } from '../../utils/formatters';
 import { AmountCard } from '../shared/AmountCard';
 import { SupplierLinkRow, useReceiptBadge } from './components/DocumentRows';
-import { GroupCard, useQtySummary } from './components/GroupCard';
+import { GroupCard } from './components/GroupCard';
 import { groupReceiptLines } from './purchaseDraft';
+import { useQtySummary } from './useQtySummary';
 
 export function GoodsReceiptScreen({ route }: StaticScreenProps<{ receiptId: string }>): ReactNode {
   const { t } = useTranslation();

@@ -14,18 +14,19 @@ export function NewOrderScreen({
 }: StaticScreenProps<{ supplier: DraftSupplier } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const branchId = useMember().branch.id;
+  const { branch } = useMember();
   const createOrder = useCreateOrder();
   return (
     <OrderForm
       title={t('purchasing.newOrder')}
-      branchId={branchId}
+      subtitle={branch.name}
+      branchId={branch.id}
       state={usePurchaseDraft(
-        `purchaseOrder:${branchId}`,
+        `purchaseOrder:${branch.id}`,
         createPurchaseDraft(route.params?.supplier),
       )}
       onSave={async content => {
-        const order = await createOrder.mutateAsync({ ...content, branchId });
+        const order = await createOrder.mutateAsync({ ...content, branchId: branch.id });
         if (navigation.isFocused()) navigation.replace('PurchaseOrder', { orderId: order.id });
       }}
     />

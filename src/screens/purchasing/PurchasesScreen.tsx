@@ -6,15 +6,14 @@ import { ChipGroup } from '../../components/Chip';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { useFormatters, useMember } from '../../context/MemberContext';
+import { Skeleton } from '../../components/Skeleton';
+import { useMember } from '../../context/MemberContext';
 import { usePayables } from '../../hooks/suppliers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useSavedEntry } from '../../hooks/useSavedEntry';
-import { isPositive } from '../../utils/decimal';
-import { joinParts } from '../../utils/formatters';
 import { convertToLatinDigits } from '../../utils/numberInput';
-import { AmountCard } from '../shared/AmountCard';
+import { PayablesCard } from './components/PayablesCard';
 import { OrderList, ReceiptList, SupplierList } from './components/PurchaseLists';
 import { SupplierFormSheet } from './components/SupplierFormSheet';
 import { getReceiptEntryName } from './usePurchaseDraft';
@@ -25,6 +24,7 @@ export function PurchasesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch } = useMember();
+  const payables = usePayables();
   const hasUnfinishedReceipt = useSavedEntry(getReceiptEntryName(branch.id)).value !== undefined;
   const [tab, setTab] = useState<(typeof TABS)[number]>('suppliers');
   const [searchText, setSearchText] = useState('');
@@ -40,6 +40,11 @@ export function PurchasesScreen(): ReactNode {
     label: t(hasUnfinishedReceipt ? 'purchasing.continueReceiving' : 'purchasing.receiveGoods'),
     onPress: () => navigation.navigate('ReceiveGoods'),
   };
+  const summary = payables.data ? (
+    <PayablesCard payables={payables.data} />
+  ) : (
+    payables.isLoading && <Skeleton cardHeights={[120]} rowCount={0} />
+  );
   const toolbar = (
     <>
       <ChipGroup
@@ -59,6 +64,7 @@ export function PurchasesScreen(): ReactNode {
       title={t('purchasing.title')}
       subtitle={branch.name}
       actions={[{ ...addSupplier, icon: 'person-add-outline' }]}
+      query={payables}
       toolbar={toolbar}
       footer={
         // Above the keyboard, the bar would cover the results of a search.
@@ -71,36 +77,11 @@ export function PurchasesScreen(): ReactNode {
       }
     >
       {tab === 'suppliers' && (
-        <SupplierList summary={<PayablesCard />} search={search} addAction={addSupplier} />
+        <SupplierList summary={summary} search={search} addAction={addSupplier} />
       )}
       {tab === 'orders' && <OrderList search={search} addAction={addOrder} />}
       {tab === 'receipts' && <ReceiptList search={search} addAction={addReceipt} />}
       {isAddingSupplier && <SupplierFormSheet onClose={() => setIsAddingSupplier(false)} />}
     </Screen>
-  );
-}
-
-function PayablesCard(): ReactNode {
-  const { t } = useTranslation();
-  const { hasSeveralBranches } = useMember();
-  const { formatShortMoney } = useFormatters();
-  const payables = usePayables().data;
-  if (!payables) return <AmountCard label={t('suppliers.youOwe')} amount="–" />;
-  const { totalPayable, totalAdvance, owedSupplierCount } = payables;
-  return (
-    <AmountCard
-      label={t('suppliers.youOwe')}
-      amount={formatShortMoney(totalPayable)}
-      badge={
-        owedSupplierCount > 0 && {
-          label: t('suppliers.supplierCount', { count: owedSupplierCount }),
-        }
-      }
-      caption={joinParts(
-        hasSeveralBranches && t('common.allBranches'),
-        isPositive(totalAdvance) &&
-          t('suppliers.advanceTotal', { amount: formatShortMoney(totalAdvance) }),
-      )}
-    />
   );
 }

@@ -10,19 +10,19 @@ import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useFormatters, useMember } from '../../context/MemberContext';
-import { listPagedItems, MAX_PAGE_SIZE } from '../../hooks/paging';
-import { usePurchaseOrders } from '../../hooks/purchaseOrders';
+import { listPagedItems } from '../../hooks/paging';
+import { useOpenOrders } from '../../hooks/purchaseOrders';
 import { useSupplier, useSupplierEntries } from '../../hooks/suppliers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { SupplierRead } from '../../services/generated';
+import { ActionRow } from '../shared/ActionRow';
 import { AmountCard } from '../shared/AmountCard';
 import { OrderRow } from './components/DocumentRows';
 import { EntryRow } from './components/EntryRow';
 import { OpeningPayableSheet } from './components/OpeningPayableSheets';
 import { PaySupplierSheet } from './components/PaySupplierSheet';
 import { SupplierFormSheet } from './components/SupplierFormSheet';
-import { ActionRow } from '../shared/ActionRow';
 
 export function SupplierDetailScreen({
   route,
@@ -83,9 +83,7 @@ function SupplierSummary({ supplier }: { supplier: SupplierRead }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatShortMoney } = useFormatters();
-  const orders = listPagedItems(
-    usePurchaseOrders({ supplierId: supplier.id, openOnly: true, limit: MAX_PAGE_SIZE }),
-  );
+  const orders = listPagedItems(useOpenOrders(supplier.id));
   const payable = new Big(supplier.payable);
   return (
     <>

@@ -17,8 +17,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SupplierEntryRead } from '../../services/generated';
 import { AmountCard } from '../shared/AmountCard';
 import { CorrectPaymentSheet } from './components/CorrectPaymentSheet';
-import { useEntryTitle } from './components/EntryRow';
+import { SupplierLinkRow } from './components/DocumentRows';
+import { useEntryTitle, useIsOwnEntry } from './components/EntryRow';
 import { CorrectOpeningPayableSheet } from './components/OpeningPayableSheets';
+import { useFormatPayable } from './useFormatPayable';
 
 export function SupplierEntryScreen({ route }: StaticScreenProps<{ entryId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -29,12 +31,12 @@ export function SupplierEntryScreen({ route }: StaticScreenProps<{ entryId: stri
   );
 }
 
-function useCanCorrect({ type, branchId, correction }: SupplierEntryRead): boolean {
-  const { member, hasPermission } = useMember();
-  if (correction) return false;
-  if (type === 'opening') return hasPermission('manage_credit');
-  const isOwnBranch = member.branchIds.some(id => id === branchId);
-  return type === 'payment' && isOwnBranch && hasPermission('correct_entries');
+function useCanCorrect(entry: SupplierEntryRead): boolean {
+  const { hasPermission } = useMember();
+  const isOwnEntry = useIsOwnEntry(entry);
+  if (entry.correction) return false;
+  if (entry.type === 'opening') return hasPermission('manage_credit');
+  return entry.type === 'payment' && isOwnEntry && hasPermission('correct_entries');
 }
 
 function EntryView({ entry }: { entry: SupplierEntryRead }): ReactNode {
@@ -70,6 +72,11 @@ function EntryView({ entry }: { entry: SupplierEntryRead }): ReactNode {
           />
         )}
         <EntryDetails entry={entry} />
+        {supplier && (
+          <RowGroup>
+            <SupplierLinkRow supplier={supplier} />
+          </RowGroup>
+        )}
       </ScrollContent>
       {isCorrecting && supplier && (
         <CorrectionSheet
@@ -78,7 +85,7 @@ function EntryView({ entry }: { entry: SupplierEntryRead }): ReactNode {
           onClose={() => setIsCorrecting(false)}
           onSaved={() => {
             showToast({ message: t('corrections.saved') });
-            navigation.goBack();
+            if (navigation.isFocused()) navigation.goBack();
           }}
         />
       )}
@@ -89,7 +96,8 @@ function EntryView({ entry }: { entry: SupplierEntryRead }): ReactNode {
 function EntryDetails({ entry }: { entry: SupplierEntryRead }): ReactNode {
   const { t } = useTranslation();
   const { getBranch, hasSeveralBranches } = useMember();
-  const { formatFullDate, formatMoney, formatShortMoney } = useFormatters();
+  const { formatFullDate, formatShortMoney } = useFormatters();
+  const formatPayable = useFormatPayable();
   const change = new Big(entry.payableChange);
   const isAdvance = entry.type === 'opening' && change.lt(0);
   return (
@@ -108,7 +116,7 @@ function EntryDetails({ entry }: { entry: SupplierEntryRead }): ReactNode {
           <ValueRow label={t('common.branch')} value={getBranch(entry.branchId).name} />
         )}
         <ValueRow label={t('suppliers.enteredBy')} value={entry.createdByName} />
-        <ValueRow label={t('suppliers.payableAfter')} value={formatMoney(entry.payableAfter)} />
+        <ValueRow label={t('suppliers.payableAfter')} value={formatPayable(entry.payableAfter)} />
       </RowGroup>
     </>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { buildItem, buildPage } from '../../../dev/api/records';
@@ -18,8 +18,22 @@ const SUPPLIER = {
   payable: '5000.00',
 };
 
-function createApi() {
-  const api = new InMemoryApi({ items: [buildItem()] });
+function buildEntry(fields) {
+  return {
+    id: 'entry-1',
+    supplierId: SUPPLIER.id,
+    payableChange: '5000.00',
+    payableAfter: '5000.00',
+    reference: '',
+    shiftId: null,
+    createdByName: 'Sana',
+    businessDate: '2026-01-05',
+    ...fields,
+  };
+}
+
+function createApi(role) {
+  const api = new InMemoryApi({ role, items: [buildItem()] });
   api.handle('GET /suppliers', () => buildPage([SUPPLIER]));
   api.handle('GET /suppliers/{id}', () => SUPPLIER);
   api.handle('POST /suppliers/{id}/payments', () => ({}));
@@ -36,6 +50,16 @@ async function enterRoll(meters) {
   await tapButton('Next');
 }
 
+async function openEntry(entry, title) {
+  const api = createApi('manager');
+  api.handle('GET /suppliers/{id}/entries', () => buildPage([entry]));
+  api.handle('GET /supplier-entries/{id}', () => entry);
+  await renderApp(api);
+  await tapButton('Purchases');
+  await tapButton('Chenab Mills');
+  await tapButton(title);
+}
+
 test('entered rolls survive a restart', async () => {
   const app = await renderApp(createApi());
   await enterRoll('48.5');
@@ -45,6 +69,15 @@ test('entered rolls survive a restart', async () => {
   await tapButton('Finish receiving');
 
   expect(await screen.findByText('Rs 29,100.00')).toBeOnTheScreen();
+});
+
+test("the roll pad's total includes the length being typed", async () => {
+  await renderApp(createApi());
+  await enterRoll('30');
+
+  await typeDigits('28.5');
+
+  expect(await screen.findByText('58.5 m')).toBeOnTheScreen();
 });
 
 test('an unusual cost is accepted only after confirmation', async () => {
@@ -76,4 +109,28 @@ test('a payment above the payable is sent only after confirmation', async () => 
   expect(api.listRequests('POST /suppliers/{id}/payments')).toMatchObject([
     { body: { amount: '50000' } },
   ]);
+});
+
+test("another branch's delivery opens as an entry instead of a receipt", async () => {
+  const receiptFields = { receiptId: 'receipt-1', receiptNumber: 7, branchId: 'other-branch' };
+
+  await openEntry(buildEntry({ type: 'receipt', ...receiptFields }), 'Received · GRN 7');
+
+  expect(await screen.findByText('Entered by')).toBeOnTheScreen();
+});
+
+test('a negative payable is shown as an advance', async () => {
+  await openEntry(buildEntry({ type: 'payment', payableAfter: '-200.00' }), 'Paid in cash');
+
+  expect(await screen.findByText('Rs 200 advance')).toBeOnTheScreen();
+});
+
+test('the supplier picker searches for Urdu digits as Latin ones', async () => {
+  const { api } = await renderApp(createApi());
+  await tapButton('Purchases');
+  await tapButton('New order');
+
+  await fillField('Name or phone', '۰۴۱');
+
+  await waitFor(() => expect(api.listRequests('GET /suppliers').at(-1).query.search).toBe('041'));
 });

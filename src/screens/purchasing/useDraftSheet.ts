@@ -10,7 +10,7 @@ import type { DraftGroup, PurchaseDraft } from './purchaseDraft';
 
 type DraftSheet =
   | { name: 'supplier' | 'item' | 'camera' | 'discard' }
-  | { name: 'group' | 'removal'; group: DraftGroup }
+  | { name: 'group'; group: DraftGroup }
   | { name: 'entry'; group: DraftGroup; index: number };
 
 export interface DraftOptions {

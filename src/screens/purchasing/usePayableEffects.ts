@@ -2,8 +2,8 @@ import Big, { type BigSource } from 'big.js';
 import { useTranslation } from 'react-i18next';
 
 import type { CorrectionEffect } from '../../components/Corrections';
-import { useFormatters } from '../../context/MemberContext';
 import type { SupplierRead } from '../../services/generated';
+import { useFormatPayable } from './useFormatPayable';
 
 /** What an entry adds to its supplier's payable. */
 interface PayableChange {
@@ -17,13 +17,13 @@ export function usePayableEffects(
   replacement: PayableChange,
 ): CorrectionEffect[] {
   const { t } = useTranslation();
-  const { formatShortMoney } = useFormatters();
+  const formatPayable = useFormatPayable();
 
   function buildEffect({ name, payable }: SupplierRead, change: BigSource): CorrectionEffect {
     return {
       label: t('suppliers.owedTo', { name }),
-      before: formatShortMoney(payable),
-      after: formatShortMoney(new Big(payable).plus(change)),
+      before: formatPayable(payable),
+      after: formatPayable(new Big(payable).plus(change)),
     };
   }
 

@@ -37,7 +37,7 @@ interface DraftFormProps extends DraftOptions {
 export function DraftForm(props: DraftFormProps): ReactNode {
   const { title, subtitle, state, hasFixedSupplier, textField, submitLabel, prompt } = props;
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatNumber } = useFormatters();
   const { supplier, groups, text } = state.draft;
   const sheet = useDraftSheet(state.draft, props);
   const [showsErrors, setShowsErrors] = useState(false);
@@ -50,7 +50,10 @@ export function DraftForm(props: DraftFormProps): ReactNode {
   const footer = (
     <>
       {showsErrors && lineError && (
-        <Banner tone="danger" title={t(`purchasing.${lineError}`, { max: MAX_LINE_COUNT })} />
+        <Banner
+          tone="danger"
+          title={t(`purchasing.${lineError}`, { max: formatNumber(MAX_LINE_COUNT) })}
+        />
       )}
       <ErrorBanner error={submission.error} />
       <TotalLine label={t('common.total')} value={formatMoney(sumCost(groups))} />

@@ -5,7 +5,8 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { ScanOrFindButtons } from '../../shared/ScanOrFindButtons';
 import type { DraftGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
-import { GroupCard, useQtySummary } from './GroupCard';
+import { useQtySummary } from '../useQtySummary';
+import { GroupCard } from './GroupCard';
 
 interface DraftItemsProps {
   groups: DraftGroup[];

@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ConfirmSheet, DiscardSheet } from '../../../components/ConfirmSheet';
+import { DiscardSheet } from '../../../components/ConfirmSheet';
 import { ScannerModal } from '../../../components/ScannerModal';
-import { getItemName } from '../../../domain/items';
 import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
 import { countLines, type DraftGroup, MAX_LINE_COUNT, upsertGroup } from '../purchaseDraft';
 import type { DraftSheetState } from '../useDraftSheet';
@@ -19,7 +17,6 @@ interface DraftSheetsProps {
 }
 
 export function DraftSheets({ state, sheet, branchId }: DraftSheetsProps): ReactNode {
-  const { t } = useTranslation();
   const { groups } = state.draft;
   const { current, close } = sheet;
   const saveGroup = (group: DraftGroup): void =>
@@ -31,17 +28,14 @@ export function DraftSheets({ state, sheet, branchId }: DraftSheetsProps): React
   }
 
   function renderGroupSheet(group: DraftGroup): ReactNode {
-    const props = { group, onChange: saveGroup, onClose: close };
-    if (!group.hasRolls) return <GroupQtySheet {...props} onRemove={() => removeGroup(group)} />;
-    return (
-      <RollPadSheet
-        {...props}
-        freeLineCount={MAX_LINE_COUNT - countLines(groups)}
-        onRemove={() =>
-          group.entries.length > 0 ? sheet.open({ name: 'removal', group }) : removeGroup(group)
-        }
-      />
-    );
+    const props = {
+      group,
+      onChange: saveGroup,
+      onRemove: () => removeGroup(group),
+      onClose: close,
+    };
+    if (!group.hasRolls) return <GroupQtySheet {...props} />;
+    return <RollPadSheet {...props} freeLineCount={MAX_LINE_COUNT - countLines(groups)} />;
   }
 
   if (!current) return null;
@@ -57,7 +51,9 @@ export function DraftSheets({ state, sheet, branchId }: DraftSheetsProps): React
         />
       );
     case 'item':
-      return <ItemPickerSheet branchId={branchId} onPick={sheet.openItem} onClose={close} />;
+      return (
+        <ItemPickerSheet hidesPrice branchId={branchId} onPick={sheet.openItem} onClose={close} />
+      );
     case 'camera':
       return <ScannerModal onCode={sheet.openCode} onClose={close} />;
     case 'discard':
@@ -71,17 +67,6 @@ export function DraftSheets({ state, sheet, branchId }: DraftSheetsProps): React
           group={current.group}
           index={current.index}
           onChange={saveGroup}
-          onClose={close}
-        />
-      );
-    case 'removal':
-      return (
-        <ConfirmSheet
-          isDestructive
-          title={t('purchasing.removeTitle', { name: getItemName(current.group.item) })}
-          message={t('purchasing.removeMessage', { count: countLines([current.group]) })}
-          confirmLabel={t('common.remove')}
-          onConfirm={() => removeGroup(current.group)}
           onClose={close}
         />
       );

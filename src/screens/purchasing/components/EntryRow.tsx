@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { useFormatters } from '../../../context/MemberContext';
+import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { SupplierEntryRead, SupplierEntryType } from '../../../services/generated';
 import type { Tone } from '../../../theme';
@@ -23,11 +23,17 @@ export function useEntryTitle({ type, method, receiptNumber }: SupplierEntryRead
   return t(`suppliers.entries.${key}`, { number: receiptNumber });
 }
 
+/** Whether `entry` belongs to one of the member's branches. */
+export function useIsOwnEntry({ branchId }: SupplierEntryRead): boolean {
+  return useMember().member.branchIds.some(id => id === branchId);
+}
+
 export function EntryRow({ entry }: { entry: SupplierEntryRead }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatAmountChange, formatDay, formatShortAmount } = useFormatters();
-  const { receiptId } = entry;
+  // The server refuses another branch's receipt, but not its entry.
+  const receiptId = useIsOwnEntry(entry) ? entry.receiptId : null;
   return (
     <ListRow
       {...TYPE_ICONS[entry.type]}

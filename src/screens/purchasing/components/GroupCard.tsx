@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { BadgeProps } from '../../../components/Badge';
 import { RowGroup } from '../../../components/Card';
-import { Chip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Swatch } from '../../../components/Swatch';
@@ -20,29 +20,7 @@ import {
   sumCost,
   sumQty,
 } from '../purchaseDraft';
-
-/** 40 rolls · 2,000 m · 12 pieces */
-export function useQtySummary(groups: DraftGroup[]): string {
-  const { t } = useTranslation();
-  const { formatQtyTotals } = useFormatters();
-  const filledGroups = groups.filter(group => group.entries.length > 0);
-  const rollCount = countLines(groups.filter(group => group.hasRolls));
-  return joinParts(
-    rollCount > 0 && t('common.rollCount', { count: rollCount }),
-    formatQtyTotals(filledGroups.map(group => ({ qty: sumQty([group]), unit: group.item.unit }))),
-  );
-}
-
-interface EntryChipProps {
-  entry: DraftEntry;
-  onPress: () => void;
-}
-
-export function EntryChip({ entry: { count, qty, roll }, onPress }: EntryChipProps): ReactNode {
-  const meters = useFormatters().formatMeters(qty);
-  const label = joinParts(roll?.rollNo, count > 1 ? `${count} × ${meters}` : meters);
-  return <Chip label={label} onPress={onPress} />;
-}
+import { EntryChip } from './EntryChip';
 
 interface GroupCardProps {
   group: DraftGroup;
@@ -88,6 +66,7 @@ export function GroupCard({ group, onPress, onEntryPress }: GroupCardProps): Rea
         subtitle={getSubtitle()}
         value={isEmpty ? undefined : formatShortAmount(sumCost([group]))}
         badge={getBadge()}
+        trailing={onPress && <Icon name="create-outline" size={18} color="textSecondary" />}
         onPress={onPress}
       />
       {hasRolls && !isEmpty && (

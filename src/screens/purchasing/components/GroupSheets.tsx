@@ -11,7 +11,7 @@ import { MoneyField } from '../../../components/MoneyField';
 import { Swatch } from '../../../components/Swatch';
 import { getItemName } from '../../../domain/items';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
-import { formatNumberInput, formatMoneyInput } from '../../../utils/numberInput';
+import { formatMoneyInput, formatNumberInput } from '../../../utils/numberInput';
 import {
   amountSchema,
   makeRequired,
@@ -51,11 +51,6 @@ export function GroupQtySheet(props: GroupSheetProps & { onRemove: () => void })
       leading={<Swatch item={item} />}
       form={form}
       submitLabel={t('common.done')}
-      footer={
-        entries.length > 0 && (
-          <Button variant="danger" label={t('common.remove')} onPress={onRemove} />
-        )
-      }
       onSubmit={({ qty, cost }) => onChange({ ...group, cost, entries: [{ count: 1, qty }] })}
       onClose={onClose}
     >
@@ -71,11 +66,17 @@ export function GroupQtySheet(props: GroupSheetProps & { onRemove: () => void })
         />
         <MoneyField form={form} name="cost" fills label={t(`catalogue.cost.${item.unit}`)} />
       </Row>
+      {entries.length > 0 && (
+        <Button variant="danger" label={t('common.remove')} onPress={onRemove} />
+      )}
     </FormSheet>
   );
 }
 
-export function RollCostSheet({ group, onChange, onClose }: GroupSheetProps): ReactNode {
+export function RollCostSheet(
+  props: GroupSheetProps & { focusedField: 'cost' | 'dyeLot' },
+): ReactNode {
+  const { group, focusedField, onChange, onClose } = props;
   const { t } = useTranslation();
   const form = useValidatedForm(rollCostSchema, {
     cost: formatMoneyInput(group.cost),
@@ -91,11 +92,19 @@ export function RollCostSheet({ group, onChange, onClose }: GroupSheetProps): Re
       onClose={onClose}
     >
       <Row align="flex-start">
-        <MoneyField form={form} name="cost" next="dyeLot" fills label={t('catalogue.cost.meter')} />
+        <MoneyField
+          form={form}
+          name="cost"
+          next="dyeLot"
+          autoFocus={focusedField === 'cost'}
+          fills
+          label={t('catalogue.cost.meter')}
+        />
         <FormField
           form={form}
           name="dyeLot"
           kind="code"
+          autoFocus={focusedField === 'dyeLot'}
           fills
           label={t('stock.dyeLot')}
           placeholder={t('common.optional')}
@@ -127,7 +136,6 @@ export function RollLengthSheet(props: GroupSheetProps & { index: number }): Rea
       subtitle={getItemName(group.item)}
       form={form}
       submitLabel={t('common.apply')}
-      footer={<Button variant="danger" label={t('common.remove')} onPress={removeEntry} />}
       onSubmit={({ count, qty }) =>
         onChange(replaceEntry(group, index, { count: Number(count), qty, roll }))
       }
@@ -155,6 +163,7 @@ export function RollLengthSheet(props: GroupSheetProps & { index: number }): Rea
           suffix={t('common.meterSymbol')}
         />
       </Row>
+      <Button variant="danger" label={t('common.remove')} onPress={removeEntry} />
     </FormSheet>
   );
 }

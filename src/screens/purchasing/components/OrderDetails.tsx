@@ -10,18 +10,22 @@ import { SectionTitle } from '../../../components/SectionTitle';
 import { Swatch } from '../../../components/Swatch';
 import { useFormatters } from '../../../context/MemberContext';
 import { getItemName } from '../../../domain/items';
-import { useGoodsReceipts } from '../../../hooks/goodsReceipts';
-import { listPagedItems, MAX_PAGE_SIZE } from '../../../hooks/paging';
-import type { PurchaseOrderLineRead, PurchaseOrderRead } from '../../../services/generated';
+import { useOrderReceipts } from '../../../hooks/goodsReceipts';
+import { listPagedItems } from '../../../hooks/paging';
+import type {
+  PurchaseOrderLineRead,
+  PurchaseOrderRead,
+  PurchaseOrderStatus,
+} from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
 import { AmountCard } from '../../shared/AmountCard';
+import { useDescribeDifference } from '../../shared/useDescribeDifference';
 import { ReceiptRow, SupplierLinkRow, useOrderBadge } from './DocumentRows';
 
 export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatShortMoney } = useFormatters();
-  const receipts = listPagedItems(useGoodsReceipts({ poId: order.id, limit: MAX_PAGE_SIZE }));
-  const showsProgress = order.status === 'partial' || order.status === 'received';
+  const receipts = listPagedItems(useOrderReceipts(order.id));
   const header = (
     <>
       <AmountCard
@@ -51,7 +55,7 @@ export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode
     <CardList
       items={order.lines}
       getKey={line => line.id}
-      renderItem={line => <OrderLineRow line={line} showsProgress={showsProgress} />}
+      renderItem={line => <OrderLineRow line={line} status={order.status} />}
       header={header}
       footer={
         receipts.length > 0 && (
@@ -71,24 +75,35 @@ export function OrderDetails({ order }: { order: PurchaseOrderRead }): ReactNode
 
 interface OrderLineRowProps {
   line: PurchaseOrderLineRead;
-  showsProgress: boolean;
+  status: PurchaseOrderStatus;
 }
 
-function OrderLineRow({ line, showsProgress }: OrderLineRowProps): ReactNode {
+function OrderLineRow({ line, status }: OrderLineRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatQty, formatShortAmount } = useFormatters();
   const { item, qty, receivedQty } = line;
-  const progressBadge: BadgeProps = {
-    tone: new Big(receivedQty).gte(qty) ? 'success' : 'warning',
-    label: t('purchasing.receivedQty', { qty: formatQty(receivedQty, item.unit) }),
-  };
+  const describeDifference = useDescribeDifference(item.unit);
+
+  function getProgressBadge(): BadgeProps | null {
+    if (status !== 'partial' && status !== 'received') return null;
+    const difference = new Big(receivedQty).minus(qty);
+    if (difference.eq(0)) return { tone: 'success', label: t('purchasing.statuses.received') };
+    const isDue = status === 'partial' && difference.lt(0);
+    return {
+      tone: 'warning',
+      label: isDue
+        ? t('purchasing.qtyDue', { qty: formatQty(difference.abs(), item.unit) })
+        : describeDifference(difference),
+    };
+  }
+
   return (
     <ListRow
       leading={<Swatch item={item} />}
       title={getItemName(item)}
       subtitle={`${formatQty(qty, item.unit)} × ${formatShortAmount(line.cost)}`}
       value={formatShortAmount(line.lineTotal)}
-      badge={showsProgress && progressBadge}
+      badge={getProgressBadge()}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMember } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import type { PurchaseOrderContent } from '../../../services/generated';
 import { MAX_NOTE_LENGTH } from '../../../utils/validation';
@@ -11,6 +10,7 @@ import { DraftForm } from './DraftForm';
 
 interface OrderFormProps {
   title: string;
+  subtitle: string;
   branchId: string;
   state: DraftState;
   onSave: (content: PurchaseOrderContent) => Promise<void>;
@@ -18,13 +18,11 @@ interface OrderFormProps {
 
 export function OrderForm({ onSave, ...props }: OrderFormProps): ReactNode {
   const { t } = useTranslation();
-  const { getBranch } = useMember();
   const showToast = useShowToast();
   const { draft, clearStoredCopy } = props.state;
   return (
     <DraftForm
       {...props}
-      subtitle={getBranch(props.branchId).name}
       entersRolls={false}
       textField={{ label: t('purchasing.orderNote'), multiline: true, maxLength: MAX_NOTE_LENGTH }}
       submitLabel={t('purchasing.saveOrder')}

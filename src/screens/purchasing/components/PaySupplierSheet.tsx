@@ -8,9 +8,9 @@ import { usePaySupplier } from '../../../hooks/suppliers';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { SupplierRead } from '../../../services/generated';
 import { clampToZero } from '../../../utils/decimal';
+import { formatMoneyInput } from '../../../utils/numberInput';
 import { buildPayment, PaymentFields, paymentSchema } from './PaymentFields';
 import { PaymentFormSheet } from './PaymentFormSheet';
-import { formatMoneyInput } from '../../../utils/numberInput';
 
 interface PaySupplierSheetProps {
   supplier: SupplierRead;

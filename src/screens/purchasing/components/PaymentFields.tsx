@@ -5,12 +5,12 @@ import { boolean, type InferType, mixed, object } from 'yup';
 
 import { RowGroup } from '../../../components/Card';
 import { FormField } from '../../../components/FormField';
+import { MoneyField } from '../../../components/MoneyField';
 import { PaymentMethodChips } from '../../../components/PaymentMethodChips';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { DIRECT_METHODS } from '../../../domain/payments';
 import type { SupplierPaymentCreate, SupplierPaymentMethod } from '../../../services/generated';
 import { positiveAmountSchema, shortTextSchema } from '../../../utils/validation';
-import { MoneyField } from '../../../components/MoneyField';
 
 export const paymentSchema = object({
   amount: positiveAmountSchema,

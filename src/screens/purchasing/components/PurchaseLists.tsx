@@ -5,12 +5,12 @@ import type { ButtonProps } from '../../../components/Button';
 import { PagedList } from '../../../components/PagedList';
 import { useMember } from '../../../context/MemberContext';
 import { useGoodsReceipts } from '../../../hooks/goodsReceipts';
+import { isPagedListEmpty } from '../../../hooks/paging';
 import { usePurchaseOrders } from '../../../hooks/purchaseOrders';
 import { useSuppliers } from '../../../hooks/suppliers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { OrderRow, ReceiptRow } from './DocumentRows';
 import { SupplierRow } from './SupplierRow';
-import { isPagedListEmpty } from '../../../hooks/paging';
 
 interface PurchaseListProps {
   search: string;
@@ -51,7 +51,6 @@ export function OrderList({ search, addAction }: PurchaseListProps): ReactNode {
   return (
     <PagedList
       query={usePurchaseOrders({ branchId: useMember().branch.id, search })}
-
       isFiltered={search !== ''}
       renderItem={order => <OrderRow order={order} />}
       empty={{
@@ -69,7 +68,6 @@ export function ReceiptList({ search, addAction }: PurchaseListProps): ReactNode
   return (
     <PagedList
       query={useGoodsReceipts({ branchId: useMember().branch.id, search })}
-
       isFiltered={search !== ''}
       renderItem={receipt => <ReceiptRow receipt={receipt} />}
       empty={{

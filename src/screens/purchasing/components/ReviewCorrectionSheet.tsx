@@ -46,6 +46,11 @@ export function ReviewCorrectionSheet(props: ReviewCorrectionSheetProps): ReactN
     { supplier: receipt.supplier, amount: receipt.total },
     { supplier: useSupplier(supplierId).data ?? receipt.supplier, amount: sumCost(newGroups) },
   );
+  const billNumberEffect = {
+    label: t('purchasing.billNumber'),
+    before: receipt.reference || '–',
+    after: (replacement?.text ?? receipt.reference) || '–',
+  };
 
   async function saveCorrection(reason: string, acceptUnusualCosts: boolean): Promise<void> {
     const content = replacement && {
@@ -70,7 +75,7 @@ export function ReviewCorrectionSheet(props: ReviewCorrectionSheetProps): ReactN
       onClose={onClose}
     >
       <FormField form={form} name="reason" label={t('corrections.reason')} />
-      <CorrectionEffects effects={[...payableEffects, ...itemEffects]} />
+      <CorrectionEffects effects={[...payableEffects, ...itemEffects, billNumberEffect]} />
       {confirmation.prompt}
     </FormSheet>
   );

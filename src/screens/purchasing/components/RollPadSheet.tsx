@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip, ChipRow } from '../../../components/Chip';
+import { ChipRow } from '../../../components/Chip';
 import { Row, Stack } from '../../../components/Layout';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
@@ -15,8 +15,9 @@ import { useFormatters } from '../../../context/MemberContext';
 import { getItemName } from '../../../domain/items';
 import { countLines, MAX_LINE_COUNT, sumQty } from '../purchaseDraft';
 import { applyRollKey, isRollCount, parseRollInput, TIMES_KEY } from '../rollInput';
-import { EntryChip } from './GroupCard';
-import { type GroupSheetProps, RollCostSheet, RollLengthSheet } from './GroupSheets';
+import { EntryChip } from './EntryChip';
+import { type GroupSheetProps, RollLengthSheet } from './GroupSheets';
+import { RollGroupActions } from './RollGroupActions';
 
 interface RollPadSheetProps extends GroupSheetProps {
   /** How many more rolls the receipt can hold. */
@@ -28,27 +29,31 @@ interface RollPadSheetProps extends GroupSheetProps {
 export function RollPadSheet(props: RollPadSheetProps): ReactNode {
   const { group, freeLineCount, onChange, onRemove, onClose } = props;
   const { t } = useTranslation();
-  const { formatMeters, formatShortMoney } = useFormatters();
+  const { formatMeters, formatNumber } = useFormatters();
   const [text, setText] = useState('');
-  const [isEditingCost, setIsEditingCost] = useState(false);
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const { item, cost, dyeLot, entries } = group;
+  const { item, entries, outstandingQty } = group;
   const typedEntry = parseRollInput(text);
   const isOverLimit = typedEntry !== null && typedEntry.count > freeLineCount;
   const canAdd = typedEntry !== null && !isOverLimit;
+  const groupWithTypedEntry = canAdd ? { ...group, entries: [...entries, typedEntry] } : group;
 
   const pressKey = (key: string): void => setText(current => applyRollKey(current, key));
 
   function addTypedEntry(): void {
-    if (typedEntry) onChange({ ...group, entries: [...entries, typedEntry] });
+    if (canAdd) onChange(groupWithTypedEntry);
     setText('');
   }
 
   const footer = (
     <>
+      <NumberPad onKeyPress={pressKey} />
       <TotalLine
-        label={t('common.rollCount', { count: countLines([group]) })}
-        value={formatMeters(sumQty([group]))}
+        label={t('common.rollCount', { count: countLines([groupWithTypedEntry]) })}
+        caption={
+          outstandingQty && t('purchasing.qtyOnOrder', { qty: formatMeters(outstandingQty) })
+        }
+        value={formatMeters(sumQty([groupWithTypedEntry]))}
       />
       <Row gap="sm">
         <Button
@@ -87,30 +92,16 @@ export function RollPadSheet(props: RollPadSheetProps): ReactNode {
       footer={footer}
       onClose={onClose}
     >
-      <ChipRow>
-        <Chip
-          fills
-          trailingIcon="create-outline"
-          label={
-            cost
-              ? t('common.pricePer.meter', { price: formatShortMoney(cost) })
-              : t('purchasing.addCost')
-          }
-          onPress={() => setIsEditingCost(true)}
-        />
-        <Chip
-          fills
-          icon="color-palette-outline"
-          label={dyeLot ? t('common.dyeLot', { dyeLot }) : t('stock.dyeLot')}
-          onPress={() => setIsEditingCost(true)}
-        />
-        <Chip hidesLabel icon="trash-outline" label={t('common.remove')} onPress={onRemove} />
-      </ChipRow>
+      <RollGroupActions group={group} onChange={onChange} onRemove={onRemove} />
       <NumberDisplay
         text={text}
         unit={t('common.meterSymbol')}
         isInvalid={isOverLimit}
-        message={isOverLimit ? t('purchasing.tooManyLines', { max: MAX_LINE_COUNT }) : undefined}
+        message={
+          isOverLimit
+            ? t('purchasing.tooManyLines', { max: formatNumber(MAX_LINE_COUNT) })
+            : undefined
+        }
       />
       <Stack justify="center" style={styles.entries}>
         {entries.length > 0 ? (
@@ -121,10 +112,6 @@ export function RollPadSheet(props: RollPadSheetProps): ReactNode {
           </AppText>
         )}
       </Stack>
-      <NumberPad onKeyPress={pressKey} />
-      {isEditingCost && (
-        <RollCostSheet group={group} onChange={onChange} onClose={() => setIsEditingCost(false)} />
-      )}
       {editedIndex !== null && (
         <RollLengthSheet
           group={group}

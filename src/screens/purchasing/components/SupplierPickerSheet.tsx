@@ -5,6 +5,7 @@ import { PagedPickerSheet } from '../../../components/PagedPickerSheet';
 import { useSuppliers } from '../../../hooks/suppliers';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { SupplierRead } from '../../../services/generated';
+import { convertToLatinDigits } from '../../../utils/numberInput';
 import { SupplierFormSheet } from './SupplierFormSheet';
 import { SupplierRow } from './SupplierRow';
 
@@ -17,7 +18,7 @@ export function SupplierPickerSheet({ onPick, onClose }: SupplierPickerSheetProp
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const suppliers = useSuppliers(useDebouncedValue(search));
+  const suppliers = useSuppliers(useDebouncedValue(convertToLatinDigits(search.trim())));
 
   function pickSupplier(supplier: SupplierRead): void {
     onClose();
