@@ -33,6 +33,16 @@ test('a cancelled export returns no partial table', async () => {
   ).toBeNull();
 });
 
+test('cancelling does not wait for the pending request', async () => {
+  const controller = new AbortController();
+  const report = defineExport('register', () => new Promise(jest.fn()), {});
+  const table = fetchTable(report, {}, { signal: controller.signal, onProgress: jest.fn() });
+
+  controller.abort();
+
+  expect(await table).toBeNull();
+});
+
 test('a report over the row limit is refused instead of truncated', async () => {
   await expect(fetchNumbers(MAX_ROW_COUNT + 1)).rejects.toThrow(TooManyRowsError);
 });

@@ -55,6 +55,9 @@ export async function fetchTable(
   context: CellContext,
   { signal, onProgress }: FetchOptions,
 ): Promise<CsvCell[][] | null> {
+  const aborted = new Promise<null>(resolve =>
+    signal.addEventListener('abort', () => resolve(null)),
+  );
   const rows: CsvCell[][] = [];
   let cursor: string | undefined;
   do {
@@ -62,8 +65,8 @@ export async function fetchTable(
       throw new TooManyRowsError(`report=${report.name} exceeds MAX_ROW_COUNT=${MAX_ROW_COUNT}`);
     }
     onProgress(rows.length);
-    const page = await report.fetchPage(cursor, context);
-    if (signal.aborted) return null;
+    const page = await Promise.race([aborted, report.fetchPage(cursor, context)]);
+    if (!page) return null;
     rows.push(...page.items);
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
