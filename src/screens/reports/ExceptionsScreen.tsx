@@ -32,6 +32,7 @@ export function ExceptionsScreen({ route }: Props): ReactNode {
     <ReportFrame
       title={cause ? t(`reports.causes.${cause}`) : kindTitle}
       scope={scope}
+      query={exceptions}
       csv={buildExceptionsExport(query)}
     >
       <PagedList

@@ -19,6 +19,7 @@ export function ExpenseReportScreen({ route }: ReportScreenProps): ReactNode {
     <ReportFrame
       title={t('reports.names.expenses')}
       scope={scope}
+      query={summary}
       csv={buildExpensesExport(scope.query)}
     >
       <BreakdownContent

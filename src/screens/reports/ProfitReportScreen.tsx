@@ -10,10 +10,12 @@ import { ListRow, ValueRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryScreen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
+import { Skeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../context/MemberContext';
 import { useSummaryReport } from '../../hooks/reports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { SummaryRead } from '../../services/generated';
+import { AmountCard } from '../shared/AmountCard';
 import { MarginCards, WriteOffCostRow } from './components/MarginCards';
 import { ReportFrame } from './components/ReportFrame';
 import { buildProfitExport } from './export/definitions';
@@ -37,13 +39,17 @@ export function ProfitReportScreen({ route }: ReportScreenProps): ReactNode {
     <ReportFrame
       title={t('reports.names.profit')}
       scope={scope}
+      query={summary}
       csv={buildProfitExport(scope.query)}
     >
       <ScrollContent isRefreshable>
         {summary.data ? (
           <Statement summary={summary.data} scope={scope} />
         ) : (
-          <QueryFallback query={summary} />
+          <QueryFallback
+            query={summary}
+            skeleton={<Skeleton cardHeights={[96, 88, 320]} rowCount={0} />}
+          />
         )}
       </ScrollContent>
     </ReportFrame>
@@ -56,6 +62,10 @@ function Statement({ summary, scope }: { summary: SummaryRead; scope: ReportScop
   const { formatAmount, formatShortMoney } = useFormatters();
   return (
     <>
+      <AmountCard
+        label={t('reports.figures.netProfit')}
+        amount={formatShortMoney(summary.netProfit)}
+      />
       <MarginCards summary={summary} />
       <SectionTitle title={t('reports.calculation')} />
       <RowGroup>

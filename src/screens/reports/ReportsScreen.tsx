@@ -10,6 +10,7 @@ import {
   buildProfitExport,
   buildRegisterExport,
 } from './export/definitions';
+import { useOverview } from './useOverview';
 import { useReportScope } from './useReportScope';
 
 const EXPORTS = [
@@ -22,6 +23,7 @@ const EXPORTS = [
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
   const scope = useReportScope();
+  const overview = useOverview(scope.query);
   const choices = EXPORTS.filter(
     ({ name }) => name !== 'branches' || scope.coversSeveralBranches,
   ).map(({ name, icon, buildExport }): ExportChoice => ({
@@ -31,9 +33,9 @@ export function ReportsScreen(): ReactNode {
     report: buildExport(scope.query),
   }));
   return (
-    <ReportFrame title={t('reports.title')} scope={scope} csv={choices}>
+    <ReportFrame title={t('reports.title')} scope={scope} query={overview} csv={choices}>
       <ScrollContent isRefreshable>
-        <Overview scope={scope} />
+        <Overview scope={scope} overview={overview} />
       </ScrollContent>
     </ReportFrame>
   );

@@ -32,6 +32,7 @@ export function SlowRollsScreen({ route }: ReportScreenProps): ReactNode {
       isSnapshot
       title={t('reports.names.slowRolls')}
       scope={scope}
+      query={rolls}
       csv={buildSlowRollsExport(query)}
       toolbar={
         <ChipGroup

@@ -14,7 +14,12 @@ export function StaffReportScreen({ route }: ReportScreenProps): ReactNode {
   const ranking = useStaffSales(scope.query);
   const parts = useRankingParts(scope, ranking.data, 'createdBy');
   return (
-    <ReportFrame title={t('reports.names.staff')} scope={scope} csv={buildStaffExport(scope.query)}>
+    <ReportFrame
+      title={t('reports.names.staff')}
+      scope={scope}
+      query={ranking}
+      csv={buildStaffExport(scope.query)}
+    >
       <BreakdownContent
         query={ranking}
         totalLabel={t('reports.figures.revenue')}

@@ -22,6 +22,7 @@ export function StockValueScreen({ route }: ReportScreenProps): ReactNode {
       isSnapshot
       title={t('reports.names.stockValue')}
       scope={scope}
+      query={values}
       csv={buildStockValueExport(scope.query.branchId)}
     >
       <BreakdownContent
@@ -38,6 +39,13 @@ export function StockValueScreen({ route }: ReportScreenProps): ReactNode {
           icon: 'layers-outline',
           title: t('reports.empty.stock'),
           message: t('reports.empty.stockHint'),
+          actions: [
+            {
+              label: t('purchasing.title'),
+              variant: 'secondary',
+              onPress: () => navigation.navigate('Purchases'),
+            },
+          ],
         }}
       />
     </ReportFrame>

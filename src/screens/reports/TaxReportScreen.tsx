@@ -15,7 +15,12 @@ export function TaxReportScreen({ route }: ReportScreenProps): ReactNode {
   const scope = useReportScope(route.params);
   const totals = useTaxTotals(scope.query);
   return (
-    <ReportFrame title={t('reports.names.taxes')} scope={scope} csv={buildTaxesExport(scope.query)}>
+    <ReportFrame
+      title={t('reports.names.taxes')}
+      scope={scope}
+      query={totals}
+      csv={buildTaxesExport(scope.query)}
+    >
       <BreakdownContent
         query={totals}
         totalLabel={t('reports.figures.taxTotal')}

@@ -6,7 +6,7 @@ import { ChipGroup } from '../../components/Chip';
 import { QueryFallback } from '../../components/QueryScreen';
 import { useTopItems } from '../../hooks/reports';
 import type { TopItemsOrder } from '../../services/generated';
-import { EmptyPeriodState } from './components/BreakdownContent';
+import { EmptyPeriodState } from './components/EmptyPeriodState';
 import { ReportFrame } from './components/ReportFrame';
 import { TopItemRow } from './components/TopItemRow';
 import { buildTopItemsExport } from './export/definitions';
@@ -24,6 +24,7 @@ export function TopItemsScreen({ route }: ReportScreenProps): ReactNode {
     <ReportFrame
       title={t('reports.names.topItems')}
       scope={scope}
+      query={products}
       csv={buildTopItemsExport(query)}
       toolbar={
         <ChipGroup
@@ -37,7 +38,13 @@ export function TopItemsScreen({ route }: ReportScreenProps): ReactNode {
         items={products.data ?? []}
         getKey={product => product.id}
         renderItem={product => <TopItemRow product={product} orderBy={orderBy} scope={scope} />}
-        empty={products.data ? <EmptyPeriodState /> : <QueryFallback query={products} />}
+        empty={
+          products.data ? (
+            <EmptyPeriodState measure={orderBy} />
+          ) : (
+            <QueryFallback query={products} />
+          )
+        }
       />
     </ReportFrame>
   );

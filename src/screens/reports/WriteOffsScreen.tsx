@@ -9,7 +9,8 @@ import { useWriteOffs } from '../../hooks/reports';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { WriteOffCause, WriteOffTotal } from '../../services/generated';
 import { sumDecimals } from '../../utils/decimal';
-import { BreakdownFallback, EmptyPeriodState } from './components/BreakdownContent';
+import { BreakdownFallback } from './components/BreakdownContent';
+import { EmptyPeriodState } from './components/EmptyPeriodState';
 import { ReportFrame } from './components/ReportFrame';
 import { buildWriteOffsExport } from './export/definitions';
 import { type ReportScreenProps, useReportScope } from './useReportScope';
@@ -35,6 +36,7 @@ export function WriteOffsScreen({ route }: ReportScreenProps): ReactNode {
   const buildCausePart = ({ branchId, cause, cost }: WriteOffTotal): BreakdownPart => ({
     label: t(`reports.causes.${cause}`),
     amount: cost,
+    caption: Number(cost) < 0 ? t('reports.stockGain') : undefined,
     onPress: () => openWriteOffs(branchId, cause),
   });
 
@@ -42,6 +44,7 @@ export function WriteOffsScreen({ route }: ReportScreenProps): ReactNode {
     <ReportFrame
       title={t('reports.names.writeOffs')}
       scope={scope}
+      query={writeOffs}
       csv={buildWriteOffsExport(scope.query)}
     >
       <ScrollContent isRefreshable>

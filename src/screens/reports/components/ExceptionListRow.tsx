@@ -33,8 +33,8 @@ export function ExceptionListRow({ row, showsBranch }: ExceptionListRowProps): R
           row.subject,
           getDetailLabel(row, t),
           kind === 'correction' && correctionResult,
-          row.note,
         ),
+        row.note ?? undefined,
         joinParts(
           t('common.byName', { name: row.memberName }),
           approverName && t('reports.approvedBy', { name: approverName }),

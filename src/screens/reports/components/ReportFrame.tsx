@@ -5,9 +5,12 @@ import { Banner } from '../../../components/Banner';
 import type { ListRowProps } from '../../../components/ListRow';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { PeriodChips } from '../../../components/PeriodChips';
+import { QueryFallback, type QueryState } from '../../../components/QueryScreen';
 import { Screen } from '../../../components/Screen';
+import { ScrollContent } from '../../../components/ScrollContent';
 import { useFormatters } from '../../../context/MemberContext';
 import { useSheet } from '../../../hooks/useSheet';
+import { hasErrorCode } from '../../../services/apiErrors';
 import type { ReportExport } from '../export/reportExport';
 import { useCsvExport } from '../export/useCsvExport';
 import type { ReportScope } from '../useReportScope';
@@ -19,6 +22,8 @@ export interface ExportChoice extends ListRowProps {
 interface ReportFrameProps {
   title: string;
   scope: ReportScope;
+  /** If the server refuses it, the frame hides `children`, which may hold stored figures. */
+  query: QueryState<unknown>;
   /** What the export button shares, or the menu that it opens. */
   csv: ReportExport | ExportChoice[];
   /** For a report of the present state, which has no period. */
@@ -29,7 +34,7 @@ interface ReportFrameProps {
 
 /** The screen around a report: its branch, its period and its export. */
 export function ReportFrame(props: ReportFrameProps): ReactNode {
-  const { title, scope, csv, isSnapshot = false, toolbar, children } = props;
+  const { title, scope, query, csv, isSnapshot = false, toolbar, children } = props;
   const { range, setRange, branchFilter } = scope;
   const { t } = useTranslation();
   const { getToday } = useFormatters();
@@ -41,6 +46,7 @@ export function ReportFrame(props: ReportFrameProps): ReactNode {
     <Screen
       title={title}
       {...branchFilter.headerProps}
+      query={query}
       actions={[
         {
           icon: 'download-outline',
@@ -64,7 +70,13 @@ export function ReportFrame(props: ReportFrameProps): ReactNode {
         </>
       }
     >
-      {children}
+      {hasErrorCode(query.error, 'not_allowed') ? (
+        <ScrollContent>
+          <QueryFallback query={query} />
+        </ScrollContent>
+      ) : (
+        children
+      )}
       {branchFilter.picker}
       {sheet.name === 'export' && Array.isArray(csv) && (
         <MenuSheet

@@ -1,17 +1,13 @@
 import type Big from 'big.js';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
-import { ChipGroup } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
+import { Chip, ChipGroup } from '../../../components/Chip';
 import { Row, Stack } from '../../../components/Layout';
-import { Touchable } from '../../../components/Touchable';
 import { useFormatters } from '../../../context/MemberContext';
-import { spacing } from '../../../theme';
 import type { DateRange } from '../../../utils/dates';
 import { type Formatters, joinParts } from '../../../utils/formatters';
 import {
@@ -23,8 +19,9 @@ import {
   type TrendPoint,
   type TrendSeries,
 } from '../trend';
+import { EmptyPeriodState } from './EmptyPeriodState';
 import { TrendChart } from './TrendChart';
-import { LineKey } from './TrendPlot';
+import { TrendLegend } from './TrendLegend';
 
 const VALUE_FORMATS: Record<Measure, (value: Big, formatters: Formatters) => string> = {
   revenue: (value, { formatShortMoney }) => formatShortMoney(value),
@@ -60,12 +57,12 @@ export function TrendCard({
   const getLegendPoint = ({ points, total }: TrendSeries): TrendPoint =>
     points.find((_, index) => index === selectedIndex) ?? total;
   const formatValue = ({ value }: TrendPoint): string => VALUE_FORMATS[measure](value, formatters);
-  const describePoint = (point: TrendPoint): string =>
-    joinParts(formatters.formatDateRange(point.range), formatValue(point));
-  // A range of dates does not fit in the tooltip. The legend shows it.
-  const formatTooltip = daysPerPoint > 1 ? formatValue : describePoint;
   const currentPoint = getLegendPoint(current);
-  const legendPoints = [currentPoint, getLegendPoint(previous)];
+  const tooltip = joinParts(
+    // A range of dates does not fit in the tooltip. The legend shows it.
+    daysPerPoint === 1 && formatters.formatDateRange(currentPoint.range),
+    formatValue(currentPoint),
+  );
 
   return (
     <Card>
@@ -88,13 +85,13 @@ export function TrendCard({
           {formatValue(current.total)}
         </AppText>
       </Stack>
-      {!hasSales && <AppText color="textSecondary">{t('reports.empty.sales')}</AppText>}
+      {!hasSales && <EmptyPeriodState measure={measure} />}
       {hasChart && (
         <TrendChart
           points={current.points}
           previousPoints={previous.points}
           selectedIndex={selectedIndex}
-          tooltip={selectedIndex === null ? undefined : formatTooltip(currentPoint)}
+          tooltip={selectedIndex === null ? undefined : tooltip}
           onSelect={setSelectedIndex}
         />
       )}
@@ -103,26 +100,25 @@ export function TrendCard({
           {t('reports.trend.grouped', { count: daysPerPoint })}
         </AppText>
       )}
-      <Touchable
-        label={[t('sales.slips'), ...legendPoints.map(describePoint)].join(', ')}
-        hitSlop={spacing.sm}
-        onPress={() => onOpenSlips(currentPoint.range)}
-      >
+      {hasSales && (
         <Row gap="sm">
-          <Stack gap="xs" fills>
-            {legendPoints.map((point, index) => (
-              <Row key={index} gap="sm">
-                <LineKey isPrevious={point !== currentPoint} />
-                <AppText preset="caption" color="textSecondary" style={styles.legendDates}>
-                  {formatters.formatDateRange(point.range)}
-                </AppText>
-                <AppText preset="caption">{formatValue(point)}</AppText>
-              </Row>
-            ))}
-          </Stack>
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
+          <TrendLegend
+            current={currentPoint}
+            previous={getLegendPoint(previous)}
+            showsLineKeys={hasChart}
+            formatValue={formatValue}
+            onPress={() => onOpenSlips(currentPoint.range)}
+          />
+          {selectedIndex !== null && (
+            <Chip
+              hidesLabel
+              icon="close"
+              label={t('reports.trend.wholePeriod')}
+              onPress={() => setSelectedIndex(null)}
+            />
+          )}
         </Row>
-      </Touchable>
+      )}
       <ChipGroup
         options={MEASURES.map(value => ({ value, label: t(`reports.measures.${value}`) }))}
         value={measure}
@@ -131,5 +127,3 @@ export function TrendCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ legendDates: { flex: 1 } });
