@@ -2,7 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDependencies } from '../context/DependenciesContext';
 import { useMember } from '../context/MemberContext';
-import { type Catalogue, createCatalogue } from '../domain/catalogue';
+import { type Catalogue, createCatalogue, findItem } from '../domain/catalogue';
+import type { CatalogueItem } from '../services/generated';
 import { getCatalogueQueryKey } from '../services/queries';
 import { loadStoredCatalogue, syncCatalogue } from '../sync/catalogueSync';
 
@@ -33,4 +34,10 @@ export function useCatalogue(otherBranchId?: string): UseQueryResult<Catalogue> 
     persister: undefined,
     structuralSharing: false,
   });
+}
+
+/** Returns undefined until the branch's catalogue has loaded and includes `variantId`. */
+export function useCatalogueItem(branchId: string, variantId: string): CatalogueItem | undefined {
+  const catalogue = useCatalogue(branchId).data;
+  return catalogue && findItem(catalogue, variantId);
 }

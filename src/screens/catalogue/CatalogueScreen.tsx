@@ -3,8 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { PagedList } from '../../components/PagedList';
 import { MenuSheet } from '../../components/MenuSheet';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { isPagedListEmpty } from '../../hooks/paging';
@@ -40,6 +40,7 @@ export function CatalogueScreen({ route }: Props): ReactNode {
     <Screen
       title={t(archived ? 'catalogue.archivedProducts' : 'catalogue.title')}
       subtitle={isEmpty && !archived ? t('catalogue.noProducts') : undefined}
+      query={products}
       actions={[
         !archived && {
           icon: 'ellipsis-horizontal',

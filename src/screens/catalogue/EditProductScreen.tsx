@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { FormScreen } from '../../components/FormScreen';
 import { QueryScreen } from '../../components/QueryScreen';
@@ -63,9 +64,9 @@ function EditProductForm({ product }: { product: ProductRead }): ReactNode {
       title={t('catalogue.editProduct')}
       subtitle={product.name}
       actions={[
-        {
-          icon: product.archived ? 'arrow-undo-outline' : 'archive-outline',
-          label: t(`catalogue.${action}`),
+        !product.archived && {
+          icon: 'archive-outline',
+          label: t('catalogue.archive'),
           onPress: () => setIsConfirming(true),
         },
       ]}
@@ -74,16 +75,24 @@ function EditProductForm({ product }: { product: ProductRead }): ReactNode {
       onSubmit={saveProduct}
     >
       {product.archived && (
-        <Banner
-          icon="archive-outline"
-          title={t('catalogue.archiveDone')}
-          message={t('catalogue.archiveHint')}
-        />
+        <>
+          <Banner
+            icon="archive-outline"
+            title={t('catalogue.archiveDone')}
+            message={t('catalogue.archiveHint')}
+          />
+          <Button
+            variant="secondary"
+            icon="arrow-undo-outline"
+            label={t('catalogue.restore')}
+            onPress={() => setIsConfirming(true)}
+          />
+        </>
       )}
       <ProductFields form={form} product={product} />
       {isConfirming && (
         <ConfirmSheet
-          title={product.name}
+          title={t(`catalogue.${action}Title`)}
           message={t(`catalogue.${action}Hint`)}
           confirmLabel={t(`catalogue.${action}`)}
           isDestructive={!product.archived}

@@ -26,6 +26,7 @@ export function TaxRatesScreen(): ReactNode {
     <Screen
       title={t('catalogue.taxRates')}
       subtitle={t('catalogue.taxRatesHint')}
+      query={taxRates}
       footer={Boolean(taxRates.data?.length) && <Button {...addAction} />}
     >
       <CardList

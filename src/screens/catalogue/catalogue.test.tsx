@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { BRANCH_ID, buildBranch, buildPage } from '../../../dev/api/records';
+import { BRANCH_ID, buildBranch, buildItem, buildPage } from '../../../dev/api/records';
 import { fillField, renderApp, tapButton, tapChoice } from '../../../dev/testing/renderApp';
 
 const VARIANT = {
@@ -113,4 +114,38 @@ test("a new product starts with the shop's only tax rate", async () => {
   await tapButton('Add product');
 
   expect(screen.getByRole('button', { name: /^Tax, GST/ })).toBeOnTheScreen();
+});
+
+test('a saved variant shows its stock', async () => {
+  await openCatalogue(
+    new InMemoryApi({ items: [buildItem({ variantId: VARIANT.id, qty: '12.50' })] }),
+  );
+
+  await tapButton('Raw silk');
+
+  expect(await screen.findByText('12.5 m in stock')).toBeOnTheScreen();
+});
+
+test('a custom colour is listed in the colour sheet', async () => {
+  await openCatalogue();
+  await tapButton('Add product');
+  await tapButton('Add colours');
+  await fillField('Your own colour name', 'Ferozi');
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Turquoise' }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Ferozi')).toBeOnTheScreen();
+});
+
+test("a variant's details stay expanded while its error is corrected", async () => {
+  await openCatalogue();
+  await tapButton('Raw silk');
+  await tapButton('Details');
+  await fillField('Warn when stock falls to', 'x');
+  await tapButton('Hide');
+  await tapButton('Save product');
+
+  await fillField('Warn when stock falls to', '1');
+
+  expect(screen.getByLabelText('Warn when stock falls to')).toBeOnTheScreen();
 });

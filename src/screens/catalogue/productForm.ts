@@ -1,5 +1,6 @@
 /** The product form's values, and their conversion from and to the API's. */
 import Big from 'big.js';
+import type { UseFormReturn } from 'react-hook-form';
 import { array, boolean, type InferType, object, string } from 'yup';
 
 import { i18n } from '../../locales/i18n';
@@ -45,6 +46,17 @@ export const productSchema = object({
 
 export type ProductValues = InferType<typeof productSchema>;
 export type VariantValues = InferType<typeof variantSchema>;
+
+export interface ProductFormProps {
+  form: UseFormReturn<ProductValues>;
+  /** The saved product, unless it is new. */
+  product?: ProductRead;
+}
+
+export interface VariantFormProps extends ProductFormProps {
+  /** The variant's index in the form's `variants`. */
+  index: number;
+}
 
 export const BLANK_VARIANT: VariantValues = {
   variantId: null,

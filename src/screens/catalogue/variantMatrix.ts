@@ -4,6 +4,13 @@ import { BLANK_VARIANT, type VariantValues } from './productForm';
 export type Axis = 'color' | 'size';
 export type AxisFields = Partial<Pick<VariantValues, 'color' | 'swatchColor' | 'size'>>;
 
+export interface AxisSheetProps {
+  values: string[];
+  onAdd: (fields: AxisFields) => void;
+  onRemove: (value: string) => void;
+  onClose: () => void;
+}
+
 function hasValue(variant: VariantValues, axis: Axis, value = ''): boolean {
   return variant[axis].toLowerCase() === value.toLowerCase();
 }

@@ -1,27 +1,18 @@
-import Big from 'big.js';
 import type { ReactNode } from 'react';
-import { useController, type UseFormReturn, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../components/Badge';
 import { ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
 import { Row } from '../../../components/Layout';
 import { MoneyField } from '../../../components/MoneyField';
 import { SelectField } from '../../../components/SelectField';
 import { useFormatters } from '../../../context/MemberContext';
-import { priceLine } from '../../../domain/pricing';
 import { useTaxRates } from '../../../hooks/taxRates';
-import type { ProductRead, Unit } from '../../../services/generated';
-import { parseNumberInput } from '../../../utils/numberInput';
-import type { ProductValues } from '../productForm';
+import type { Unit } from '../../../services/generated';
+import type { ProductFormProps } from '../productForm';
+import { MarginBadge } from './MarginBadge';
 import { VariantEditor } from './VariantEditor';
-
-export interface ProductFormProps {
-  form: UseFormReturn<ProductValues>;
-  /** The saved product, unless it is new. */
-  product?: ProductRead;
-}
 
 export function ProductFields({ form, product }: ProductFormProps): ReactNode {
   const { t } = useTranslation();
@@ -107,37 +98,5 @@ export function ProductFields({ form, product }: ProductFormProps): ReactNode {
       </Row>
       <VariantEditor form={form} product={product} />
     </>
-  );
-}
-
-/** The margin on the price without tax, as reports will show it. */
-function MarginBadge({ form }: ProductFormProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatPercent, formatShortMoney } = useFormatters();
-  const [priceText, costText, taxRateId] = useWatch({
-    control: form.control,
-    name: ['basePrice', 'costPrice', 'taxRateId'],
-  });
-  const taxRate = useTaxRates().data?.find(({ id }) => id === taxRateId);
-  const unitPrice = parseNumberInput(priceText);
-  const cost = parseNumberInput(costText);
-  if (!unitPrice || !cost) return null;
-  const { totalWithTax, tax } = priceLine({
-    qty: '1',
-    unitPrice,
-    taxPercent: taxRate?.percent,
-    taxInclusive: taxRate?.inclusive,
-  });
-  const revenue = totalWithTax.minus(tax);
-  if (revenue.lte(0)) return null;
-  const profit = revenue.minus(cost);
-  const percent = formatPercent(profit.times(100).div(revenue).round(1, Big.roundHalfUp));
-  return (
-    <Row>
-      <Badge
-        tone={profit.lt(0) ? 'danger' : 'success'}
-        label={t('catalogue.margin', { percent, amount: formatShortMoney(profit) })}
-      />
-    </Row>
   );
 }

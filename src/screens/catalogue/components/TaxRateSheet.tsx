@@ -6,7 +6,6 @@ import { boolean, object } from 'yup';
 import { RowGroup } from '../../../components/Card';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
-import { Row } from '../../../components/Layout';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useShowToast } from '../../../context/ToastContext';
 import { useSaveTaxRate } from '../../../hooks/taxRates';
@@ -47,24 +46,20 @@ export function TaxRateSheet({ taxRate, onClose }: TaxRateSheetProps): ReactNode
         showToast({ message: t('catalogue.taxRateSaved') });
       }}
     >
-      <Row align="flex-start">
-        <FormField
-          form={form}
-          name="name"
-          next="percent"
-          fills
-          label={t('common.name')}
-          placeholder={t('catalogue.taxNameExample')}
-        />
-        <FormField
-          form={form}
-          name="percent"
-          kind="decimal"
-          fills
-          label={t('catalogue.taxPercent')}
-          suffix="%"
-        />
-      </Row>
+      <FormField
+        form={form}
+        name="name"
+        next="percent"
+        label={t('common.name')}
+        placeholder={t('catalogue.taxNameExample')}
+      />
+      <FormField
+        form={form}
+        name="percent"
+        kind="decimal"
+        label={t('catalogue.taxPercent')}
+        suffix="%"
+      />
       <RowGroup>
         <SwitchRow
           title={t('catalogue.taxInclusive')}

@@ -7,6 +7,7 @@ import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useSheet } from '../../../hooks/useSheet';
+import type { ProductFormProps } from '../productForm';
 import {
   addAxisValue,
   type Axis,
@@ -14,8 +15,9 @@ import {
   listDistinctVariants,
   removeAxisValue,
 } from '../variantMatrix';
-import { ColorSheet, SizeSheet } from './AxisSheets';
-import type { ProductFormProps } from './ProductFields';
+import { AxisValueChip } from './AxisValueChip';
+import { ColorSheet } from './ColorSheet';
+import { SizeSheet } from './SizeSheet';
 import { VariantCard } from './VariantCard';
 
 const AXES: Axis[] = ['color', 'size'];
@@ -43,12 +45,10 @@ export function VariantEditor({ form, product }: ProductFormProps): ReactNode {
       <Row gap="sm" wraps>
         {AXES.flatMap(axis =>
           listValues(axis).map(value => (
-            <Chip
+            <AxisValueChip
               key={axis + value}
-              label={value}
-              accessibilityLabel={t('catalogue.removeValue', { value })}
-              trailingIcon="close"
-              onPress={() => removeValue(axis, value)}
+              value={value}
+              onRemove={() => removeValue(axis, value)}
             />
           )),
         )}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { Row } from '../../../components/Layout';
 import { Sheet } from '../../../components/Sheet';
 import { Swatch } from '../../../components/Swatch';
@@ -11,26 +10,22 @@ import { TextField } from '../../../components/TextField';
 import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/AppThemeContext';
 import { SWATCH_COLORS, SWATCH_NAMES, type SwatchName } from '../../../domain/swatches';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { radius, spacing } from '../../../theme';
-import type { AxisFields } from '../variantMatrix';
-
-const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL', 'XXL'];
-
-interface AxisSheetProps {
-  values: string[];
-  onAdd: (fields: AxisFields) => void;
-  onRemove: (value: string) => void;
-  onClose: () => void;
-}
+import type { AxisSheetProps } from '../variantMatrix';
+import { AxisValueChip } from './AxisValueChip';
 
 export function ColorSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cellWidth = useIsNarrowScreen() ? '25%' : '20%';
   const [customName, setCustomName] = useState('');
+  const paletteLabels: string[] = SWATCH_NAMES.map(name => t(`catalogue.colors.${name}`));
+  const customValues = values.filter(value => !paletteLabels.includes(value));
 
   function toggleColor(name: SwatchName): void {
     const color = customName.trim() || t(`catalogue.colors.${name}`);
-    if (values.includes(color)) onRemove(color);
+    if (values.includes(color) && !customName.trim()) onRemove(color);
     else onAdd({ color, swatchColor: SWATCH_COLORS[name] });
     setCustomName('');
   }
@@ -54,6 +49,13 @@ export function ColorSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps)
         value={customName}
         onChangeText={setCustomName}
       />
+      {customValues.length > 0 && (
+        <Row gap="sm" wraps>
+          {customValues.map(value => (
+            <AxisValueChip key={value} value={value} onRemove={() => onRemove(value)} />
+          ))}
+        </Row>
+      )}
       <Row gap="none" wraps>
         {SWATCH_NAMES.map(name => {
           const label = t(`catalogue.colors.${name}`);
@@ -65,7 +67,7 @@ export function ColorSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps)
               role="checkbox"
               aria-checked={isSelected}
               onPress={() => toggleColor(name)}
-              style={[styles.color, isSelected && styles.selectedColor]}
+              style={[styles.color, { width: cellWidth }, isSelected && styles.selectedColor]}
             >
               <Swatch item={{ swatchColor: SWATCH_COLORS[name] }} size={40} />
               <AppText
@@ -83,54 +85,8 @@ export function ColorSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps)
   );
 }
 
-export function SizeSheet({ values, onAdd, onRemove, onClose }: AxisSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [customSize, setCustomSize] = useState('');
-
-  function addCustomSize(): void {
-    if (customSize.trim()) onAdd({ size: customSize.trim() });
-    setCustomSize('');
-  }
-
-  function finishSelection(): void {
-    addCustomSize();
-    onClose();
-  }
-
-  return (
-    <Sheet
-      title={t('catalogue.add.size')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={finishSelection} />}
-    >
-      <Row gap="sm" wraps>
-        {[...new Set([...COMMON_SIZES, ...values])].map(size => (
-          <Chip
-            key={size}
-            fills
-            isCheckbox
-            label={size}
-            isSelected={values.includes(size)}
-            onPress={() => (values.includes(size) ? onRemove(size) : onAdd({ size }))}
-          />
-        ))}
-      </Row>
-      <TextField
-        label={t('catalogue.ownSize')}
-        placeholder={t('catalogue.ownSizeExample')}
-        maxLength={200}
-        submitBehavior="submit"
-        value={customSize}
-        onChangeText={setCustomSize}
-        onSubmitEditing={addCustomSize}
-      />
-    </Sheet>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
   color: {
-    width: '20%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 6,
