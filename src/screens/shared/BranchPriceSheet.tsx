@@ -5,6 +5,7 @@ import { object } from 'yup';
 import { FormSheet } from '../../components/FormSheet';
 import { MoneyField } from '../../components/MoneyField';
 import { QueryFallback } from '../../components/QueryScreen';
+import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { Swatch } from '../../components/Swatch';
 import { useFormatters, useMember } from '../../context/MemberContext';
@@ -46,9 +47,17 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
     return true;
   }
 
+  const title = t('catalogue.branchPriceTitle', { branch: getBranch(branchId).name });
+  if (!product && !productQuery.isLoading) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <QueryFallback query={productQuery} />
+      </Sheet>
+    );
+  }
   return (
     <FormSheet
-      title={t('catalogue.branchPriceTitle', { branch: getBranch(branchId).name })}
+      title={title}
       subtitle={joinParts(product?.name, variant?.color, variant?.size)}
       leading={<Swatch item={variant ?? {}} />}
       form={form}
@@ -65,7 +74,7 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
           hint={t('catalogue.branchPriceHint', { price: formatShortMoney(product.basePrice) })}
         />
       ) : (
-        <QueryFallback query={productQuery} skeleton={<Skeleton rowCount={1} />} />
+        <Skeleton rowCount={1} />
       )}
     </FormSheet>
   );

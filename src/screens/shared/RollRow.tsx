@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '../../components/Icon';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { useFormatters } from '../../context/MemberContext';
 import type { CodeMatch } from '../../domain/catalogue';
 import { joinParts } from '../../utils/formatters';
-import { IconTile } from '../../components/Icon';
 import { RollTile } from './RollTile';
 
 type RollRowProps = CodeMatch & Pick<ListRowProps, 'valueCaption' | 'badge' | 'onPress'>;

@@ -9,12 +9,13 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import { computeLongestCut } from '../../domain/cuts';
+import { useCatalogueItem } from '../../hooks/catalogue';
 import { useCanManageStock, useRoll, useRollMovements } from '../../hooks/stock';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { RollRead } from '../../services/generated';
-import { EndPieceNotice } from '../shared/EndPieceNotice';
 import { ActionRow } from '../shared/ActionRow';
+import { EndPieceNotice } from '../shared/EndPieceNotice';
 import { AdjustmentSheet } from './components/AdjustmentSheet';
 import { MovementRow } from './components/MovementRow';
 import { RemeasureSheet } from './components/RemeasureSheet';
@@ -36,7 +37,9 @@ function RollView({ roll }: { roll: RollRead }): ReactNode {
   const { branch, getBranch, hasSeveralBranches } = useMember();
   const movements = useRollMovements(roll.id);
   const sheet = useSheet<'adjust' | 'remeasure'>();
+  const item = useCatalogueItem(branchId, roll.variantId);
   const isActive = roll.status === 'active';
+  const isOnSale = isActive && !item?.archived;
   const canAdjust = useCanManageStock(branchId) && roll.status !== 'inTransit';
   const stock = { item: roll.item, roll, qty: roll.remainingMeters };
 
@@ -45,6 +48,7 @@ function RollView({ roll }: { roll: RollRead }): ReactNode {
     if (computeLongestCut(roll.remainingMeters).eq(0)) return <EndPieceNotice roll={roll} />;
     const sellCut = (): void => navigation.navigate('SlipBuilder', { code: barcode });
     return (
+      isOnSale &&
       branchId === branch.id && (
         <Button icon="cut-outline" label={t('stock.sellCut')} onPress={sellCut} />
       )
@@ -67,7 +71,7 @@ function RollView({ roll }: { roll: RollRead }): ReactNode {
             onPress: () => sheet.open('remeasure'),
           },
           canAdjust &&
-            isActive &&
+            isOnSale &&
             hasSeveralBranches && {
               icon: 'swap-horizontal-outline',
               label: t('stock.transfer'),

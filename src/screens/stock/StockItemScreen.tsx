@@ -15,9 +15,10 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSheet } from '../../hooks/useSheet';
 import type { CatalogueItem } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
-import { BranchPriceSheet } from '../shared/BranchPriceSheet';
 import { ActionRow } from '../shared/ActionRow';
-import { AddStockSheet } from './components/AddStockSheet';
+import { BranchPriceSheet } from '../shared/BranchPriceSheet';
+import { AddPiecesSheet } from './components/AddPiecesSheet';
+import { AddRollSheet } from './components/AddRollSheet';
 import { AdjustmentSheet } from './components/AdjustmentSheet';
 import { BranchSection, ItemStockCard, RollSection } from './components/ItemSections';
 import { MovementRow } from './components/MovementRow';
@@ -49,6 +50,7 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
   // A roll is adjusted on its own screen.
   const canAdjust = canManage && (unit === 'piece' || isPositive(item.qty));
   const canSetPrice = canManage && hasSeveralBranches && hasPermission('set_branch_prices');
+  const stock = { item, qty: item.qty };
 
   const header = (
     <>
@@ -83,7 +85,8 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
       title={item.productName}
       subtitle={getBranch(branchId).name}
       footer={
-        canManage && (
+        canManage &&
+        !item.archived && (
           <Button icon="add" label={t(`stock.add.${unit}`)} onPress={() => sheet.open('add')} />
         )
       }
@@ -98,8 +101,11 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
           message: t('stock.noMovementsHint'),
         }}
       />
-      {sheet.name === 'add' && (
-        <AddStockSheet item={item} branchId={branchId} onClose={sheet.close} />
+      {sheet.name === 'add' && unit === 'meter' && (
+        <AddRollSheet item={item} branchId={branchId} onClose={sheet.close} />
+      )}
+      {sheet.name === 'add' && unit === 'piece' && (
+        <AddPiecesSheet branchId={branchId} stock={stock} onClose={sheet.close} />
       )}
       {sheet.name === 'price' && (
         <BranchPriceSheet
@@ -110,11 +116,7 @@ function StockItemView({ item, branchId }: { item: CatalogueItem; branchId: stri
         />
       )}
       {sheet.name === 'adjust' && (
-        <AdjustmentSheet
-          branchId={branchId}
-          stock={{ item, qty: item.qty }}
-          onClose={sheet.close}
-        />
+        <AdjustmentSheet branchId={branchId} stock={stock} onClose={sheet.close} />
       )}
     </Screen>
   );

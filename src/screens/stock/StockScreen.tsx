@@ -32,7 +32,7 @@ export function StockScreen({
   const { branch, activeBranches, hasSeveralBranches, getBranch } = useMember();
   const showToast = useShowToast();
   const [branchId, setBranchId] = useState(route.params?.branchId ?? branch.id);
-  const catalogue = useCatalogue(branchId).data;
+  const catalogue = useCatalogue(branchId);
   const lookUpCode = useCodeLookup(branchId);
   const sheet = useSheet<'branch' | 'camera'>();
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
@@ -54,7 +54,7 @@ export function StockScreen({
 
   // A handheld scanner types into the search field while that has the focus.
   function submitSearch(text: string): void {
-    const match = catalogue && findByCode(catalogue, text);
+    const match = catalogue.data && findByCode(catalogue.data, text);
     if (!match) return;
     setSearchText('');
     openMatch(match);
@@ -87,6 +87,7 @@ export function StockScreen({
       actions={[
         { icon: 'barcode-outline', label: t('common.scan'), onPress: () => sheet.open('camera') },
       ]}
+      query={catalogue}
       toolbar={toolbar}
     >
       {filter === 'inTransit' ? (

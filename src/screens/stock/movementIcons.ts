@@ -2,9 +2,13 @@ import type { IconName } from '../../components/Icon';
 import type { MovementKind } from '../../services/generated';
 import type { Tone } from '../../theme';
 
-export const MOVEMENT_ICONS: Record<MovementKind, { icon: IconName; tone: Tone }> = {
+/** A sale of fabric is shown as a cut, and a re-measurement of pieces as a recount. */
+export type MovementDisplayKind = MovementKind | 'cut' | 'recount';
+
+export const MOVEMENT_ICONS: Record<MovementDisplayKind, { icon: IconName; tone: Tone }> = {
   opening: { icon: 'cube-outline', tone: 'success' },
-  sale: { icon: 'cut-outline', tone: 'brand' },
+  sale: { icon: 'receipt-outline', tone: 'brand' },
+  cut: { icon: 'cut-outline', tone: 'brand' },
   void: { icon: 'arrow-undo-outline', tone: 'neutral' },
   return: { icon: 'arrow-undo-outline', tone: 'neutral' },
   cancelled_cut: { icon: 'cut-outline', tone: 'neutral' },
@@ -17,6 +21,7 @@ export const MOVEMENT_ICONS: Record<MovementKind, { icon: IconName; tone: Tone }
   damage: { icon: 'warning-outline', tone: 'danger' },
   sample: { icon: 'color-palette-outline', tone: 'warning' },
   remeasure: { icon: 'resize-outline', tone: 'warning' },
+  recount: { icon: 'calculator-outline', tone: 'warning' },
   end_piece: { icon: 'trash-outline', tone: 'warning' },
   stocktake: { icon: 'clipboard-outline', tone: 'warning' },
 };

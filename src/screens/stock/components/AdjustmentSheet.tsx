@@ -4,40 +4,47 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { Swatch } from '../../../components/Swatch';
 import { getItemName } from '../../../domain/items';
 import { useRollReceipt } from '../../../hooks/goodsReceipts';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { Unit } from '../../../services/generated';
 import type { AdjustmentSheetProps } from '../adjustments';
 import { MOVEMENT_ICONS } from '../movementIcons';
 import { RemeasureSheet } from './RemeasureSheet';
 import { WriteOffSheet } from './WriteOffSheet';
 
-const REASONS = ['remeasure', 'damage', 'sample', 'end_piece'] as const;
+type Reason = 'remeasure' | 'recount' | 'damage' | 'sample' | 'end_piece';
 
-type Reason = (typeof REASONS)[number];
+const REASONS_BY_UNIT: Record<Unit, Reason[]> = {
+  meter: ['remeasure', 'damage', 'sample', 'end_piece'],
+  piece: ['recount', 'damage', 'sample'],
+};
 
 /** Asks for the reason of an adjustment, and then for its quantity. */
 export function AdjustmentSheet(props: AdjustmentSheetProps): ReactNode {
   const { item, roll } = props.stock;
   const { t } = useTranslation();
   const [reason, setReason] = useState<Reason | null>(null);
-  if (reason === 'remeasure') return <RemeasureSheet {...props} />;
+  if (reason === 'remeasure' || reason === 'recount') return <RemeasureSheet {...props} />;
   if (reason) return <WriteOffSheet {...props} reason={reason} />;
   return (
-    <Sheet title={t('stock.adjustTitle')} subtitle={getItemName(item)} onClose={props.onClose}>
+    <Sheet
+      title={t('stock.adjustTitle')}
+      subtitle={getItemName(item)}
+      leading={<Swatch item={item} />}
+      onClose={props.onClose}
+    >
       <RowGroup>
-        {REASONS.filter(value => value !== 'end_piece' || item.unit === 'meter').map(value => {
-          const name = value === 'remeasure' && item.unit === 'piece' ? 'recount' : value;
-          return (
-            <ListRow
-              key={value}
-              {...MOVEMENT_ICONS[value]}
-              title={t(`stock.reasons.${name}.title`)}
-              subtitle={t(`stock.reasons.${name}.hint`)}
-              onPress={() => setReason(value)}
-            />
-          );
-        })}
+        {REASONS_BY_UNIT[item.unit].map(value => (
+          <ListRow
+            key={value}
+            {...MOVEMENT_ICONS[value]}
+            title={t(`stock.reasons.${value}.title`)}
+            subtitle={t(`stock.reasons.${value}.hint`)}
+            onPress={() => setReason(value)}
+          />
+        ))}
       </RowGroup>
       {roll && <ShortMeasureLink rollId={roll.id} onClose={props.onClose} />}
     </Sheet>

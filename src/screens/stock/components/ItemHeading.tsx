@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Badge, type BadgeProps } from '../../../components/Badge';
@@ -11,6 +12,8 @@ interface ItemHeadingProps {
   item: ItemSummary;
   caption: string;
   badge: BadgeProps | null;
+  /** Replaces `badge` with "Archived". */
+  isArchived?: boolean;
   qty: string;
   qtyCaption: string;
 }
@@ -20,20 +23,26 @@ export function ItemHeading({
   item,
   caption,
   badge,
+  isArchived = false,
   qty,
   qtyCaption,
 }: ItemHeadingProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <>
       <Row>
         <Swatch item={item} size={56} />
         <Stack gap="none" fills>
           <AppText preset="section">{getItemName(item)}</AppText>
-          <Row gap="sm" justify="space-between">
+          <Row gap="xs" justify="space-between" wraps>
             <AppText preset="caption" color="textSecondary">
               {caption}
             </AppText>
-            {badge && <Badge {...badge} />}
+            {isArchived ? (
+              <Badge tone="neutral" label={t('catalogue.archived')} />
+            ) : (
+              badge && <Badge {...badge} />
+            )}
           </Row>
         </Stack>
       </Row>

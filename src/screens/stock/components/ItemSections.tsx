@@ -14,8 +14,9 @@ import type { BranchStockRead, CatalogueItem } from '../../../services/generated
 import { isPositive } from '../../../utils/decimal';
 import { joinParts } from '../../../utils/formatters';
 import { BranchStockRow } from '../../shared/BranchStockRow';
-import { RollRow } from '../../shared/RollRow';
 import { useStockBadge } from '../../shared/ItemRow';
+import { RollRow } from '../../shared/RollRow';
+import { useDescribeRollLength } from '../useDescribeRollLength';
 import { ItemHeading } from './ItemHeading';
 
 const INITIAL_ROLL_COUNT = 10;
@@ -32,6 +33,7 @@ export function ItemStockCard({ item }: { item: CatalogueItem }): ReactNode {
           t('stock.lowAt', { qty: formatQty(item.lowStockThreshold, item.unit) }),
         )}
         badge={useStockBadge(item)}
+        isArchived={item.archived}
         qty={formatQty(computeTotalQty(item), item.unit)}
         qtyCaption={t('stock.inStock')}
       />
@@ -42,7 +44,7 @@ export function ItemStockCard({ item }: { item: CatalogueItem }): ReactNode {
 export function RollSection({ item }: { item: CatalogueItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { formatMeters } = useFormatters();
+  const describeRollLength = useDescribeRollLength();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROLL_COUNT);
   return (
     <>
@@ -53,7 +55,7 @@ export function RollSection({ item }: { item: CatalogueItem }): ReactNode {
             key={roll.id}
             item={item}
             roll={roll}
-            valueCaption={t('stock.leftOf', { meters: formatMeters(roll.initialMeters) })}
+            valueCaption={describeRollLength(roll)}
             onPress={() => navigation.navigate('RollDetail', { rollId: roll.id })}
           />
         ))}

@@ -12,7 +12,7 @@ import type {
   Unit,
 } from '../../../services/generated';
 import { joinParts } from '../../../utils/formatters';
-import { MOVEMENT_ICONS } from '../movementIcons';
+import { MOVEMENT_ICONS, type MovementDisplayKind } from '../movementIcons';
 
 interface MovementRowProps {
   movement: StockMovementRead;
@@ -27,13 +27,14 @@ export function MovementRow({ movement, unit, showsRoll = false }: MovementRowPr
   const { getBranch } = useMember();
   const { formatDateTime, formatQty, formatQtyChange } = useFormatters();
   const openDocument = useOpenDocument(movement);
+  const displayKind = getDisplayKind(kind, unit);
   // A transferred roll keeps its length, and all of it leaves or enters the branch.
   const isWholeRoll = kind.startsWith('transfer_') && new Big(qtyChange).eq(0);
   const wholeRollChange = new Big(qtyAfter).times(kind === 'transfer_out' ? -1 : 1);
   return (
     <ListRow
-      {...MOVEMENT_ICONS[kind]}
-      title={t(`stock.movements.${getTitleKey(kind, unit)}`, { number: movement.documentNumber })}
+      {...MOVEMENT_ICONS[displayKind]}
+      title={t(`stock.movements.${displayKind}`, { number: movement.documentNumber })}
       subtitle={joinParts(
         formatDateTime(movement.at),
         showsRoll ? movement.rollNo : isWholeRoll && getBranch(movement.branchId).name,
@@ -49,7 +50,7 @@ export function MovementRow({ movement, unit, showsRoll = false }: MovementRowPr
   );
 }
 
-function getTitleKey(kind: MovementKind, unit: Unit): MovementKind | 'cut' | 'recount' {
+function getDisplayKind(kind: MovementKind, unit: Unit): MovementDisplayKind {
   if (kind === 'sale' && unit === 'meter') return 'cut';
   return kind === 'remeasure' && unit === 'piece' ? 'recount' : kind;
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
 import { RollGauge } from '../../../components/RollGauge';
 import { useFormatters } from '../../../context/MemberContext';
-import { findItem } from '../../../domain/catalogue';
-import { useCatalogue } from '../../../hooks/catalogue';
+import { useCatalogueItem } from '../../../hooks/catalogue';
 import type { RollRead, RollStatus } from '../../../services/generated';
 import type { Tone } from '../../../theme';
 import { joinParts } from '../../../utils/formatters';
+import { useDescribeRollLength } from '../useDescribeRollLength';
 import { ItemHeading } from './ItemHeading';
 
 const STATUS_TONES: Record<RollStatus, Tone> = {
@@ -20,8 +20,8 @@ const STATUS_TONES: Record<RollStatus, Tone> = {
 export function RollCard({ roll }: { roll: RollRead }): ReactNode {
   const { t } = useTranslation();
   const { formatMeters, formatShortMoney } = useFormatters();
-  const catalogue = useCatalogue(roll.branchId).data;
-  const price = catalogue && findItem(catalogue, roll.variantId)?.price;
+  const describeRollLength = useDescribeRollLength();
+  const { price, archived } = useCatalogueItem(roll.branchId, roll.variantId) ?? {};
   const { dyeLot } = roll;
   return (
     <Card>
@@ -33,8 +33,9 @@ export function RollCard({ roll }: { roll: RollRead }): ReactNode {
           price && t('common.pricePer.meter', { price: formatShortMoney(price) }),
         )}
         badge={{ tone: STATUS_TONES[roll.status], label: t(`stock.rollStatus.${roll.status}`) }}
+        isArchived={archived}
         qty={formatMeters(roll.remainingMeters)}
-        qtyCaption={t('stock.leftOf', { meters: formatMeters(roll.initialMeters) })}
+        qtyCaption={describeRollLength(roll)}
       />
       <RollGauge
         initialMeters={Number(roll.initialMeters)}

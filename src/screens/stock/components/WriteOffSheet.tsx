@@ -5,6 +5,7 @@ import { object } from 'yup';
 
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
+import { Swatch } from '../../../components/Swatch';
 import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { getItemName } from '../../../domain/items';
@@ -49,6 +50,7 @@ export function WriteOffSheet({ branchId, stock, reason, onClose }: WriteOffShee
       isDestructive
       title={t(`stock.reasons.${reason}.title`)}
       subtitle={joinParts(getItemName(stock.item), t('sales.qtyLeft', { qty: availableText }))}
+      leading={<Swatch item={stock.item} />}
       form={form}
       submitLabel={t('stock.writeOff')}
       onSubmit={writeOffQty}

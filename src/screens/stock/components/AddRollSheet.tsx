@@ -2,21 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 
+import { AppText } from '../../../components/AppText';
 import { FormField } from '../../../components/FormField';
 import { FormSheet } from '../../../components/FormSheet';
 import { Row } from '../../../components/Layout';
+import { MoneyField } from '../../../components/MoneyField';
+import { Swatch } from '../../../components/Swatch';
 import { useShowToast } from '../../../context/ToastContext';
 import { getItemName } from '../../../domain/items';
-import { useAdjustStock, useCreateRoll } from '../../../hooks/stock';
+import { useCreateRoll } from '../../../hooks/stock';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
 import type { ItemSummary } from '../../../services/generated';
-import {
-  amountSchema,
-  positiveMetersSchema,
-  positivePiecesSchema,
-  shortTextSchema,
-} from '../../../utils/validation';
-import { MoneyField } from '../../../components/MoneyField';
+import { amountSchema, positiveMetersSchema, shortTextSchema } from '../../../utils/validation';
+import { BarcodeField } from '../../shared/BarcodeField';
 
 const rollSchema = object({
   initialMeters: positiveMetersSchema,
@@ -25,20 +23,14 @@ const rollSchema = object({
   barcode: shortTextSchema,
   unitCost: amountSchema,
 });
-const piecesFormSchema = object({ qtyChange: positivePiecesSchema });
 
-interface AddStockSheetProps {
+interface AddRollSheetProps {
   item: ItemSummary;
   branchId: string;
   onClose: () => void;
 }
 
-/** Adds stock that the shop already owns. Bought stock comes in through a goods receipt. */
-export function AddStockSheet(props: AddStockSheetProps): ReactNode {
-  return props.item.unit === 'meter' ? <AddRollSheet {...props} /> : <AddPiecesSheet {...props} />;
-}
-
-function AddRollSheet({ item, branchId, onClose }: AddStockSheetProps): ReactNode {
+export function AddRollSheet({ item, branchId, onClose }: AddRollSheetProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const createRoll = useCreateRoll();
@@ -53,6 +45,7 @@ function AddRollSheet({ item, branchId, onClose }: AddStockSheetProps): ReactNod
     <FormSheet
       title={t('stock.add.meter')}
       subtitle={getItemName(item)}
+      leading={<Swatch item={item} />}
       form={form}
       submitLabel={t('common.save')}
       onClose={onClose}
@@ -92,61 +85,25 @@ function AddRollSheet({ item, branchId, onClose }: AddStockSheetProps): ReactNod
         <FormField
           form={form}
           name="rollNo"
-          next="barcode"
+          next="unitCost"
           kind="code"
           fills
           label={t('stock.rollNumber')}
           placeholder={t('common.automatic')}
         />
-        <FormField
+        <MoneyField
           form={form}
-          name="barcode"
-          next="unitCost"
-          kind="code"
+          name="unitCost"
+          next="barcode"
           fills
-          label={t('common.barcode')}
-          placeholder={t('common.automatic')}
+          label={t('catalogue.cost.meter')}
+          placeholder={t('stock.productCost')}
         />
       </Row>
-      <MoneyField
-        form={form}
-        name="unitCost"
-        label={t('catalogue.cost.meter')}
-        placeholder={t('stock.productCost')}
-      />
-    </FormSheet>
-  );
-}
-
-function AddPiecesSheet({ item, branchId, onClose }: AddStockSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-  const adjustStock = useAdjustStock();
-  const form = useValidatedForm(piecesFormSchema, { qtyChange: '' });
-  return (
-    <FormSheet
-      title={t('stock.add.piece')}
-      subtitle={getItemName(item)}
-      form={form}
-      submitLabel={t('common.save')}
-      onClose={onClose}
-      onSubmit={async values => {
-        await adjustStock.mutateAsync({
-          ...values,
-          branchId,
-          variantId: item.variantId,
-          reason: 'opening',
-        });
-        showToast({ message: t('stock.piecesAdded') });
-      }}
-    >
-      <FormField
-        form={form}
-        name="qtyChange"
-        kind="integer"
-        autoFocus
-        label={t('stock.pieceCount')}
-      />
+      <BarcodeField form={form} name="barcode" />
+      <AppText preset="caption" color="textSecondary">
+        {t('stock.addHint')}
+      </AppText>
     </FormSheet>
   );
 }
