@@ -13,21 +13,21 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useMember } from '../../context/MemberContext';
 import type { Toast } from '../../context/ToastContext';
 import type { Symbology } from '../../domain/barcodes';
+import { getItemName } from '../../domain/items';
 import { buildLabels, type LabelEntry, listLabelEntries } from '../../domain/labels';
 import { getTargetId } from '../../domain/stockTargets';
 import { useCatalogue } from '../../hooks/catalogue';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
 import { useSheet } from '../../hooks/useSheet';
 import type { CatalogueItem } from '../../services/generated';
+import { joinParts } from '../../utils/formatters';
+import { BatchScanner } from '../shared/BatchScanner';
 import { ItemPickerSheet } from '../shared/ItemPickerSheet';
 import { CopiesSheet } from './components/CopiesSheet';
 import { LabelActions } from './components/LabelActions';
 import { LabelKindSheet } from './components/LabelKindSheet';
 import { LabelRow } from './components/LabelRow';
 import { useCopyCounts } from './useCopyCounts';
-import { BatchScanner } from '../shared/BatchScanner';
-import { getItemName } from '../../domain/items';
-import { joinParts } from '../../utils/formatters';
 
 const SYMBOLOGIES: Symbology[] = ['code128', 'qr'];
 
