@@ -43,6 +43,7 @@ test('the preview names each problem, and the valid rows import', async ({ phone
   await expect(phone.getText('“-2” is below zero, so it is taken as 0.')).toBeVisible();
   await phone.tapButton('Import 1 row');
   await expect(phone.getText('1 row was left out')).toBeVisible();
+  await expect(phone.getText('Row 2 · Barcode')).toBeVisible();
 });
 
 test('the owner maps an unknown header and settles the date order', async ({ phone, shop }) => {

@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { CardList } from '../../../components/CardList';
 import { EmptyState } from '../../../components/EmptyState';
-import { Row, Stack } from '../../../components/Layout';
 import { useFormatters } from '../../../context/MemberContext';
 import type { ImportReport } from '../../../hooks/imports';
-import type { ImportProblem } from '../../../services/generated';
-import { spacing } from '../../../theme';
-import { joinParts } from '../../../utils/formatters';
+import { ProblemRow } from './ProblemRow';
 import { UnlistedNote } from './UnlistedNote';
 
 interface ProblemBannerProps {
@@ -36,7 +30,12 @@ export function ProblemBanner({ report, onShow }: ProblemBannerProps): ReactNode
   );
 }
 
-export function ProblemList({ report }: { report: ImportReport }): ReactNode {
+interface ProblemListProps {
+  report: ImportReport;
+  header?: ReactNode;
+}
+
+export function ProblemList({ report, header }: ProblemListProps): ReactNode {
   const { t } = useTranslation();
   const items = [...report.errors, ...report.warnings].map((problem, index) => ({
     problem,
@@ -49,6 +48,7 @@ export function ProblemList({ report }: { report: ImportReport }): ReactNode {
       renderItem={({ problem, index }) => (
         <ProblemRow problem={problem} isError={index < report.errors.length} />
       )}
+      header={header}
       footer={<UnlistedNote count={report.errorCount + report.warningCount - items.length} />}
       empty={
         <EmptyState
@@ -61,27 +61,3 @@ export function ProblemList({ report }: { report: ImportReport }): ReactNode {
     />
   );
 }
-
-function ProblemRow({ problem, isError }: { problem: ImportProblem; isError: boolean }): ReactNode {
-  const { row, column, field, code, value, firstRow } = problem;
-  const { t } = useTranslation();
-  const columnName = column || (field && t(`imports.fields.${field}`));
-  return (
-    <Stack accessible gap="xs" style={styles.row}>
-      <Row justify="space-between">
-        <AppText preset="rowTitle">{joinParts(t('imports.row', { row }), columnName)}</AppText>
-        <Badge
-          label={t(isError ? 'imports.error' : 'imports.warning')}
-          tone={isError ? 'danger' : 'warning'}
-        />
-      </Row>
-      <AppText preset="caption" color="textSecondary">
-        {t(`imports.causes.${code}`, { value, firstRow })}
-      </AppText>
-    </Stack>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

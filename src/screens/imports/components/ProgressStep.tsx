@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
 import { Stack } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +11,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { useAppTheme } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
 import type { ImportReport } from '../../../hooks/imports';
+import { spacing } from '../../../theme';
 
 /** The rest of the bar stands for the server's transaction, which reports no progress. */
 const UPLOAD_SHARE = 0.75;
@@ -31,17 +33,21 @@ export function ProgressStep({ report, uploadedFraction }: ProgressStepProps): R
   return (
     <Screen>
       <ScrollContent>
-        <Stack gap="lg" justify="center" fills>
-          <ActivityIndicator aria-hidden size="large" color={colors.brandText} />
-          <AppText role="heading" aria-live="polite" preset="metric" align="center">
-            {status}
-          </AppText>
-          <ProgressBar label={status} fraction={uploadedFraction * UPLOAD_SHARE} />
-          <AppText color="textSecondary" align="center">
-            {t('imports.progressHint')}
-          </AppText>
+        <Stack justify="center" fills>
+          <Card gap="lg" style={styles.card}>
+            <ActivityIndicator aria-hidden size="large" color={colors.brandText} />
+            <AppText role="heading" aria-live="polite" preset="metric" align="center">
+              {status}
+            </AppText>
+            <ProgressBar label={status} fraction={uploadedFraction * UPLOAD_SHARE} />
+            <AppText color="textSecondary" align="center">
+              {t('imports.progressHint')}
+            </AppText>
+          </Card>
         </Stack>
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { padding: spacing.xl } });

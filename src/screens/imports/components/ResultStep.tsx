@@ -12,6 +12,7 @@ import { useFormatters } from '../../../context/MemberContext';
 import type { ImportReport } from '../../../hooks/imports';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ImportKind } from '../../../services/generated';
+import { ProblemList } from './ProblemList';
 import { ReportSummary } from './ReportSummary';
 
 interface ResultStepProps {
@@ -25,6 +26,21 @@ export function ResultStep({ kind, report, onRestart }: ResultStepProps): ReactN
   const { formatNumber } = useFormatters();
   const navigation = useAppNavigation();
   const count = report.invalidRowCount;
+  const summary = (
+    <>
+      <SuccessMark />
+      <AppText role="heading" preset="metric" align="center">
+        {t('imports.finished')}
+      </AppText>
+      <ReportSummary kind={kind} report={report} />
+      {count > 0 && (
+        <Banner
+          title={t('imports.skippedRows', { count, number: formatNumber(count) })}
+          message={t('imports.skippedRowsHint')}
+        />
+      )}
+    </>
+  );
   return (
     <Screen
       footer={
@@ -34,21 +50,15 @@ export function ResultStep({ kind, report, onRestart }: ResultStepProps): ReactN
         </Row>
       }
     >
-      <ScrollContent>
-        <Stack justify="center" fills>
-          <SuccessMark />
-          <AppText role="heading" preset="metric" align="center">
-            {t('imports.finished')}
-          </AppText>
-          <ReportSummary kind={kind} report={report} />
-          {count > 0 && (
-            <Banner
-              title={t('imports.skippedRows', { count, number: formatNumber(count) })}
-              message={t('imports.skippedRowsHint')}
-            />
-          )}
-        </Stack>
-      </ScrollContent>
+      {count > 0 ? (
+        <ProblemList report={report} header={summary} />
+      ) : (
+        <ScrollContent>
+          <Stack justify="center" fills>
+            {summary}
+          </Stack>
+        </ScrollContent>
+      )}
     </Screen>
   );
 }
