@@ -17,10 +17,11 @@ import { useSavedEntry } from '../../hooks/useSavedEntry';
 import { useSheet } from '../../hooks/useSheet';
 import type { TransferLineRead, TransferRead } from '../../services/generated';
 import { BatchScanner } from '../shared/BatchScanner';
+import { ProgressCard } from '../shared/ProgressCard';
 import { ConfirmReceiptSheet, ReceivedQtySheet } from './components/ReceivingSheets';
 import { TransferLineRow } from './components/TransferLineRow';
 import { findLineByCode, listShortLines } from './receiving';
-import { ProgressCard } from '../shared/ProgressCard';
+import { useRequireStatus } from './useRequireStatus';
 
 export function ReceiveTransferScreen({
   route,
@@ -47,6 +48,7 @@ function ReceivingView({ transfer }: { transfer: TransferRead }): ReactNode {
   }));
   const checkedCount = lines.filter(line => line.receivedQty !== null).length;
   const progress = t('transfers.checkedProgress', { checked: checkedCount, total: lines.length });
+  useRequireStatus(transfer, 'sent');
 
   function saveQty(line: TransferLineRead, qty: Big): void {
     entry.save({ ...entry.value, [line.id]: qty.toFixed() });
@@ -117,19 +119,30 @@ function ReceivingView({ transfer }: { transfer: TransferRead }): ReactNode {
         branch: getBranch(transfer.fromBranch).name,
       })}
       footer={
-        <Row gap="sm">
-          <Button
-            variant="secondary"
-            icon="barcode-outline"
-            label={t('common.scan')}
-            onPress={() => sheet.open('camera')}
-          />
-          <Button
-            fills
-            label={t(checkedCount === 0 ? 'transfers.receiveAll' : 'transfers.finish')}
-            onPress={() => sheet.open('confirm')}
-          />
-        </Row>
+        <>
+          {' '}
+          {checkedCount > 0 && checkedCount < lines.length && (
+            <Button
+              variant="text"
+              icon="checkmark-done"
+              label={t('transfers.restArrived')}
+              onPress={markRestArrived}
+            />
+          )}
+          <Row gap="sm">
+            <Button
+              variant="secondary"
+              icon="barcode-outline"
+              label={t('common.scan')}
+              onPress={() => sheet.open('camera')}
+            />
+            <Button
+              fills
+              label={t(checkedCount === 0 ? 'transfers.receiveAll' : 'transfers.finish')}
+              onPress={() => sheet.open('confirm')}
+            />
+          </Row>
+        </>
       }
     >
       <CardList
@@ -137,17 +150,6 @@ function ReceivingView({ transfer }: { transfer: TransferRead }): ReactNode {
         getKey={line => line.id}
         renderItem={line => <TransferLineRow line={line} onPress={() => setEditedLine(line)} />}
         header={header}
-        footer={
-          checkedCount > 0 &&
-          checkedCount < lines.length && (
-            <Button
-              variant="text"
-              icon="checkmark-done"
-              label={t('transfers.restArrived')}
-              onPress={markRestArrived}
-            />
-          )
-        }
       />
       <BatchScanner
         isCameraOpen={sheet.name === 'camera'}

@@ -4,19 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { CardList } from '../../components/CardList';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Row } from '../../components/Layout';
 import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useFormatters, useMember } from '../../context/MemberContext';
-import { useShowToast } from '../../context/ToastContext';
-import { listUnitQuantities } from '../../domain/stockTargets';
 import { useCanManageStock } from '../../hooks/stock';
-import { useCancelTransfer, useSendTransfer, useTransfer } from '../../hooks/transfers';
+import { useSendTransfer, useTransfer } from '../../hooks/transfers';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getApiError } from '../../services/apiErrors';
 import type { TransferRead } from '../../services/generated';
+import { CancelSheet, SendSheet } from './components/SenderSheets';
 import { TransferCard } from './components/TransferCard';
 import { TransferLineRow } from './components/TransferLineRow';
 
@@ -43,20 +40,11 @@ function TransferView({
   const { id: transferId, status, lines } = transfer;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { getBranch } = useMember();
-  const { formatQtyTotals } = useFormatters();
-  const showToast = useShowToast();
   const sending = useSendTransfer(transferId);
-  const cancellation = useCancelTransfer(transferId);
   const [isCancelling, setIsCancelling] = useState(false);
   const isSender = useCanManageStock(transfer.fromBranch);
   const isReceiver = useCanManageStock(transfer.toBranch);
   const refusedLineIds = getApiError(sending.error)?.lineIds ?? [];
-  const branchNames = {
-    from: getBranch(transfer.fromBranch).name,
-    to: getBranch(transfer.toBranch).name,
-  };
-  const totals = formatQtyTotals(listUnitQuantities(lines));
   const setIsSending = (value: boolean): void => navigation.setParams({ isSending: value });
 
   function renderFooter(): ReactNode {
@@ -90,11 +78,7 @@ function TransferView({
   }
 
   return (
-    <Screen
-      title={t('transfers.number', { number: transfer.number })}
-
-      footer={renderFooter()}
-    >
+    <Screen title={t('transfers.number', { number: transfer.number })} footer={renderFooter()}>
       <CardList
         items={lines}
         getKey={line => line.id}
@@ -103,7 +87,7 @@ function TransferView({
         )}
         header={
           <>
-            <TransferCard transfer={transfer} totals={totals} />
+            <TransferCard transfer={transfer} />
             <SectionTitle title={t('common.itemCount', { count: lines.length })} />
           </>
         }
@@ -119,35 +103,13 @@ function TransferView({
         }
       />
       {isSending && (
-        <ConfirmSheet
-          title={t('transfers.sendTitle', branchNames)}
-          message={t('transfers.sendMessage', { ...branchNames, totals })}
-          confirmLabel={t('transfers.markSent')}
-          cancelLabel={t('transfers.notYet')}
-          onConfirm={async () => {
-            await sending.mutateAsync();
-            showToast({ message: t('transfers.sent', branchNames) });
-          }}
+        <SendSheet
+          transfer={transfer}
+          onSend={sending.mutateAsync}
           onClose={() => setIsSending(false)}
         />
       )}
-      {isCancelling && (
-        <ConfirmSheet
-          isDestructive
-          title={t('transfers.cancelTitle')}
-          message={t(
-            transfer.sentAt ? 'transfers.cancelSentMessage' : 'transfers.cancelDraftMessage',
-            branchNames,
-          )}
-          confirmLabel={t('transfers.cancel')}
-          cancelLabel={t('transfers.keep')}
-          onConfirm={async () => {
-            await cancellation.mutateAsync();
-            showToast({ message: t('transfers.cancelled') });
-          }}
-          onClose={() => setIsCancelling(false)}
-        />
-      )}
+      {isCancelling && <CancelSheet transfer={transfer} onClose={() => setIsCancelling(false)} />}
     </Screen>
   );
 }

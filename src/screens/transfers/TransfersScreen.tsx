@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { TransferStatus, TransferSummary } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { useBranchFilter } from '../shared/useBranchFilter';
+import { useBranchNames } from './useBranchNames';
 import { useStatusBadge } from './useStatusBadge';
 
 const STATUS_FILTERS = [undefined, 'sent', 'draft', 'received'] as const;
@@ -47,6 +48,7 @@ export function TransfersScreen({
     <Screen
       title={t('transfers.title')}
       {...headerProps}
+      query={transfers}
       toolbar={
         !hasNoTransfers && <ChipGroup options={statusOptions} value={status} onChange={setStatus} />
       }
@@ -77,12 +79,11 @@ interface TransferRowProps {
 function TransferRow({ transfer, branchId }: TransferRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { branch, getBranch } = useMember();
+  const { branch } = useMember();
   const { formatDay, getBusinessDate } = useFormatters();
   const badge = useStatusBadge(transfer);
   const isIncoming = transfer.toBranch === (branchId ?? branch.id);
-  const from = getBranch(transfer.fromBranch).name;
-  const to = getBranch(transfer.toBranch).name;
+  const { from, to } = useBranchNames(transfer);
   const title = branchId
     ? t(`transfers.otherBranch.${isIncoming ? 'incoming' : 'outgoing'}`, {
         branch: isIncoming ? from : to,

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { BRANCH_ID, buildBranch, buildItem, buildRoll } from '../../../dev/api/records';
@@ -42,7 +42,7 @@ describe('in a new transfer', () => {
     await restartApp(app);
     await openBuilder();
 
-    expect(screen.getByText('Roll R-0001')).toBeOnTheScreen();
+    expect(screen.getByText(/^Roll R-0001/)).toBeOnTheScreen();
   });
 
   test('stock sold before sending is named and its line is marked', async () => {
@@ -58,10 +58,11 @@ describe('in a new transfer', () => {
 });
 
 describe('while receiving', () => {
+  let api;
   let transfer;
 
   beforeEach(async () => {
-    const api = createApi();
+    api = createApi();
     const lines = [
       { variantId: silk.variantId, rollId: roll.id },
       { variantId: kurta.variantId, qty: '3' },
@@ -82,6 +83,14 @@ describe('while receiving', () => {
     await scanCode('R-0999');
 
     expect(screen.getByText('Not on this transfer')).toBeOnTheScreen();
+  });
+
+  test('a cancellation by the sender returns to the transfer', async () => {
+    transfer.status = 'cancelled';
+
+    act(() => api.sockets.publishChange('transfers'));
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
 
   test('a line that was not scanned is received as missing', async () => {

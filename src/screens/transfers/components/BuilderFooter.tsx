@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Layout';
+import { TotalLine } from '../../../components/TotalLine';
 import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { listUnitQuantities } from '../../../domain/stockTargets';
@@ -11,7 +12,6 @@ import { useSaveTransfer } from '../../../hooks/transfers';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { TransferDraftState } from '../useTransferDraft';
-import { TotalLine } from '../../../components/TotalLine';
 
 interface BuilderFooterProps {
   fromBranch: string;
@@ -33,7 +33,8 @@ export function BuilderFooter({
   const { formatQtyTotals } = useFormatters();
   const showToast = useShowToast();
   const saveTransfer = useSaveTransfer(transferId);
-  const submission = useAsyncAction(async (isSending: boolean) => {
+
+  async function storeDraft({ isSending }: { isSending: boolean }): Promise<void> {
     if (!toBranch) return onAskDestination();
     const lines = draft.lines.map(({ item: { variantId }, roll, qty }) =>
       roll ? { variantId, rollId: roll.id } : { variantId, qty },
@@ -42,28 +43,33 @@ export function BuilderFooter({
     if (navigation.isFocused()) navigation.popTo('TransferDetail', { transferId: id, isSending });
     draft.clear();
     if (!isSending) showToast({ message: t('transfers.draftSaved') });
-  });
+  }
+
+  const saving = useAsyncAction(() => storeDraft({ isSending: false }));
+  const sending = useAsyncAction(() => storeDraft({ isSending: true }));
   return (
     <>
       <TotalLine
         label={t('common.itemCount', { count: draft.lines.length })}
         value={formatQtyTotals(listUnitQuantities(draft.lines))}
       />
-      <ErrorBanner error={submission.error} />
+      <ErrorBanner error={saveTransfer.error} />
       <Row gap="sm">
         <Button
           fills
           variant="secondary"
           label={t('transfers.saveDraft')}
-          isDisabled={submission.isRunning}
-          onPress={() => submission.run(false)}
+          isLoading={saving.isRunning}
+          isDisabled={sending.isRunning}
+          onPress={saving.run}
         />
         <Button
           fills
           icon="paper-plane-outline"
           label={t('transfers.send')}
-          isLoading={submission.isRunning}
-          onPress={() => submission.run(true)}
+          isLoading={sending.isRunning}
+          isDisabled={saving.isRunning}
+          onPress={sending.run}
         />
       </Row>
     </>

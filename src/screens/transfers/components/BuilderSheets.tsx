@@ -27,7 +27,10 @@ export function DestinationSheet({ draft, onClose }: BuilderSheetProps): ReactNo
   return (
     <SelectSheet
       title={t('transfers.sendTo')}
-      options={listBranchOptions(draft.destinations)}
+      options={listBranchOptions(draft.destinations).map(option => ({
+        ...option,
+        icon: 'storefront-outline',
+      }))}
       value={draft.toBranch}
       onChange={toBranch => draft.update({ toBranch })}
       onClose={onClose}
@@ -40,7 +43,7 @@ export function NoteSheet({ draft, onClose }: BuilderSheetProps): ReactNode {
   const form = useValidatedForm(noteFormSchema, { note: draft.note });
   return (
     <FormSheet
-      title={t('transfers.addNote')}
+      title={t(draft.note ? 'common.note' : 'transfers.addNote')}
       form={form}
       submitLabel={t('common.save')}
       onSubmit={draft.update}
@@ -50,6 +53,8 @@ export function NoteSheet({ draft, onClose }: BuilderSheetProps): ReactNode {
         form={form}
         name="note"
         autoFocus
+        multiline
+        hidesLabel
         label={t('common.note')}
         placeholder={t('transfers.noteHint')}
       />

@@ -50,7 +50,7 @@ export function DraftLineList({
   const renderLine = (line: StockQuantity): ReactNode => (
     <StockLineRow
       target={line}
-      value={formatQty(line.qty, line.item.unit)}
+      subtitle={formatQty(line.qty, line.item.unit)}
       badge={
         new Big(line.qty).gt(getAvailableQty(catalogue, line)) && {
           tone: 'danger',

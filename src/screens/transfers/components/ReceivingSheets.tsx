@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../components/Card';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { useFormatters, useMember } from '../../../context/MemberContext';
+import { useFormatters } from '../../../context/MemberContext';
 import { useShowToast } from '../../../context/ToastContext';
 import { useReceiveTransfer } from '../../../hooks/transfers';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { TransferLineRead, TransferRead } from '../../../services/generated';
 import { QtySheet } from '../../shared/QtySheet';
 import { useDescribeDifference } from '../../shared/useDescribeDifference';
 import type { ShortLine } from '../receiving';
+import { useBranchNames } from '../useBranchNames';
 import { TransferLineRow } from './TransferLineRow';
 
 interface ReceivedQtySheetProps {
@@ -52,22 +52,16 @@ export function ConfirmReceiptSheet({
   onClose,
 }: ConfirmReceiptSheetProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const { getBranch } = useMember();
   const showToast = useShowToast();
   const receipt = useReceiveTransfer(transfer.id);
   const outcome = shortLines.length > 0 ? 'short' : 'full';
-  const branchNames = {
-    from: getBranch(transfer.fromBranch).name,
-    to: getBranch(transfer.toBranch).name,
-  };
+  const branchNames = useBranchNames(transfer);
 
   async function confirmReceipt(): Promise<void> {
     const lines = shortLines.map(({ id, receivedQty }) => ({ lineId: id, receivedQty }));
     await receipt.mutateAsync({ lines });
     onReceived();
     showToast({ message: t('transfers.received') });
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -15,6 +15,7 @@ import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
 import { RollPickerSheet } from '../../shared/RollPickerSheet';
 import { ScanOrFindButtons } from '../../shared/ScanOrFindButtons';
 import { useAddCode } from '../useAddCode';
+import { useRequireStatus } from '../useRequireStatus';
 import { useTransferDraft } from '../useTransferDraft';
 import { BuilderFooter } from './BuilderFooter';
 import { DestinationSheet, DraftQtySheet, NoteSheet } from './BuilderSheets';
@@ -48,6 +49,8 @@ export function TransferBuilder({
   const askQty = (target: StockTarget): void => setSheet({ name: 'qty', target });
   const askDestination = (): void => setSheet({ name: 'destination' });
   const addCode = useAddCode(fromBranch, draft, openItem);
+
+  useRequireStatus(transfer, 'draft');
 
   const addInitialCode = useEffectEvent(addCode);
   useEffect(() => {
