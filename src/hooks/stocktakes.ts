@@ -24,9 +24,6 @@ import {
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 
-/** A page holds every roll and variant of this many products. */
-const UNCOUNTED_PRODUCT_LIMIT = 15;
-
 export function useStocktakes(branchId: string): PagedQuery<StocktakeSummary> {
   return usePagedQuery(listStocktakesInfiniteOptions({ query: { branchId } }));
 }
@@ -55,8 +52,7 @@ export function useStoredCount(
 }
 
 export function useUncountedLines(id: string): PagedQuery<StockLineRead> {
-  const query = { limit: UNCOUNTED_PRODUCT_LIMIT };
-  return usePagedQuery(listUncountedLinesInfiniteOptions({ path: { id }, query }));
+  return usePagedQuery(listUncountedLinesInfiniteOptions({ path: { id } }));
 }
 
 export function useStartStocktake(): ApiMutation<StocktakeCreate, StocktakeRead> {

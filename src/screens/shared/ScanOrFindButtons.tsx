@@ -5,17 +5,23 @@ import { Button } from '../../components/Button';
 import { Row } from '../../components/Layout';
 
 interface ScanOrFindButtonsProps {
+  /** Makes Scan the screen's primary button. */
+  isPrimary?: boolean;
   onScan: () => void;
   onFind: () => void;
 }
 
-export function ScanOrFindButtons({ onScan, onFind }: ScanOrFindButtonsProps): ReactNode {
+export function ScanOrFindButtons({
+  isPrimary = false,
+  onScan,
+  onFind,
+}: ScanOrFindButtonsProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm">
       <Button
         fills
-        variant="secondary"
+        variant={isPrimary ? 'primary' : 'secondary'}
         icon="barcode-outline"
         label={t('common.scan')}
         onPress={onScan}

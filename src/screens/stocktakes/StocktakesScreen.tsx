@@ -25,7 +25,7 @@ export function StocktakesScreen(): ReactNode {
   const openStocktake = listPagedItems(stocktakes).find(({ status }) => status === 'open');
   const counting = useAsyncAction(async () => {
     const { id } = openStocktake ?? (await startStocktake.mutateAsync({ branchId: branch.id }));
-    navigation.navigate('StocktakeDetail', { stocktakeId: id });
+    if (navigation.isFocused()) navigation.navigate('StocktakeDetail', { stocktakeId: id });
   });
 
   function renderRow(stocktake: StocktakeSummary): ReactNode {
@@ -51,6 +51,7 @@ export function StocktakesScreen(): ReactNode {
     <Screen
       title={t('stocktakes.title')}
       subtitle={branch.name}
+      query={stocktakes}
       footer={
         stocktakes.data && (
           <>

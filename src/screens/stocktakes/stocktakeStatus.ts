@@ -1,4 +1,6 @@
-import type { StocktakeStatus } from '../../services/generated';
+import Big from 'big.js';
+
+import type { StocktakeRead, StocktakeStatus } from '../../services/generated';
 import type { Tone } from '../../theme';
 
 export const STOCKTAKE_STATUS_TONES: Record<StocktakeStatus, Tone> = {
@@ -6,3 +8,9 @@ export const STOCKTAKE_STATUS_TONES: Record<StocktakeStatus, Tone> = {
   posted: 'success',
   cancelled: 'neutral',
 };
+
+export function getDifferenceKind(stocktake: StocktakeRead): 'none' | 'short' | 'extra' {
+  const value = new Big(stocktake.differenceValue);
+  if (value.eq(0)) return 'none';
+  return value.lt(0) ? 'short' : 'extra';
+}

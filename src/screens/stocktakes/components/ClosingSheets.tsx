@@ -40,6 +40,7 @@ export function PostSheet({
 
 export function CancelSheet({ stocktake, onClose }: ClosingSheetProps): ReactNode {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   const cancellation = useCancelStocktake(stocktake.id);
   return (
     <ConfirmSheet
@@ -48,7 +49,10 @@ export function CancelSheet({ stocktake, onClose }: ClosingSheetProps): ReactNod
       message={t('stocktakes.cancelMessage')}
       confirmLabel={t('stocktakes.cancel')}
       cancelLabel={t('stocktakes.keepCounting')}
-      onConfirm={cancellation.mutateAsync}
+      onConfirm={async () => {
+        await cancellation.mutateAsync();
+        showToast({ message: t('stocktakes.cancelled') });
+      }}
       onClose={onClose}
     />
   );

@@ -6,8 +6,8 @@ import { ChipGroup } from '../../../components/Chip';
 import { useFormatters } from '../../../context/MemberContext';
 import { sumLineQty } from '../../../domain/draftPricing';
 import type { StockTarget } from '../../../domain/stockTargets';
-import { listPagedItems, MAX_PAGE_SIZE } from '../../../hooks/paging';
-import { useSlips } from '../../../hooks/slips';
+import { listPagedItems } from '../../../hooks/paging';
+import { usePendingSlips } from '../../../hooks/slips';
 import { useRecordCount, useRemoveCount, useStoredCount } from '../../../hooks/stocktakes';
 import { useExpectedQty } from '../../../hooks/useExpectedQty';
 import type { StocktakeRead } from '../../../services/generated';
@@ -41,9 +41,7 @@ export function CountSheet({
   const removeCount = useRemoveCount();
   const expectedQty = useExpectedQty(recordedQty, recordCount.error);
   const [isAddition, setIsAddition] = useState(false);
-  const pendingSlips = listPagedItems(
-    useSlips({ branchId: stocktake.branchId, status: 'pending', limit: MAX_PAGE_SIZE }),
-  );
+  const pendingSlips = listPagedItems(usePendingSlips(stocktake.branchId));
   const pendingQty = sumLineQty(
     pendingSlips.flatMap(slip => slip.lines),
     variantId,

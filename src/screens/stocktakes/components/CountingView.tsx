@@ -18,11 +18,12 @@ import { BatchScanner, buildErrorToast } from '../../shared/BatchScanner';
 import { ItemPickerSheet } from '../../shared/ItemPickerSheet';
 import { RollPickerSheet } from '../../shared/RollPickerSheet';
 import { ScanOrFindButtons } from '../../shared/ScanOrFindButtons';
+import { getDifferenceKind } from '../stocktakeStatus';
 import { CancelSheet, PostSheet } from './ClosingSheets';
+import { CountProgress } from './CountProgress';
 import { CountSheet } from './CountSheet';
 import { CountList, UncountedList } from './StocktakeLists';
 import { type StocktakeTab, StocktakeTabs } from './StocktakeTabs';
-import { ProgressCard } from '../../shared/ProgressCard';
 
 type OpenSheet =
   | { name: 'items' | 'post' | 'cancel' }
@@ -110,11 +111,12 @@ export function CountingView({
 
   const header = <CountProgress stocktake={stocktake} />;
   const hasCounts = stocktake.countedCount > 0;
+  const isComplete = hasCounts && stocktake.uncountedCount === 0;
   const footer =
     hasCounts && tab === 'differences' ? (
       <>
         <TotalLine
-          label={t('stocktakes.atCost')}
+          label={t(`stocktakes.differenceValues.${getDifferenceKind(stocktake)}`)}
           caption={t('stocktakes.differenceCount', { count: stocktake.differenceCount })}
           value={formatMoney(stocktake.differenceValue)}
         />
@@ -123,11 +125,16 @@ export function CountingView({
     ) : (
       <>
         <ScanOrFindButtons
+          isPrimary={!isComplete}
           onScan={() => setIsCameraOpen(true)}
           onFind={() => setSheet({ name: 'items' })}
         />
         {hasCounts && (
-          <Button label={t('stocktakes.review')} onPress={() => setTab('differences')} />
+          <Button
+            variant={isComplete ? 'primary' : 'neutral'}
+            label={t('stocktakes.review')}
+            onPress={() => setTab('differences')}
+          />
         )}
       </>
     );
@@ -152,7 +159,7 @@ export function CountingView({
         <CountList
           key={tab}
           stocktakeId={id}
-          onlyDifferences={tab === 'differences'}
+          onlyDifferences={hasCounts && tab === 'differences'}
           header={header}
           outdatedIds={getApiError(posting.error)?.lineIds}
           onCount={askCount}
@@ -166,16 +173,4 @@ export function CountingView({
       />
     </Screen>
   );
-}
-
-function CountProgress({ stocktake }: { stocktake: StocktakeRead }): ReactNode {
-  const { countedCount, uncountedCount } = stocktake;
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const totalCount = countedCount + uncountedCount;
-  const progress = t('stocktakes.progress', {
-    counted: formatNumber(countedCount),
-    total: formatNumber(totalCount),
-  });
-  return <ProgressCard title={progress} completedCount={countedCount} totalCount={totalCount} />;
 }
