@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
@@ -29,7 +29,6 @@ import { DraftFooter } from './components/DraftFooter';
 import { type DraftSheetName, DraftSheets } from './components/DraftSheets';
 import { EditConflictFooter } from './components/EditConflictFooter';
 import { LineSheet, type LineTarget } from './components/LineSheet';
-import { QuickPicks } from './components/QuickPicks';
 import { SearchResults } from './components/SearchResults';
 import { useDraftPricing } from './useDraftPricing';
 import { useDraftSubmission } from './useDraftSubmission';
@@ -71,11 +70,11 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
   const isSearching = search.trim() !== '';
   const lineCount = priced.rows.length;
 
-  function openLine(target: LineTarget): void {
+  const openLine = useCallback((target: LineTarget) => {
     Keyboard.dismiss();
     setSearch('');
     setOpenedLine({ lineId: target.line?.id ?? generateUuid(), target });
-  }
+  }, []);
 
   async function openCode(code: string): Promise<void> {
     const slipId = parseSlipCode(code);
@@ -145,12 +144,11 @@ function SlipBuilder({ catalogue, initialCode }: SlipBuilderProps): ReactNode {
         <SearchResults catalogue={catalogue} search={search} onPick={openLine} />
       ) : (
         <ScrollContent>
-          <QuickPicks catalogue={catalogue} onPick={item => openLine({ item })} />
           <DraftContent
+            catalogue={catalogue}
             priced={priced}
-            hasProducts={catalogue.items.length > 0}
-            refusedLineIds={getApiError(submission.error)?.lineIds ?? []}
-            onEditLine={openLine}
+            refusedLineIds={getApiError(submission.error)?.lineIds}
+            onOpenLine={openLine}
             onOpenSheet={sheet.open}
           />
         </ScrollContent>

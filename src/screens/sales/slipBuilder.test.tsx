@@ -6,6 +6,7 @@ import {
   fillField,
   findControl,
   renderApp,
+  restartApp,
   scanCode,
   tapButton,
   tapChoice,
@@ -92,6 +93,17 @@ test('a target total is sent with the slip', async () => {
   await tapButton('Send to cashier');
 
   expect([...api.slips.values()]).toMatchObject([{ discountTotal: '250.00', total: '5000.00' }]);
+});
+
+test('the total names the tax that is added to the prices', async () => {
+  api.member.branches[0].taxRateIds = ['gst'];
+  api.handle('GET /tax-rates', () => buildPage([{ id: 'gst', percent: '17', inclusive: false }]));
+  api.stock.updateItem(silk.variantId, { taxRateId: 'gst' });
+  await restartApp({ api, devices });
+
+  await addCut(longRoll, '3');
+
+  expect(await screen.findByText('With 510 tax')).toBeOnTheScreen();
 });
 
 test('a held slip can be taken up after another is started', async () => {

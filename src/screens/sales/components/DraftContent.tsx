@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
@@ -7,31 +7,40 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { useFormatters } from '../../../context/MemberContext';
-import { type DraftRow, findMixedDyeLots, type PricedDraft } from '../../../domain/draftPricing';
+import type { Catalogue } from '../../../domain/catalogue';
+import { findMixedDyeLots, type PricedDraft } from '../../../domain/draftPricing';
 import { getItemName } from '../../../domain/items';
 import { useSlipDrafts } from '../../../hooks/slipDrafts';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { sumDecimals } from '../../../utils/decimal';
 import { NoProductsState } from '../../shared/NoProductsState';
 import { DiscountCapBanner } from './DiscountCapBanner';
 import { DraftLineRow } from './DraftLineRow';
 import type { DraftSheetName } from './DraftSheets';
 import { ExchangeBanner } from './ExchangeBanner';
+import type { LineTarget } from './LineSheet';
+import { QuickPicks } from './QuickPicks';
 
 interface DraftContentProps {
+  catalogue: Catalogue;
   priced: PricedDraft;
-  hasProducts: boolean;
-  refusedLineIds: string[];
-  onEditLine: (row: DraftRow) => void;
+  refusedLineIds?: string[] | null;
+  onOpenLine: (target: LineTarget) => void;
   onOpenSheet: (name: DraftSheetName) => void;
 }
 
-export function DraftContent(props: DraftContentProps): ReactNode {
-  const { priced, hasProducts, onOpenSheet } = props;
+/** Memoized, so that opening the sheet for a scan does not render every line again. */
+export const DraftContent = memo(function DraftContent(props: DraftContentProps): ReactNode {
+  const { catalogue, priced, onOpenLine, onOpenSheet } = props;
   const { t } = useTranslation();
   const { draft, heldDrafts } = useSlipDrafts();
-  if (!hasProducts) return <NoProductsState />;
+  // On a short screen, the quick picks would push the lines out of view.
+  const showsLinesFirst = useIsShortScreen() && priced.rows.length > 0;
+  if (catalogue.items.length === 0) return <NoProductsState />;
+  const quickPicks = <QuickPicks catalogue={catalogue} onPick={item => onOpenLine({ item })} />;
   return (
     <>
+      {!showsLinesFirst && quickPicks}
       {draft?.exchangeCredit && <ExchangeBanner credit={draft.exchangeCredit} />}
       {priced.rows.length > 0 ? (
         <DraftLines {...props} />
@@ -52,14 +61,15 @@ export function DraftContent(props: DraftContentProps): ReactNode {
           />
         </RowGroup>
       )}
+      {showsLinesFirst && quickPicks}
     </>
   );
-}
+});
 
 function DraftLines({
   priced,
   refusedLineIds,
-  onEditLine,
+  onOpenLine,
   onOpenSheet,
 }: DraftContentProps): ReactNode {
   const { t } = useTranslation();
@@ -84,8 +94,8 @@ function DraftLines({
           <DraftLineRow
             key={row.line.id}
             row={row}
-            isRefused={refusedLineIds.includes(row.line.id)}
-            onEdit={() => onEditLine(row)}
+            isRefused={refusedLineIds?.includes(row.line.id) ?? false}
+            onEdit={() => onOpenLine(row)}
           />
         ))}
       </RowGroup>
