@@ -32,6 +32,8 @@ import { StockChangedView } from './components/StockChangedView';
 import { TenderPad } from './components/TenderPad';
 import { useSettlement } from './useSettlement';
 
+const FULL_LAYOUT_HEIGHT = 800;
+
 type Props = StaticScreenProps<{ slipId: string; exchangeCredit?: string | null }>;
 
 export function PaymentScreen({ route }: Props): ReactNode {
@@ -52,7 +54,7 @@ interface PaymentViewProps {
 function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatShortAmount } = useFormatters();
-  const isShort = useIsShortScreen();
+  const isShort = useIsShortScreen(FULL_LAYOUT_HEIGHT);
   const settlement = useSettlement(slip);
   const [entry, setEntry] = useState(() => createPaymentEntry(exchangeCredit));
   const [pickedCustomer, setPickedCustomer] = useState<SlipCustomer | null>(null);
@@ -122,6 +124,7 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
         <TenderPad
           total={slip.total}
           entry={entry}
+          isCompact={isShort}
           onChange={setEntry}
           ledgerDetail={
             <LedgerCustomerRow

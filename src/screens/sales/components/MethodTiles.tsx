@@ -10,20 +10,20 @@ import { Touchable } from '../../../components/Touchable';
 import { createThemedStyles } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
 import { getMethodAmount, PAYMENT_METHODS, type PaymentEntry } from '../../../domain/payments';
-import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import type { PaymentMethod } from '../../../services/generated';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
 
 interface MethodTilesProps {
   total: string;
   entry: PaymentEntry;
+  /** One row in place of two. */
+  isCompact: boolean;
   onSelect: (method: PaymentMethod) => void;
 }
 
-/** The payment methods with their amounts: two rows, or one on a short screen. */
-export function MethodTiles({ total, entry, onSelect }: MethodTilesProps): ReactNode {
+/** The payment methods with their amounts. */
+export function MethodTiles({ total, entry, isCompact, onSelect }: MethodTilesProps): ReactNode {
   const styles = useStyles();
-  const isCompact = useIsShortScreen();
   return (
     <Row
       gap={isCompact ? 'xs' : 'sm'}

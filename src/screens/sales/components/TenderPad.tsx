@@ -15,13 +15,20 @@ import { MethodTiles } from './MethodTiles';
 interface TenderPadProps {
   total: string;
   entry: PaymentEntry;
+  isCompact: boolean;
   onChange: (entry: PaymentEntry) => void;
   /** Shown above the keys while khata is chosen. */
   ledgerDetail?: ReactNode;
 }
 
 /** The payment methods, and the keys that type the chosen method's amount. */
-export function TenderPad({ total, entry, onChange, ledgerDetail }: TenderPadProps): ReactNode {
+export function TenderPad({
+  total,
+  entry,
+  isCompact,
+  onChange,
+  ledgerDetail,
+}: TenderPadProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortAmount } = useFormatters();
   const method = entry.activeMethod;
@@ -62,6 +69,7 @@ export function TenderPad({ total, entry, onChange, ledgerDetail }: TenderPadPro
       <MethodTiles
         total={total}
         entry={entry}
+        isCompact={isCompact}
         onSelect={activeMethod => onChange({ ...entry, activeMethod })}
       />
       <Stack gap="sm" style={styles.keys}>
