@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { buildSlip, buildSlipLine } from '../../../dev/api/records';
-import { renderApp, tapButton } from '../../../dev/testing/renderApp';
+import { buildPage, buildSlip, buildSlipLine } from '../../../dev/api/records';
+import { fillField, renderApp, tapButton } from '../../../dev/testing/renderApp';
 
 let api;
 
@@ -24,6 +24,23 @@ test('a discount above the cap is flagged before the payment', async () => {
   await openFromQueue(buildSlip({ lines: [line] }));
 
   expect(screen.getByText("This discount needs a manager's PIN")).toBeOnTheScreen();
+});
+
+test('an owner without a PIN can set one from the approval sheet', async () => {
+  api = new InMemoryApi({ role: 'owner' });
+  const approvers = [];
+  api.refuse('POST /slips/{id}/settle', 409, 'discount_cap_exceeded');
+  api.handle('GET /approvers', () => buildPage(approvers));
+  api.handle('PUT /members/me/pin', () => approvers.push(api.member));
+  await openFromQueue(buildSlip());
+  await tapButton('Exact cash');
+
+  await tapButton('Set my PIN');
+  await fillField('New PIN', '4321');
+  await fillField('Current password', 'correct-password');
+  await tapButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Approve' })).toBeOnTheScreen();
 });
 
 describe('after a settlement fails with stock_changed', () => {

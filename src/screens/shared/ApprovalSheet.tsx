@@ -19,6 +19,7 @@ import { useApprovers } from '../../hooks/approvers';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { Approval, ApproverRead } from '../../services/generated';
 import { spacing } from '../../theme';
+import { SetPinSheet } from './SetPinSheet';
 
 const MIN_PIN_LENGTH = 4;
 const MAX_PIN_LENGTH = 6;
@@ -46,7 +47,8 @@ export function ApprovalSheet({
   const styles = useStyles();
   const query = useApprovers(branchId);
   const approvers = query.data?.filter(canApprove) ?? [];
-  const [selectedId, setSelectedId] = useState(useMember().member.id);
+  const { member, hasPermission } = useMember();
+  const [selectedId, setSelectedId] = useState(member.id);
   const [pin, setPin] = useState('');
   const approver = approvers.find(({ id }) => id === selectedId) ?? approvers[0];
   const approval = useAsyncAction(async (memberId: string) => {
@@ -66,10 +68,9 @@ export function ApprovalSheet({
     return (
       <Sheet {...sheetProps}>
         {query.data ? (
-          <EmptyState
-            icon="key-outline"
-            title={t(query.data.length > 0 ? 'approval.noOtherPin' : 'approval.noPin')}
-            message={t('approval.noPinHint')}
+          <NoApproverState
+            hasExcludedApprovers={query.data.length > 0}
+            canSetOwnPin={hasPermission('approve') && canApprove(member)}
           />
         ) : (
           <QueryFallback query={query} />
@@ -120,6 +121,28 @@ export function ApprovalSheet({
         ))}
       </Row>
     </Sheet>
+  );
+}
+
+interface NoApproverStateProps {
+  hasExcludedApprovers: boolean;
+  canSetOwnPin: boolean;
+}
+
+function NoApproverState({ hasExcludedApprovers, canSetOwnPin }: NoApproverStateProps): ReactNode {
+  const { t } = useTranslation();
+  const [isSettingPin, setIsSettingPin] = useState(false);
+  const setPinAction = { label: t('approval.setOwnPin'), onPress: () => setIsSettingPin(true) };
+  return (
+    <>
+      <EmptyState
+        icon="key-outline"
+        title={t(hasExcludedApprovers ? 'approval.noOtherPin' : 'approval.noPin')}
+        message={t(canSetOwnPin ? 'approval.setOwnPinHint' : 'approval.noPinHint')}
+        actions={canSetOwnPin ? [setPinAction] : undefined}
+      />
+      {isSettingPin && <SetPinSheet onClose={() => setIsSettingPin(false)} />}
+    </>
   );
 }
 
