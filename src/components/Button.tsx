@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { type ColorName, CONTROL_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -42,6 +43,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
   const { fill, text } = VARIANT_COLORS[variant];
+  // A button that shares a narrow row needs its whole width for the label.
+  const hidesIcon = (useIsNarrowScreen() && fills) || isLoading;
   return (
     <Touchable
       label={label}
@@ -57,7 +60,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={text} />}
+      {icon && !hidesIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={text} />}
       <AppText preset={isCompact ? 'control' : 'button'} color={text} align="center">
         {label}
       </AppText>

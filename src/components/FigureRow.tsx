@@ -16,7 +16,7 @@ export function FigureRow({
 }: ViewProps & { figure: ReactNode }): ReactNode {
   const flexBasis = MIN_LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   return (
-    <Row wraps justify="flex-end" style={[styles.row, style]} {...props}>
+    <Row wraps gap="none" justify="flex-end" style={[styles.row, style]} {...props}>
       <View style={[styles.label, { flexBasis }]}>{children}</View>
       {figure ? <View style={styles.figure}>{figure}</View> : null}
     </Row>

@@ -22,7 +22,7 @@ export function Stack({
   ...props
 }: LayoutProps): ReactNode {
   const layoutStyle: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flexWrap: wraps ? 'wrap' : 'nowrap',

@@ -66,7 +66,7 @@ export function ListRow(props: ListRowProps): ReactNode {
         <Stack fills style={styles.lines}>
           {description}
           {figure ? (
-            <Row wraps justify="space-between" style={styles.figureLine}>
+            <Row wraps gap="none" justify="space-between" style={styles.figureLine}>
               {figure}
             </Row>
           ) : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsShortScreen } from '../hooks/useIsShortScreen';
+import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Row } from './Layout';
 
@@ -24,7 +25,7 @@ export function NumberDisplay({
 }: NumberDisplayProps): ReactNode {
   const isSmall = useIsShortScreen() || text.length > MAX_LARGE_LENGTH;
   return (
-    <Row wraps justify="space-between" aria-live="polite" style={styles.row}>
+    <Row wraps gap="none" justify="space-between" aria-live="polite" style={styles.row}>
       <Row gap="xs" align="baseline" style={styles.number}>
         <AppText
           preset={isSmall ? 'amount' : 'display'}
@@ -51,6 +52,6 @@ export function NumberDisplay({
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: 0 },
+  row: { columnGap: spacing.md },
   number: { flexShrink: 1 },
 });

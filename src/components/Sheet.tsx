@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 
 const MAX_LARGE_LENGTH = 40;
+/** With less height above the keyboard, the title and subtitle take one line each. */
+const MIN_WRAPPING_HEIGHT = 440;
 const EXIT_DURATION_MS = 140;
 const SLIDE_DISTANCE = 280;
 const DRAG_START_DISTANCE = 8;
@@ -47,6 +49,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   // On a short screen, an item's long name must leave room for a number pad.
   const titleLineCount = useIsShortScreen() && leading ? 2 : 4;
+  const [isHeaderCompact, setIsHeaderCompact] = useState(false);
   const progress = useEntrance();
   const dragOffset = useSharedValue(0);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -84,7 +87,12 @@ export function Sheet(props: SheetProps): ReactNode {
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={styles.backdrop} />
       </Animated.View>
-      <View style={[styles.frame, { paddingTop: insets.top + spacing.md }]}>
+      <View
+        onLayout={event =>
+          setIsHeaderCompact(event.nativeEvent.layout.height < MIN_WRAPPING_HEIGHT)
+        }
+        style={[styles.frame, { paddingTop: insets.top + spacing.md }]}
+      >
         <Animated.View
           onAccessibilityEscape={dismissSheet}
           style={[
@@ -103,12 +111,16 @@ export function Sheet(props: SheetProps): ReactNode {
                   <AppText
                     role="heading"
                     preset={leading || title.length > MAX_LARGE_LENGTH ? 'section' : 'title'}
-                    numberOfLines={titleLineCount}
+                    numberOfLines={isHeaderCompact ? 1 : titleLineCount}
                   >
                     {title}
                   </AppText>
                   {subtitle ? (
-                    <AppText preset="caption" color="textSecondary">
+                    <AppText
+                      preset="caption"
+                      color="textSecondary"
+                      numberOfLines={isHeaderCompact ? 1 : undefined}
+                    >
                       {subtitle}
                     </AppText>
                   ) : null}
