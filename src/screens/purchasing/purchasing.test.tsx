@@ -50,14 +50,13 @@ async function enterRoll(meters) {
   await tapButton('Next');
 }
 
-async function openEntry(entry, title) {
+async function openSupplier(entry) {
   const api = createApi('manager');
   api.handle('GET /suppliers/{id}/entries', () => buildPage([entry]));
   api.handle('GET /supplier-entries/{id}', () => entry);
   await renderApp(api);
   await tapButton('Purchases');
   await tapButton('Chenab Mills');
-  await tapButton(title);
 }
 
 test('entered rolls survive a restart', async () => {
@@ -113,14 +112,17 @@ test('a payment above the payable is sent only after confirmation', async () => 
 
 test("another branch's delivery opens as an entry instead of a receipt", async () => {
   const receiptFields = { receiptId: 'receipt-1', receiptNumber: 7, branchId: 'other-branch' };
+  await openSupplier(buildEntry({ type: 'receipt', ...receiptFields }));
 
-  await openEntry(buildEntry({ type: 'receipt', ...receiptFields }), 'Received · GRN 7');
+  await tapButton('Received · GRN 7');
 
   expect(await screen.findByText('Entered by')).toBeOnTheScreen();
 });
 
 test('a negative payable is shown as an advance', async () => {
-  await openEntry(buildEntry({ type: 'payment', payableAfter: '-200.00' }), 'Paid in cash');
+  await openSupplier(buildEntry({ type: 'payment', payableAfter: '-200.00' }));
+
+  await tapButton('Paid in cash');
 
   expect(await screen.findByText('Rs 200 advance')).toBeOnTheScreen();
 });
@@ -133,4 +135,12 @@ test('the supplier picker searches for Urdu digits as Latin ones', async () => {
   await fillField('Name or phone', '۰۴۱');
 
   await waitFor(() => expect(api.listRequests('GET /suppliers').at(-1).query.search).toBe('041'));
+});
+
+test('an entry that was corrected without a replacement is marked as reversed', async () => {
+  const entry = buildEntry({ type: 'payment', correction: { replacementId: null } });
+
+  await openSupplier(entry);
+
+  expect(await screen.findByText('Reversed')).toBeOnTheScreen();
 });

@@ -15,6 +15,7 @@ import type {
 } from '../../../services/generated';
 import type { Tone } from '../../../theme';
 import { joinParts } from '../../../utils/formatters';
+import { useCorrectionBadge } from '../useCorrectionBadge';
 
 const STATUS_TONES: Record<PurchaseOrderStatus, Tone> = {
   draft: 'neutral',
@@ -31,7 +32,8 @@ export function useOrderBadge({ status }: PurchaseOrderSummary): BadgeProps {
 
 export function useReceiptBadge(receipt: GoodsReceiptSummary): BadgeProps | false {
   const { t } = useTranslation();
-  if (receipt.correction) return { tone: 'warning', label: t('corrections.corrected') };
+  const correctionBadge = useCorrectionBadge(receipt.correction);
+  if (correctionBadge) return correctionBadge;
   return receipt.revision > 0 && { label: t('corrections.replacement') };
 }
 

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { SupplierEntryRead, SupplierEntryType } from '../../../services/generated';
 import type { Tone } from '../../../theme';
 import { joinParts } from '../../../utils/formatters';
+import { useCorrectionBadge } from '../useCorrectionBadge';
 
 const TYPE_ICONS: Record<SupplierEntryType, { icon: IconName; tone: Tone }> = {
   opening: { icon: 'book-outline', tone: 'brand' },
@@ -29,7 +30,6 @@ export function useIsOwnEntry({ branchId }: SupplierEntryRead): boolean {
 }
 
 export function EntryRow({ entry }: { entry: SupplierEntryRead }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatAmountChange, formatDay, formatShortAmount } = useFormatters();
   // The server refuses another branch's receipt, but not its entry.
@@ -41,7 +41,7 @@ export function EntryRow({ entry }: { entry: SupplierEntryRead }): ReactNode {
       subtitle={joinParts(formatDay(entry.businessDate), entry.reference)}
       value={formatAmountChange(entry.payableChange)}
       valueCaption={formatShortAmount(entry.payableAfter)}
-      badge={entry.correction && { tone: 'warning', label: t('corrections.corrected') }}
+      badge={useCorrectionBadge(entry.correction)}
       onPress={() =>
         receiptId
           ? navigation.push('GoodsReceipt', { receiptId })

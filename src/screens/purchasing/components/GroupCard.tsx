@@ -58,15 +58,18 @@ export function GroupCard({ group, onPress, onEntryPress }: GroupCardProps): Rea
     };
   }
 
+  const badge = getBadge();
+  // A badge and the icon together would squeeze the item's name.
+  const showsEditIcon = onPress !== undefined && !badge;
   return (
     <RowGroup>
       <ListRow
         leading={<Swatch item={item} />}
         title={getItemName(item)}
         subtitle={getSubtitle()}
-        value={isEmpty ? undefined : formatShortAmount(sumCost([group]))}
-        badge={getBadge()}
-        trailing={onPress && <Icon name="create-outline" size={18} color="textSecondary" />}
+        value={isEmpty || cost === '' ? undefined : formatShortAmount(sumCost([group]))}
+        badge={badge}
+        trailing={showsEditIcon && <Icon name="create-outline" size={18} color="textSecondary" />}
         onPress={onPress}
       />
       {hasRolls && !isEmpty && (
