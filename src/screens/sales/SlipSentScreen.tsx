@@ -25,8 +25,22 @@ export function SlipSentScreen({ route }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatMoney } = useFormatters();
+  const footer = (
+    <>
+      {stored && stored.total !== quotedTotal && (
+        <Banner
+          title={t('sales.priceChanged')}
+          message={t('sales.priceChangedHint', {
+            quoted: formatMoney(quotedTotal),
+            total: formatMoney(stored.total),
+          })}
+        />
+      )}
+      <NextSlipButtons />
+    </>
+  );
   return (
-    <Screen footer={<NextSlipButtons />}>
+    <Screen footer={footer}>
       <ScrollContent>
         {stored ? (
           <Stack gap="lg" justify="center" fills>
@@ -43,15 +57,6 @@ export function SlipSentScreen({ route }: Props): ReactNode {
             <AppText color="textSecondary" align="center">
               {t('sales.sentHint')}
             </AppText>
-            {stored.total !== quotedTotal && (
-              <Banner
-                title={t('sales.priceChanged')}
-                message={t('sales.priceChangedHint', {
-                  quoted: formatMoney(quotedTotal),
-                  total: formatMoney(stored.total),
-                })}
-              />
-            )}
           </Stack>
         ) : (
           <EmptyState

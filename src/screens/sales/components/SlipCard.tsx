@@ -40,17 +40,17 @@ export function SlipCard({
       onPress={onPress}
     >
       <Card>
-        <Row>
-          <Stack gap="none" fills>
+        <Stack gap="none">
+          <Row justify="space-between">
             <AppText preset="section">{title}</AppText>
-            <AppText preset="caption" color="textSecondary" numberOfLines={1}>
-              {subtitle}
+            <AppText preset="metric" shrinksToFit style={styles.total}>
+              {formatShortMoney(total)}
             </AppText>
-          </Stack>
-          <AppText preset="metric" shrinksToFit style={styles.total}>
-            {formatShortMoney(total)}
+          </Row>
+          <AppText preset="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle}
           </AppText>
-        </Row>
+        </Stack>
         <Row gap="sm" justify="space-between" wraps>
           <Row gap="sm" style={styles.contents}>
             <Row gap="xs">
