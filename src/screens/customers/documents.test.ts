@@ -1,4 +1,5 @@
 import { buildBranch, buildMember } from '../../../dev/api/records';
+import { isolateLeftToRight } from '../../locales/bidi';
 import { buildAgingDocument, buildStatementDocument } from './documents';
 
 const { business } = buildMember('owner');
@@ -46,19 +47,30 @@ test('a statement shows a negative balance as an advance', () => {
   expect(rows[1].at(-1)).toBe('200.00 advance');
 });
 
-test('the past due report sums each bucket over all customers', () => {
-  const row = {
-    name: 'Ayesha',
-    notYetDue: '1',
-    days0To30: '2',
-    days31To60: '3',
-    days61To90: '4',
-    daysOver90: '5',
-    overdueAmount: '14',
-    total: '15',
-  };
+const AGING_ROW = {
+  name: 'عائشہ',
+  phone: '0300 1234567',
+  notYetDue: '1',
+  days0To30: '2',
+  days31To60: '3',
+  days61To90: '4',
+  daysOver90: '5',
+  overdueAmount: '14',
+  total: '15',
+};
 
-  const { rows } = buildAgingDocument({ basis: 'due_date', rows: [row, row] }, business, 'en');
+function buildPastDueRows(rows) {
+  return buildAgingDocument({ basis: 'due_date', rows }, business, 'en').rows;
+}
+
+test('the past due report sums each bucket over all customers', () => {
+  const rows = buildPastDueRows([AGING_ROW, AGING_ROW]);
 
   expect(rows.at(-1)).toEqual(['Total', '2', '4', '6', '8', '10', '30']);
+});
+
+test('a phone number under an Urdu name runs left to right', () => {
+  const [[customerCell]] = buildPastDueRows([AGING_ROW]);
+
+  expect(customerCell).toContain(isolateLeftToRight(AGING_ROW.phone));
 });

@@ -3,6 +3,7 @@ import Big from 'big.js';
 
 import type { TableDocument } from '../../domain/html';
 import { createReceiptLocale, type ReceiptLocale } from '../../domain/receipt';
+import { isolateDigitGroups } from '../../locales/bidi';
 import type {
   AgingBasis,
   AgingRowRead,
@@ -122,7 +123,7 @@ export function buildAgingDocument(
     ],
     rows: [
       ...rows.map(row => [
-        `${row.name}\n${row.phone}`,
+        `${row.name}\n${isolateDigitGroups(row.phone)}`,
         ...fields.map(field => format.formatShortAmount(row[field])),
       ]),
       [t('common.total'), ...fields.map(field => format.formatShortAmount(sumField(field)))],
