@@ -16,8 +16,8 @@ import { useFormatters, useMember } from '../../context/MemberContext';
 import { useLedgerEntry } from '../../hooks/ledger';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LedgerEntryDetailRead } from '../../services/generated';
+import { AmountCard } from '../shared/AmountCard';
 import { ReceiptActions } from '../shared/ReceiptActions';
-import { BalanceCard } from './components/BalanceCard';
 import { getEntryTitle } from './ledgerText';
 import { useRepaymentReceipt } from './useRepaymentReceipt';
 
@@ -43,6 +43,7 @@ export function LedgerEntryScreen({ route }: StaticScreenProps<{ entryId: string
 function RepaymentDetail({ entry }: EntryProps): ReactNode {
   const { t } = useTranslation();
   const { member, hasPermission } = useMember();
+  const { formatShortMoney } = useFormatters();
   const { receipt, fileName } = useRepaymentReceipt(entry);
   const isOwnBranch = member.branchIds.some(branchId => branchId === entry.branchId);
   const canCorrect = hasPermission('correct_entries') && isOwnBranch && !entry.correction;
@@ -59,7 +60,7 @@ function RepaymentDetail({ entry }: EntryProps): ReactNode {
     >
       <ScrollContent isRefreshable>
         <CorrectionBanners entry={entry} />
-        <BalanceCard label={t('customers.amountReceived')} amount={entry.amount} />
+        <AmountCard label={t('customers.amountReceived')} amount={formatShortMoney(entry.amount)} />
         <ReceiptView receipt={receipt} />
       </ScrollContent>
     </Screen>
@@ -69,7 +70,7 @@ function RepaymentDetail({ entry }: EntryProps): ReactNode {
 function EntryDetail({ entry }: EntryProps): ReactNode {
   const { t } = useTranslation();
   const { hasPermission } = useMember();
-  const { formatFullDate, formatDateTime } = useFormatters();
+  const { formatFullDate, formatDateTime, formatShortMoney } = useFormatters();
   const amount = new Big(entry.amount);
   const isOpeningBalance = entry.type === 'charge' && !entry.slipId;
   const canCorrect = isOpeningBalance && hasPermission('manage_credit') && !entry.correction;
@@ -81,9 +82,9 @@ function EntryDetail({ entry }: EntryProps): ReactNode {
     >
       <ScrollContent isRefreshable>
         <CorrectionBanners entry={entry} />
-        <BalanceCard
+        <AmountCard
           label={t(amount.lt(0) ? 'customers.paidInAdvance' : 'common.amount')}
-          amount={amount.abs()}
+          amount={formatShortMoney(amount.abs())}
         />
         <RowGroup>
           <ValueRow label={t('common.date')} value={formatFullDate(entry.businessDate)} />

@@ -27,7 +27,7 @@ import { AMOUNT_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
 import type { CustomerAccountRead, RepaymentMethod } from '../../services/generated';
 import { isPositive } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
-import { formatBalance } from './ledgerText';
+import { buildOverdueBadge, formatBalance } from './ledgerText';
 import { useRepayment } from './useRepayment';
 
 export function RepaymentScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
@@ -110,16 +110,13 @@ function BalanceRow({ customer }: { customer: CustomerAccountRead }): ReactNode 
   const { t } = useTranslation();
   const { formatShortMoney } = useFormatters();
   const balance = new Big(customer.balance);
-  const overdueLabel = t('customers.amountOverdue', {
-    amount: formatShortMoney(customer.overdueAmount),
-  });
   return (
     <RowGroup>
       <ListRow
         icon="book-outline"
         title={t(balance.lt(0) ? 'customers.paidInAdvance' : 'customers.owesYou')}
         value={formatShortMoney(balance.abs())}
-        badge={isPositive(customer.overdueAmount) && { tone: 'danger', label: overdueLabel }}
+        badge={buildOverdueBadge(customer.overdueAmount, t, formatShortMoney)}
       />
     </RowGroup>
   );

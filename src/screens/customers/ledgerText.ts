@@ -2,6 +2,7 @@
 import Big, { type BigSource } from 'big.js';
 import type { TFunction } from 'i18next';
 
+import type { BadgeProps } from '../../components/Badge';
 import type { LedgerEntryDetailRead, LedgerRowRead } from '../../services/generated';
 
 type LedgerEntry = LedgerEntryDetailRead | LedgerRowRead;
@@ -33,4 +34,15 @@ export function formatBalance(
   const value = new Big(balance);
   const amount = formatAmount(value.abs());
   return value.lt(0) ? t('customers.amountInAdvance', { amount }) : amount;
+}
+
+/** Returns false if nothing is overdue. */
+export function buildOverdueBadge(
+  overdueAmount: BigSource,
+  t: TFunction,
+  formatAmount: (amount: Big) => string,
+): BadgeProps | false {
+  const value = new Big(overdueAmount);
+  const label = t('customers.amountOverdue', { amount: formatAmount(value) });
+  return value.gt(0) && { tone: 'danger', label };
 }

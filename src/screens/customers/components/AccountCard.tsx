@@ -3,21 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Layout';
+import { Row, Stack } from '../../../components/Layout';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { useFormatters } from '../../../context/MemberContext';
 import type { CustomerAccountRead } from '../../../services/generated';
-import { BalanceCard } from './BalanceCard';
+import { AmountCard } from '../../shared/AmountCard';
+import { buildOverdueBadge } from '../ledgerText';
 
 export function AccountCard({ customer }: { customer: CustomerAccountRead }): ReactNode {
   const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
   const balance = new Big(customer.balance);
   const creditLimit = new Big(customer.creditLimit);
   return (
-    <BalanceCard
+    <AmountCard
       label={t(balance.lt(0) ? 'customers.paidInAdvance' : 'customers.owesYou')}
-      amount={balance.abs()}
-      overdueAmount={customer.overdueAmount}
+      amount={formatShortMoney(balance.abs())}
+      badge={buildOverdueBadge(customer.overdueAmount, t, formatShortMoney)}
     >
       {creditLimit.gt(0) ? (
         <CreditUsage balance={balance} creditLimit={creditLimit} />
@@ -26,7 +28,7 @@ export function AccountCard({ customer }: { customer: CustomerAccountRead }): Re
           {t('customers.noCredit')}
         </AppText>
       )}
-    </BalanceCard>
+    </AmountCard>
   );
 }
 
@@ -36,7 +38,7 @@ function CreditUsage({ balance, creditLimit }: { balance: Big; creditLimit: Big 
   const isOverLimit = balance.gt(creditLimit);
   const amount = formatShortMoney(creditLimit.minus(balance).abs());
   return (
-    <>
+    <Stack gap="sm">
       <ProgressBar
         label={t('customers.limitUsed')}
         fraction={balance.div(creditLimit).toNumber()}
@@ -50,6 +52,6 @@ function CreditUsage({ balance, creditLimit }: { balance: Big; creditLimit: Big 
           {t(isOverLimit ? 'customers.overLimit' : 'customers.available', { amount })}
         </AppText>
       </Row>
-    </>
+    </Stack>
   );
 }
