@@ -70,6 +70,16 @@ test('the list says in words that a drawer was short', async () => {
   expect(await screen.findByText('50 short')).toBeOnTheScreen();
 });
 
+test("the list leads to the member's own open shift", async () => {
+  api.handle('GET /shifts/current', () => ({ shift: OPEN_SHIFT, expectedFloat: null }));
+  api.handle(`GET /shifts/${OPEN_SHIFT.id}`, () => OPEN_SHIFT);
+  await showShiftList([OPEN_SHIFT]);
+
+  await tapButton('Go to your shift');
+
+  expect(await findControl('button', 'Count and close')).toBeOnTheScreen();
+});
+
 test('a refetched float does not replace the typed one', async () => {
   api.refuse('POST /shifts', 409, 'branch_inactive');
   await showShiftList([]);

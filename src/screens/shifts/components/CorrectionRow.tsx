@@ -20,16 +20,16 @@ export function CorrectionRow({ correction }: { correction: CorrectionRead }): R
       ? () => navigation.navigate('SupplierEntry', { entryId: originalId })
       : undefined,
   };
-  const attribution = joinParts(
-    formatDateTime(correction.at),
-    t('common.byName', { name: correction.createdByName }),
-  );
   return (
     <ListRow
       icon="create-outline"
       tone="warning"
       title={correction.subject}
-      subtitle={`${correction.reason}\n${attribution}`}
+      subtitle={joinParts(
+        correction.reason,
+        formatDateTime(correction.at),
+        t('common.byName', { name: correction.createdByName }),
+      )}
       value={newAmount === null ? t('shifts.reversed') : formatShortAmount(newAmount)}
       valueCaption={t('corrections.was', { value: formatShortAmount(correction.oldAmount) })}
       onPress={openersByKind[correction.kind]}

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useFormatters, useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ShiftRead } from '../../../services/generated';
+import { joinParts } from '../../../utils/formatters';
 import { describeTimeSpan, getCountOutcome, OUTCOME_TONES } from '../statement';
 
 const STATUS_TONES = { open: 'success', closed: 'warning' } as const;
@@ -31,7 +32,7 @@ export function ShiftRow({ shift, showsBranch = false }: ShiftRowProps): ReactNo
     <ListRow
       leading={<Avatar name={shift.cashierName} />}
       title={shift.cashierName}
-      subtitle={showsBranch ? `${getBranch(shift.branchId).name}\n${timeSpan}` : timeSpan}
+      subtitle={joinParts(timeSpan, showsBranch && getBranch(shift.branchId).name)}
       value={status === 'open' ? slipCountText : t(`shifts.differences.${outcome}`, { amount })}
       valueColor={status === 'open' ? 'textPrimary' : OUTCOME_TONES[outcome]}
       valueCaption={status === 'approved' ? slipCountText : undefined}
