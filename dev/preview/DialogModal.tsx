@@ -11,6 +11,8 @@ export function DialogModal(props: ModalComponentProps): ReactNode {
   // The content mounts once the dialog is open, since `autoFocus` fails in a closed one.
   const [isOpen, setIsOpen] = useState(false);
   const openDialog = useCallback((dialog: HTMLDialogElement) => {
+    // `close` would give a field its focus back without a caret, and it would then ignore keys.
+    if (document.activeElement instanceof HTMLInputElement) document.activeElement.blur();
     dialog.showModal();
     setIsOpen(true);
     return () => dialog.close();
