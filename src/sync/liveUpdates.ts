@@ -52,7 +52,7 @@ export class LiveUpdates {
     if (message.type === 'ready') {
       this.reconnectDelay = MIN_RECONNECT_DELAY_MS;
       // Events may have been missed while there was no socket.
-      void this.queryClient.invalidateQueries();
+      void this.repeatInitialFetches(this.queryClient.invalidateQueries());
     }
   }
 
@@ -61,8 +61,20 @@ export class LiveUpdates {
     this.staleTopics.add(topic);
     if (this.refetchingTopics.has(topic)) return;
     this.refetchingTopics.add(topic);
-    while (this.staleTopics.delete(topic)) await invalidateTopic(this.queryClient, topic);
+    while (this.staleTopics.delete(topic)) {
+      await this.repeatInitialFetches(invalidateTopic(this.queryClient, topic));
+    }
     this.refetchingTopics.delete(topic);
+  }
+
+  /** `invalidation` does not restart a query's initial fetch, which can predate the change. */
+  private async repeatInitialFetches(invalidation: Promise<void>): Promise<void> {
+    const queries = this.queryClient.getQueryCache().findAll({
+      fetchStatus: 'fetching',
+      predicate: ({ state }) => state.isInvalidated && state.data === undefined,
+    });
+    await invalidation;
+    await this.queryClient.invalidateQueries({ predicate: query => queries.includes(query) });
   }
 
   private restartSilenceTimer(): void {
