@@ -20,7 +20,6 @@ import { useCatalogue } from '../../hooks/catalogue';
 import { useCodeLookup } from '../../hooks/useCodeLookup';
 import { useSheet } from '../../hooks/useSheet';
 import type { CatalogueItem } from '../../services/generated';
-import { joinParts } from '../../utils/formatters';
 import { BatchScanner } from '../shared/BatchScanner';
 import { ItemPickerSheet } from '../shared/ItemPickerSheet';
 import { CopiesSheet } from './components/CopiesSheet';
@@ -67,7 +66,8 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
     if (!lookup.match) return { tone: 'danger', message: lookup.message };
     addCopies([getTargetId(lookup.match)]);
     const { item, roll } = lookup.match;
-    return { message: t('labels.added', { name: joinParts(getItemName(item), roll?.rollNo) }) };
+    const name = roll ? t('common.roll', { rollNo: roll.rollNo }) : getItemName(item);
+    return { message: t('labels.added', { name }) };
   }
 
   function addItem(item: CatalogueItem): void {
@@ -128,6 +128,7 @@ export function LabelsScreen({ route }: StaticScreenProps<LabelsParams | undefin
     <Screen
       title={t('labels.title')}
       subtitle={getBranch(branchId).name}
+      query={catalogue}
       actions={[
         { icon: 'barcode-outline', label: t('common.scan'), onPress: () => sheet.open('camera') },
       ]}

@@ -47,18 +47,18 @@ export function BranchPriceSheet(props: BranchPriceSheetProps): ReactNode {
     return true;
   }
 
-  const title = t('catalogue.branchPriceTitle', { branch: getBranch(branchId).name });
+  const priceLabel = t('catalogue.branchPriceTitle', { branch: getBranch(branchId).name });
   if (!product && !productQuery.isLoading) {
     return (
-      <Sheet title={title} onClose={onClose}>
+      <Sheet title={priceLabel} onClose={onClose}>
         <QueryFallback query={productQuery} />
       </Sheet>
     );
   }
   return (
     <FormSheet
-      title={title}
-      subtitle={joinParts(product?.name, variant?.color, variant?.size)}
+      title={product ? joinParts(product.name, variant?.color, variant?.size) : t('stock.price')}
+      subtitle={priceLabel}
       leading={<Swatch item={variant ?? {}} />}
       form={form}
       submitLabel={t('common.save')}

@@ -43,11 +43,11 @@ export function AddRollSheet({ item, branchId, onClose }: AddRollSheetProps): Re
   });
   return (
     <FormSheet
-      title={t('stock.add.meter')}
-      subtitle={getItemName(item)}
+      title={getItemName(item)}
+      subtitle={t('stock.add.meter')}
       leading={<Swatch item={item} />}
       form={form}
-      submitLabel={t('common.save')}
+      submitLabel={t('stock.addToStock')}
       onClose={onClose}
       onSubmit={async values => {
         const unitCost = values.unitCost || null;

@@ -30,8 +30,8 @@ export function AdjustmentSheet(props: AdjustmentSheetProps): ReactNode {
   if (reason) return <WriteOffSheet {...props} reason={reason} />;
   return (
     <Sheet
-      title={t('stock.adjustTitle')}
-      subtitle={getItemName(item)}
+      title={getItemName(item)}
+      subtitle={t('stock.adjustTitle')}
       leading={<Swatch item={item} />}
       onClose={props.onClose}
     >

@@ -48,8 +48,11 @@ export function WriteOffSheet({ branchId, stock, reason, onClose }: WriteOffShee
   return (
     <FormSheet
       isDestructive
-      title={t(`stock.reasons.${reason}.title`)}
-      subtitle={joinParts(getItemName(stock.item), t('sales.qtyLeft', { qty: availableText }))}
+      title={getItemName(stock.item)}
+      subtitle={joinParts(
+        t(`stock.reasons.${reason}.title`),
+        t('sales.qtyLeft', { qty: availableText }),
+      )}
       leading={<Swatch item={stock.item} />}
       form={form}
       submitLabel={t('stock.writeOff')}

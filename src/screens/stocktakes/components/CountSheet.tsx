@@ -11,7 +11,6 @@ import { usePendingSlips } from '../../../hooks/slips';
 import { useRecordCount, useRemoveCount, useStoredCount } from '../../../hooks/stocktakes';
 import { useExpectedQty } from '../../../hooks/useExpectedQty';
 import type { StocktakeRead } from '../../../services/generated';
-import { joinParts } from '../../../utils/formatters';
 import { QtySheet } from '../../shared/QtySheet';
 import { useDescribeDifference } from '../../shared/useDescribeDifference';
 
@@ -52,14 +51,7 @@ export function CountSheet({
     <QtySheet
       allowsZero
       target={target}
-      subtitle={joinParts(
-        t('stock.recordedQty', { qty: formatQty(expectedQty, unit) }),
-        storedCount &&
-          t('stocktakes.countedBy', {
-            qty: formatQty(storedCount.qty, unit),
-            name: storedCount.countedByName,
-          }),
-      )}
+      subtitle={t('stock.recordedQty', { qty: formatQty(expectedQty, unit) })}
       initialQty={rollId && recordedQty}
       describeQty={qty =>
         describeDifference(
@@ -77,6 +69,14 @@ export function CountSheet({
       {pendingQty.gt(0) && (
         <AppText preset="caption" color="warning">
           {t('stocktakes.includePending', { qty: formatQty(pendingQty, unit) })}
+        </AppText>
+      )}
+      {storedCount && (
+        <AppText preset="caption" color="textSecondary">
+          {t('stocktakes.countedBy', {
+            qty: formatQty(storedCount.qty, unit),
+            name: storedCount.countedByName,
+          })}
         </AppText>
       )}
       {storedCount && !rollId && (

@@ -41,7 +41,7 @@ export function CountingView({
   const { id, number, branchId } = stocktake;
   const { t } = useTranslation();
   const { getBranch } = useMember();
-  const { formatMoney, formatQty } = useFormatters();
+  const { formatShortMoney, formatQty } = useFormatters();
   const showToast = useShowToast();
   const lookUpCode = useCodeLookup(branchId);
   const recordCount = useRecordCount(id);
@@ -117,8 +117,7 @@ export function CountingView({
       <>
         <TotalLine
           label={t(`stocktakes.differenceValues.${getDifferenceKind(stocktake)}`)}
-          caption={t('stocktakes.differenceCount', { count: stocktake.differenceCount })}
-          value={formatMoney(stocktake.differenceValue)}
+          value={formatShortMoney(stocktake.differenceValue)}
         />
         <Button label={t('stocktakes.post')} onPress={() => setSheet({ name: 'post' })} />
       </>

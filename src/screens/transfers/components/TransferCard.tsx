@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Card, Divider } from '../../../components/Card';
+import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Layout';
 import { useFormatters } from '../../../context/MemberContext';
@@ -59,7 +59,6 @@ export function TransferCard({ transfer }: { transfer: TransferRead }): ReactNod
           </Stack>
         </Row>
       )}
-      <Divider />
       <Stack gap="sm">
         {steps.map(
           ({ step, name, at }) =>
