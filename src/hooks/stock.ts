@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useMember } from '../context/MemberContext';
+import { omitOffsettingReturns } from '../domain/stockHistory';
 import {
   adjustStock,
   createRoll,
@@ -31,7 +32,11 @@ export function useVariantMovements(
   branchId: string,
   variantId: string,
 ): PagedQuery<StockMovementRead> {
-  return usePagedQuery(listVariantMovementsInfiniteOptions({ query: { branchId, variantId } }));
+  const query = usePagedQuery(
+    listVariantMovementsInfiniteOptions({ query: { branchId, variantId } }),
+  );
+  if (!query.data) return query;
+  return { ...query, data: { ...query.data, pages: omitOffsettingReturns(query.data.pages) } };
 }
 
 export function useCreateRoll(): ApiMutation<RollCreate, RollRead> {

@@ -87,12 +87,43 @@ test('an item that is out of stock shows the branch that has it', async () => {
   expect(screen.getByText('32 m')).toBeOnTheScreen();
 });
 
-async function openItem(api) {
-  api.handle('GET /stock-movements', () => buildPage([]));
+async function openItem(api, movements = []) {
+  api.handle('GET /stock-movements', () => buildPage(movements));
   await renderApp(api);
   await tapButton('Stock');
   await tapButton('Raw silk · Maroon');
 }
+
+function buildTransferMovement(kind, qtyChange) {
+  return {
+    id: kind,
+    branchId: BRANCH_ID,
+    kind,
+    qtyChange,
+    qtyAfter: '5',
+    documentId: 'transfer-3',
+    documentNumber: 3,
+    at: new Date().toISOString(),
+  };
+}
+
+test("a transfer's missing piece is not shown as returned to the sender", async () => {
+  await openItem(new InMemoryApi({ items: [buildItem({ unit: 'piece' })] }), [
+    buildTransferMovement('transfer_shortage', '-1'),
+    buildTransferMovement('transfer_return', '1'),
+  ]);
+
+  expect(await screen.findByText('Did not arrive · Transfer 3')).toBeOnTheScreen();
+  expect(screen.getAllByText(/Transfer 3/)).toHaveLength(1);
+});
+
+test("a cancelled transfer's pieces are shown as returned to the sender", async () => {
+  await openItem(new InMemoryApi({ items: [buildItem({ unit: 'piece' })] }), [
+    buildTransferMovement('transfer_return', '2'),
+  ]);
+
+  expect(await screen.findByText('Cancelled · Transfer 3')).toBeOnTheScreen();
+});
 
 test('added pieces are stored as opening stock', async () => {
   const api = new InMemoryApi({ items: [buildItem({ unit: 'piece' })] });

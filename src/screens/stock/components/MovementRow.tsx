@@ -2,8 +2,9 @@ import Big from 'big.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../../components/ListRow';
+import { ListRow, type ListRowProps } from '../../../components/ListRow';
 import { useFormatters, useMember } from '../../../context/MemberContext';
+import { isOffsetShortage } from '../../../domain/stockHistory';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type {
   MovementKind,
@@ -30,7 +31,19 @@ export function MovementRow({ movement, unit, showsRoll = false }: MovementRowPr
   const displayKind = getDisplayKind(kind, unit);
   // A transferred roll keeps its length, and all of it leaves or enters the branch.
   const isWholeRoll = kind.startsWith('transfer_') && new Big(qtyChange).eq(0);
-  const wholeRollChange = new Big(qtyAfter).times(kind === 'transfer_out' ? -1 : 1);
+
+  function describeChange(): Pick<ListRowProps, 'value' | 'valueCaption'> {
+    if (isOffsetShortage(movement)) {
+      const shortQty = new Big(qtyChange).abs();
+      return { value: formatQty(shortQty, unit), valueCaption: t('stock.ofSentQty') };
+    }
+    if (isWholeRoll) {
+      const rollChange = new Big(qtyAfter).times(kind === 'transfer_out' ? -1 : 1);
+      return { value: formatQtyChange(rollChange, unit), valueCaption: t('stock.wholeRoll') };
+    }
+    return { value: formatQtyChange(qtyChange, unit), valueCaption: formatQty(qtyAfter, unit) };
+  }
+
   return (
     <ListRow
       {...MOVEMENT_ICONS[displayKind]}
@@ -43,8 +56,7 @@ export function MovementRow({ movement, unit, showsRoll = false }: MovementRowPr
           t('common.byName', { name: movement.createdByName }),
         movement.note,
       )}
-      value={formatQtyChange(isWholeRoll ? wholeRollChange : qtyChange, unit)}
-      valueCaption={isWholeRoll ? t('stock.wholeRoll') : formatQty(qtyAfter, unit)}
+      {...describeChange()}
       onPress={openDocument}
     />
   );
