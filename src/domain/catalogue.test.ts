@@ -15,6 +15,19 @@ test('findByCode finds a roll by its number in any case', () => {
   expect(findByCode(buildCatalogue(buildItem({ rolls: [roll] })), 'r-0142').roll).toBe(roll);
 });
 
+describe.each(['barcode', 'rollNo'])("findByCode with an archived roll's %s", field => {
+  const roll = buildRoll();
+  const catalogue = buildCatalogue(buildItem({ archived: true, rolls: [roll] }));
+
+  test('finds nothing by default', () => {
+    expect(findByCode(catalogue, roll[field])).toBeUndefined();
+  });
+
+  test('finds the roll with includesArchived', () => {
+    expect(findByCode(catalogue, roll[field], { includesArchived: true }).roll).toBe(roll);
+  });
+});
+
 test('findByCode forgets a roll that has left the branch', () => {
   const roll = buildRoll();
   const item = buildItem({ rolls: [roll] });

@@ -17,6 +17,11 @@ export interface CodeMatch {
   roll?: CatalogueRoll;
 }
 
+export interface MatchOptions {
+  /** An archived item is not on sale, but may still have stock. */
+  includesArchived?: boolean;
+}
+
 export function createCatalogue(): Catalogue {
   return {
     revision: 0,
@@ -79,16 +84,17 @@ export function searchCatalogue(
   return filterItems(catalogue, (_, text) => words.every(word => text.includes(word)), limit);
 }
 
-/** Returns the first `limit` items on sale for which `isMatch` holds. */
+/** Returns the first `limit` items for which `isMatch` holds, by default only those on sale. */
 export function filterItems(
   { items, searchTexts }: Catalogue,
   isMatch: (item: CatalogueItem, searchText: string) => boolean,
   limit: number,
+  { includesArchived = false }: MatchOptions = {},
 ): CatalogueItem[] {
   const matches = [];
   for (let index = 0; index < items.length && matches.length < limit; index++) {
     const item = items[index];
-    if (item && !item.archived && isMatch(item, searchTexts[index] ?? '')) {
+    if (item && (includesArchived || !item.archived) && isMatch(item, searchTexts[index] ?? '')) {
       matches.push(item);
     }
   }
@@ -96,23 +102,40 @@ export function filterItems(
 }
 
 /** Finds what a scanned barcode or a typed roll number stands for. */
-export function findByCode(catalogue: Catalogue, text: string): CodeMatch | undefined {
+export function findByCode(
+  catalogue: Catalogue,
+  text: string,
+  options: MatchOptions = {},
+): CodeMatch | undefined {
   const code = convertToLatinDigits(text.trim());
-  return findByBarcode(catalogue, normalizeBarcode(code)) ?? findByRollNumber(catalogue, code);
+  return (
+    findByBarcode(catalogue, normalizeBarcode(code), options) ??
+    findByRollNumber(catalogue, code, options)
+  );
 }
 
-function findByBarcode(catalogue: Catalogue, code: string): CodeMatch | undefined {
+function findByBarcode(
+  catalogue: Catalogue,
+  code: string,
+  options: MatchOptions,
+): CodeMatch | undefined {
   const item = catalogue.items[catalogue.indexByCode.get(code) ?? -1];
-  if (!item || item.archived) return undefined;
+  if (!item || (item.archived && !options.includesArchived)) return undefined;
   if (normalizeBarcode(item.barcode) === code) return { item };
   // The index keeps the codes of rolls that have since been used up or sent away.
   const roll = item.rolls.find(({ barcode }) => normalizeBarcode(barcode) === code);
   return roll && { item, roll };
 }
 
-function findByRollNumber(catalogue: Catalogue, code: string): CodeMatch | undefined {
-  for (const item of searchCatalogue(catalogue, code)) {
-    const roll = item.rolls.find(({ rollNo }) => rollNo.toLowerCase() === code.toLowerCase());
+function findByRollNumber(
+  catalogue: Catalogue,
+  code: string,
+  options: MatchOptions,
+): CodeMatch | undefined {
+  const search = code.toLowerCase();
+  const items = filterItems(catalogue, (_, text) => text.includes(search), Infinity, options);
+  for (const item of items) {
+    const roll = item.rolls.find(({ rollNo }) => rollNo.toLowerCase() === search);
     if (roll) return { item, roll };
   }
   return undefined;

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDependencies } from '../context/DependenciesContext';
 import { useMember } from '../context/MemberContext';
-import { type CodeMatch, findByCode } from '../domain/catalogue';
+import { type CodeMatch, findByCode, type MatchOptions } from '../domain/catalogue';
+import { getItemName } from '../domain/items';
 import { listRolls, type RollRead } from '../services/generated';
 import { useCatalogue } from './catalogue';
 import { useIsOnline } from './useIsOnline';
@@ -12,14 +13,19 @@ const ROLL_LOOKUP_TIMEOUT_MS = 2000;
 export type CodeLookup = { match: CodeMatch } | { match: null; message: string; roll?: RollRead };
 
 /** Returns a function that resolves a scanned code in a branch, or says why it is not there. */
-export function useCodeLookup(otherBranchId?: string): (code: string) => Promise<CodeLookup> {
+export function useCodeLookup(
+  otherBranchId?: string,
+  options?: MatchOptions,
+): (code: string) => Promise<CodeLookup> {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
   const { branch, getBranch } = useMember();
   const catalogue = useCatalogue(otherBranchId).data;
   const isOnline = useIsOnline();
 
-  function describeMissingCode(roll: RollRead | undefined): string {
+  function describeMissingCode(code: string, roll: RollRead | undefined): string {
+    const archivedItem = catalogue && findByCode(catalogue, code, { includesArchived: true })?.item;
+    if (archivedItem) return t('errors.product_archived', { itemName: getItemName(archivedItem) });
     if (!roll) return t('scanner.notInCatalogue');
     const { rollNo, status, branchId } = roll;
     if (status === 'inTransit') return t('scanner.rollInTransit', { rollNo });
@@ -29,14 +35,14 @@ export function useCodeLookup(otherBranchId?: string): (code: string) => Promise
   }
 
   return async code => {
-    const match = catalogue && findByCode(catalogue, code);
+    const match = catalogue && findByCode(catalogue, code, options);
     if (match) {
       haptics.signalSuccess();
       return { match };
     }
     haptics.signalFailure();
     const roll = isOnline ? await findRoll(code) : undefined;
-    return { match: null, message: describeMissingCode(roll), roll };
+    return { match: null, message: describeMissingCode(code, roll), roll };
   };
 }
 

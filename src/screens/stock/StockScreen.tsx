@@ -33,7 +33,7 @@ export function StockScreen({
   const showToast = useShowToast();
   const [branchId, setBranchId] = useState(route.params?.branchId ?? branch.id);
   const catalogue = useCatalogue(branchId);
-  const lookUpCode = useCodeLookup(branchId);
+  const lookUpCode = useCodeLookup(branchId, { includesArchived: true });
   const sheet = useSheet<'branch' | 'camera'>();
   const [filter, setFilter] = useState(route.params?.filter ?? 'all');
   const [searchText, setSearchText] = useState('');
@@ -54,7 +54,7 @@ export function StockScreen({
 
   // A handheld scanner types into the search field while that has the focus.
   function submitSearch(text: string): void {
-    const match = catalogue.data && findByCode(catalogue.data, text);
+    const match = catalogue.data && findByCode(catalogue.data, text, { includesArchived: true });
     if (!match) return;
     setSearchText('');
     openMatch(match);

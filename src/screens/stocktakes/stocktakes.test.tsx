@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { BRANCH_ID, buildPage } from '../../../dev/api/records';
-import { renderApp, tapButton, tapChoice } from '../../../dev/testing/renderApp';
+import { BRANCH_ID, buildItem, buildPage } from '../../../dev/api/records';
+import { renderApp, scanCode, tapButton, tapChoice } from '../../../dev/testing/renderApp';
 
-async function openDifferences(fields) {
+const NO_COUNTS = { countedCount: 0, differenceCount: 0, differenceValue: '0.00' };
+
+async function openStocktake(fields, api = new InMemoryApi()) {
   const stocktake = {
     id: 'stocktake-1',
     number: 1,
@@ -14,18 +16,21 @@ async function openDifferences(fields) {
     uncountedCount: 5,
     ...fields,
   };
-  const api = new InMemoryApi();
   api.handle('GET /stocktakes', () => buildPage([stocktake]));
   api.handle('GET /stocktakes/{id}', () => stocktake);
   api.handle('GET /stocktakes/{id}/counts', () => buildPage([]));
   await renderApp(api);
   await tapButton('Stocktake');
   await tapButton('Continue counting');
+}
+
+async function openDifferences(fields) {
+  await openStocktake(fields);
   await tapChoice('Differences');
 }
 
 test('a stocktake without counts does not claim that they match', async () => {
-  await openDifferences({ countedCount: 0, differenceCount: 0, differenceValue: '0.00' });
+  await openDifferences(NO_COUNTS);
 
   expect(await screen.findByText('Nothing counted')).toBeOnTheScreen();
 });
@@ -34,4 +39,17 @@ test('a positive difference is labelled as extra', async () => {
   await openDifferences({ countedCount: 1, differenceCount: 1, differenceValue: '3600.00' });
 
   expect(screen.getByText('Extra, at cost')).toBeOnTheScreen();
+});
+
+test('scanning an archived product counts it', async () => {
+  const item = buildItem({ unit: 'piece', qty: '4', archived: true });
+  const api = new InMemoryApi({ items: [item] });
+  api.handle('POST /stocktakes/{id}/counts', () => ({ item, qty: '1' }));
+  await openStocktake(NO_COUNTS, api);
+
+  await scanCode(item.barcode);
+
+  expect(api.listRequests('POST /stocktakes/{id}/counts')).toMatchObject([
+    { body: { variantId: item.variantId, qty: '1' } },
+  ]);
 });

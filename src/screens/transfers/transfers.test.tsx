@@ -10,11 +10,21 @@ const roll = buildRoll();
 const silk = buildItem({ rolls: [roll] });
 const kurta = buildItem({ productName: 'Kurta', color: 'Ivory', unit: 'piece', qty: '2.00' });
 
-function createApi() {
-  const api = new InMemoryApi({ role: 'manager', items: [silk, kurta] });
+function createApi(items = [silk, kurta]) {
+  const api = new InMemoryApi({ role: 'manager', items });
   api.member.branches.push(OTHER_BRANCH);
   return api;
 }
+
+test('scanning an archived product says that it is no longer on sale', async () => {
+  await renderApp(createApi([{ ...kurta, archived: true }]));
+  await tapButton('Transfers');
+  await tapButton('New transfer');
+
+  await scanCode(kurta.barcode);
+
+  expect(await screen.findByText('Kurta · Ivory is no longer on sale.')).toBeOnTheScreen();
+});
 
 describe('in a new transfer', () => {
   let app;

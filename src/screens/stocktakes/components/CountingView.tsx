@@ -43,7 +43,7 @@ export function CountingView({
   const { getBranch } = useMember();
   const { formatShortMoney, formatQty } = useFormatters();
   const showToast = useShowToast();
-  const lookUpCode = useCodeLookup(branchId);
+  const lookUpCode = useCodeLookup(branchId, { includesArchived: true });
   const recordCount = useRecordCount(id);
   const posting = usePostStocktake(id);
   const [tab, setTab] = useState<StocktakeTab>('counted');
