@@ -92,7 +92,8 @@ export function RollPadSheet(props: RollPadSheetProps): ReactNode {
       footer={footer}
       onClose={onClose}
     >
-      <RollGroupActions group={group} onChange={onChange} onRemove={onRemove} />
+      {/* On a short screen, the error message needs the height of the chips. */}
+      {!isOverLimit && <RollGroupActions group={group} onChange={onChange} onRemove={onRemove} />}
       <NumberDisplay
         text={text}
         unit={t('common.meterSymbol')}
