@@ -1,7 +1,13 @@
 import Big from 'big.js';
 
 import { buildDateRange } from '../../utils/dates';
-import { buildSeries, computeAxisTicks, computePercentChange, getPreviousRange } from './trend';
+import {
+  buildSeries,
+  computeAxisTicks,
+  computePercentChange,
+  getPreviousRange,
+  listDateLabels,
+} from './trend';
 
 function buildUniformSeries(dayCount, measure) {
   const days = Array(dayCount).fill({ revenue: '0.10', slipCount: 1, meters: '2.50', pieces: '3' });
@@ -58,4 +64,13 @@ test.each([
   ],
 ])('the axis for %j is %j', (values, expected) => {
   expect(computeAxisTicks(values)).toEqual(expected);
+});
+
+test.each([
+  [300, ['2026-12-25', '2026-12-28', '2026-12-31']],
+  [200, ['2026-12-25', '2026-12-31']],
+])('a date axis of width %d has only the labels that fit', (axisWidth, expectedLabels) => {
+  const { points } = buildUniformSeries(7, 'revenue');
+
+  expect(listDateLabels(points, date => date, axisWidth)).toEqual(expectedLabels);
 });

@@ -1,7 +1,13 @@
 import type Big from 'big.js';
 
 import type { DaySales } from '../../services/generated';
-import { addDays, buildDateRange, countDaysBetween, type DateRange } from '../../utils/dates';
+import {
+  addDays,
+  buildDateRange,
+  countDaysBetween,
+  type DateRange,
+  type IsoDate,
+} from '../../utils/dates';
 import { sumDecimals } from '../../utils/decimal';
 import { splitIntoChunks } from '../../utils/splitIntoChunks';
 
@@ -21,6 +27,8 @@ export interface TrendSeries {
 
 const MAX_POINT_COUNT = 62;
 const DAYS_PER_WEEK = 7;
+/** An estimate for the caption font, in points. */
+const LABEL_CHARACTER_WIDTH = 8;
 const TICK_STEP_FACTORS = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8];
 
 export function countDays({ startDate, endDate }: DateRange): number {
@@ -72,4 +80,18 @@ export function computeAxisTicks(values: number[]): number[] {
   const topIndex = Math.ceil(maximum / step);
   const tickCount = topIndex - Math.floor(minimum / step) + 1;
   return Array.from({ length: tickCount }, (_, index) => (topIndex - index) * step);
+}
+
+/** Returns the labels of the first and last date, and of the middle one if all fit `axisWidth`. */
+export function listDateLabels(
+  points: TrendPoint[],
+  formatDate: (date: IsoDate) => string,
+  axisWidth: number,
+): string[] {
+  const dates = points.flatMap(({ range }) => [range.startDate, range.endDate]);
+  const formatDatesAt = (indexes: number[]): string[] =>
+    [...new Set(dates.filter((_, index) => indexes.includes(index)))].map(formatDate);
+  const labels = formatDatesAt([0, points.length, dates.length - 1]);
+  const labelsWidth = labels.join('').length * LABEL_CHARACTER_WIDTH;
+  return labelsWidth <= axisWidth ? labels : formatDatesAt([0, dates.length - 1]);
 }

@@ -7,8 +7,7 @@ import { Stack } from '../../../components/Layout';
 import { createThemedStyles } from '../../../context/AppThemeContext';
 import { useFormatters } from '../../../context/MemberContext';
 import { radius, spacing } from '../../../theme';
-import type { IsoDate } from '../../../utils/dates';
-import { computeAxisTicks, type TrendPoint } from '../trend';
+import { computeAxisTicks, listDateLabels, type TrendPoint } from '../trend';
 import { PLOT_HEIGHT, PLOT_INSET, TrendPlot } from './TrendPlot';
 
 interface TrendChartProps {
@@ -91,8 +90,8 @@ export function TrendChart({
           />
         </View>
         <View aria-hidden style={[styles.leftToRight, styles.dateAxis]}>
-          {listAxisDates(points).map(date => (
-            <AxisLabel key={date} text={formatDate(date)} />
+          {listDateLabels(points, formatDate, width).map((label, index) => (
+            <AxisLabel key={index} text={label} />
           ))}
         </View>
         {tooltip ? (
@@ -117,13 +116,6 @@ function AxisLabel({ text }: { text: string }): ReactNode {
       {text}
     </AppText>
   );
-}
-
-/** Returns the first, middle and last date, without duplicates. */
-function listAxisDates(points: TrendPoint[]): IsoDate[] {
-  const dates = points.flatMap(({ range }) => [range.startDate, range.endDate]);
-  const indexes = [0, points.length, dates.length - 1];
-  return [...new Set(dates.filter((_, index) => indexes.includes(index)))];
 }
 
 const useStyles = createThemedStyles(({ colors, direction }) => ({
