@@ -60,11 +60,12 @@ function Statement({ summary, scope }: { summary: SummaryRead; scope: ReportScop
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatAmount, formatShortMoney } = useFormatters();
+  const netProfit = new Big(summary.netProfit);
   return (
     <>
       <AmountCard
-        label={t('reports.figures.netProfit')}
-        amount={formatShortMoney(summary.netProfit)}
+        label={t(netProfit.lt(0) ? 'reports.netLoss' : 'reports.figures.netProfit')}
+        amount={formatShortMoney(netProfit.abs())}
       />
       <MarginCards summary={summary} />
       <SectionTitle title={t('reports.calculation')} />

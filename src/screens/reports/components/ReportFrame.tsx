@@ -42,10 +42,11 @@ export function ReportFrame(props: ReportFrameProps): ReactNode {
   const dates = isSnapshot ? getToday() : `${range.startDate} ${range.endDate}`;
   const csvExport = useCsvExport(`${branchFilter.headerProps.subtitle} ${dates}`);
   const { rowCount } = csvExport;
+  const isAllowed = !hasErrorCode(query.error, 'not_allowed');
   return (
     <Screen
       title={title}
-      {...branchFilter.headerProps}
+      {...(isAllowed && branchFilter.headerProps)}
       query={query}
       actions={[
         {
@@ -70,12 +71,12 @@ export function ReportFrame(props: ReportFrameProps): ReactNode {
         </>
       }
     >
-      {hasErrorCode(query.error, 'not_allowed') ? (
+      {isAllowed ? (
+        children
+      ) : (
         <ScrollContent>
           <QueryFallback query={query} />
         </ScrollContent>
-      ) : (
-        children
       )}
       {branchFilter.picker}
       {sheet.name === 'export' && Array.isArray(csv) && (
