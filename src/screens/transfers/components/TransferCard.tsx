@@ -42,11 +42,11 @@ export function TransferCard({ transfer }: { transfer: TransferRead }): ReactNod
       </Row>
       <Row>
         <IconTile name="storefront-outline" tone="neutral" />
-        {renderBranch(t('common.from'), branchNames.from)}
+        {renderBranch(t('transfers.fromBranch'), branchNames.from)}
       </Row>
       <Row>
         <IconTile name="arrow-forward" tone={badge.tone} />
-        {renderBranch(t('common.to'), branchNames.to)}
+        {renderBranch(t('transfers.toBranch'), branchNames.to)}
       </Row>
       {transfer.note !== '' && (
         <Row>
