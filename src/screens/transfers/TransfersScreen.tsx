@@ -19,10 +19,10 @@ import { useStatusBadge } from './useStatusBadge';
 
 const STATUS_FILTERS = [undefined, 'sent', 'draft', 'received'] as const;
 
-/** With `status`, it starts on all of the member's branches, as Home counts them. */
+/** With any `params`, it starts on all of the member's branches, as Home counts them. */
 export function TransfersScreen({
   route,
-}: StaticScreenProps<{ status: TransferStatus } | undefined>): ReactNode {
+}: StaticScreenProps<{ status?: TransferStatus } | undefined>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { branch, hasSeveralBranches, hasPermission } = useMember();
