@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppTheme } from '../context/AppThemeContext';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
+import { useIsShortScreen } from '../hooks/useIsShortScreen';
 import { describeError } from '../services/apiErrors';
 import { radius, spacing, type Tone, TONE_COLORS } from '../theme';
 import { AppText } from './AppText';
@@ -27,6 +28,7 @@ export function Banner({
 }: BannerProps): ReactNode {
   const { colors } = useAppTheme();
   const { text, tint } = TONE_COLORS[tone];
+  const isCompact = useIsShortScreen();
   const isActionBelow = useIsNarrowScreen() || Boolean(message);
   const actionLink = action && (
     <Touchable
@@ -41,8 +43,13 @@ export function Banner({
     </Touchable>
   );
   return (
-    <Row role="alert" aria-live="polite" style={[styles.banner, { backgroundColor: colors[tint] }]}>
-      <Icon name={icon} size={24} color={text} />
+    <Row
+      role="alert"
+      aria-live="polite"
+      gap={isCompact ? 'sm' : 'md'}
+      style={[styles.banner, isCompact && styles.compact, { backgroundColor: colors[tint] }]}
+    >
+      <Icon name={icon} size={isCompact ? 20 : 24} color={text} />
       <Stack gap="none" fills>
         <AppText preset="control" color={text}>
           {title}
@@ -70,6 +77,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radius.button,
   },
+  compact: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   actionBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
   action: { textDecorationLine: 'underline' },
 });

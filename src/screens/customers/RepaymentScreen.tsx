@@ -21,6 +21,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useFormatters, useMember } from '../../context/MemberContext';
 import { DIRECT_METHODS } from '../../domain/payments';
 import { useCustomer } from '../../hooks/customers';
+import { useBannerHeight } from '../../hooks/useBannerHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AMOUNT_LIMITS, useNumberEntry } from '../../hooks/useNumberEntry';
@@ -29,6 +30,9 @@ import { isPositive } from '../../utils/decimal';
 import { formatMoneyInput } from '../../utils/numberInput';
 import { buildOverdueBadge, formatBalance } from './ledgerText';
 import { useRepayment } from './useRepayment';
+
+const FULL_LAYOUT_HEIGHT = 740;
+const HEIGHT_WITH_SHORTCUTS = 540;
 
 export function RepaymentScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +48,6 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
   const { branch } = useMember();
   const { formatShortMoney, formatTypedMoney } = useFormatters();
   const isOnline = useIsOnline();
-  const isShort = useIsShortScreen();
   const owedText = isPositive(customer.balance) ? formatMoneyInput(customer.balance) : '';
   const amount = useNumberEntry(owedText, AMOUNT_LIMITS);
   const [method, setMethod] = useState<RepaymentMethod>('cash');
@@ -55,11 +58,23 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
     amount: amount.value.toFixed(2),
     cardRef: method === 'cash' ? null : reference,
   });
+  const bannerHeight = useBannerHeight(repayment.isRetry || repayment.error);
+  const isShort = useIsShortScreen(FULL_LAYOUT_HEIGHT + bannerHeight);
+  const isMinimal = useIsShortScreen(HEIGHT_WITH_SHORTCUTS + bannerHeight);
+  const showsMethod = !isMinimal || !repayment.isRetry;
 
   function describeNewBalance(): string {
     const balance = new Big(customer.balance).minus(amount.value);
     if (balance.eq(0)) return t('customers.clearsBalance');
     return t('customers.leaves', { balance: formatBalance(balance, t, formatShortMoney) });
+  }
+
+  function renderMethodDetail(): ReactNode {
+    if (method === 'cash') {
+      return !isMinimal && <AmountShortcuts customer={customer} onPick={amount.suggest} />;
+    }
+    if (isMinimal && !isOnline) return null;
+    return <PaymentReferenceField method={method} value={reference} onChangeText={setReference} />;
   }
 
   const confirmLabel = t('customers.confirmAmount', { amount: formatShortMoney(amount.value) });
@@ -93,12 +108,10 @@ function RepaymentView({ customer }: { customer: CustomerAccountRead }): ReactNo
             message={amount.value.gt(0) && !repayment.isRetry ? describeNewBalance() : undefined}
           />
         </Stack>
-        <PaymentMethodChips methods={DIRECT_METHODS} value={method} onChange={setMethod} />
-        {method === 'cash' ? (
-          <AmountShortcuts customer={customer} onPick={amount.suggest} />
-        ) : (
-          <PaymentReferenceField method={method} value={reference} onChangeText={setReference} />
+        {showsMethod && (
+          <PaymentMethodChips methods={DIRECT_METHODS} value={method} onChange={setMethod} />
         )}
+        {showsMethod && renderMethodDetail()}
         <NumberPad fills onKeyPress={amount.pressKey} />
       </ScrollContent>
       {repayment.prompt}

@@ -18,21 +18,25 @@ import {
 } from '../../domain/payments';
 import { getSlipCustomer, type SlipCustomer } from '../../domain/slipDraft';
 import { useSlip } from '../../hooks/slips';
+import { useBannerHeight } from '../../hooks/useBannerHeight';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { isOutcomeUnknown } from '../../services/apiErrors';
 import type { SlipRead } from '../../services/generated';
 import { joinParts } from '../../utils/formatters';
 import { AmountDue } from './components/AmountDue';
 import { ClosedSlipView } from './components/ClosedSlipView';
+import { DiscountCapBanner } from './components/DiscountCapBanner';
 import { LedgerCustomerRow } from './components/LedgerCustomerRow';
 import { PaymentBalanceLine } from './components/PaymentBalanceLine';
 import { SettlementError } from './components/SettlementError';
 import { SlipSummary } from './components/SlipSummary';
 import { StockChangedView } from './components/StockChangedView';
 import { TenderPad } from './components/TenderPad';
+import { useExceedsDiscountCap } from './useExceedsDiscountCap';
 import { useSettlement } from './useSettlement';
 
 const FULL_LAYOUT_HEIGHT = 800;
+const HEIGHT_WITH_SHORTCUTS = 520;
 
 type Props = StaticScreenProps<{ slipId: string; exchangeCredit?: string | null }>;
 
@@ -54,8 +58,10 @@ interface PaymentViewProps {
 function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatShortAmount } = useFormatters();
-  const isShort = useIsShortScreen(FULL_LAYOUT_HEIGHT);
   const settlement = useSettlement(slip);
+  const bannerHeight = useBannerHeight(settlement.error, useExceedsDiscountCap(slip.lines));
+  const isShort = useIsShortScreen(FULL_LAYOUT_HEIGHT + bannerHeight);
+  const isMinimal = useIsShortScreen(HEIGHT_WITH_SHORTCUTS + bannerHeight);
   const [entry, setEntry] = useState(() => createPaymentEntry(exchangeCredit));
   const [pickedCustomer, setPickedCustomer] = useState<SlipCustomer | null>(null);
   const [showsLines, setShowsLines] = useState(false);
@@ -89,6 +95,10 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
   }
 
   const isRetry = isOutcomeUnknown(settlement.error);
+  const isExact = balance.status === 'covered' && balance.change.eq(0);
+  const showsBalance = !isMinimal || !isExact || !settlement.error;
+  // Without room for all, the warning yields to an error and to the field of a non-cash method.
+  const showsCapWarning = !isMinimal || (!settlement.error && entry.activeMethod === 'cash');
   const openLines = (): void => setShowsLines(true);
   return (
     <Screen
@@ -101,7 +111,7 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
       footer={
         <>
           <SettlementError error={settlement.error} />
-          <PaymentBalanceLine balance={balance} />
+          {showsBalance && <PaymentBalanceLine balance={balance} />}
           <Button
             label={t(isRetry ? 'common.retry' : 'sales.confirmPayment')}
             isDisabled={balance.status !== 'covered'}
@@ -118,6 +128,7 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
       }
     >
       <ScrollContent>
+        {showsCapWarning && <DiscountCapBanner lines={slip.lines} />}
         {!isShort && (
           <AmountDue slip={slip} amount={amountDue} note={exchangeNote} onViewLines={openLines} />
         )}
@@ -125,6 +136,7 @@ function PaymentView({ slip, exchangeCredit }: PaymentViewProps): ReactNode {
           total={slip.total}
           entry={entry}
           isCompact={isShort}
+          hasCashShortcuts={!isMinimal}
           onChange={setEntry}
           ledgerDetail={
             <LedgerCustomerRow

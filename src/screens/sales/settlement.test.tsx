@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { buildPage, buildSlip, buildSlipLine } from '../../../dev/api/records';
-import { fillField, renderApp, tapButton } from '../../../dev/testing/renderApp';
+import { fillField, findControl, renderApp, tapButton } from '../../../dev/testing/renderApp';
 
 let api;
 
@@ -17,13 +17,25 @@ beforeEach(() => {
   api = new InMemoryApi({ role: 'cashier' });
 });
 
-test('a discount above the cap is flagged before the payment', async () => {
-  api.member.business.discountCapPercent = '10.000';
-  const line = buildSlipLine({ discount: '500.00', lineTotal: '3000.00' });
+describe('a discount above the cap', () => {
+  const warning = "This discount needs a manager's PIN";
 
-  await openFromQueue(buildSlip({ lines: [line] }));
+  beforeEach(async () => {
+    api.member.business.discountCapPercent = '10.000';
+    const line = buildSlipLine({ discount: '500.00', lineTotal: '3000.00' });
+    await openFromQueue(buildSlip({ lines: [line] }));
+  });
 
-  expect(screen.getByText("This discount needs a manager's PIN")).toBeOnTheScreen();
+  test('is flagged on the slip', () => {
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+  });
+
+  test('is flagged on the payment screen', async () => {
+    await tapButton('Take payment');
+
+    await findControl('button', 'Confirm payment');
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+  });
 });
 
 test('an owner without a PIN can set one from the approval sheet', async () => {

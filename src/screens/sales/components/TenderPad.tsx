@@ -16,6 +16,7 @@ interface TenderPadProps {
   total: string;
   entry: PaymentEntry;
   isCompact: boolean;
+  hasCashShortcuts: boolean;
   onChange: (entry: PaymentEntry) => void;
   /** Shown above the keys while khata is chosen. */
   ledgerDetail?: ReactNode;
@@ -26,6 +27,7 @@ export function TenderPad({
   total,
   entry,
   isCompact,
+  hasCashShortcuts,
   onChange,
   ledgerDetail,
 }: TenderPadProps): ReactNode {
@@ -41,6 +43,7 @@ export function TenderPad({
   function renderDetail(): ReactNode {
     if (method === 'ledger') return ledgerDetail;
     if (method === 'cash') {
+      if (!hasCashShortcuts) return null;
       const suggestions = suggestCashAmounts(computeRemainder(entry, total)).map(value => ({
         value,
         label: formatShortAmount(value),
