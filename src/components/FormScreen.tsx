@@ -40,6 +40,7 @@ export function FormScreen<Values extends FieldValues, Result>(
   return (
     <Screen
       {...screenProps}
+      isForm
       footer={
         <>
           {footer}

@@ -16,12 +16,15 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** The query of the screen's list. If it is not allowed, the screen offers no controls. */
   query?: { error: unknown };
+  /** The screen is a form that is saved on the server. */
+  isForm?: boolean;
   /** A `ScrollContent` or a list, and any open sheets. */
   children: ReactNode;
 }
 
 /** The frame of every screen. Without a `title` it has no header. */
-export function Screen({ toolbar, footer, query, children, ...header }: ScreenProps): ReactNode {
+export function Screen(props: ScreenProps): ReactNode {
+  const { toolbar, footer, query, isForm, children, ...header } = props;
   const styles = useStyles();
   const hasHeader = header.title !== undefined;
   const isAllowed = !hasErrorCode(query?.error, 'not_allowed');
@@ -31,7 +34,7 @@ export function Screen({ toolbar, footer, query, children, ...header }: ScreenPr
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <Stack style={[styles.top, !hasHeader && styles.withoutHeader]}>
           {hasHeader && <ScreenHeader {...header} actions={isAllowed ? header.actions : []} />}
-          <OfflineBanner />
+          <OfflineBanner isInForm={isForm} />
           {isAllowed && toolbar}
         </Stack>
         <View style={[styles.content, hasFooter && styles.underFooter]}>{children}</View>

@@ -1,8 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { buildPage } from '../../../dev/api/records';
-import { fillField, findControl, renderApp, tapButton } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  findControl,
+  flushEffects,
+  renderApp,
+  tapButton,
+} from '../../../dev/testing/renderApp';
 
 const EXPENSE = {
   id: 'expense-1',
@@ -15,13 +21,13 @@ const EXPENSE = {
   createdByName: 'Sana',
 };
 
-let api;
+let api, app;
 
 beforeEach(async () => {
   api = new InMemoryApi({ role: 'manager' });
   api.handle('GET /expenses', () => buildPage([{ ...EXPENSE, branchId: api.member.branchIds[0] }]));
   api.handle('GET /expenses/summary', () => ({ categories: [EXPENSE] }));
-  await renderApp(api);
+  app = await renderApp(api);
   await tapButton('Expenses');
 });
 
@@ -31,6 +37,28 @@ test('a new expense starts in the listed category', async () => {
   await tapButton('Add expense');
 
   expect(await findControl('radio', 'Transport')).toBeChecked();
+});
+
+describe('the expense form, opened offline', () => {
+  const warning = 'Saving needs a connection';
+
+  beforeEach(async () => {
+    api.isReachable = false;
+    act(() => app.devices.network.emit(false));
+    await tapButton('Add expense');
+  });
+
+  test('warns before anything is typed', () => {
+    expect(screen.getByText(warning)).toBeOnTheScreen();
+  });
+
+  test('drops the warning when the connection returns', async () => {
+    api.isReachable = true;
+    act(() => app.devices.network.emit(true));
+    await flushEffects();
+
+    expect(screen.queryByText(warning)).toBeNull();
+  });
 });
 
 test('an expense that is refused for the lack of a shift offers to open one', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { buildPage } from '../../../dev/api/records';
@@ -26,7 +26,7 @@ const OPEN_SHIFT = {
 };
 const SHORT_SHIFT = { ...OPEN_SHIFT, status: 'closed', cashDifference: '-50.00' };
 
-let api;
+let api, app;
 
 beforeEach(() => {
   api = new InMemoryApi({ role: 'manager' });
@@ -39,7 +39,7 @@ function setExpectedFloat(expectedFloat) {
 
 async function showShiftList(shifts) {
   api.handle('GET /shifts', () => buildPage(shifts));
-  await renderApp(api);
+  app = await renderApp(api);
   await tapButton('Shifts');
 }
 
@@ -107,6 +107,27 @@ test('the float is not offered as the cash to leave when less was counted', asyn
 
   expect(screen.getByText('All of it')).toBeOnTheScreen();
   expect(screen.queryByText('The float')).toBeNull();
+});
+
+test('the count warns offline before anything is typed', async () => {
+  await showShift(OPEN_SHIFT);
+  api.isReachable = false;
+  act(() => app.devices.network.emit(false));
+
+  await tapButton('Count and close');
+
+  expect(screen.getByText('Saving needs a connection')).toBeOnTheScreen();
+});
+
+test('a recount clears the error of a failed closing', async () => {
+  api.refuse('POST /shifts/{id}/close', 503, 'service_unavailable');
+  await enterCount('2450');
+  await tapButton('Close shift');
+  await screen.findByText(/The server isn't ready/);
+
+  await tapButton('Recount');
+
+  expect(screen.queryByText(/The server isn't ready/)).toBeNull();
 });
 
 test('a failed closing keeps the count for the retry', async () => {

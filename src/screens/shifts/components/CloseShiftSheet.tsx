@@ -1,16 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorBanner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { DiscardSheet } from '../../../components/ConfirmSheet';
+import { Row, Stack } from '../../../components/Layout';
 import { NumberDisplay } from '../../../components/NumberDisplay';
 import { NumberPad } from '../../../components/NumberPad';
 import { Sheet } from '../../../components/Sheet';
+import { SubmissionBanner } from '../../../components/SubmissionBanner';
 import { useFormatters } from '../../../context/MemberContext';
 import { useCloseShift } from '../../../hooks/shifts';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useBannerHeight } from '../../../hooks/useBannerHeight';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AMOUNT_LIMITS, type NumberEntry, useNumberEntry } from '../../../hooks/useNumberEntry';
 import type { ShiftRead } from '../../../services/generated';
@@ -33,6 +36,9 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
   const retained = useNumberEntry('', AMOUNT_LIMITS);
   const [step, setStep] = useState<'count' | 'retain'>('count');
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const isOnline = useIsOnline();
+  const bannerHeight = useBannerHeight(closeShift.error);
+  const isShort = useIsShortScreen(HEIGHT_WITH_SHORTCUTS + bannerHeight);
   const hasCount = counted.text !== '';
   const closing = useAsyncAction(() =>
     closeShift.mutateAsync({
@@ -47,16 +53,24 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
     setStep('retain');
   }
 
+  function restartCount(): void {
+    closeShift.reset();
+    setStep('count');
+  }
+
   const countFooter = (
     <Button label={t('shifts.closing.next')} isDisabled={!hasCount} onPress={confirmCount} />
   );
-  // Recount takes the position of Next, so that a double tap cannot close the shift.
+  // Recount takes the position of Next, so that a double tap cannot close the shift. The buttons
+  // share a row only under a banner, when Close is disabled or has already been tapped.
+  const isSingleRow = isShort && bannerHeight > 0;
+  const ButtonGroup = isSingleRow ? Row : Stack;
   const retainFooter = (
-    <>
-      <ErrorBanner error={closing.error} />
+    <ButtonGroup gap="sm">
       <Button
+        fills={isSingleRow}
         label={t('shifts.closing.close')}
-        isDisabled={retained.value.gt(counted.value)}
+        isDisabled={!isOnline || retained.value.gt(counted.value)}
         isLoading={closing.isRunning}
         onPress={closing.run}
       />
@@ -64,15 +78,20 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
         variant="neutral"
         label={t('shifts.closing.recount')}
         isDisabled={closing.isRunning}
-        onPress={() => setStep('count')}
+        onPress={restartCount}
       />
-    </>
+    </ButtonGroup>
   );
   return (
     <Sheet
       title={t(`shifts.closing.${step}Title`)}
       subtitle={t(`shifts.closing.${step}Hint`, { amount: formatMoney(counted.value) })}
-      footer={step === 'count' ? countFooter : retainFooter}
+      footer={
+        <>
+          <SubmissionBanner error={closeShift.error} />
+          {step === 'count' ? countFooter : retainFooter}
+        </>
+      }
       canDismiss={() => {
         setIsDiscarding(hasCount);
         return !hasCount;
@@ -89,6 +108,7 @@ export function CloseShiftSheet({ shift, onClose }: CloseShiftSheetProps): React
           retained={retained}
           counted={counted}
           openingFloat={shift.openingFloat}
+          hasShortcuts={!isShort}
         />
       )}
       {isDiscarding && <DiscardSheet onConfirm={onClose} onClose={() => setIsDiscarding(false)} />}
@@ -100,12 +120,13 @@ interface RetainedCashEntryProps {
   retained: NumberEntry;
   counted: NumberEntry;
   openingFloat: string;
+  hasShortcuts: boolean;
 }
 
-function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntryProps): ReactNode {
+function RetainedCashEntry(props: RetainedCashEntryProps): ReactNode {
+  const { retained, counted, openingFloat, hasShortcuts } = props;
   const { t } = useTranslation();
   const { formatShortMoney, formatTypedMoney } = useFormatters();
-  const isShort = useIsShortScreen(HEIGHT_WITH_SHORTCUTS);
   const removedCash = counted.value.minus(retained.value);
   const shortcuts = [
     { label: t('shifts.closing.retainFloat'), amount: openingFloat },
@@ -123,7 +144,7 @@ function RetainedCashEntry({ retained, counted, openingFloat }: RetainedCashEntr
             : t('shifts.closing.takeOut', { amount: formatShortMoney(removedCash) })
         }
       />
-      {!isShort && (
+      {hasShortcuts && (
         <ChipRow>
           {shortcuts.map(({ label, amount }) => (
             <Chip
