@@ -11,6 +11,7 @@ import { DialogModal } from './DialogModal';
 import { FittingText } from './FittingText';
 import { Workbench } from './panel/Workbench';
 import { PreviewPhone } from './PreviewPhone';
+import { installPhoneScrollOffsets } from './scrollOffsets';
 
 const wideWindowQuery = matchMedia('(min-width: 900px)');
 const root = createRoot(document.getElementById('root')!);
@@ -35,6 +36,7 @@ wideWindowQuery.addEventListener('change', () => location.reload());
 if (wideWindowQuery.matches) {
   root.render(<Workbench />);
 } else {
+  installPhoneScrollOffsets();
   const phone = new PreviewPhone();
   window.phone = phone;
   window.devices = phone.devices;

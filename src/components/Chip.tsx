@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, useWindowDimensions } from 'react-native';
 
-import { createThemedStyles } from '../context/AppThemeContext';
+import { createThemedStyles, useAppTheme } from '../context/AppThemeContext';
 import { GUTTER, MAX_CONTENT_WIDTH, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -98,12 +98,15 @@ interface ChipGroupProps<Value> {
 }
 
 export function ChipGroup<Value>({ options, value, onChange }: ChipGroupProps<Value>): ReactNode {
+  const { direction } = useAppTheme();
   const rowRef = useRef<ScrollView>(null);
   const rowWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
 
   function scrollToChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const overflow = layout.x + layout.width + GUTTER - rowWidth;
-    rowRef.current?.scrollTo({ x: Math.max(overflow, 0), animated: false });
+    // `layout.x` and the scroll offset count from the left edge in both directions.
+    const offset =
+      direction === 'rtl' ? layout.x - GUTTER : layout.x + layout.width + GUTTER - rowWidth;
+    rowRef.current?.scrollTo({ x: Math.max(offset, 0), animated: false });
   }
 
   return (
