@@ -132,8 +132,13 @@ export function Sheet(props: SheetProps): ReactNode {
             </View>
           </GestureDetector>
           {toolbar && <View style={styles.inset}>{toolbar}</View>}
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <Stack style={styles.inset}>{props.children}</Stack>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.fullHeight}
+          >
+            <Stack style={[styles.inset, styles.fullHeight]}>{props.children}</Stack>
           </ScrollView>
           {footer && (
             <Stack gap="sm" style={styles.inset}>

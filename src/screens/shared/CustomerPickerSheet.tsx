@@ -54,7 +54,11 @@ export function CustomerPickerSheet({ onPick, onClose }: CustomerPickerSheetProp
       renderItem={customer => (
         <CustomerRow customer={customer} onPress={() => pickCustomer(customer)} />
       )}
-      empty={{ icon: 'people-outline', title: t('customers.empty') }}
+      empty={{
+        icon: 'people-outline',
+        title: t('customers.empty'),
+        message: t('customers.emptyHint'),
+      }}
       addAction={{
         icon: 'person-add-outline',
         label: t('customers.newCustomer'),

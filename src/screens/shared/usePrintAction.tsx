@@ -21,6 +21,10 @@ interface PrintAction {
   prompt: ReactNode;
 }
 
+function classifyFailure(error: unknown): 'unreachable' | 'failed' {
+  return error instanceof PrinterUnreachableError ? 'unreachable' : 'failed';
+}
+
 /** A print button's behaviour: pairing on first use, and Retry after a failure. */
 export function usePrintAction({ label, runJob, onSheetToggle }: PrintActionOptions): PrintAction {
   const { t } = useTranslation();
@@ -40,9 +44,6 @@ export function usePrintAction({ label, runJob, onSheetToggle }: PrintActionOpti
     onSheetToggle?.(isOpen);
   }
 
-  const describeFailure = (error: unknown): string =>
-    t(error instanceof PrinterUnreachableError ? 'printing.unreachable' : 'printing.failed');
-
   const job = useAsyncAction(async (): Promise<void> => {
     try {
       await runJob();
@@ -50,7 +51,7 @@ export function usePrintAction({ label, runJob, onSheetToggle }: PrintActionOpti
       if (error instanceof PrinterNotPairedError) return toggleSheet(true);
       if (isMounted.current) throw error;
       const action = { label: t('common.retry'), onPress: job.run };
-      showToast({ tone: 'danger', message: describeFailure(error), action });
+      showToast({ tone: 'danger', message: t(`printing.${classifyFailure(error)}`), action });
     }
   });
   const hasFailed = job.error !== null;
@@ -60,8 +61,8 @@ export function usePrintAction({ label, runJob, onSheetToggle }: PrintActionOpti
       {hasFailed && (
         <Banner
           icon="print-outline"
-          title={describeFailure(job.error)}
-          message={t('printing.unreachableHint')}
+          title={t(`printing.${classifyFailure(job.error)}`)}
+          message={t(`printing.${classifyFailure(job.error)}Hint`)}
           action={{ label: t('printing.change'), onPress: () => toggleSheet(true) }}
         />
       )}
