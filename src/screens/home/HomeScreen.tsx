@@ -101,7 +101,7 @@ export function HomeScreen(): ReactNode {
         {hasPermission('handle_payments') && !showsAllBranches && (
           <ShiftCard onOpenShift={() => sheet.open('openShift')} />
         )}
-        <TileGrid />
+        <TileGrid showsAllBranches={showsAllBranches} />
         {!hasPermission('handle_payments') && <OwnSlips />}
       </ScrollContent>
       <ScannerInput isActive={sheet.name === null} onCode={openCode} />

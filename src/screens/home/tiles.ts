@@ -12,3 +12,10 @@ export const TILES = [
   { route: 'Stocktakes', icon: 'clipboard-outline', permission: 'manage_stock' },
   { route: 'AuditLog', icon: 'shield-checkmark-outline', permission: 'view_audit_log' },
 ] as const;
+
+/** These lists start on the current branch without params, and on all branches with empty ones. */
+const BRANCH_FILTER_ROUTES = ['Slips', 'Shifts', 'Transfers', 'Expenses'] as const;
+
+export function hasBranchFilter(route: string): route is (typeof BRANCH_FILTER_ROUTES)[number] {
+  return BRANCH_FILTER_ROUTES.some(name => name === route);
+}

@@ -22,9 +22,12 @@ import { useBranchFilter } from '../shared/useBranchFilter';
 
 const STATUSES: SlipStatus[] = ['settled', 'pending', 'voided', 'cancelled'];
 
-/** Without params it starts at the current branch. With them, the slips behind a figure. */
+/**
+ * Without params it starts at the current branch, and with empty ones at all branches.
+ * A `filter` fixes it to the slips behind a figure.
+ */
 type Props = StaticScreenProps<
-  { subtitle: string; filter: SlipFilter; range?: DateRange } | undefined
+  { subtitle?: string; filter?: SlipFilter; range?: DateRange } | undefined
 >;
 
 export function SlipsScreen({ route: { params } }: Props): ReactNode {
@@ -34,11 +37,11 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
   const { getToday } = useFormatters();
   const showToast = useShowToast();
   const [searchText, setSearchText] = useState('');
-  const [status, setStatus] = useState(params?.filter.status ?? undefined);
+  const [status, setStatus] = useState(params?.filter?.status ?? undefined);
   const [range, setRange] = useState(params?.range);
   const [isScanning, setIsScanning] = useState(false);
   const search = useDebouncedValue(convertToLatinDigits(searchText.trim()));
-  const { branchId, headerProps, picker } = useBranchFilter(branch.id);
+  const { branchId, headerProps, picker } = useBranchFilter(params ? undefined : branch.id);
   const filter = params?.filter ?? { branchId };
   const showsBranch = !filter.branchId && ownBranches.length > 1;
   const slips = useSlips({ ...filter, ...range, status, search });
@@ -52,7 +55,7 @@ export function SlipsScreen({ route: { params } }: Props): ReactNode {
   return (
     <Screen
       title={t('sales.slips')}
-      {...(params ? { subtitle: params.subtitle } : headerProps)}
+      {...(params?.filter ? { subtitle: params.subtitle } : headerProps)}
       query={slips}
       actions={[
         {

@@ -20,8 +20,8 @@ import { ShiftRow } from './components/ShiftRow';
 
 const STATUSES: ShiftStatus[] = ['open', 'closed', 'approved'];
 
-/** Without params it starts with the current branch. With a status, with all of the member's. */
-type Props = StaticScreenProps<{ status: ShiftStatus } | undefined>;
+/** Without params it starts with the current branch. With them, with all of the member's. */
+type Props = StaticScreenProps<{ status?: ShiftStatus } | undefined>;
 
 export function ShiftsScreen({ route: { params } }: Props): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useMember } from '../../../context/MemberContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { spacing } from '../../../theme';
-import { TILES } from '../tiles';
+import { hasBranchFilter, TILES } from '../tiles';
 
 /** Returns 3 or 4, whichever leaves the fewer empty cells in the last row. */
 function computeColumnCount(tileCount: number): number {
@@ -19,7 +19,7 @@ function computeColumnCount(tileCount: number): number {
   return countCells(3) < countCells(4) ? 3 : 4;
 }
 
-export function TileGrid(): ReactNode {
+export function TileGrid({ showsAllBranches }: { showsAllBranches: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { hasPermission, hasSeveralBranches } = useMember();
@@ -29,13 +29,19 @@ export function TileGrid(): ReactNode {
   );
   const columnCount = useIsNarrowScreen() ? 3 : computeColumnCount(tiles.length);
   const width = `${Math.floor(100 / columnCount)}%` as const;
+
+  function openTile(route: (typeof TILES)[number]['route']): void {
+    if (showsAllBranches && hasBranchFilter(route)) navigation.navigate(route, {});
+    else navigation.navigate(route);
+  }
+
   return (
     <Card gap="none" wraps style={styles.grid}>
       {tiles.map(({ route, icon }) => (
         <Touchable
           key={route}
           label={t(`home.tiles.${route}`)}
-          onPress={() => navigation.navigate(route)}
+          onPress={() => openTile(route)}
           style={[styles.tile, { width }]}
         >
           <IconTile name={icon} />
