@@ -38,16 +38,17 @@ export function CopiesSheet({ entry, onChange, onClose }: CopiesSheetProps): Rea
 
   return (
     <FormSheet
+      isLocal
       form={form}
       leading={<Swatch item={entry.item} />}
       title={getItemName(entry.item)}
       subtitle={entry.roll ? t('common.roll', { rollNo: entry.roll.rollNo }) : t('labels.priceTag')}
       submitLabel={t('common.apply')}
-      footer={<Button variant="danger" label={t('common.remove')} onPress={removeLabel} />}
       onSubmit={({ copyCount }) => onChange(Number(copyCount))}
       onClose={onClose}
     >
       <FormField autoFocus form={form} name="copyCount" kind="integer" label={t('labels.copies')} />
+      <Button variant="danger" label={t('common.remove')} onPress={removeLabel} />
     </FormSheet>
   );
 }

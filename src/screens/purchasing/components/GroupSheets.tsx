@@ -47,6 +47,7 @@ export function GroupQtySheet(props: GroupSheetProps & { onRemove: () => void })
   });
   return (
     <FormSheet
+      isLocal
       title={getItemName(item)}
       leading={<Swatch item={item} />}
       form={form}
@@ -84,6 +85,7 @@ export function RollCostSheet(
   });
   return (
     <FormSheet
+      isLocal
       title={t('purchasing.costAndLot')}
       subtitle={t('purchasing.costAndLotHint')}
       form={form}
@@ -132,6 +134,7 @@ export function RollLengthSheet(props: GroupSheetProps & { index: number }): Rea
 
   return (
     <FormSheet
+      isLocal
       title={roll ? t('common.roll', { rollNo: roll.rollNo }) : t('purchasing.editRolls')}
       subtitle={getItemName(group.item)}
       form={form}

@@ -43,6 +43,7 @@ export function NoteSheet({ draft, onClose }: BuilderSheetProps): ReactNode {
   const form = useValidatedForm(noteFormSchema, { note: draft.note });
   return (
     <FormSheet
+      isLocal
       title={t(draft.note ? 'common.note' : 'transfers.addNote')}
       form={form}
       submitLabel={t('common.save')}
