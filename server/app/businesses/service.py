@@ -4,7 +4,7 @@ from app.businesses.schemas import BusinessRead, BusinessUpdate
 from app.catalogue.revisions import mark_catalogue_changed
 from app.core.changes import Topic
 from app.core.context import Context
-from app.stock.level_totals import refresh_all_levels
+from app.stock.level_totals import refresh_low_stock
 
 
 def get_business(context: Context) -> Business:
@@ -21,7 +21,7 @@ def update_business(context: Context, *, body: BusinessUpdate) -> None:
     if not changes:
         return
     if "lowStockThreshold" in changes:
-        refresh_all_levels(context)
+        refresh_low_stock(context)
         mark_catalogue_changed(context)
     record_event(context, BusinessAction.UPDATED, business.id, name=business.name, changes=changes)
     context.publish_change(Topic.BUSINESS)

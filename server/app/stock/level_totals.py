@@ -7,7 +7,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, SQLColumnExpression, select
 from sqlmodel import and_, any_, bindparam, col, func, not_, tuple_, update
 
 from app.businesses.models import Business
@@ -20,13 +20,19 @@ from app.stock.models import Roll, RollStatus, StockLevel
 
 THRESHOLD = func.coalesce(Variant.low_stock_threshold, Business.low_stock_threshold)
 IS_ON_SALE = and_(not_(Product.archived), not_(Variant.archived))
+
+
+def match_low_stock(total_qty: SQLColumnExpression[Decimal]) -> ColumnElement[bool]:
+    return and_(IS_ON_SALE, total_qty <= THRESHOLD)
+
+
 TOTAL_QTY = col(StockLevel.qty) + build_sum(Roll.remaining_meters)
 ROLL_COST = col(Roll.remaining_meters) * col(Roll.unit_cost)
 DERIVED_VALUES = {
     col(StockLevel.unit): col(Product.unit),
     col(StockLevel.total_qty): TOTAL_QTY,
     col(StockLevel.total_cost): col(StockLevel.qty) * Product.cost_price + build_sum(ROLL_COST),
-    col(StockLevel.is_low): and_(IS_ON_SALE, TOTAL_QTY <= THRESHOLD),
+    col(StockLevel.is_low): match_low_stock(TOTAL_QTY),
 }
 SELECT_DERIVED_VALUES = (
     select(*DERIVED_VALUES.values())
@@ -38,19 +44,20 @@ SELECT_DERIVED_VALUES = (
     .correlate_except(Roll)
 )
 
-REFRESH_ALL_LEVELS = (
-    update(StockLevel)
-    .where(
-        col(Variant.id) == StockLevel.variant_id,
-        col(Product.id) == Variant.product_id,
-        col(Business.id) == StockLevel.business_id,
-    )
-    .values({tuple_(*DERIVED_VALUES): SELECT_DERIVED_VALUES.scalar_subquery()})
+UPDATE_LEVELS = update(StockLevel).where(
+    col(Variant.id) == StockLevel.variant_id,
+    col(Product.id) == Variant.product_id,
+    col(Business.id) == StockLevel.business_id,
 )
-REFRESH_PRODUCT_LEVELS = REFRESH_ALL_LEVELS.where(
+IS_LOW = match_low_stock(col(StockLevel.total_qty))
+REFRESH_LOW_STOCK = UPDATE_LEVELS.where(col(StockLevel.is_low) != IS_LOW).values(is_low=IS_LOW)
+REFRESH_LEVELS = UPDATE_LEVELS.values(
+    {tuple_(*DERIVED_VALUES): SELECT_DERIVED_VALUES.scalar_subquery()}
+)
+REFRESH_PRODUCT_LEVELS = REFRESH_LEVELS.where(
     col(Variant.product_id) == any_(bindparam("product_ids", type_=UUID_LIST))
 )
-REFRESH_VARIANT_LEVELS = REFRESH_ALL_LEVELS.where(
+REFRESH_VARIANT_LEVELS = REFRESH_LEVELS.where(
     col(StockLevel.variant_id) == any_(bindparam("variant_ids", type_=UUID_LIST))
 )
 REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
@@ -58,9 +65,10 @@ REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
 ).returning(col(StockLevel.variant_id), col(StockLevel.is_low), col(StockLevel.total_qty))
 
 
-def refresh_all_levels(context: Context) -> None:
+def refresh_low_stock(context: Context) -> None:
+    """Apply the business's new threshold. Only the levels whose flag changes are written."""
     context.session.flush()
-    context.session.connection().execute(REFRESH_ALL_LEVELS)
+    context.session.connection().execute(REFRESH_LOW_STOCK)
     context.publish_change(Topic.STOCK)
 
 
