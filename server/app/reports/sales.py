@@ -1,12 +1,13 @@
 """Sold lines, summed by day, product, member, branch or tax rate."""
 
+from collections.abc import Sequence
 from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select as select_columns
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlmodel import col, select
+from sqlmodel import col, select, true
 
 from app.branches.service import list_branches
 from app.catalogue.items import Item
@@ -60,18 +61,19 @@ def list_top_products(context: Context, *, query: TopItemsQuery) -> list[Product
     """Rank by revenue, or by quantity within one unit, since meters and pieces do not compare."""
     unit = UNITS_BY_ORDER.get(query.order_by)
     measure = QTY if unit else REVENUE
-    statement = (
-        select(SoldLine.product_id, QTY, REVENUE)
-        .where(match_period(context, SoldLine, query))
+    ranking = (
+        select(SoldLine.product_id)
+        .where(match_period(context, SoldLine, query), SoldLine.unit == unit if unit else true())
         .group_by(col(SoldLine.product_id))
         .having(measure > 0)
         .order_by(measure.desc(), col(SoldLine.product_id))
-        .limit(query.limit)
     )
-    if unit:
-        statement = statement.where(SoldLine.unit == unit)
-    rows = context.session.exec(statement).all()
-    items = load_first_items(context, [product_id for product_id, _, _ in rows])
+    # Ranking needs one sum for each product. Only those that are listed need both.
+    product_ids = context.session.exec(ranking.limit(query.limit)).all()
+    rows = context.session.connection().execute(
+        ranking.add_columns(QTY, REVENUE).where(col(SoldLine.product_id).in_(product_ids))
+    )
+    items = load_first_items(context, product_ids)
     return [
         ProductSales(
             id=product_id,
@@ -86,12 +88,12 @@ def list_top_products(context: Context, *, query: TopItemsQuery) -> list[Product
     ]
 
 
-def load_first_items(context: Context, product_ids: list[UUID]) -> dict[UUID, Item]:
+def load_first_items(context: Context, product_ids: Sequence[UUID]) -> dict[UUID, Item]:
     """Map each product to its first variant, whose swatch represents it."""
     rows = context.session.exec(
         select(Variant, Product)
         .join(Product)
-        .where(col(Variant.product_id).in_(product_ids))
+        .where(col(Product.id).in_(product_ids))
         .ext(distinct_on(col(Variant.product_id)))
         .order_by(col(Variant.product_id), col(Variant.sequence))
     )

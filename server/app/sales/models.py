@@ -151,6 +151,7 @@ class SoldLine(BusinessRecord, table=True):
     __tablename__ = "sold_line"
     __table_args__ = (
         Index(None, "business_id", "business_date"),
+        Index(None, "product_id", "business_date"),
         build_foreign_key("slip_id", "slip"),
         APPEND_ONLY,
     )
