@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import Uuid, any_, bindparam, cast, col, func, null, select, union_all
+from sqlmodel.sql.expression import SelectOfScalar
 
 from app.catalogue.items import Item, load_product_variants
 from app.catalogue.models import Product, Variant
@@ -69,11 +70,19 @@ def list_uncounted_lines(
     context: Context, stocktake: Stocktake, *, query: PageQuery
 ) -> Page[StockLineRead]:
     """List the lines by product name. A page holds all the lines of `query.limit` products."""
+    # Finding all products with lines reads the branch's whole stock, so try the next ones first.
+    page = read_line_page(context, stocktake, select(Product), query=query)
+    if len(page.items) >= query.limit or page.next_cursor is None:
+        return page
+    statement = SELECT_PRODUCTS.params(build_line_parameters(stocktake))
+    return read_line_page(context, stocktake, statement, query=query)
+
+
+def read_line_page(
+    context: Context, stocktake: Stocktake, statement: SelectOfScalar[Product], *, query: PageQuery
+) -> Page[StockLineRead]:
     products, next_cursor = fetch_page(
-        context.session,
-        SELECT_PRODUCTS.params(build_line_parameters(stocktake)),
-        page=query,
-        order_by=[Product.name, Product.id],
+        context.session, statement, page=query, order_by=[Product.name, Product.id]
     )
     variants = load_product_variants(context, products)
     items = [Item(variant, product) for product in products for variant in variants[product.id]]

@@ -143,6 +143,17 @@ def test_uncounted_stock_is_listed_by_product(
     assert [line["id"] for line in second_page["items"]] == [uncounted_roll["id"]]
 
 
+def test_uncounted_page_skips_counted_products(
+    owner_client, stocktake_path, count_pieces, create_roll
+):
+    count_pieces("10")
+    roll = create_roll()
+
+    lines = owner_client.list_items(f"{stocktake_path}/uncounted", limit=1)
+
+    assert [line["id"] for line in lines] == [roll["id"]]
+
+
 def test_posting_leaves_uncounted_stock_unchanged(owner_client, stocktake_path, get_piece_qty):
     stocktake = owner_client.post(f"{stocktake_path}/post")
 
