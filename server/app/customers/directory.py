@@ -1,9 +1,9 @@
 """The names and phone numbers that a phone stores, to pick a slip's customer offline."""
 
-from sqlmodel import Text, cast, col, func, null, select
+from sqlmodel import col, func, null, select
 
 from app.core.context import Context
-from app.core.sql_json import build_json_array, build_json_object
+from app.core.sql_json import build_json_array, select_json_text
 from app.customers.models import Customer
 
 # The app stores the directory as one value, and Android cannot read one above 2 MB.
@@ -18,12 +18,10 @@ def read_contacts_json(context: Context) -> str:
         .order_by(col(Customer.credit_limit) == 0, Customer.name)
         .limit(MAX_CONTACT_COUNT)
         .subquery()
-        .columns
     )
-    contact = build_json_object(id=contacts.id, name=contacts.name, phone=contacts.phone)
-    items = build_json_array(contact, order_by=contacts.name)
-    page = build_json_object(items=items, next_cursor=null())
-    return context.session.exec(select(cast(page, Text))).one()
+    items = build_json_array(contacts.select().order_by(contacts.c.name))
+    page = select_json_text(items=items, next_cursor=null())
+    return context.session.connection().execute(page).scalar_one()
 
 
 def compute_checksum(context: Context) -> str:

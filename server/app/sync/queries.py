@@ -1,6 +1,6 @@
 """The catalogue as phones download it: all of it once, then only what changed."""
 
-from sqlalchemy import BigInteger, Boolean, Text, Uuid, cast, select
+from sqlalchemy import BigInteger, Boolean, Uuid, select
 from sqlmodel import and_, bindparam, col, func, not_
 
 from app.branches.models import Branch
@@ -8,7 +8,7 @@ from app.businesses.models import Business
 from app.catalogue.models import BranchPrice, Product, Variant
 from app.core.context import Context
 from app.core.money import ZERO
-from app.core.sql_json import build_json_array, build_json_object
+from app.core.sql_json import build_json_array, select_json_fields, select_json_text
 from app.stock.level_totals import IS_ON_SALE, THRESHOLD
 from app.stock.models import Roll, RollStatus, StockLevel
 from app.sync.schemas import CatalogueChangesQuery
@@ -18,7 +18,7 @@ PAGE_SIZE = 1000
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
 SINCE_REVISION = bindparam("since_revision", type_=BigInteger)
 
-ROLL_JSON = build_json_object(
+SELECT_ROLLS = select_json_fields(
     id=Roll.id,
     roll_no=Roll.roll_no,
     barcode=Roll.barcode,
@@ -27,12 +27,16 @@ ROLL_JSON = build_json_object(
     dye_lot=Roll.dye_lot,
     is_remnant=col(Roll.parent_roll_id).is_not(None),
 )
-SELECT_ACTIVE_ROLLS = select(build_json_array(ROLL_JSON, order_by=Roll.sequence)).where(
-    col(Roll.variant_id) == Variant.id,
-    col(Roll.branch_id) == BRANCH_ID,
-    col(Roll.status) == RollStatus.ACTIVE,
+SELECT_ACTIVE_ROLLS = (
+    SELECT_ROLLS.where(
+        col(Roll.variant_id) == Variant.id,
+        col(Roll.branch_id) == BRANCH_ID,
+        col(Roll.status) == RollStatus.ACTIVE,
+    )
+    .order_by(col(Roll.sequence))
+    .correlate(Variant)
 )
-ITEM_JSON = build_json_object(
+SELECT_ITEMS = select_json_fields(
     variant_id=Variant.id,
     product_id=Variant.product_id,
     size=Variant.size,
@@ -49,11 +53,10 @@ ITEM_JSON = build_json_object(
     price=func.coalesce(BranchPrice.price, Product.base_price),
     qty=func.coalesce(StockLevel.qty, ZERO),
     is_low=func.coalesce(StockLevel.is_low, False),
-    rolls=SELECT_ACTIVE_ROLLS.scalar_subquery(),
+    rolls=build_json_array(SELECT_ACTIVE_ROLLS),
 )
-CHANGED_ITEMS = (
-    select(col(Variant.revision), ITEM_JSON.label("item"))
-    .join_from(Variant, Product)
+SELECT_CHANGED_ITEMS = (
+    SELECT_ITEMS.join_from(Variant, Product)
     .join_from(Variant, Business)
     .outerjoin(
         BranchPrice, and_(BranchPrice.variant_id == Variant.id, BranchPrice.branch_id == BRANCH_ID)
@@ -64,17 +67,24 @@ CHANGED_ITEMS = (
     .where(col(Variant.revision) > SINCE_REVISION)
     .order_by(col(Variant.revision))
     .limit(PAGE_SIZE)
+)
+PAGE_REVISIONS = (
+    select(col(Variant.revision))
+    .where(col(Variant.revision) > SINCE_REVISION)
+    .order_by(col(Variant.revision))
+    .limit(PAGE_SIZE)
     .subquery()
 )
-LAST_REVISION = func.coalesce(func.max(CHANGED_ITEMS.c.revision), SINCE_REVISION)
+LAST_REVISION = select(
+    func.coalesce(func.max(PAGE_REVISIONS.c.revision), SINCE_REVISION)
+).scalar_subquery()
 SELECT_LATEST_REVISION = select(func.coalesce(func.max(Variant.revision), 0))
-CHANGES_JSON = build_json_object(
-    items=build_json_array(CHANGED_ITEMS.c.item, order_by=CHANGED_ITEMS.c.revision),
+SELECT_CHANGES_JSON = select_json_text(
+    items=build_json_array(SELECT_CHANGED_ITEMS),
     revision=LAST_REVISION,
     has_more=SELECT_LATEST_REVISION.scalar_subquery() > LAST_REVISION,
     is_reset=bindparam("is_reset", type_=Boolean),
 )
-SELECT_CHANGES_JSON = select(cast(CHANGES_JSON, Text))
 
 
 def read_changes_json(context: Context, *, query: CatalogueChangesQuery) -> str:
