@@ -12,7 +12,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from app.core.context import RecordT
 from app.core.schemas import ApiModel
 
-DEFAULT_PAGE_LIMIT = 50
+DEFAULT_PAGE_LIMIT = 25
 
 ItemT = TypeVar("ItemT")
 PageLimit = Annotated[int, Field(ge=1, le=1000)]
