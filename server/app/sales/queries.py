@@ -5,12 +5,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, func, or_, select
+from sqlmodel import any_, col, func, literal, or_, select
 
 from app.branches.access import get_branch, match_branch
 from app.catalogue.models import Variant
 from app.core.context import Context
 from app.core.dates import match_dates
+from app.core.models import UUID_LIST
 from app.core.money import sum_amounts
 from app.core.pagination import Page, fetch_page
 from app.core.permissions import Permission
@@ -24,6 +25,7 @@ from app.sales.models import Slip, SlipLine, SlipStatus, SoldLine, SoldLineKind
 from app.sales.records import SlipRecord, load_slip_record, load_slip_records
 from app.sales.schemas import SlipLineRead, SlipQuery, SlipRead
 
+MAX_LISTED_CUSTOMER_COUNT = 100
 QUICK_PICK_COUNT = 12
 QUICK_PICK_DAYS = 7
 
@@ -64,7 +66,7 @@ def list_slips(context: Context, *, query: SlipQuery) -> Page[SlipRead]:
         lines = select(SlipLine.id).filter_by(slip_id=Slip.id, tax_percent=query.tax_percent)
         statement = statement.where(lines.exists())
     if query.search:
-        statement = statement.where(match_search(query.search))
+        statement = statement.where(match_search(context, query.search))
     # The index that finds a past period then also orders it.
     date_order = [Slip.business_date] if query.start_date or query.end_date else []
     slips, next_cursor = fetch_page(
@@ -83,12 +85,16 @@ def match_product(product_id: UUID) -> ColumnElement[bool]:
     return lines.where(SlipLine.slip_id == Slip.id, Variant.product_id == product_id).exists()
 
 
-def match_search(search: str) -> ColumnElement[bool]:
+def match_search(context: Context, search: str) -> ColumnElement[bool]:
     """Read a short number as a slip number, and anything else as a customer's name or phone."""
     if number := parse_document_number(search):
         return col(Slip.number) == number
-    customer_ids = select(Customer.id).where(match_name_or_phone(search))
-    return col(Slip.customer_id).in_(customer_ids)
+    statement = select(Customer.id).where(match_name_or_phone(search))
+    ids = context.session.exec(statement.limit(MAX_LISTED_CUSTOMER_COUNT + 1)).all()
+    if len(ids) > MAX_LISTED_CUSTOMER_COUNT:
+        return col(Slip.customer_id).in_(statement)
+    # The planner expects many customers from a subquery, and would read every slip for a few.
+    return col(Slip.customer_id) == any_(literal(ids, UUID_LIST))
 
 
 def list_quick_picks(context: Context, *, branch_id: UUID) -> list[UUID]:

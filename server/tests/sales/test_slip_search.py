@@ -1,4 +1,6 @@
+from app.sales.queries import MAX_LISTED_CUSTOMER_COUNT
 from tests.support.customers import create_customer
+from tests.support.imports import import_file
 from tests.support.sales import build_cut_line, create_slip
 
 
@@ -17,3 +19,13 @@ def test_list_slips_finds_number(cashier_client, create_roll):
         create_slip(cashier_client, [build_cut_line(roll, "1")])
 
     assert [slip["number"] for slip in cashier_client.list_items("/slips", search="2")] == [2]
+
+
+def test_name_of_many_customers_finds_slip_of_last_one(owner_client, create_roll):
+    names = [f"Khan {number}" for number in range(MAX_LISTED_CUSTOMER_COUNT + 1)]
+    import_file(owner_client, "customers", "\n".join(["Name", *names]))
+    customer = create_customer(owner_client, name="Zara Khan")
+    lines = [build_cut_line(create_roll(), "1")]
+    slip = create_slip(owner_client, lines, customerId=customer["id"])
+
+    assert owner_client.list_items("/slips", search="khan") == [slip]
