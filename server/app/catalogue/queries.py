@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlmodel import any_, bindparam, select
+from sqlmodel import any_, bindparam, col, select
 
 from app.catalogue.items import load_product_variants
 from app.catalogue.models import (
@@ -17,7 +17,7 @@ from app.core.context import Context
 from app.core.grouping import group_by
 from app.core.models import UUID_LIST
 from app.core.pagination import Page, fetch_page
-from app.core.search import match_lowercase_words
+from app.core.search import match_word
 
 SELECT_PRICES = (
     select(BranchPrice)
@@ -28,13 +28,13 @@ SELECT_PRICES = (
 
 def list_products(context: Context, *, query: ProductQuery) -> Page[ProductRead]:
     statement = select(Product).where(Product.archived == query.archived)
-    if query.search:
-        matching_variants = select(Variant.id).where(
-            context.match_business(Variant),
-            Variant.product_id == Product.id,
-            match_lowercase_words(query.search, PRODUCT_SEARCH_TEXT, VARIANT_SEARCH_TEXT),
+    for word in query.search.split():
+        product_ids = select(Variant.product_id).where(
+            context.match_business(Variant), match_word(word, VARIANT_SEARCH_TEXT)
         )
-        statement = statement.where(matching_variants.exists())
+        statement = statement.where(
+            match_word(word, PRODUCT_SEARCH_TEXT) | col(Product.id).in_(product_ids)
+        )
     products, next_cursor = fetch_page(
         context.session, statement, page=query, order_by=[Product.name, Product.id]
     )
@@ -45,7 +45,7 @@ def read_products(context: Context, products: Sequence[Product]) -> list[Product
     variants_by_product = load_product_variants(context, products)
     prices = context.session.exec(SELECT_PRICES, params={"product_ids": list(variants_by_product)})
     prices_by_variant = group_by(
-        map(BranchPriceRead.model_validate, prices), lambda price: price.variant_id
+        (BranchPriceRead(**price.model_dump()) for price in prices), lambda price: price.variant_id
     )
     return [
         ProductRead(

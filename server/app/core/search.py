@@ -4,7 +4,7 @@ import re
 from typing import Any
 
 from sqlalchemy import Column, ColumnElement, Computed
-from sqlmodel import String, and_, func, or_, true
+from sqlmodel import String, and_, func, true
 
 # The `__mapper_args__` of a model with a search column, which only queries read.
 WITHOUT_SEARCH_COLUMN = {"exclude_properties": ["search_text"]}
@@ -19,15 +19,12 @@ def build_search_column(*column_names: str) -> Column[str]:
 def match_words(search: str, *columns: Any) -> ColumnElement[bool]:
     """Match the rows in which each word of `search` occurs in one of `columns`."""
     # A word holds no space, so it cannot match across two columns.
-    return match_lowercase_words(search, func.lower(func.concat_ws(" ", *columns)))
+    text = func.lower(func.concat_ws(" ", *columns))
+    return and_(true(), *(match_word(word, text) for word in search.split()))
 
 
-def match_lowercase_words(search: str, *texts: ColumnElement[str]) -> ColumnElement[bool]:
-    """Like `match_words`, for `texts` that are lowercase already."""
-    word_matches = (
-        or_(*(func.strpos(text, func.lower(word)) > 0 for text in texts)) for word in search.split()
-    )
-    return and_(true(), *word_matches)
+def match_word(word: str, lowercase_text: ColumnElement[str]) -> ColumnElement[bool]:
+    return func.strpos(lowercase_text, func.lower(word)) > 0
 
 
 def parse_document_number(search: str) -> int | None:
