@@ -13,7 +13,7 @@ from app.stock.level_totals import IS_ON_SALE, THRESHOLD
 from app.stock.models import Roll, RollStatus, StockLevel
 from app.sync.schemas import CatalogueChangesQuery
 
-PAGE_SIZE = 1000
+PAGE_SIZE = 2500
 
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
 SINCE_REVISION = bindparam("since_revision", type_=BigInteger)
