@@ -11,3 +11,5 @@ app = create_app(settings, build_gateways(settings, create_database_engine(setti
 
 # Keeps the modules and routes out of garbage collection, where they cause pauses of about 60 ms.
 gc.freeze()
+# At the default of 700 new objects, collections take up to a tenth of a list's time.
+gc.set_threshold(10_000)
