@@ -140,7 +140,7 @@ class ShopMachine(RuleBasedStateMachine):
         assert supplier.payable == entry_sum == self.expected_payable
 
     def check_expected_cash_equals_cash_movements(self):
-        shifts = self.client.list_items("/shifts")
+        shifts = self.client.list_items("/shifts", limit=1000)
         assert {
             shift["id"]: Decimal(shift["expectedCash"]) for shift in shifts
         } == self.expected_cash
