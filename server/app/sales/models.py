@@ -151,7 +151,15 @@ class SoldLine(BusinessRecord, table=True):
     __tablename__ = "sold_line"
     __table_args__ = (
         Index(None, "business_id", "business_date"),
+        # For the top items report.
         Index(None, "product_id", "business_date"),
+        Index(
+            None,
+            "business_id",
+            "business_date",
+            "product_id",
+            postgresql_include=["branch_id", "unit", "qty", "net_amount"],
+        ),
         build_foreign_key("slip_id", "slip"),
         APPEND_ONLY,
     )

@@ -83,6 +83,9 @@ class Roll(BusinessRecord, table=True):
         Index(None, "variant_id", "branch_id"),
         Index(None, "branch_id", "sequence"),
         Index(None, "sequence", "business_id"),
+        Index(
+            "ix_roll_not_active", "status", "sequence", postgresql_where=text("status <> 'active'")
+        ),
         CheckConstraint("remaining_meters >= 0", name="remaining_meters"),
         build_foreign_key("variant_id", "variant"),
         build_foreign_key("branch_id", "branch"),
