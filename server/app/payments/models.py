@@ -33,6 +33,8 @@ class Payment(BusinessRecord, table=True):
 
     __table_args__ = (
         Index(None, "business_id", "business_date"),
+        # Finds the slips of a method that is rarely used.
+        Index(None, "method", "business_id"),
         build_foreign_key("branch_id", "branch"),
         build_foreign_key("shift_id", "shift"),
         build_foreign_key("slip_id", "slip"),

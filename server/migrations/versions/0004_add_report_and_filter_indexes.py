@@ -1,4 +1,4 @@
-"""Index sold lines for the top items report, and the rolls that are not active."""
+"""Add indexes for the top items report and for the filters of rolls and slips."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -23,9 +23,11 @@ def upgrade() -> None:
         ["status", "sequence"],
         postgresql_where=sa.text("status <> 'active'"),
     )
+    op.create_index("ix_payment_method_business_id", "payment", ["method", "business_id"])
 
 
 def downgrade() -> None:
     op.drop_index("ix_sold_line_product_id_business_date")
     op.drop_index("ix_sold_line_business_id_business_date_product_id")
     op.drop_index("ix_roll_not_active")
+    op.drop_index("ix_payment_method_business_id")
