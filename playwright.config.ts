@@ -4,6 +4,12 @@ import which from 'which';
 const API_PORT = process.env.E2E_API_PORT ?? '8100';
 const PREVIEW_PORT = process.env.E2E_PREVIEW_PORT ?? '5273';
 const VITE_OPTIONS = '--config dev/preview/vite.config.mts';
+const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  // Each browser context would render the address bar's popups, in about 2 s of CPU time.
+  '--disable-features=PreloadTopChromeWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup',
+];
 
 function findChromium() {
   const paths = ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
@@ -29,7 +35,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGUMENTS },
   },
   webServer: [
     {

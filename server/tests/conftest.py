@@ -1,5 +1,6 @@
 """Each worker has one migrated database, and each test signs up a business of its own in it."""
 
+import gc
 from uuid import UUID
 
 import psycopg
@@ -16,6 +17,12 @@ from tests.support.accounts import PASSWORD, PIN, generate_email, sign_up
 from tests.support.client import MemberClient, parse_success
 from tests.support.shifts import create_shift
 from tests.support.staff import log_in
+
+
+def pytest_collection_finish():
+    """Tune garbage collection as `app/main.py` does."""
+    gc.freeze()
+    gc.set_threshold(10_000)
 
 
 @pytest.fixture(scope="session")
