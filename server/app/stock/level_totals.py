@@ -7,7 +7,7 @@ from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Update, select
 from sqlmodel import and_, any_, bindparam, col, func, not_, tuple_, update
 
 from app.businesses.models import Business
@@ -65,23 +65,23 @@ REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
 ).returning(col(StockLevel.variant_id), col(StockLevel.is_low), col(StockLevel.total_qty))
 
 
+def execute_refresh(context: Context, statement: Update, **parameters: list[UUID]) -> None:
+    context.session.flush()
+    context.session.connection().execute(statement, parameters)
+    context.publish_change(Topic.STOCK)
+
+
 def refresh_low_stock(context: Context) -> None:
     """Apply the business's new threshold. Only the levels whose flag changes are written."""
-    context.session.flush()
-    context.session.connection().execute(REFRESH_LOW_STOCK)
-    context.publish_change(Topic.STOCK)
+    execute_refresh(context, REFRESH_LOW_STOCK)
 
 
 def refresh_product_levels(context: Context, product_ids: Iterable[UUID]) -> None:
-    context.session.flush()
-    context.session.connection().execute(REFRESH_PRODUCT_LEVELS, {"product_ids": list(product_ids)})
-    context.publish_change(Topic.STOCK)
+    execute_refresh(context, REFRESH_PRODUCT_LEVELS, product_ids=list(product_ids))
 
 
 def refresh_variant_levels(context: Context, variant_ids: Iterable[UUID]) -> None:
-    context.session.flush()
-    context.session.connection().execute(REFRESH_VARIANT_LEVELS, {"variant_ids": list(variant_ids)})
-    context.publish_change(Topic.STOCK)
+    execute_refresh(context, REFRESH_VARIANT_LEVELS, variant_ids=list(variant_ids))
 
 
 def refresh_branch_levels(
