@@ -32,6 +32,8 @@ def create_database_engine(database_url: str) -> Engine:
         parse_database_url(database_url),
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
+        # The connection that was used last has its statements prepared.
+        pool_use_lifo=True,
         hide_parameters=True,
         connect_args={"options": CONNECTION_OPTIONS},
     )

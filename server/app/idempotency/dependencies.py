@@ -10,8 +10,8 @@ from pydantic import ValidationError
 from sqlmodel import bindparam, select
 
 from app.auth.approvals import verify_approval
-from app.auth.dependencies import ClaimsDep, ReadContext, begin_write
-from app.core.batching import flush_as_batch
+from app.auth.dependencies import ReadContext, begin_write
+from app.core.batching import commit_as_batch
 from app.core.context import Context
 from app.core.errors import InvalidInputError
 from app.core.schemas import WITHOUT_NUL, ApiModel
@@ -28,35 +28,30 @@ IdempotencyKey = Annotated[
 
 
 @dataclass(frozen=True)
-class WriteRequest:
+class IdempotentWrite:
+    """A write that locks and commits on the endpoint's thread, which keeps the lock short."""
+
+    read_context: Context
     key: str | None
     request_hash: str
     status_code: int
     approval: Approval | None
 
-
-@dataclass(frozen=True)
-class IdempotentWrite:
-    """A write that locks and commits on the endpoint's thread, which keeps the lock short."""
-
-    read_context: Context
-    request: WriteRequest
-
     def begin(self) -> Context:
         """Verify the body's manager PIN, lock the business, and replay a repeated request."""
         context = self.read_context
-        if self.request.approval:
-            context = replace(context, approver=verify_approval(context, self.request.approval))
+        if self.approval:
+            context = replace(context, approver=verify_approval(context, self.approval))
         context = begin_write(context)
-        if self.request.key:
-            self.replay_stored_response(self.request.key)
+        if self.key:
+            self.replay_stored_response(self.key)
         return context
 
     def replay_stored_response(self, key: str) -> None:
         record = self.read_context.session.exec(SELECT_RECORD, params={"key": key}).first()
         if record is None:
             return
-        if record.request_hash != self.request.request_hash:
+        if record.request_hash != self.request_hash:
             raise IdempotencyKeyReusedError(f"key={key} was used for another request")
         raise RepeatedRequestError(
             Response(record.response_body, record.status_code, media_type="application/json")
@@ -65,18 +60,17 @@ class IdempotentWrite:
     def store_response(self, response: ResponseT) -> ResponseT:
         """Commit the write with its `response`, which releases the business lock at once."""
         context = self.read_context
-        if self.request.key:
+        if self.key:
             record = IdempotencyRecord(
-                key=self.request.key,
+                key=self.key,
                 business_id=context.business_id,
-                request_hash=self.request.request_hash,
-                status_code=self.request.status_code,
+                request_hash=self.request_hash,
+                status_code=self.status_code,
                 response_body=response.model_dump_json(),
                 created_at=context.now,
             )
             context.session.add(record)
-        flush_as_batch(context.session)
-        context.session.commit()
+        commit_as_batch(context.session)
         return response
 
 
@@ -95,25 +89,20 @@ def parse_approval(value: Any) -> Approval | None:
         raise InvalidInputError(message, field="approval") from error
 
 
-async def read_write_request(
-    request: Request, claims: ClaimsDep, key: IdempotencyKey = None
-) -> WriteRequest:
+async def get_idempotent_write(
+    request: Request, context: ReadContext, key: IdempotencyKey = None
+) -> IdempotentWrite:
     body = parse_json_object(await request.body())
     # The PIN stays out of the stored hash, and a retry need not repeat it.
     approval = parse_approval(body.pop("approval", None))
-    identity = json.dumps([str(claims.sub), request.method, request.url.path, body], sort_keys=True)
-    return WriteRequest(
+    identity = [str(context.actor.id), request.method, request.url.path, body]
+    return IdempotentWrite(
+        read_context=context,
         key=key,
-        request_hash=hashlib.sha256(identity.encode()).hexdigest(),
+        request_hash=hashlib.sha256(json.dumps(identity, sort_keys=True).encode()).hexdigest(),
         status_code=request.scope["route"].status_code or 200,
         approval=approval,
     )
-
-
-async def get_idempotent_write(
-    context: ReadContext, request: Annotated[WriteRequest, Depends(read_write_request)]
-) -> IdempotentWrite:
-    return IdempotentWrite(context, request)
 
 
 IdempotentWriteDep = Annotated[IdempotentWrite, Depends(get_idempotent_write)]

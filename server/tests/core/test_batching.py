@@ -2,10 +2,10 @@ from decimal import Decimal
 from uuid import UUID
 
 import pytest
-from sqlmodel import col, select
+from sqlmodel import col, select, text
 
 from app.branches.models import Branch
-from app.core.batching import flush_as_batch
+from app.core.batching import commit_as_batch, flush_as_batch
 from app.customers.models import Customer
 
 
@@ -74,3 +74,22 @@ def test_change_to_new_record_after_batch_is_stored(session, business_id, owner_
     session.commit()
 
     assert owner_client.get(f"/customers/{customer.id}")["name"] == "After"
+
+
+def test_batch_skips_record_that_was_assigned_its_own_value(session, customers):
+    select_row_versions = text("SELECT ctid FROM customer ORDER BY name")
+    row_versions = session.connection().execute(select_row_versions).all()
+    customers[0].phone = "1"
+
+    flush_as_batch(session)
+
+    assert session.connection().execute(select_row_versions).all() == row_versions
+
+
+def test_batch_commit_keeps_pending_deletion(session, customers):
+    customers[0].phone = "2"
+    session.delete(customers[1])
+
+    commit_as_batch(session)
+
+    assert read_customer_rows(session) == [("Ali", "2", 0)]
