@@ -9,8 +9,7 @@ from app.branches.models import Branch, BranchAction
 from app.branches.schemas import BranchCreate, BranchUpdate
 from app.catalogue.models import TaxRate
 from app.core.changes import Topic
-from app.core.context import Context
-from app.core.errors import NotFoundError
+from app.core.context import Context, require_records
 from app.shifts.models import Shift
 
 
@@ -48,8 +47,7 @@ def set_tax_rates(
 ) -> dict[str, list[str]]:
     """Set the rates that `branch` charges, and return their `{old, new}` names for the event."""
     names = dict(context.session.exec(select(TaxRate.id, TaxRate.name)).all())
-    if unknown_ids := set(tax_rate_ids) - names.keys():
-        raise NotFoundError(f"TaxRate with id={min(unknown_ids)} does not exist")
+    require_records(TaxRate, expected_ids=tax_rate_ids, found_ids=names)
     old_names = [names[id] for id in branch.tax_rate_ids]
     branch.tax_rate_ids = list(dict.fromkeys(tax_rate_ids))
     return {"old": old_names, "new": [names[id] for id in branch.tax_rate_ids]}

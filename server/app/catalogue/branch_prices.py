@@ -1,13 +1,20 @@
-from sqlmodel import select
+from sqlmodel import Uuid, and_, bindparam, func, select
 
 from app.audit.service import record_event
 from app.branches.access import get_branch
 from app.catalogue.items import load_item
-from app.catalogue.models import BranchPrice, CatalogueAction, Product
+from app.catalogue.models import BranchPrice, CatalogueAction, Product, Variant
 from app.catalogue.revisions import mark_variants_changed
 from app.catalogue.schemas import BranchPriceUpdate
 from app.core.changes import Topic
 from app.core.context import Context
+
+MATCH_BRANCH_PRICE = and_(
+    BranchPrice.variant_id == Variant.id,
+    BranchPrice.branch_id == bindparam("branch_id", type_=Uuid),
+)
+# For a statement that outer-joins BranchPrice on MATCH_BRANCH_PRICE.
+SELLING_PRICE = func.coalesce(BranchPrice.price, Product.base_price)
 
 
 def set_branch_price(context: Context, *, body: BranchPriceUpdate) -> Product:

@@ -10,8 +10,7 @@ from sqlmodel import any_, bindparam, col, select
 from app.catalogue.errors import FractionalPieceError
 from app.catalogue.models import Product, Unit, Variant
 from app.catalogue.schemas import ItemSummary
-from app.core.context import Context
-from app.core.errors import NotFoundError
+from app.core.context import Context, require_records
 from app.core.grouping import group_by
 from app.core.models import UUID_LIST
 
@@ -66,8 +65,7 @@ def load_items(context: Context, variant_ids: Iterable[UUID]) -> dict[UUID, Item
     unique_ids = set(variant_ids)
     rows = context.session.exec(SELECT_ITEMS, params={"variant_ids": list(unique_ids)})
     items = {variant.id: Item(variant, product) for variant, product in rows}
-    if missing_ids := unique_ids - items.keys():
-        raise NotFoundError(f"Variant with id={missing_ids.pop()} does not exist")
+    require_records(Variant, expected_ids=unique_ids, found_ids=items)
     return items
 
 

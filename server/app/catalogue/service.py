@@ -4,13 +4,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import select
-
 from app.audit.service import apply_changes, record_event
 from app.catalogue.barcodes import assign_barcodes, normalize_barcode
-from app.catalogue.items import Item
+from app.catalogue.items import Item, load_product_variants
 from app.catalogue.models import CatalogueAction, Product, TaxRate, Variant
-from app.catalogue.revisions import mark_variants_changed
 from app.catalogue.schemas import ProductCreate, ProductUpdate, VariantCreate, VariantUpdate
 from app.core.changes import Topic
 from app.core.context import Context
@@ -76,7 +73,7 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
             context, CatalogueAction.PRODUCT_UPDATED, product.id, name=product.name, changes=changes
         )
 
-    stored = context.session.exec(select(Variant).where(Variant.product_id == product.id))
+    stored = load_product_variants(context, [product])[product.id]
     variants = {variant.id: variant for variant in stored}
     for variant_body in body.variants:
         if variant_body.id in variants:
@@ -92,7 +89,6 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
         record_event(context, CatalogueAction.VARIANT_CREATED, variant.id, name=name)
 
     refresh_variant_levels(context, variants.keys())
-    mark_variants_changed(context, variants.keys())
     context.publish_change(Topic.CATALOGUE)
     return product
 

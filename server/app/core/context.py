@@ -1,5 +1,6 @@
 """The first argument of every service: who acts, when, and in which transaction."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
@@ -25,6 +26,13 @@ RecordT = TypeVar("RecordT", bound=BusinessRecord)
 def build_select_by_id(model: Any) -> SelectOfScalar[Any]:
     """Build the statement once for each `model`. `Session.get` builds its own on every call."""
     return select(model).filter_by(id=bindparam("id"), business_id=bindparam("business_id"))
+
+
+def require_records(
+    model: type[BusinessRecord], *, expected_ids: Iterable[UUID], found_ids: Iterable[UUID]
+) -> None:
+    if missing_ids := set(expected_ids).difference(found_ids):
+        raise NotFoundError(f"{model.__name__} with id={min(missing_ids)} does not exist")
 
 
 @dataclass(frozen=True)

@@ -1,61 +1,24 @@
 """Checks and prices a slip's lines."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
-from decimal import Decimal
 from uuid import UUID
-
-from sqlmodel import any_, bindparam, col, select
 
 from app.branches.access import get_active_branch
 from app.branches.models import Branch
 from app.catalogue.errors import ProductArchivedError
-from app.catalogue.items import Item, load_items
-from app.catalogue.models import BranchPrice, TaxRate, Unit
+from app.catalogue.items import Item
+from app.catalogue.models import Unit
 from app.core.context import Context
 from app.core.errors import ApiError
-from app.core.models import UUID_LIST
 from app.core.money import ZERO, require_amount_within_limit, sum_amounts
 from app.customers.models import Customer
 from app.sales.cuts import CUT_STEP_METERS, MIN_CUT_METERS, is_valid_cut
 from app.sales.errors import InvalidCutError
 from app.sales.models import SlipLine
+from app.sales.priced_items import PricedItem, load_priced_items
 from app.sales.pricing import PricedSlip, PricingLine, SlipDiscount, price_slip
 from app.sales.schemas import SlipContent, SlipLineCreate
 from app.stock.availability import StockChange, require_stock
-
-SELECT_BRANCH_PRICES = select(BranchPrice.variant_id, col(BranchPrice.price)).where(
-    BranchPrice.branch_id == bindparam("branch_id"),
-    BranchPrice.variant_id == any_(bindparam("variant_ids", type_=UUID_LIST)),
-)
-SELECT_TAX_RATES = select(TaxRate).where(TaxRate.id == any_(bindparam("ids", type_=UUID_LIST)))
-
-
-class PriceList:
-    """What one branch charges for `variant_ids`."""
-
-    def __init__(self, context: Context, branch: Branch, variant_ids: Iterable[UUID]) -> None:
-        parameters = {"branch_id": branch.id, "variant_ids": list(variant_ids)}
-        self.prices = dict(context.session.exec(SELECT_BRANCH_PRICES, params=parameters).all())
-        tax_rates = context.session.exec(SELECT_TAX_RATES, params={"ids": branch.tax_rate_ids})
-        self.tax_rates = {rate.id: rate for rate in tax_rates}
-
-    def get_price(self, item: Item) -> Decimal:
-        return self.prices.get(item.variant.id, item.product.base_price)
-
-    def find_tax_rate(self, item: Item) -> TaxRate | None:
-        return self.tax_rates.get(item.product.tax_rate_id) if item.product.tax_rate_id else None
-
-    def build_pricing_line(self, item: Item, line: SlipLineCreate) -> PricingLine:
-        tax_rate = self.find_tax_rate(item)
-        return PricingLine(
-            qty=line.qty,
-            unit_price=self.get_price(item),
-            discount=line.discount,
-            discount_percent=line.discount_percent,
-            tax_percent=tax_rate.percent if tax_rate else ZERO,
-            tax_inclusive=tax_rate.inclusive if tax_rate else False,
-        )
 
 
 @dataclass(frozen=True)
@@ -83,7 +46,7 @@ def price_content(context: Context, *, slip_id: UUID, content: SlipContent) -> P
     branch = get_active_branch(context, content.branch_id)
     if content.customer_id:
         context.get_record(Customer, content.customer_id)
-    items = load_items(context, (line.variant_id for line in content.lines))
+    items = load_priced_items(context, branch, (line.variant_id for line in content.lines))
     changes = [
         StockChange(items[line.variant_id], -line.qty, line.roll_id, line_id=line.id)
         for line in content.lines
@@ -92,8 +55,7 @@ def price_content(context: Context, *, slip_id: UUID, content: SlipContent) -> P
         require_sellable(items[line.variant_id], line)
     stock = require_stock(context, branch_id=branch.id, changes=changes)
 
-    price_list = PriceList(context, branch, items.keys())
-    inputs = [price_list.build_pricing_line(items[line.variant_id], line) for line in content.lines]
+    inputs = [build_pricing_line(items[line.variant_id], line) for line in content.lines]
     subtotal = sum_amounts(line.qty * line.unit_price for line in inputs)
     require_amount_within_limit(subtotal, name="subtotal")
     priced = price_slip(
@@ -105,7 +67,7 @@ def price_content(context: Context, *, slip_id: UUID, content: SlipContent) -> P
     for position, line in enumerate(content.lines):
         item = items[line.variant_id]
         roll = stock.rolls[line.roll_id] if line.roll_id else None
-        tax_rate = price_list.find_tax_rate(item)
+        tax_rate = item.tax_rate
         slip_line = SlipLine(
             id=line.id,
             business_id=context.business_id,
@@ -131,6 +93,17 @@ def price_content(context: Context, *, slip_id: UUID, content: SlipContent) -> P
         )
         lines.append(slip_line)
     return PricedContent(branch, lines, priced)
+
+
+def build_pricing_line(item: PricedItem, line: SlipLineCreate) -> PricingLine:
+    return PricingLine(
+        qty=line.qty,
+        unit_price=item.price,
+        discount=line.discount,
+        discount_percent=line.discount_percent,
+        tax_percent=item.tax_rate.percent if item.tax_rate else ZERO,
+        tax_inclusive=item.tax_rate.inclusive if item.tax_rate else False,
+    )
 
 
 def require_sellable(item: Item, line: SlipLineCreate) -> None:

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import any_, bindparam, select
+from sqlmodel import and_, any_, bindparam, col, func, select
 
 from app.catalogue.items import Item
-from app.core.context import Context
-from app.core.errors import InvalidInputError, NotFoundError
+from app.core.context import Context, require_records
+from app.core.errors import InvalidInputError
 from app.core.grouping import group_by
 from app.core.models import UUID_LIST
 from app.core.money import MAX_QUANTITY, ZERO, sum_amounts
@@ -17,9 +17,20 @@ from app.stock.errors import InsufficientStockError, QtyChangedError
 from app.stock.models import Roll, RollStatus, StockLevel
 
 SELECT_ROLLS = select(Roll).where(Roll.id == any_(bindparam("roll_ids", type_=UUID_LIST)))
-SELECT_LEVELS = select(StockLevel).where(
-    StockLevel.branch_id == bindparam("branch_id"),
-    StockLevel.variant_id == any_(bindparam("variant_ids", type_=UUID_LIST)),
+# One row for each stock change.
+CHANGES = (
+    func.unnest(bindparam("variant_ids", type_=UUID_LIST), bindparam("roll_ids", type_=UUID_LIST))
+    .table_valued("variant_id", "roll_id")
+    .render_derived()
+)
+MATCH_LEVEL = and_(
+    StockLevel.variant_id == CHANGES.c.variant_id, StockLevel.branch_id == bindparam("branch_id")
+)
+SELECT_CHANGED_STOCK = (
+    select(StockLevel, Roll)
+    .select_from(CHANGES)
+    .outerjoin(StockLevel, MATCH_LEVEL)
+    .outerjoin(Roll, col(Roll.id) == CHANGES.c.roll_id)
 )
 
 
@@ -71,8 +82,7 @@ def load_rolls(context: Context, roll_ids: Iterable[UUID | None]) -> dict[UUID, 
         return {}
     rows = context.session.exec(SELECT_ROLLS, params={"roll_ids": list(unique_ids)})
     rolls = {roll.id: roll for roll in rows}
-    if missing_ids := unique_ids - rolls.keys():
-        raise NotFoundError(f"Roll with id={missing_ids.pop()} does not exist")
+    require_records(Roll, expected_ids=unique_ids, found_ids=rolls)
     return rolls
 
 
@@ -99,16 +109,19 @@ def require_qty_within_limit(qty: Decimal, *, field: str) -> None:
 def load_branch_stock(
     context: Context, *, branch_id: UUID, changes: Sequence[StockChange]
 ) -> BranchStock:
-    rolls = load_rolls(context, (change.roll_id for change in changes))
+    variant_ids = [change.item.variant.id for change in changes]
+    roll_ids = [change.roll_id for change in changes]
+    parameters = {"branch_id": branch_id, "variant_ids": variant_ids, "roll_ids": roll_ids}
+    rows = context.session.exec(SELECT_CHANGED_STOCK, params=parameters).all()
+    levels = {level.variant_id: level for level, _ in rows if level}
+    rolls = {roll.id: roll for _, roll in rows if roll}
+
+    require_records(Roll, expected_ids=filter(None, roll_ids), found_ids=rolls)
     for change in changes:
         change.item.require_whole_pieces(change.qty_change)
         if change.roll_id:
             require_roll_of_variant(rolls[change.roll_id], change.item.variant.id)
-
-    variant_ids = list({change.item.variant.id for change in changes})
-    parameters = {"branch_id": branch_id, "variant_ids": variant_ids}
-    levels = context.session.exec(SELECT_LEVELS, params=parameters)
-    return BranchStock(branch_id, rolls, {level.variant_id: level for level in levels})
+    return BranchStock(branch_id, rolls, levels)
 
 
 def require_stock(

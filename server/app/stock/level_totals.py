@@ -12,6 +12,7 @@ from sqlmodel import and_, any_, bindparam, col, func, not_, tuple_, update
 
 from app.businesses.models import Business
 from app.catalogue.models import Product, Variant
+from app.catalogue.revisions import RENUMBER_VARIANTS
 from app.core.aggregates import build_sum
 from app.core.changes import Topic
 from app.core.context import Context
@@ -57,9 +58,10 @@ REFRESH_LEVELS = UPDATE_LEVELS.values(
 REFRESH_PRODUCT_LEVELS = REFRESH_LEVELS.where(
     col(Variant.product_id) == any_(bindparam("product_ids", type_=UUID_LIST))
 )
+# Phones hold each level's quantity and flag, so the variants get a new revision as well.
 REFRESH_VARIANT_LEVELS = REFRESH_LEVELS.where(
     col(StockLevel.variant_id) == any_(bindparam("variant_ids", type_=UUID_LIST))
-)
+).add_cte(RENUMBER_VARIANTS.cte())
 REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
     col(StockLevel.branch_id) == bindparam("level_branch_id")
 ).returning(col(StockLevel.variant_id), col(StockLevel.is_low), col(StockLevel.total_qty))

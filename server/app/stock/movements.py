@@ -8,7 +8,6 @@ from decimal import Decimal
 from typing import Protocol
 from uuid import UUID
 
-from app.catalogue.revisions import mark_variants_changed
 from app.core.batching import flush_as_batch
 from app.core.changes import Topic
 from app.core.context import Context
@@ -70,7 +69,6 @@ def apply_stock_changes(
     flush_as_batch(context.session)
 
     update_levels(context, branch_id=branch_id, kind=kind, changes=changes)
-    mark_variants_changed(context, variant_ids)
     # Addressed to every branch, since all members see the quantities of all branches.
     context.publish_change(Topic.STOCK)
     return movements

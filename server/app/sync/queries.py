@@ -1,10 +1,13 @@
 """The catalogue as phones download it: all of it once, then only what changed."""
 
-from sqlalchemy import BigInteger, Boolean, Uuid, select
+from typing import Any
+
+from sqlalchemy import BigInteger, Boolean, Select, Uuid, select
 from sqlmodel import and_, bindparam, col, func, not_
 
 from app.branches.models import Branch
 from app.businesses.models import Business
+from app.catalogue.branch_prices import MATCH_BRANCH_PRICE, SELLING_PRICE
 from app.catalogue.models import BranchPrice, Product, Variant
 from app.core.context import Context
 from app.core.money import ZERO
@@ -17,6 +20,12 @@ PAGE_SIZE = 2500
 
 BRANCH_ID = bindparam("branch_id", type_=Uuid)
 SINCE_REVISION = bindparam("since_revision", type_=BigInteger)
+
+
+def limit_to_page(statement: Select[Any]) -> Select[Any]:
+    is_changed = col(Variant.revision) > SINCE_REVISION
+    return statement.where(is_changed).order_by(col(Variant.revision)).limit(PAGE_SIZE)
+
 
 SELECT_ROLLS = select_json_fields(
     id=Roll.id,
@@ -50,31 +59,20 @@ SELECT_ITEMS = select_json_fields(
     tax_rate_id=Product.tax_rate_id,
     archived=not_(IS_ON_SALE),
     low_stock_threshold=THRESHOLD,
-    price=func.coalesce(BranchPrice.price, Product.base_price),
+    price=SELLING_PRICE,
     qty=func.coalesce(StockLevel.qty, ZERO),
     is_low=func.coalesce(StockLevel.is_low, False),
     rolls=build_json_array(SELECT_ACTIVE_ROLLS),
 )
-SELECT_CHANGED_ITEMS = (
+SELECT_CHANGED_ITEMS = limit_to_page(
     SELECT_ITEMS.join_from(Variant, Product)
     .join_from(Variant, Business)
-    .outerjoin(
-        BranchPrice, and_(BranchPrice.variant_id == Variant.id, BranchPrice.branch_id == BRANCH_ID)
-    )
+    .outerjoin(BranchPrice, MATCH_BRANCH_PRICE)
     .outerjoin(
         StockLevel, and_(StockLevel.variant_id == Variant.id, StockLevel.branch_id == BRANCH_ID)
     )
-    .where(col(Variant.revision) > SINCE_REVISION)
-    .order_by(col(Variant.revision))
-    .limit(PAGE_SIZE)
 )
-PAGE_REVISIONS = (
-    select(col(Variant.revision))
-    .where(col(Variant.revision) > SINCE_REVISION)
-    .order_by(col(Variant.revision))
-    .limit(PAGE_SIZE)
-    .subquery()
-)
+PAGE_REVISIONS = limit_to_page(select(col(Variant.revision))).subquery()
 LAST_REVISION = select(
     func.coalesce(func.max(PAGE_REVISIONS.c.revision), SINCE_REVISION)
 ).scalar_subquery()
