@@ -54,6 +54,8 @@ export function FormField<Values extends FieldValues>({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
+      // An error can open a collapsed section, whose field the form could not focus.
+      autoFocus={fieldState.invalid}
       secureTextEntry={keyboardProps.secureTextEntry && !isRevealed}
       trailing={
         keyboardProps.secureTextEntry && (

@@ -48,15 +48,21 @@ def find_used_barcodes(context: Context, barcodes: Sequence[str]) -> set[str]:
     return {barcode for barcode in barcodes if normalize_barcode(barcode) in used}
 
 
-def assign_barcodes(context: Context, requested: Sequence[str]) -> list[str]:
-    """Check that `requested` barcodes are unused, and generate an EAN-13 for each blank one."""
-    given = [barcode for barcode in requested if barcode]
-    used = find_used_barcodes(context, given)
+def assign_barcodes(
+    context: Context, requested: Sequence[str], *, fields: Sequence[str] = ()
+) -> list[str]:
+    """Check that `requested` barcodes are unused, and generate an EAN-13 for each blank one.
+
+    `fields` holds the path of each barcode in the request body, which an error then names.
+    """
+    given = {index: barcode for index, barcode in enumerate(requested) if barcode}
+    used = find_used_barcodes(context, list(given.values()))
     seen: set[str] = set()
-    for barcode in given:
+    for index, barcode in given.items():
         if barcode in used or normalize_barcode(barcode) in seen:
             message = f"barcode={barcode} is already in use"
-            raise BarcodeTakenError(message, barcode=barcode, field="barcode")
+            field = fields[index] if fields else "barcode"
+            raise BarcodeTakenError(message, barcode=barcode, field=field)
         seen.add(normalize_barcode(barcode))
     generated = generate_unused_codes(
         context,

@@ -1,7 +1,7 @@
 """Creates and changes products and their variants."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping
 from uuid import UUID
 
 from app.audit.service import apply_changes, record_event
@@ -22,7 +22,7 @@ def create_product(context: Context, *, body: ProductCreate) -> Product:
         context.get_record(TaxRate, body.tax_rate_id)
     product = Product(business_id=context.business_id, **body.get_changes(exclude={"variants"}))
     context.session.add(product)
-    add_variants(context, product=product, bodies=body.variants)
+    add_variants(context, product=product, bodies_by_index=dict(enumerate(body.variants)))
     record_event(
         context,
         CatalogueAction.PRODUCT_CREATED,
@@ -36,9 +36,10 @@ def create_product(context: Context, *, body: ProductCreate) -> Product:
 
 
 def add_variants(
-    context: Context, *, product: Product, bodies: Sequence[VariantCreate]
+    context: Context, *, product: Product, bodies_by_index: Mapping[int, VariantCreate]
 ) -> list[Variant]:
-    barcodes = assign_barcodes(context, [body.barcode for body in bodies])
+    bodies = bodies_by_index.values()
+    barcodes = assign_variant_barcodes(context, bodies_by_index)
     variants = [
         Variant(
             business_id=context.business_id,
@@ -75,16 +76,17 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
 
     stored = load_product_variants(context, [product])[product.id]
     variants = {variant.id: variant for variant in stored}
-    for variant_body in body.variants:
-        if variant_body.id in variants:
-            update_variant(
-                context, item=Item(variants[variant_body.id], product), body=variant_body
-            )
-        elif variant_body.id:
+    new_bodies = {}
+    for index, variant_body in enumerate(body.variants):
+        if variant_body.id is None:
+            new_bodies[index] = variant_body
+        elif variant_body.id in variants:
+            item = Item(variants[variant_body.id], product)
+            update_variant(context, item=item, body=variant_body, index=index)
+        else:
             raise NotFoundError(f"product_id={product.id} has no variant_id={variant_body.id}")
 
-    new_bodies = [variant_body for variant_body in body.variants if variant_body.id is None]
-    for variant in add_variants(context, product=product, bodies=new_bodies):
+    for variant in add_variants(context, product=product, bodies_by_index=new_bodies):
         name = Item(variant, product).name
         record_event(context, CatalogueAction.VARIANT_CREATED, variant.id, name=name)
 
@@ -93,12 +95,23 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
     return product
 
 
-def update_variant(context: Context, *, item: Item, body: VariantUpdate) -> None:
+def update_variant(context: Context, *, item: Item, body: VariantUpdate, index: int) -> None:
     variant = item.variant
     values = body.get_changes(exclude={"id", "barcode", "opening_stock"})
     if body.barcode and normalize_barcode(body.barcode) != normalize_barcode(variant.barcode):
-        [values["barcode"]] = assign_barcodes(context, [body.barcode])
+        [values["barcode"]] = assign_variant_barcodes(context, {index: body})
     if changes := apply_changes(variant, values):
         record_event(
             context, CatalogueAction.VARIANT_UPDATED, variant.id, name=item.name, changes=changes
         )
+
+
+def assign_variant_barcodes(
+    context: Context, bodies_by_index: Mapping[int, VariantCreate]
+) -> list[str]:
+    """The keys of `bodies_by_index` are positions in the request's `variants`."""
+    return assign_barcodes(
+        context,
+        [body.barcode for body in bodies_by_index.values()],
+        fields=[f"variants.{index}.barcode" for index in bodies_by_index],
+    )

@@ -43,6 +43,22 @@ def test_barcode_of_roll_is_refused(owner_client, create_roll):
     assert get_error(response) == (409, "barcode_taken")
 
 
+def test_refusal_names_new_variant_with_taken_barcode(owner_client, create_roll):
+    response = request_product(owner_client, "", create_roll()["barcode"])
+
+    assert response.json()["field"] == "variants.1.barcode"
+
+
+def test_refusal_names_edited_variant_with_taken_barcode(owner_client, create_product):
+    product = create_product(variants=[{"barcode": "A1"}, {"barcode": "A2"}, {"barcode": "A3"}])
+    variants = product["variants"]
+    variants[1]["barcode"] = "A3"
+
+    response = owner_client.request("PATCH", f"/products/{product['id']}", {"variants": variants})
+
+    assert response.json()["field"] == "variants.1.barcode"
+
+
 def test_product_holds_no_cost_for_salesperson(salesperson_client, create_product):
     assert "costPrice" not in salesperson_client.get(f"/products/{create_product()['id']}")
 

@@ -57,6 +57,18 @@ test('editing the price does not send the unchanged cost', async () => {
   expect([body.basePrice, body.costPrice]).toEqual(['1250', undefined]);
 });
 
+test('a taken barcode opens its variant at the field', async () => {
+  const api = await openCatalogue();
+  const details = { barcode: VARIANT.barcode, field: 'variants.0.barcode' };
+  api.refuse('PATCH /products/{id}', 409, 'barcode_taken', details);
+  await tapButton('Raw silk');
+
+  await tapButton('Save product');
+
+  expect(await screen.findByDisplayValue(VARIANT.barcode)).toHaveProp('autoFocus', true);
+  expect(screen.getByText(`Barcode ${VARIANT.barcode} is already in use.`)).toBeOnTheScreen();
+});
+
 test('a product is archived only after confirmation', async () => {
   const api = await openCatalogue();
   await tapButton('Raw silk');
