@@ -74,14 +74,20 @@ export function findItem(catalogue: Catalogue, variantId: string): CatalogueItem
   return catalogue.items[catalogue.indexByVariantId.get(variantId) ?? -1];
 }
 
-/** Returns the items on sale that hold every word of `search`, at most `limit` of them. */
+/** Returns the first `limit` items that hold every word of `search`. */
 export function searchCatalogue(
   catalogue: Catalogue,
   search: string,
   limit = Infinity,
+  options?: MatchOptions,
 ): CatalogueItem[] {
   const words = splitSearchWords(search);
-  return filterItems(catalogue, (_, text) => words.every(word => text.includes(word)), limit);
+  return filterItems(
+    catalogue,
+    (_, text) => words.every(word => text.includes(word)),
+    limit,
+    options,
+  );
 }
 
 /** Returns the first `limit` items for which `isMatch` holds, by default only those on sale. */

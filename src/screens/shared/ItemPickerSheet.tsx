@@ -7,7 +7,7 @@ import { NoMatchesState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryScreen';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
-import { findByCode } from '../../domain/catalogue';
+import { findByCode, type MatchOptions } from '../../domain/catalogue';
 import { rankSearchResults } from '../../domain/searchRanking';
 import { useCatalogue } from '../../hooks/catalogue';
 import type { CatalogueItem } from '../../services/generated';
@@ -16,7 +16,7 @@ import { NoProductsState } from './NoProductsState';
 
 const PAGE_SIZE = 30;
 
-interface ItemPickerSheetProps {
+interface ItemPickerSheetProps extends MatchOptions {
   /** Whose stock the rows show; by default the current branch's. */
   branchId?: string;
   /** For a screen about costs, where the selling price would be read as one. */
@@ -28,6 +28,7 @@ interface ItemPickerSheetProps {
 export function ItemPickerSheet({
   branchId,
   hidesPrice,
+  includesArchived,
   onPick,
   onClose,
 }: ItemPickerSheetProps): ReactNode {
@@ -43,14 +44,14 @@ export function ItemPickerSheet({
 
   // A handheld scanner types into the search field while that has the focus.
   function submitSearch(text: string): void {
-    const match = catalogue.data && findByCode(catalogue.data, text);
+    const match = catalogue.data && findByCode(catalogue.data, text, { includesArchived });
     if (match) pickItem(match.item);
   }
 
   function renderResults(): ReactNode {
     if (!catalogue.data) return <QueryFallback query={catalogue} />;
     if (catalogue.data.items.length === 0) return <NoProductsState onNavigate={onClose} />;
-    const items = rankSearchResults(catalogue.data, search, visibleCount + 1);
+    const items = rankSearchResults(catalogue.data, search, visibleCount + 1, { includesArchived });
     if (items.length === 0) return <NoMatchesState />;
     return (
       <>

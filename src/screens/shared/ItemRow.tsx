@@ -11,6 +11,7 @@ import { joinParts } from '../../utils/formatters';
 
 export function useStockBadge(item: CatalogueItem): BadgeProps | null {
   const { t } = useTranslation();
+  if (item.archived) return { label: t('catalogue.archived'), tone: 'neutral' };
   if (computeTotalQty(item).eq(0)) return { label: t('common.outOfStock'), tone: 'danger' };
   return item.isLow ? { label: t('common.lowStock'), tone: 'warning' } : null;
 }

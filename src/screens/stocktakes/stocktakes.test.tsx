@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
 import { BRANCH_ID, buildItem, buildPage } from '../../../dev/api/records';
-import { renderApp, scanCode, tapButton, tapChoice } from '../../../dev/testing/renderApp';
+import {
+  findControl,
+  renderApp,
+  scanCode,
+  tapButton,
+  tapChoice,
+} from '../../../dev/testing/renderApp';
 
 const NO_COUNTS = { countedCount: 0, differenceCount: 0, differenceValue: '0.00' };
 
@@ -52,4 +58,13 @@ test('scanning an archived product counts it', async () => {
   expect(api.listRequests('POST /stocktakes/{id}/counts')).toMatchObject([
     { body: { variantId: item.variantId, qty: '1' } },
   ]);
+});
+
+test('the item search lists an archived product as archived', async () => {
+  const item = buildItem({ unit: 'piece', qty: '4', archived: true });
+  await openStocktake(NO_COUNTS, new InMemoryApi({ items: [item] }));
+
+  await tapButton('Find an item');
+
+  expect(await findControl('button', /^Raw silk/)).toHaveTextContent(/Archived/);
 });

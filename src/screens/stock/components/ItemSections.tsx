@@ -33,7 +33,6 @@ export function ItemStockCard({ item }: { item: CatalogueItem }): ReactNode {
           t('stock.lowAt', { qty: formatQty(item.lowStockThreshold, item.unit) }),
         )}
         badge={useStockBadge(item)}
-        isArchived={item.archived}
         qty={formatQty(computeTotalQty(item), item.unit)}
         qtyCaption={t('stock.inStock')}
       />

@@ -81,6 +81,7 @@ export function CountingView({
         return (
           <ItemPickerSheet
             branchId={branchId}
+            includesArchived
             onPick={item => openMatch({ item })}
             onClose={closeSheet}
           />
