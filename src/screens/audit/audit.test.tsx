@@ -55,6 +55,17 @@ test('an event opens its record', async () => {
   expect(api.listRequests(`GET /shifts/${api.auditEvents[0].entityId}`)).toHaveLength(1);
 });
 
+test('a product event opens the product', async () => {
+  const { entityId } = appendAuditEvent(api, 'product.created', { name: 'Raw silk' });
+  await restartApp(app);
+  await tapButton('Audit log');
+  await tapButton(/Raw silk/);
+
+  await tapButton('Open the record');
+
+  expect(api.listRequests(`GET /products/${entityId}`)).toHaveLength(1);
+});
+
 test('resuming the app refetches the list without verifying again', async () => {
   const listRequestCount = api.listRequests('GET /audit/events').length;
 
