@@ -36,7 +36,11 @@ export function EndPieceNotice({ roll, onWrittenOff }: EndPieceNoticeProps): Rea
   });
   return (
     <>
-      <Banner icon="cut-outline" title={t('stock.tooShortToSell')} />
+      <Banner
+        icon="cut-outline"
+        title={t('stock.tooShortToSell')}
+        message={canWriteOff ? undefined : t('stock.tooShortToSellHint')}
+      />
       <ErrorBanner error={writeOff.error} />
       {canWriteOff && (
         <Button
