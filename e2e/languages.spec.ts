@@ -40,6 +40,17 @@ test('a whole sale runs in Urdu and ends in an Urdu receipt', async ({ phone, sh
   expect(printout.text.trim()).toBe('');
 });
 
+test('a field error does not stay in the previous language', async ({ phone }) => {
+  await phone.page.goto('/');
+  await phone.tapButton('Sign in');
+  await expect(phone.getText('Fill this in')).toBeVisible();
+
+  await phone.tapButton('English');
+  await phone.tapButton('اردو');
+
+  await expect(phone.getText('Fill this in')).toBeHidden();
+});
+
 test.describe('in the language settings', () => {
   test.beforeEach(async ({ phone, shop }) => {
     await phone.signIn(shop.owner);

@@ -37,10 +37,12 @@ export function RollGauge({
   remainingMeters,
   cutMeters = 0,
 }: RollGaugeProps): ReactNode {
-  const { colors } = useAppTheme();
+  const { colors, language } = useAppTheme();
   const [width, setWidth] = useState(0);
 
   const length = Math.max(initialMeters, remainingMeters, 1);
+  // CHART_FONT has no Urdu or Hindi letters, so those tapes show digits alone.
+  const lengthLabel = language === 'en' ? `${length} m` : length;
   const scale = width / length;
   const remainingX = remainingMeters * scale;
   const cutX = Math.max(remainingMeters - cutMeters, 0) * scale;
@@ -85,7 +87,7 @@ export function RollGauge({
             </Text>
           ))}
           <Text x={width} y={LABEL_BASELINE} textAnchor="end">
-            {`${length} m`}
+            {lengthLabel}
           </Text>
         </G>
       </Svg>
