@@ -25,3 +25,17 @@ test('acceptance check 11: offline, settling is refused and drafts still work', 
 
   await expect(phone.getText('Rs 2,000.00')).toBeVisible();
 });
+
+test("offline overnight, Home stops calling the stored sales today's", async ({ phone, shop }) => {
+  await shop.openShift();
+  await shop.settleSlip(await shop.createCutSlip(await shop.createRoll(), '3.5'));
+  await phone.page.clock.install();
+  await phone.signIn(shop.owner);
+  await expect(phone.getText("Today's sales")).toBeVisible();
+  await phone.setOffline(true);
+  await expect(phone.getText("You're offline")).toBeVisible();
+
+  await phone.page.clock.fastForward('24:00:00');
+
+  await expect(phone.getText(/^Sales on/)).toBeVisible();
+});

@@ -1,14 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { useAppSelector } from '../features/store';
 import type {
   BranchRead,
   BusinessRead,
   CurrentMemberRead,
   Permission,
 } from '../services/generated';
-import { createFormatters, type Formatters } from '../utils/formatters';
+import type { Formatters } from '../utils/formatters';
 import { createRequiredContext } from './createRequiredContext';
+import { useDailyFormatters } from './useDailyFormatters';
 
 export interface MemberScope {
   member: CurrentMemberRead;
@@ -40,11 +40,7 @@ interface MemberProviderProps {
 }
 
 export function MemberProvider({ member, branch, children }: MemberProviderProps): ReactNode {
-  const language = useAppSelector(state => state.preferences.language);
-  const formatters = useMemo(
-    () => createFormatters(member.business, language),
-    [member.business, language],
-  );
+  const formatters = useDailyFormatters(member.business);
   const scope = useMemo((): MemberScope => {
     const activeBranches = member.branches.filter(({ active }) => active);
     return {
