@@ -14,6 +14,9 @@ from app.catalogue.models import BranchPrice, Product, TaxRate, Variant
 from app.core.context import Context, require_records
 from app.core.models import UUID_LIST
 
+VARIANT_IDS = bindparam("variant_ids", type_=UUID_LIST)
+# Without the ids, PostgreSQL reads all of the branch's prices.
+MATCH_REQUESTED_PRICE = and_(MATCH_BRANCH_PRICE, BranchPrice.variant_id == any_(VARIANT_IDS))
 MATCH_CHARGED_RATE = and_(
     TaxRate.id == Product.tax_rate_id,
     TaxRate.id == any_(bindparam("tax_rate_ids", type_=UUID_LIST)),
@@ -21,9 +24,9 @@ MATCH_CHARGED_RATE = and_(
 SELECT_PRICED_ITEMS = (
     select(Variant, Product, SELLING_PRICE, TaxRate)
     .join_from(Variant, Product)
-    .outerjoin(BranchPrice, MATCH_BRANCH_PRICE)
+    .outerjoin(BranchPrice, MATCH_REQUESTED_PRICE)
     .outerjoin(TaxRate, MATCH_CHARGED_RATE)
-    .where(Variant.id == any_(bindparam("variant_ids", type_=UUID_LIST)))
+    .where(Variant.id == any_(VARIANT_IDS))
 )
 
 
