@@ -8,6 +8,7 @@ from app.audit.service import apply_changes, record_event
 from app.catalogue.barcodes import assign_barcodes, normalize_barcode
 from app.catalogue.items import Item, load_product_variants
 from app.catalogue.models import CatalogueAction, Product, TaxRate, Variant
+from app.catalogue.revisions import mark_variants_changed
 from app.catalogue.schemas import ProductCreate, ProductUpdate, VariantCreate, VariantUpdate
 from app.core.changes import Topic
 from app.core.context import Context
@@ -91,6 +92,7 @@ def update_product(context: Context, *, product_id: UUID, body: ProductUpdate) -
         record_event(context, CatalogueAction.VARIANT_CREATED, variant.id, name=name)
 
     refresh_variant_levels(context, variants.keys())
+    mark_variants_changed(context, variants.keys())
     context.publish_change(Topic.CATALOGUE)
     return product
 

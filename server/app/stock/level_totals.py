@@ -58,13 +58,14 @@ REFRESH_LEVELS = UPDATE_LEVELS.values(
 REFRESH_PRODUCT_LEVELS = REFRESH_LEVELS.where(
     col(Variant.product_id) == any_(bindparam("product_ids", type_=UUID_LIST))
 )
-# Phones hold each level's quantity and flag, so the variants get a new revision as well.
 REFRESH_VARIANT_LEVELS = REFRESH_LEVELS.where(
     col(StockLevel.variant_id) == any_(bindparam("variant_ids", type_=UUID_LIST))
-).add_cte(RENUMBER_VARIANTS.cte())
-REFRESH_BRANCH_LEVELS = REFRESH_VARIANT_LEVELS.where(
-    col(StockLevel.branch_id) == bindparam("level_branch_id")
-).returning(col(StockLevel.variant_id), col(StockLevel.is_low), col(StockLevel.total_qty))
+)
+REFRESH_BRANCH_LEVELS = (
+    REFRESH_VARIANT_LEVELS.where(col(StockLevel.branch_id) == bindparam("level_branch_id"))
+    .add_cte(RENUMBER_VARIANTS.cte())
+    .returning(col(StockLevel.variant_id), col(StockLevel.is_low), col(StockLevel.total_qty))
+)
 
 
 def execute_refresh(context: Context, statement: Update, **parameters: list[UUID]) -> None:
@@ -89,7 +90,10 @@ def refresh_variant_levels(context: Context, variant_ids: Iterable[UUID]) -> Non
 def refresh_branch_levels(
     context: Context, *, branch_id: UUID, variant_ids: Iterable[UUID]
 ) -> dict[UUID, Decimal]:
-    """Refresh `variant_ids` in one branch, and return the quantities of those that are low."""
+    """Refresh `variant_ids` in one branch, and return the quantities of those that are low.
+
+    The variants also get a new revision, since phones hold their quantities.
+    """
     context.session.flush()
     parameters = {"level_branch_id": branch_id, "variant_ids": list(variant_ids)}
     rows = context.session.connection().execute(REFRESH_BRANCH_LEVELS, parameters)
