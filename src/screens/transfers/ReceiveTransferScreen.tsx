@@ -120,7 +120,6 @@ function ReceivingView({ transfer }: { transfer: TransferRead }): ReactNode {
       })}
       footer={
         <>
-          {' '}
           {checkedCount > 0 && checkedCount < lines.length && (
             <Button
               variant="text"
