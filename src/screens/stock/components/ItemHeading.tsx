@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
 import { Badge, type BadgeProps } from '../../../components/Badge';
@@ -12,8 +11,6 @@ interface ItemHeadingProps {
   item: ItemSummary;
   caption: string;
   badge: BadgeProps | null;
-  /** Replaces `badge` with "Archived". */
-  isArchived?: boolean;
   qty: string;
   qtyCaption: string;
 }
@@ -23,11 +20,9 @@ export function ItemHeading({
   item,
   caption,
   badge,
-  isArchived = false,
   qty,
   qtyCaption,
 }: ItemHeadingProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <>
       <Row>
@@ -38,11 +33,7 @@ export function ItemHeading({
             <AppText preset="caption" color="textSecondary">
               {caption}
             </AppText>
-            {isArchived ? (
-              <Badge tone="neutral" label={t('catalogue.archived')} />
-            ) : (
-              badge && <Badge {...badge} />
-            )}
+            {badge && <Badge {...badge} />}
           </Row>
         </Stack>
       </Row>

@@ -32,8 +32,11 @@ export function RollCard({ roll }: { roll: RollRead }): ReactNode {
           roll.parentRollId && t('common.remnant'),
           price && t('common.pricePer.meter', { price: formatShortMoney(price) }),
         )}
-        badge={{ tone: STATUS_TONES[roll.status], label: t(`stock.rollStatus.${roll.status}`) }}
-        isArchived={archived}
+        badge={
+          archived
+            ? { tone: 'neutral', label: t('catalogue.archived') }
+            : { tone: STATUS_TONES[roll.status], label: t(`stock.rollStatus.${roll.status}`) }
+        }
         qty={formatMeters(roll.remainingMeters)}
         qtyCaption={describeRollLength(roll)}
       />
