@@ -28,11 +28,15 @@ def build_select_by_id(model: Any) -> SelectOfScalar[Any]:
     return select(model).filter_by(id=bindparam("id"), business_id=bindparam("business_id"))
 
 
+def build_not_found_error(model: type[BusinessRecord], record_id: UUID) -> NotFoundError:
+    return NotFoundError(f"{model.__name__} with id={record_id} does not exist")
+
+
 def require_records(
     model: type[BusinessRecord], *, expected_ids: Iterable[UUID], found_ids: Iterable[UUID]
 ) -> None:
     if missing_ids := set(expected_ids).difference(found_ids):
-        raise NotFoundError(f"{model.__name__} with id={min(missing_ids)} does not exist")
+        raise build_not_found_error(model, min(missing_ids))
 
 
 @dataclass(frozen=True)
@@ -84,7 +88,7 @@ class Context:
     def get_record(self, model: type[RecordT], record_id: UUID) -> RecordT:
         record = self.find_record(model, record_id)
         if record is None:
-            raise NotFoundError(f"{model.__name__} with id={record_id} does not exist")
+            raise build_not_found_error(model, record_id)
         return record
 
     def match_business(self, model: type[BusinessRecord]) -> ColumnElement[bool]:
