@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { InMemoryApi } from '../../../dev/api/InMemoryApi';
-import { Refusal } from '../../../dev/api/InMemoryRouter';
 import { BRANCH_ID, buildBranch, buildItem, buildPage, buildRoll } from '../../../dev/api/records';
 import {
   fillField,
@@ -154,9 +153,7 @@ test('a branch price that failed to load cannot be saved', async () => {
   const api = new InMemoryApi({ items: [buildItem()] });
   api.member.branches.push(buildBranch({ id: 'branch-2', name: 'Anarkali' }));
   api.handle('GET /variants/{id}/stock', () => ({ branches: [] }));
-  api.handle('GET /products/{id}', () => {
-    throw new Refusal(403, 'not_allowed');
-  });
+  api.refuse('GET /products/{id}', 403, 'not_allowed');
   await openItem(api);
 
   await tapButton('Price');
